@@ -1,0 +1,6 @@
+module.exports = {
+  bracketSpacing: false,
+  bracketSameLine: true,
+  singleQuote: true,
+  trailingComma: 'all',
+};

@@ -1,0 +1,11 @@
+export {default as canvas} from './canvas.json';
+export {default as common} from './common.json';
+export {default as documents} from './documents.json';
+export {default as exporting} from './exporting.json';
+export {default as formula} from './formula.json';
+export {default as importing} from './importing.json';
+export {default as latex} from './latex.json';
+export {default as maths} from './maths.json';
+export {default as repairs} from './repairs.json';
+export {default as store} from './store.json';
+export {default as typeset} from './typeset.json';

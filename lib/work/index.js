@@ -1,0 +1,2 @@
+export {finish, runInSlices, isCancelled} from './runner';
+export {Refusal, message} from './message';

@@ -1,0 +1,37 @@
+import {Refusal} from './message';
+
+// Long work is a generator that yields its progress, from 0 to 1, or nothing
+// when it can't tell.
+
+const SLICE_MS = 12;
+const CANCELLED = 'common.cancelled';
+
+// A timer, since a promise alone never lets a touch through.
+const nextTurn = () =>
+  new Promise((resolve) => {
+    setTimeout(resolve, 0);
+  });
+
+export const isCancelled = (error) => error?.code === CANCELLED;
+
+/** Runs work to its end at once. */
+export function finish(work) {
+  let step = work.next();
+  while (!step.done) step = work.next();
+  return step.value;
+}
+
+/** Runs work between frames. Rejects, as `isCancelled`, once `signal` aborts. */
+export async function runInSlices(work, {signal, onProgress} = {}) {
+  while (!signal?.aborted) {
+    const sliceEnd = Date.now() + SLICE_MS;
+    let step = work.next();
+    while (!step.done && Date.now() < sliceEnd) step = work.next();
+    if (step.done) return step.value;
+    onProgress?.(step.value);
+    // eslint-disable-next-line no-await-in-loop -- the wait is the point
+    await nextTurn();
+  }
+  work.return();
+  throw new Refusal(CANCELLED);
+}
