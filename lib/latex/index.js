@@ -1,0 +1,12 @@
+export {
+  MAX_DEPTH,
+  childrenOf,
+  closingBrace,
+  contentOf,
+  parseSyntax,
+  printSyntax,
+  tableOf,
+  tokenAt,
+  tokenize,
+  walkSyntax,
+} from './syntax';
