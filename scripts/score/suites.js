@@ -1,0 +1,2 @@
+// Each suite takes the folder of cases and gives rows of figures.
+export const suites = {};
