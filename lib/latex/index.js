@@ -10,3 +10,16 @@ export {
   tokenize,
   walkSyntax,
 } from './syntax';
+export {
+  build,
+  findNode,
+  freeSymbols,
+  isConstantName,
+  mapArgs,
+  matrixRows,
+  printExpression,
+  sameExpression,
+  signChoices,
+  substitute,
+  symbolLatex,
+} from './expression';

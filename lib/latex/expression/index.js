@@ -1,0 +1,13 @@
+export * as build from './build';
+export {COMMAND_LETTERS, symbolLatex} from './names';
+export {printExpression} from './print';
+export {
+  findNode,
+  freeSymbols,
+  isConstantName,
+  mapArgs,
+  matrixRows,
+  sameExpression,
+  signChoices,
+  substitute,
+} from './walk';
