@@ -1,0 +1,25 @@
+import {clipboard, connectivity, watchForeground} from './device';
+import {capturePng, makePdf, share} from './exporting';
+import {files} from './files';
+import {input} from './input';
+import {journal, preferences} from './local-storage';
+import {pickImage, pickTextFile} from './pickers';
+import {tabs} from './tabs';
+
+export const browserPlatform = {
+  files,
+  journal,
+  tabs,
+  preferences,
+  language: navigator.language,
+  watchForeground,
+  connectivity,
+  clipboard,
+  input,
+  pickTextFile,
+  pickImage,
+  share,
+  sharesByDownload: true,
+  makePdf,
+  capturePng,
+};
