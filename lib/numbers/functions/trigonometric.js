@@ -1,0 +1,120 @@
+import * as Complex from '../complex';
+import {atPlusMinusOne, atZero} from './breaks';
+
+const DIRECT = [
+  {
+    name: 'sin',
+    spellings: ['sin', 'sen'],
+    real: Math.sin,
+    complex: Complex.sin,
+    derivative: '\\cos x',
+    parity: 'odd',
+  },
+  {
+    name: 'cos',
+    real: Math.cos,
+    complex: Complex.cos,
+    derivative: '-\\sin x',
+    parity: 'even',
+  },
+  {
+    name: 'tan',
+    spellings: ['tan', 'tg'],
+    real: Math.tan,
+    complex: Complex.tan,
+    derivative: '\\sec^2 x',
+    parity: 'odd',
+    breaks: Math.cos,
+  },
+  {
+    name: 'cot',
+    spellings: ['cot', 'ctg', 'cotg', 'cotan'],
+    real: (x) => 1 / Math.tan(x),
+    complex: (z) => Complex.inverse(Complex.tan(z)),
+    derivative: '-\\csc^2 x',
+    parity: 'odd',
+    breaks: Math.sin,
+  },
+  {
+    name: 'sec',
+    real: (x) => 1 / Math.cos(x),
+    complex: (z) => Complex.inverse(Complex.cos(z)),
+    derivative: '\\sec x\\tan x',
+    parity: 'even',
+    breaks: Math.cos,
+  },
+  {
+    name: 'csc',
+    spellings: ['csc', 'cosec'],
+    real: (x) => 1 / Math.sin(x),
+    complex: (z) => Complex.inverse(Complex.sin(z)),
+    derivative: '-\\csc x\\cot x',
+    parity: 'odd',
+    breaks: Math.sin,
+  },
+];
+
+const INVERSE = [
+  {
+    name: 'arcsin',
+    spellings: ['arcsin', 'asin', 'arcsen'],
+    real: Math.asin,
+    complex: Complex.asin,
+    derivative: '\\frac{1}{\\sqrt{1-x^2}}',
+    matlab: 'asin',
+    parity: 'odd',
+    breaks: atPlusMinusOne,
+  },
+  {
+    name: 'arccos',
+    spellings: ['arccos', 'acos'],
+    real: Math.acos,
+    complex: Complex.acos,
+    derivative: '-\\frac{1}{\\sqrt{1-x^2}}',
+    matlab: 'acos',
+    breaks: atPlusMinusOne,
+  },
+  {
+    name: 'arctan',
+    spellings: ['arctan', 'atan', 'arctg'],
+    real: Math.atan,
+    complex: Complex.atan,
+    derivative: '\\frac{1}{1+x^2}',
+    matlab: 'atan',
+    parity: 'odd',
+    breaks: atZero,
+  },
+  {
+    name: 'arccot',
+    spellings: ['arccot', 'acot', 'arcctg', 'arccotg'],
+    real: (x) => Math.atan(1 / (x + 0)),
+    complex: (z) => Complex.atan(Complex.inverse(z)),
+    derivative: '-\\frac{1}{1+x^2}',
+    matlab: 'acot',
+    breaks: atZero,
+  },
+  {
+    name: 'arcsec',
+    spellings: ['arcsec', 'asec'],
+    real: (x) => Math.acos(1 / x),
+    complex: (z) => Complex.acos(Complex.inverse(z)),
+    derivative: '\\frac{1}{|x|\\sqrt{x^2-1}}',
+    matlab: 'asec',
+    breaks: atPlusMinusOne,
+  },
+  {
+    name: 'arccsc',
+    spellings: ['arccsc', 'acsc', 'arccosec'],
+    real: (x) => Math.asin(1 / x),
+    complex: (z) => Complex.asin(Complex.inverse(z)),
+    derivative: '-\\frac{1}{|x|\\sqrt{x^2-1}}',
+    matlab: 'acsc',
+    parity: 'odd',
+    breaks: atPlusMinusOne,
+  },
+];
+
+export const TRIGONOMETRIC = [
+  ...DIRECT.map((row) => ({...row, angle: 'takes', inverse: `arc${row.name}`})),
+  ...INVERSE.map((row) => ({...row, angle: 'gives'})),
+];

@@ -1,0 +1,8 @@
+import * as Complex from './complex';
+import * as Rational from './rational';
+
+export {Complex, Rational};
+export {FUNCTIONS, functionNamed, functionSpelled} from './functions';
+export {realPower} from './functions/powers';
+export {primeFactors} from './integers';
+export {valueLatex, valueText} from './format';
