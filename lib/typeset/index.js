@@ -1,0 +1,5 @@
+export {glyphOutline} from './fonts/outlines';
+export {typesetFormula} from './formula';
+export {spokenFormula} from './formula/spoken';
+export {markBounds, placeMarks} from './picture/marks';
+export {svgShapes} from './picture/svg-shapes';

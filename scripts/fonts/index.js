@@ -1,0 +1,64 @@
+// Writes the outlines and metrics that lib/typeset draws with. Runs at install.
+const {mkdirSync, readdirSync, writeFileSync} = require('node:fs');
+const path = require('node:path');
+const fontkit = require('fontkit');
+const {default: katexMetrics} = require('katex/src/fontMetricsData');
+const {packFont, kerningPairs} = require('./pack');
+
+const OUTPUT = path.join(__dirname, '../../lib/typeset/generated');
+
+const PROSE_FILES = {
+  'Serif-Regular': 'cmu-serif-500-roman.ttf',
+  'Serif-Bold': 'cmu-serif-700-roman.ttf',
+  'Serif-Italic': 'cmu-serif-500-italic.ttf',
+  'Serif-BoldItalic': 'cmu-serif-700-italic.ttf',
+  'Mono-Regular': 'cmu-typewriter-text-500-roman.ttf',
+};
+
+// Latin, Greek, Cyrillic, Vietnamese, punctuation and signs, ligatures.
+const PROSE_RANGES = [
+  [0x20, 0x7e],
+  [0xa0, 0x4ff],
+  [0x1e00, 0x1eff],
+  [0x2000, 0x2bff],
+  [0xfb00, 0xfb04],
+];
+const MATHS_RANGES = [[0x20, 0xfffd]];
+
+const folderIn = (name, folder) =>
+  path.join(__dirname, '../../node_modules', name, folder);
+
+function mathsFonts() {
+  const folder = folderIn('katex', 'dist/fonts');
+  return readdirSync(folder)
+    .filter((file) => file.endsWith('.ttf'))
+    .map((file) => [
+      path.basename(file, '.ttf').replace('KaTeX_', ''),
+      packFont(fontkit.openSync(path.join(folder, file)), MATHS_RANGES),
+    ]);
+}
+
+function proseFonts() {
+  const folder = folderIn('computer-modern', 'fonts');
+  return Object.entries(PROSE_FILES).map(([name, file]) => {
+    const font = fontkit.openSync(path.join(folder, file));
+    return [
+      name,
+      {...packFont(font, PROSE_RANGES), kerning: kerningPairs(font)},
+    ];
+  });
+}
+
+const exportOf = (name, entries) =>
+  `export const ${name} = ${JSON.stringify(Object.fromEntries(entries))};\n`;
+
+const textMetrics = Object.entries(katexMetrics).filter(
+  ([name]) => name.startsWith('Main-') || name === 'Math-Italic',
+);
+
+mkdirSync(OUTPUT, {recursive: true});
+writeFileSync(
+  path.join(OUTPUT, 'fonts.js'),
+  exportOf('FONTS', [...mathsFonts(), ...proseFonts()]) +
+    exportOf('KATEX_METRICS', textMetrics),
+);
