@@ -3,3 +3,5 @@ export {typesetFormula} from './formula';
 export {spokenFormula} from './formula/spoken';
 export {markBounds, placeMarks} from './picture/marks';
 export {svgShapes} from './picture/svg-shapes';
+export {typesetLabel, typesetText} from './prose';
+export {LIST_INDENT} from './prose/blocks';

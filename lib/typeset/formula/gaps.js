@@ -44,13 +44,15 @@ export function noteAtom(gaps, role) {
   }
 }
 
+export const isWritten = (gap) => gap.skip !== null;
+
 export const innerGaps = (gaps) =>
   gaps.list.filter(({before, after}) => before && after);
 
 const COST_AT_SIGN = {relation: 0, operator: 2};
 const COST_AFTER = {punctuation: 2, word: 1};
 const COST_OF_BRACKET = 3;
-export const LAST_RESORT_COST = 10;
+const LAST_RESORT_COST = 10;
 
 /**
  * How unwelcome a break is here. `signSide` is the side of the gap on which a sign

@@ -1,6 +1,6 @@
 import {INK} from '../colors';
 import {placeMarks} from '../picture/marks';
-import {stackLines} from './lines';
+import {pictureOfRun} from './lines';
 import {readFormula} from './read';
 import {walkTree} from './walk';
 
@@ -29,7 +29,7 @@ export function typesetFormula(latex, options = {}) {
   const maxWidth = options.maxWidth ?? Infinity;
   const {run, errors} = formulaRun(latex, {fontSize, display, color, boxes});
   return {
-    ...shrinkToFit(stackLines(run, {maxWidth, fontSize}), maxWidth),
+    ...shrinkToFit(pictureOfRun(run, {maxWidth, fontSize}), maxWidth),
     errors,
   };
 }

@@ -1,6 +1,6 @@
 // Breaks a displayed formula into lines and stacks them.
 import {inkEdges, shiftMarks} from '../picture/marks';
-import {breakCost, cutAtGaps} from './gaps';
+import {breakCost, cutAtGaps, isWritten} from './gaps';
 
 // In ems.
 const RUN_ON_INDENT = 1;
@@ -12,8 +12,6 @@ const LINE_GAP = 0.3;
 const COST_OF_LINE = 4;
 const COST_OF_EMPTY_LINE = 4;
 const COST_OF_DOUBLE_WIDTH = 80;
-
-const isWritten = (gap) => gap.skip !== null;
 
 /** A line a little too long costs less than a poor break: the formula then shrinks. */
 const fitCost = (share) =>
@@ -70,7 +68,7 @@ function singleLine({marks, width, ascent, descent}) {
 }
 
 /** A picture of the run, sized by its ink. Only what can't break is wider than maxWidth. */
-export function stackLines(run, {maxWidth, fontSize}) {
+export function pictureOfRun(run, {maxWidth, fontSize}) {
   const breaks =
     run.width > maxWidth
       ? chooseBreaks(run, maxWidth, fontSize)

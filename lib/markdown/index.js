@@ -1,0 +1,5 @@
+export {escapeMarkdown} from './escape';
+export {parseInlines, parseMarkdown, plainText} from './read';
+export {listLabelAt} from './rules/list-items';
+export {writeMarkdown} from './write';
+export {writeInlines} from './write-inlines';

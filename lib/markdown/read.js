@@ -1,0 +1,171 @@
+import {hideBars, showBars} from './rules/maths';
+import {tokenizer} from './tokenizer';
+
+const textNode = (text) => ({type: 'text', text: showBars(text)});
+
+const INLINE_LEAVES = {
+  text: ({content}) => textNode(content),
+  text_special: ({content}) => textNode(content),
+  softbreak: () => textNode('\n'),
+  hardbreak: () => ({type: 'break'}),
+  code_inline: ({content}) => ({type: 'code', text: showBars(content)}),
+  math: ({meta}) => ({
+    type: 'math',
+    latex: showBars(meta.latex),
+    display: meta.display,
+  }),
+  image: (token) => ({
+    type: 'image',
+    source: token.attrGet('src'),
+    alt: plainText(inlinesOf(token)),
+  }),
+};
+
+const INLINE_SPANS = {
+  strong: 'strong',
+  em: 'emphasis',
+  s: 'strike',
+  link: 'link',
+};
+
+function appendLeaf(siblings, node) {
+  const last = siblings[siblings.length - 1];
+  if (node.type === 'text' && last?.type === 'text') {
+    last.text += node.text;
+  } else if (node.text !== '') {
+    siblings.push(node);
+  }
+}
+
+function inlinesOf({children: tokens}) {
+  const open = [{children: []}];
+  for (const token of tokens ?? []) {
+    const {children} = open[open.length - 1];
+    if (INLINE_LEAVES[token.type]) {
+      appendLeaf(children, INLINE_LEAVES[token.type](token));
+      continue;
+    }
+    const [name, edge] = token.type.split('_');
+    const type = INLINE_SPANS[name];
+    if (edge === 'open') {
+      const span = {
+        type,
+        ...(type === 'link' && {href: token.attrGet('href')}),
+        children: [],
+      };
+      children.push(span);
+      open.push(span);
+    } else if (open.length > 1) {
+      open.pop();
+    }
+  }
+  return open[0].children;
+}
+
+/** Nests the flat tokens: each opening token gets those up to its partner as `inner`. */
+function nest(tokens) {
+  const open = [[]];
+  for (const token of tokens) {
+    if (token.nesting < 0) {
+      open.pop();
+      continue;
+    }
+    const branch = {token, inner: []};
+    open[open.length - 1].push(branch);
+    if (token.nesting > 0) {
+      open.push(branch.inner);
+    }
+  }
+  return open[0];
+}
+
+const contentOf = ({inner}) => inlinesOf(inner[0].token);
+
+function tableOf({inner: sections}) {
+  const [header, ...rows] = sections
+    .flatMap(({inner}) => inner)
+    .map(({inner}) => inner);
+  return {
+    type: 'table',
+    align: header.map(
+      ({token}) => token.attrGet('style')?.split(':')[1] ?? null,
+    ),
+    header: header.map(contentOf),
+    rows: rows.map((cells) => cells.map(contentOf)),
+  };
+}
+
+const BLOCKS = {
+  paragraph_open: (branch) => ({
+    type: 'paragraph',
+    children: contentOf(branch),
+  }),
+  heading_open: (branch) => ({
+    type: 'heading',
+    level: Number(branch.token.tag[1]),
+    children: contentOf(branch),
+  }),
+  item_open: ({token, inner}) => ({
+    type: 'list',
+    items: [{label: token.info, blocks: blocksOf(inner)}],
+  }),
+  blockquote_open: ({inner}) => ({type: 'quote', blocks: blocksOf(inner)}),
+  fence: ({token}) => ({
+    type: 'codeBlock',
+    language: token.info.trim(),
+    text: showBars(token.content).replace(/\n$/, ''),
+  }),
+  math_block: ({token}) => ({
+    type: 'mathBlock',
+    latex: showBars(token.content),
+  }),
+  hr: () => ({type: 'rule'}),
+  table_open: tableOf,
+};
+
+function blocksOf(branches) {
+  const blocks = [];
+  for (const branch of branches) {
+    const block = BLOCKS[branch.token.type](branch);
+    const last = blocks[blocks.length - 1];
+    if (block.type === 'list' && last?.type === 'list') {
+      last.items.push(...block.items);
+    } else {
+      blocks.push(block);
+    }
+  }
+  return blocks;
+}
+
+export const parseMarkdown = (text) =>
+  blocksOf(nest(tokenizer.parse(hideBars(text), {})));
+
+export const parseInlines = (text) =>
+  inlinesOf(tokenizer.parseInline(text, {})[0]);
+
+const PLAIN_BLOCKS = {
+  paragraph: ({children}) => plainText(children),
+  heading: ({children}) => plainText(children),
+  list: ({items}) =>
+    items.map(({label, blocks}) => `${label} ${plainText(blocks)}`).join('\n'),
+  quote: ({blocks}) => plainText(blocks),
+  codeBlock: ({text}) => text,
+  mathBlock: ({latex}) => latex,
+  rule: () => '',
+  table: ({header, rows}) =>
+    [header, ...rows]
+      .map((cells) => cells.map(plainText).join('\t'))
+      .join('\n'),
+};
+
+const plainInline = (node) =>
+  node.children
+    ? plainText(node.children)
+    : (node.text ?? node.latex ?? node.alt ?? '\n');
+
+/** The words of some blocks or inlines, with maths as its LaTeX. */
+export function plainText(nodes) {
+  return PLAIN_BLOCKS[nodes[0]?.type]
+    ? nodes.map((block) => PLAIN_BLOCKS[block.type](block)).join('\n')
+    : nodes.map(plainInline).join('');
+}
