@@ -23,3 +23,4 @@ export {
   substitute,
   symbolLatex,
 } from './expression';
+export {parseFormula} from './meaning';

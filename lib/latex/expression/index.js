@@ -1,6 +1,7 @@
 export * as build from './build';
 export {COMMAND_LETTERS, symbolLatex} from './names';
 export {printExpression} from './print';
+export {join as joinLatex, script} from './print-parts';
 export {
   findNode,
   freeSymbols,

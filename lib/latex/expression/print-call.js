@@ -1,11 +1,6 @@
+import {functionNamed} from '../../numbers';
 import {printExpression, printAsBase, printAsFactor} from './print';
 import {bracket, join, script} from './print-parts';
-
-const TEX_OPERATORS = new Set(
-  `sin cos tan cot sec csc arcsin arccos arctan sinh cosh tanh coth ln log exp
-  det gcd max min arg`.split(/\s+/),
-);
-const WRITTEN_NAMES = {re: 'Re', im: 'Im', perm: 'nPr'};
 
 const between = (open, close) => (inner) =>
   bracket(printExpression(inner), open, close);
@@ -20,6 +15,7 @@ const NOTATIONS = {
   floor: between('\\lfloor', '\\rfloor'),
   ceil: between('\\lceil', '\\rceil'),
   factorial: (operand) => `${printAsBase(operand)}!`,
+  doubleFactorial: (operand) => `${printAsBase(operand)}!!`,
   transpose: (operand) => `${printAsBase(operand)}^{\\top}`,
   binom: (top, bottom) =>
     `\\binom{${printExpression(top)}}{${printExpression(bottom)}}`,
@@ -50,20 +46,14 @@ function standsBare(node) {
   return node.type === 'number' || isLetter(node) || node.name === 'abs';
 }
 
-function nameLatex(name) {
-  if (name === 'gamma') return '\\Gamma';
-  return TEX_OPERATORS.has(name)
-    ? `\\${name}`
-    : `\\operatorname{${WRITTEN_NAMES[name] ?? name}}`;
-}
-
 /** `isFollowed` says that a factor comes next, which a bare argument would take in. */
 export function printCall(node, {power = '', isFollowed = false} = {}) {
   if (hasNotation(node)) return NOTATIONS[node.name](...node.args);
   const hasBase = node.name === 'log' && node.args.length === 2;
   const args = hasBase ? [node.args[0]] : node.args;
   const base = hasBase ? `_{${printExpression(node.args[1])}}` : '';
-  const head = nameLatex(node.name) + base + (power && script('^', power));
+  const head =
+    functionNamed(node.name).command + base + (power && script('^', power));
   const written = args.map((arg) => printExpression(arg)).join(',');
   const isBare =
     !isFollowed &&

@@ -145,6 +145,13 @@ function printLimit({variable, side, args: [body, target]}) {
   return `\\lim_{${approach}${sideMark}}${printAsTerm(body)}`;
 }
 
+function printApplication({name, order, indexed, args}) {
+  const written = printEach(args).join(',');
+  return indexed
+    ? symbolLatex(name) + script('_', written)
+    : symbolLatex(name) + "'".repeat(order) + bracket(written);
+}
+
 function printPiecewise({args}) {
   const cells = printEach(args);
   const rows = [];
@@ -173,8 +180,7 @@ const PRINTERS = {
   div: ({args}) => `\\frac{${printEach(args).join('}{')}}`,
   pow: printPower,
   call: printCall,
-  apply: ({name, order, args}) =>
-    symbolLatex(name) + "'".repeat(order) + bracket(printEach(args).join(',')),
+  apply: printApplication,
   degrees: ({args}) => `${printAsBase(args[0])}^{\\circ}`,
   percent: ({args}) => `${printAsBase(args[0])}\\%`,
   polar: ({args}) =>

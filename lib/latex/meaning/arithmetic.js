@@ -1,0 +1,198 @@
+import {build, findNode} from '../expression';
+import {readFactor} from './factors';
+import {argumentPieces, piecesOf} from './gather';
+import {joinAtCommas} from './numerals';
+import {hasKind, place, startsOperand} from './piece';
+import {Trouble, forDisplay} from './trouble';
+import {readUnit} from './units';
+
+// Every walk of an expression recurses, so none may nest deeper than this.
+const MAX_NESTING = 200;
+// These come before their coefficient: 3+j4.
+const LEADING_CONSTANTS = new Set(['i', 'j', 'pi']);
+
+export const cursorOver = (pieces, context) => ({pieces, at: 0, context});
+
+/** Places a node from `first` to the last piece that was read. */
+export const placeFrom = (node, first, cursor) =>
+  place(node, first, cursor.pieces[cursor.at - 1]);
+
+export function descend(context, piece) {
+  if (++context.depth > MAX_NESTING) throw forDisplay(piece);
+}
+
+/** Reads any signs, and then what `read` reads. */
+export function readSigned(cursor, read) {
+  const sign = cursor.pieces[cursor.at];
+  if (sign?.kind !== 'sign') return read(cursor);
+  const from = cursor.at;
+  while (cursor.pieces[cursor.at]?.kind === 'sign') cursor.at++;
+  if (cursor.at - from > 2) throw forDisplay(sign);
+  return cursor.pieces.slice(from, cursor.at).reduceRight((operand, piece) => {
+    if (piece.text === '+') return operand;
+    const signed =
+      piece.text === '-'
+        ? build.neg(operand)
+        : {type: 'plusMinus', sign: piece.text, args: [operand]};
+    return placeFrom(signed, piece, cursor);
+  }, read(cursor));
+}
+
+/** Refuses `2\,3`, and `x2` or `3x10^2`, where a script or a sign was lost. */
+export function checkAdjacent(before, piece) {
+  if (piece.kind !== 'number' || before.scripts) return;
+  const isAfterLetter =
+    before.kind === 'letter' &&
+    !LEADING_CONSTANTS.has(before.text) &&
+    (!piece.scripts || (/^x$/i.test(before.text) && piece.text === '10'));
+  if (isAfterLetter || before.kind === 'number') {
+    throw forDisplay({start: before.start, end: piece.end});
+  }
+}
+
+/** Factors side by side, and the unit after them. */
+function readRun(cursor) {
+  const {pieces} = cursor;
+  const first = pieces[cursor.at];
+  const factors = [readSigned(cursor, readFactor)];
+  let last = pieces[cursor.at - 1];
+  let unit = null;
+  while (startsOperand(pieces[cursor.at])) {
+    unit = readUnit(cursor, factors);
+    if (unit) break;
+    if (startsPhase(cursor)) {
+      const modulus = productOf(factors.splice(0), first, last);
+      cursor.at++;
+      const args = [modulus, readSigned(cursor, readFactor)];
+      if (pieces[cursor.at]?.text === '/') throw forDisplay(pieces[cursor.at]);
+      factors.push(placeFrom({type: 'polar', args}, first, cursor));
+    } else {
+      checkAdjacent(last, pieces[cursor.at]);
+      factors.push(readFactor(cursor));
+    }
+    last = pieces[cursor.at - 1];
+  }
+  return {factors, first, last, unit};
+}
+
+/** After a factor, ∠ starts a phasor's angle unless points or ∠1, ∠2 follow. */
+function startsPhase({pieces, at}) {
+  if (pieces[at].kind !== 'angle') return false;
+  const next = pieces[at + 1];
+  if (next?.kind === 'number')
+    return Boolean(next.scripts) || !/^[1-9]$/.test(next.text);
+  return next?.kind !== 'letter' || /^(theta|phi|varphi|pi)$/.test(next.text);
+}
+
+export function productOf(factors, first, last, sign) {
+  if (factors.length === 1) return factors[0];
+  const product = place({type: 'mul', args: factors}, first, last);
+  if (sign) product.sign = sign;
+  return product;
+}
+
+const isArray = ({type}) => type === 'matrix' || type === 'tuple';
+
+/** A product of matrices stays whole beside a dot or a cross. */
+function factorsBesideSign({factors, first, last}) {
+  const staysWhole =
+    factors.length > 1 &&
+    factors.filter((factor) => findNode(factor, isArray)).length > 1;
+  return staysWhole ? [productOf(factors, first, last)] : factors;
+}
+
+function quotientOf(dividend, operator, before, run) {
+  // 1/2x is half of x to some and one over 2x to others.
+  const isDisputed =
+    before.kind === 'number' &&
+    run.factors.length > 1 &&
+    run.factors[0].type === 'number';
+  if (isDisputed) throw forDisplay({start: before.start, end: run.last.end});
+  const divisor = productOf(run.factors, run.first, run.last);
+  return operator.text === 'mod'
+    ? build.call('mod', dividend, divisor)
+    : build.div(dividend, divisor);
+}
+
+const joinsFactors = (piece) =>
+  piece?.kind === 'times' || piece?.kind === 'divide';
+
+/** A product or quotient. Factors side by side bind tighter than any sign. */
+export function readTerm(cursor) {
+  const {pieces, context} = cursor;
+  const {depth} = context;
+  let run = readRun(cursor);
+  const {first} = run;
+  let factors = joinsFactors(pieces[cursor.at])
+    ? factorsBesideSign(run)
+    : run.factors;
+  let sign = null;
+  let isRatio = false;
+  while (joinsFactors(pieces[cursor.at])) {
+    const operator = pieces[cursor.at++];
+    const before = run.last;
+    // a:b:c is a ratio of three parts, not two divisions.
+    if (run.unit || (isRatio && operator.text === ':'))
+      throw forDisplay(operator);
+    isRatio = operator.text === ':';
+    run = readRun(cursor);
+    if (operator.kind === 'divide') {
+      descend(context, operator);
+      const dividend = productOf(factors, first, before, sign);
+      factors = [
+        place(quotientOf(dividend, operator, before, run), first, run.last),
+      ];
+      sign = null;
+    } else {
+      if (sign && sign !== operator.text) {
+        descend(context, operator);
+        factors = [productOf(factors, first, before, sign)];
+      }
+      sign = operator.text;
+      factors.push(...factorsBesideSign(run));
+    }
+  }
+  context.depth = depth;
+  const term = productOf(factors, first, run.last, sign);
+  if (!run.unit) return term;
+  return placeFrom({type: 'unit', unit: run.unit, args: [term]}, first, cursor);
+}
+
+export function readSum(cursor) {
+  const {pieces} = cursor;
+  const first = pieces[cursor.at];
+  const term = readSigned(cursor, readTerm);
+  if (pieces[cursor.at]?.kind !== 'sign') return term;
+  const args = [term];
+  while (pieces[cursor.at]?.kind === 'sign') {
+    args.push(readSigned(cursor, readTerm));
+  }
+  return placeFrom({type: 'add', args}, first, cursor);
+}
+
+/** Reads pieces, at least one, that hold a single value and so no list. */
+export function readValue(pieces, context) {
+  const hasCommas = pieces.length > 2 && hasKind(pieces, 'separator');
+  const cursor = cursorOver(
+    hasCommas ? joinAtCommas(pieces, context) : pieces,
+    context,
+  );
+  const value = readSum(cursor);
+  if (cursor.at < cursor.pieces.length)
+    throw forDisplay(cursor.pieces[cursor.at]);
+  return value;
+}
+
+export const readArgument = (argument, owner, context) =>
+  readValue(argumentPieces(argument, owner), context);
+
+/** A script that is no value, as in x^* or e^-, is a mark and not a slip. */
+export function readScript(nodes, context) {
+  try {
+    const pieces = piecesOf(nodes);
+    if (pieces.length === 0) throw forDisplay(nodes[0]);
+    return readValue(pieces, context);
+  } catch (error) {
+    throw error instanceof Trouble ? forDisplay(error.range) : error;
+  }
+}

@@ -1,0 +1,112 @@
+import {build, findNode} from '../expression';
+import {readValue} from './arithmetic';
+import {leadingPoints} from './names';
+import {isCommaInDigits} from './numerals';
+import {hasKind, place, splitAt} from './piece';
+import {applySuperscript, raise} from './powers';
+import {readMatrix} from './tables';
+import {forDisplay} from './trouble';
+
+/** The values between a bracket's commas, or between its semicolons. */
+export function readItems(bracket, context) {
+  const {body} = bracket;
+  const mark = body.some(({text}) => text === ';') ? ';' : ',';
+  return splitAt(body, ({text}) => text === mark).map((item) => {
+    if (item.length === 0) throw forDisplay(bracket);
+    return readValue(item, context);
+  });
+}
+
+/** Tells the point (1,5) from the decimals in (1,5+x) and (1,5)^2. */
+function holdsList({body, scripts}, context) {
+  const separators = body.filter(({kind}) => kind === 'separator');
+  if (separators.length === 0) return false;
+  const couldBeDecimal = body.every(
+    ({kind}, at) => kind !== 'separator' || isCommaInDigits(body, at),
+  );
+  const isWorkedOn =
+    /^\d$/.test(scripts?.sup?.[0].name) ||
+    body.slice(1).some(({kind}) => /sign|times|divide/.test(kind));
+  return !couldBeDecimal || !(isWorkedOn || context.hasDecimalCommas);
+}
+
+const isInfinite = ({name}) => name === 'infty';
+
+function readTuple(bracket, context) {
+  const tuple = {type: 'tuple', args: readItems(bracket, context)};
+  const isInterval =
+    (bracket.text === '[' && tuple.args.length === 2) ||
+    findNode(tuple, isInfinite);
+  if (isInterval) throw forDisplay(bracket);
+  return tuple;
+}
+
+function readGrouping(bracket, context) {
+  return holdsList(bracket, context)
+    ? readTuple(bracket, context)
+    : readValue(bracket.body, context);
+}
+
+/** Braces group only around other brackets. Otherwise they make a set. */
+function readBraces(bracket, context) {
+  const {body} = bracket;
+  const groups = hasKind(body, 'bracket') || hasKind(body.slice(1), 'sign');
+  if (!groups || hasKind(body, 'separator')) throw forDisplay(bracket.node);
+  return readValue(body, context);
+}
+
+/** An absolute value, a determinant, or the length of the segment |AB|. */
+function readBars({body}, context) {
+  const points = body.length === 2 ? leadingPoints(body) : [];
+  if (points.length === 2 && !context.variables.includes(points[0])) {
+    return build.symbol(`length:${points.join('')}`);
+  }
+  const inner = readValue(body, context);
+  const isSquare = inner.type === 'matrix' && inner.rows === inner.columns;
+  return build.call(isSquare ? 'det' : 'abs', inner);
+}
+
+function readEnclosingFunction({text, body}, context) {
+  return build.call(text, readValue(body, context));
+}
+
+const READERS = {
+  '(': readGrouping,
+  '[': readGrouping,
+  '{': readBraces,
+  abs: readBars,
+  norm: readEnclosingFunction,
+  floor: readEnclosingFunction,
+  ceil: readEnclosingFunction,
+};
+
+function readContents(bracket, context) {
+  const {body, text, close} = bracket;
+  if (body.length === 0 || close !== text) throw forDisplay(bracket);
+  const isGrid =
+    body.length === 1 &&
+    body[0].kind === 'table' &&
+    /^(array|(small)?matrix)$/.test(body[0].text);
+  if (!isGrid || body[0].scripts || text === '{')
+    return READERS[text](bracket, context);
+  const matrix = readMatrix(body[0], context);
+  if (text === 'abs') return build.call('det', matrix);
+  return /[([]/.test(text) ? place(matrix, bracket) : build.call(text, matrix);
+}
+
+export function readBracket(bracket, cursor) {
+  const {scripts} = bracket;
+  const inner = readContents(bracket, cursor.context);
+  inner.start ??= bracket.start;
+  inner.end ??= scripts?.start ?? bracket.end;
+  if (!scripts?.primes || scripts.sub || inner.type === 'matrix') {
+    return raise(inner, bracket, cursor);
+  }
+  const derivative = {
+    type: 'derivative',
+    variable: null,
+    order: scripts.primes,
+    args: [inner],
+  };
+  return applySuperscript(place(derivative, bracket), bracket, cursor.context);
+}

@@ -1,0 +1,151 @@
+import {functionSpelled} from '../../numbers';
+import {build, findNode, freeSymbols, isConstantName} from '../expression';
+import {
+  checkAdjacent,
+  placeFrom,
+  productOf,
+  readScript,
+  readSigned,
+  readValue,
+} from './arithmetic';
+import {readBracket, readItems} from './brackets';
+import {readFactor} from './factors';
+import {hasKind, isPlain, place, startsOperand} from './piece';
+import {applySuperscript, isDegreeSign, raise} from './powers';
+import {forDisplay} from './trouble';
+
+const isConstant = (node) => freeSymbols(node).every(isConstantName);
+
+const isFunctionOfItsOwn = ({type, args}) =>
+  type === 'call' ||
+  type === 'apply' ||
+  type === 'derivative' ||
+  (type === 'pow' && args[0].name === 'e');
+
+const mayJoinArgument = (piece) =>
+  startsOperand(piece) &&
+  !/function|operator|words|table|angle/.test(piece.kind);
+
+/** In sin x(1+x), the x is no function of what follows it. */
+function readArgumentFactor(cursor) {
+  const {pieces, at, context} = cursor;
+  const isLetterBeforeBracket =
+    pieces[at]?.kind === 'letter' &&
+    pieces[at + 1]?.kind === 'bracket' &&
+    !/^([fgh]|Gamma)$/.test(pieces[at].text) &&
+    !context.functions.includes(pieces[at].text);
+  if (!isLetterBeforeBracket) return readFactor(cursor);
+  cursor.at++;
+  return readValue([pieces[at]], context);
+}
+
+/** The 2x of sin 2x cos x: factors side by side, up to the next function. */
+function readBareArgument(cursor) {
+  const {pieces} = cursor;
+  const first = pieces[cursor.at];
+  const factors = [readArgumentFactor(cursor)];
+  const isClosed = first.kind === 'bracket' || first.kind === 'table';
+  while (
+    !isClosed &&
+    mayJoinArgument(pieces[cursor.at]) &&
+    factors.at(-1).type !== 'degrees'
+  ) {
+    const {at} = cursor;
+    const piece = pieces[at];
+    checkAdjacent(pieces[at - 1], piece);
+    const factor = readArgumentFactor(cursor);
+    const hasVariable = !factors.every(isConstant);
+    if (
+      findNode(factor, isFunctionOfItsOwn) &&
+      (hasVariable || !isConstant(factor))
+    ) {
+      // Kept, so that the factor is read once however deeply such calls nest.
+      cursor.pieces[at] = {
+        ...piece,
+        kind: 'read',
+        value: factor,
+        after: cursor.at,
+      };
+      cursor.at = at;
+      break;
+    }
+    // Nothing says whether cos x(1+x) ends at the x.
+    if (hasVariable && /bracket|fraction/.test(piece.kind))
+      throw forDisplay(piece);
+    factors.push(factor);
+  }
+  return productOf(factors, first, pieces[cursor.at - 1]);
+}
+
+/** sin π/6 is the sine of π/6, but cos θ/2 could be either. */
+function readSlashedAngle(angle, cursor) {
+  const slash = cursor.pieces[cursor.at];
+  if (slash?.text !== '/' || !isPlain(cursor.pieces[cursor.at + 1], 'number'))
+    return angle;
+  if (angle.type === 'degrees') return angle;
+  if (!freeSymbols(angle).includes('pi')) throw forDisplay(slash);
+  cursor.at++;
+  return placeFrom(build.div(angle, readFactor(cursor)), angle, cursor);
+}
+
+const enclosesArguments = (piece) =>
+  piece?.kind === 'bracket' &&
+  /[([{]/.test(piece.text) &&
+  !isDegreeSign(piece.scripts?.sup);
+
+/** Books mean ln((x+1)²) and sin((n+1)x) where programs mean the other reading. */
+function isDisputed(row, bracket, next) {
+  if (!hasKind(bracket.body.slice(1), 'sign')) return false;
+  if (row.name === 'ln' || row.name === 'log') return Boolean(bracket.scripts);
+  const counts = bracket.body.some(({text}) => /^[kmn]$/.test(text));
+  return (
+    counts && isPlain(next, 'letter') && /^(x|t|theta|pi)$/.test(next.text)
+  );
+}
+
+function readBracketedArguments(row, cursor) {
+  const bracket = cursor.pieces[cursor.at++];
+  if (isDisputed(row, bracket, cursor.pieces[cursor.at]))
+    throw forDisplay(bracket);
+  const {body} = bracket;
+  if (body.length === 0) throw forDisplay(bracket);
+  if (body[0].kind === 'table')
+    return [readBracket({...bracket, scripts: null}, cursor)];
+  // A logarithm's base is its subscript, so a comma in its bracket is a decimal mark.
+  const takesList = row.arity[1] > 1 && row.name !== 'log';
+  return takesList
+    ? readItems(bracket, cursor.context)
+    : [readValue(body, cursor.context)];
+}
+
+const isMinusOne = ({type, args}) => type === 'neg' && args[0].value === 1;
+
+export function readFunction(piece, cursor) {
+  const {context} = cursor;
+  const row = functionSpelled(piece.text);
+  const {sub, sup, primes} = piece.scripts ?? {};
+  const next = cursor.pieces[cursor.at];
+  const hasArgument = startsOperand(next) || next?.kind === 'sign';
+  if (!hasArgument || primes > 0 || (sub && row.name !== 'log'))
+    throw forDisplay(piece);
+  const isInverse = sup && isMinusOne(readScript(sup, context));
+  if (isInverse && !row.inverse) throw forDisplay(piece);
+
+  const isBracketed = enclosesArguments(next);
+  const args = isBracketed
+    ? readBracketedArguments(row, cursor)
+    : [readSigned(cursor, readBareArgument)];
+  if (!isBracketed && row.inverse) args[0] = readSlashedAngle(args[0], cursor);
+  if (sub) args.push(readScript(sub, context));
+  const [least, most] = row.arity;
+  if (args.length < least || args.length > most) {
+    throw forDisplay(piece);
+  }
+
+  const name = isInverse ? row.inverse : row.name;
+  let call = placeFrom({type: 'call', name, args}, piece, cursor);
+  if (isBracketed && next.scripts)
+    place(call, piece, {end: next.scripts.start});
+  if (!isInverse) call = applySuperscript(call, piece, context);
+  return isBracketed ? raise(call, next, cursor) : call;
+}

@@ -1,0 +1,131 @@
+import {isLoneLabel, undecorated} from './decorations';
+import {isCommaInDigits, joinAtCommas} from './numerals';
+import {
+  endsOperand,
+  hasKind,
+  isRoundBracket,
+  splitAt,
+  startsOperand,
+} from './piece';
+import {forDisplay} from './trouble';
+import {isUnitName} from './unit-names';
+import {LINK_WORDS, WIDE_GAP} from './vocabulary';
+
+const isRelation = ({kind}) => kind === 'relation' || kind === 'member';
+const isSeparator = ({kind}) => kind === 'separator';
+const isListMark = (link) => link === ',' || link === ';';
+
+/** Tells x=1,5 (a decimal) from a>1,0<b<1 and 200,300,500 (lists). */
+function settleCommas(row, context) {
+  const commaAt = row.findIndex((_, at) => isCommaInDigits(row, at));
+  if (commaAt === -1) return row;
+  const parts = splitAt(row, isSeparator).filter((part) => part.length > 0);
+  if (parts.every((part) => part.some(isRelation))) return row;
+  const isLoneNumber = (part) =>
+    part.length === 1 && /^(0|[1-9]\d*)$/.test(part[0].text);
+  const isSeries =
+    isCommaInDigits(row, commaAt + 2) &&
+    parts.slice(1).every(isLoneNumber) &&
+    (isLoneNumber(parts[0]) || parts[1][0].text.length !== 3);
+  return isSeries ? row : joinAtCommas(row, context);
+}
+
+/** How words join the statements around them, or null if they name a quantity or a unit. */
+function linkOf(row, at) {
+  const {text} = row[at];
+  const bare = text.toLowerCase().replace(/^[\s,.;:]+|[\s,.;:]+$/g, '');
+  if (LINK_WORDS.has(bare)) return LINK_WORDS.get(bare);
+  const isProse = /[ :,]/.test(text) && !text.split(/[ /,]+/).some(isUnitName);
+  const touchesMaths = endsOperand(row[at - 1]) || startsOperand(row[at + 1]);
+  const isUnitPlace = endsOperand(row[at - 1]) && !startsOperand(row[at + 1]);
+  return (isProse || (!isUnitPlace && /[ :,]|[^ -~]/.test(text))) &&
+    touchesMaths
+    ? 'and'
+    : null;
+}
+
+function hasRelationAhead(row, from) {
+  for (let at = from; at < row.length && !isSeparator(row[at]); at++) {
+    if (isRelation(row[at])) return true;
+  }
+  return false;
+}
+
+/** Whether the wide gap before `row[at]` parts two statements. */
+function gapParts(row, at, clause) {
+  const piece = row[at];
+  const mayStart = startsOperand(piece) || piece.kind === 'sign';
+  if (!mayStart || piece.kind === 'words' || !endsOperand(clause.pieces.at(-1)))
+    return false;
+  // Recognisers also put wide gaps before brackets and signs inside a formula.
+  const mayContinue = piece.kind === 'bracket' || piece.kind === 'sign';
+  if (clause.hasRelation && hasRelationAhead(row, at)) {
+    if (mayContinue) throw forDisplay(piece);
+    return true;
+  }
+  return false;
+}
+
+/** The (p>0) that ends y²=2px(p>0), as opposed to the event in P(X>0). */
+function isSideCondition(row, at) {
+  const next = row[at + 1];
+  return (
+    isRoundBracket(row[at]) &&
+    !row[at].scripts &&
+    row[at].body.some(isRelation) &&
+    !/^(P|r|mathbb)$/.test(row[at - 1]?.text) &&
+    (!next || isSeparator(next) || next.kind === 'point')
+  );
+}
+
+function split(written, context) {
+  const row = hasKind(written, 'separator')
+    ? settleCommas(written, context)
+    : written;
+  const clauses = [];
+  let clause;
+  const open = (link, mark) => {
+    clause = {pieces: [], link, mark, hasRelation: false};
+    clauses.push(clause);
+  };
+  open(null, null);
+  row.forEach((piece, at) => {
+    const {kind} = piece;
+    const link =
+      kind === 'words' ? linkOf(row, at) : kind === 'separator' && piece.text;
+    if (link) open(link, piece);
+    else if (kind === 'bracket' && isSideCondition(row, at)) {
+      clauses.push(...split(piece.body, context));
+      open(null, null);
+    } else {
+      if (piece.gap >= WIDE_GAP && gapParts(row, at, clause)) open(',', piece);
+      clause.pieces.push(piece);
+      clause.hasRelation ||= isRelation(piece);
+    }
+  });
+  return clauses;
+}
+
+/** Words and arrows join whole statements. Between values they are operations. */
+function checkLinks(clauses) {
+  clauses.forEach((clause, at) => {
+    if (!clause.link || isListMark(clause.link)) return;
+    const before = clauses[at - 1];
+    const isValue = ({pieces, hasRelation}) =>
+      pieces.length > 0 && !hasRelation && !hasKind(pieces, 'table');
+    const onlyLeads = before.pieces.length === 0 && clause.link === 'then';
+    if (isValue(before) || (isValue(clause) && !onlyLeads))
+      throw forDisplay(clause.mark);
+  });
+}
+
+/** The statements of a row, each `{pieces, link}` with what joins it to the one before. */
+export function clausesOf(row, context) {
+  const clauses = split(row, context);
+  clauses.forEach((clause, at) => {
+    clause.pieces =
+      at > 0 && isLoneLabel(clause.pieces) ? [] : undecorated(clause.pieces);
+  });
+  checkLinks(clauses);
+  return clauses;
+}

@@ -1,0 +1,106 @@
+// What is written around a statement and is no part of it.
+
+import {contentOf} from '../syntax';
+import {flatten} from './flatten';
+import {
+  endsOperand,
+  hasKind,
+  isPlain,
+  isRoundBracket,
+  startsOperand,
+} from './piece';
+import {forDisplay} from './trouble';
+import {WIDE_GAP} from './vocabulary';
+
+const LABEL = /^(\d{1,3}(\.\d+)?[a-z]?|[a-h]|[ivx]{2,4}|i|[IVX]{1,4}|(cdot)+)$/;
+const WORD_GAP = 5;
+
+const isLabel = (piece) =>
+  isRoundBracket(piece) &&
+  !piece.scripts &&
+  LABEL.test(
+    piece.body.map(({text, scripts}) => (scripts ? '?' : text)).join(''),
+  );
+
+function isBlank(piece) {
+  if (piece.kind === 'bracket') return piece.body.every(isBlank);
+  if (piece.kind === 'accent' && piece.text === 'underline') {
+    return flatten(contentOf(piece.node.args[0])).every(isBlank);
+  }
+  return piece.kind === 'blank';
+}
+
+const isLeader = (piece) => piece?.kind === 'dots' || piece?.kind === 'point';
+
+/** `\qquad(1)` or `\cdots(1)` at the end. */
+function dropEquationNumber(pieces) {
+  const last = pieces.at(-1);
+  const before = pieces.at(-2);
+  if (!before || !isLabel(last)) return;
+  if (isLeader(before) || (last.gap >= WIDE_GAP && endsOperand(before))) {
+    pieces.pop();
+    while (isLeader(pieces.at(-1))) pieces.pop();
+    return;
+  }
+  // With its gap lost, the (7) of V=πr^3(7) could be a label or a factor.
+  const isDoubtful =
+    last.body[0].kind === 'number' &&
+    hasKind(pieces, 'relation') &&
+    endsOperand(before) &&
+    (last.gap >= WORD_GAP || (before.kind === 'letter' && before.scripts?.sup));
+  if (isDoubtful) throw forDisplay(last);
+}
+
+/** A closing `=`, `=?` or `=(\quad)` asks for the value. */
+function dropQuestion(pieces) {
+  let at = pieces.length - 1;
+  while (at > 0 && isBlank(pieces[at])) at--;
+  if (at > 0 && /^(=|approx)$/.test(pieces[at].text)) pieces.length = at;
+}
+
+/** The C: of C: y²=4x, which names a curve and is no ratio. */
+function curveNameLength(pieces) {
+  const colonAt = pieces.findIndex(({text}) => text === ':');
+  if (colonAt < 1 || colonAt > 2) return 0;
+  const rest = pieces.slice(colonAt + 1);
+  const isName = pieces
+    .slice(0, colonAt)
+    .every(({kind, text}) => kind === 'letter' && /^([A-Z]|l|ell)$/.test(text));
+  const equalsAt = rest.findIndex(({kind}) => kind === 'relation');
+  const isEquation =
+    equalsAt > 1 || (equalsAt === 1 && /^([xyz]|rho|div)$/.test(rest[0].text));
+  return isName && isEquation && !rest.some(({text}) => text === ':')
+    ? colonAt + 1
+    : 0;
+}
+
+/** How many pieces make up `(a)\ `, `1.\ ` or a curve's name at the start. */
+function itemLabelLength(pieces) {
+  const [first, second, third] = pieces;
+  const startsAfterGap = (piece) =>
+    piece?.gap >= WORD_GAP &&
+    (startsOperand(piece) || (piece.kind === 'sign' && piece.gap >= WIDE_GAP));
+  if (isLabel(first) && startsAfterGap(second)) return 1;
+  if (
+    isPlain(first, 'number') &&
+    second?.kind === 'point' &&
+    startsAfterGap(third)
+  )
+    return 2;
+  return curveNameLength(pieces);
+}
+
+/** A statement's own pieces. */
+export function undecorated(written) {
+  const pieces = written.slice(itemLabelLength(written));
+  // One full stop ends a sentence; several are an ellipsis.
+  if (pieces.at(-1)?.kind === 'point' && !isLeader(pieces.at(-2))) pieces.pop();
+  dropEquationNumber(pieces);
+  dropQuestion(pieces);
+  // A leading = continues the formula before this one.
+  if (pieces.length > 1 && /^(=|approx)$/.test(pieces[0].text)) pieces.shift();
+  return pieces;
+}
+
+export const isLoneLabel = (pieces) =>
+  pieces.length === 1 && pieces[0].gap >= WIDE_GAP && isLabel(pieces[0]);

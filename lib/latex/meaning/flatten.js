@@ -1,0 +1,264 @@
+import {functionSpelled} from '../../numbers';
+import {contentOf, parseSyntax} from '../syntax';
+import {createPiece, isPlain} from './piece';
+import {broken} from './trouble';
+import {
+  IGNORED,
+  SPACES,
+  TEXT_COMMANDS,
+  VOCABULARY,
+  WRAPPERS,
+} from './vocabulary';
+
+const INFIX_KINDS = new Map([
+  ['\\over', 'fraction'],
+  ['\\choose', 'binomial'],
+]);
+// Signs typed as two characters: the first, and what it makes of a following =.
+const BEFORE_EQUALS = new Map([
+  ['<', '<='],
+  ['>', '>='],
+  [':', '='],
+  ['\\not', '!='],
+]);
+const HAS_WORDS = /[a-z]{2}|[^ -~]/i;
+const WORD_GAP = SPACES.get('~');
+
+function push(row, kind, text, node) {
+  const piece = createPiece(kind, text, node);
+  piece.gap = row.gap;
+  piece.afterBlank = Boolean(node.lead);
+  piece.upright = row.upright;
+  row.gap = 0;
+  row.pieces.push(piece);
+  row.last = piece;
+  return piece;
+}
+
+function addKnown(row, {kind, text}, node) {
+  const {last} = row;
+  if (kind === 'number' && row.gap === 0 && isPlain(last, 'number')) {
+    last.text += text;
+    last.end = node.end;
+  } else if (text === '=' && BEFORE_EQUALS.has(last?.text)) {
+    last.kind = 'relation';
+    last.text = BEFORE_EQUALS.get(last.text);
+    last.end = node.end;
+  } else {
+    push(row, kind, text, node);
+  }
+}
+
+/** Braces and fonts don't show, so their contents join the row around them. */
+function addInside(row, wrapper, nodes, upright = row.upright) {
+  const count = row.pieces.length;
+  const outerUpright = row.upright;
+  row.upright = upright;
+  addNodes(row, nodes);
+  row.upright = outerUpright;
+  if (row.pieces.length === count + 1) {
+    row.last.start = wrapper.start;
+    row.last.end = wrapper.end;
+  }
+}
+
+/** Makes one invisible bracket of the pieces from `count` on. */
+function enclose(row, count, node) {
+  const body = row.pieces.splice(count);
+  push(row, 'open', '(', node);
+  row.pieces.push(...body);
+  push(row, 'close', '(', node);
+}
+
+function addGroup(row, group) {
+  if (!group.close) throw broken({start: group.start, end: group.start + 1});
+  const count = row.pieces.length;
+  const isArgument = row.last?.kind === 'function';
+  addInside(row, group, group.body);
+  if (group.body.length === 1 && group.body[0].name === ',') {
+    row.last.isBraced = true;
+  } else if (isArgument && group.body.some(isSign)) {
+    enclose(row, count, group);
+  }
+}
+
+function isSign({name}) {
+  return name === '+' || name === '-';
+}
+
+function addText(row, node) {
+  const written = (node.args[0].text ?? '').replace(/~|\\[ ,;]/g, ' ');
+  const text = written.trim().replace(/\s+/g, ' ');
+  if (/^\s/.test(written)) row.gap += WORD_GAP;
+  if (HAS_WORDS.test(text)) {
+    push(row, 'words', text, node);
+  } else {
+    const {start, end} = node;
+    flatten(parseSyntax(text).body).forEach(({kind, text: sign, scripts}) => {
+      const piece = push(row, kind, sign, {start, end});
+      Object.assign(piece, {scripts, upright: true, isText: true});
+    });
+  }
+  if (/\S\s+$/.test(written)) row.gap += WORD_GAP;
+}
+
+function addOperatorName(row, node) {
+  const content = contentOf(node.args[0]);
+  const letters = flatten(content);
+  const word = letters.map(({text}) => text).join('');
+  if (functionSpelled(word)) push(row, 'function', word, node);
+  else if (word === 'lim' || word.length === 1) {
+    addInside(row, node, content, true);
+  } else push(row, 'other', word, node);
+  if (letters.length > 1) row.last.scripts = letters.at(-1).scripts;
+}
+
+function addOther(row, node) {
+  const {name} = node;
+  if (SPACES.has(name)) row.gap += SPACES.get(name);
+  else if (name === '\\mathrm') {
+    addInside(row, node, contentOf(node.args[0]), true);
+  } else if (name === '\\rm') row.upright = true;
+  else if (name === '\\operatorname') addOperatorName(row, node);
+  else if (name === '\\\\') push(row, 'break', name, node);
+  else if (name === '}') throw broken(node);
+  else if (name === '\\prime' && row.last) scriptsOf(row.last).primes++;
+  else if (name === '\\mod') {
+    push(row, 'divide', 'mod', node);
+    addNodes(row, contentOf(node.args[0]));
+  } else if (TEXT_COMMANDS.has(name)) addText(row, node);
+  else if (WRAPPERS.has(name))
+    addInside(row, node, contentOf(node.args.at(-1)));
+  else if (functionSpelled(name.slice(1))) {
+    push(row, 'function', name.slice(1), node);
+  } else if (!IGNORED.has(name)) {
+    push(row, 'other', name, node).end = Math.min(
+      node.end,
+      node.start + name.length,
+    );
+  }
+}
+
+function addDelimiter(row, side, name, command) {
+  const known = VOCABULARY.get(name);
+  if (known?.kind === 'bar' || known?.kind === side) {
+    push(row, side, known.text, command);
+  } else if (name !== '.' && name !== '') push(row, 'other', name, command);
+}
+
+const holdsTable = (nodes) =>
+  nodes.some(
+    ({type, body}) =>
+      type === 'environment' || (type === 'group' && holdsTable(body)),
+  );
+
+function addFence(row, {open, close, left, body, right}) {
+  const visible = [open, close].filter((name) => name !== '.' && name !== '');
+  const isSystemBrace =
+    visible.length === 1 &&
+    VOCABULARY.get(visible[0])?.text === '{' &&
+    holdsTable(body);
+  if (!isSystemBrace) addDelimiter(row, 'open', open, left);
+  const count = row.pieces.length;
+  addNodes(row, body);
+  if (!isSystemBrace) addDelimiter(row, 'close', close, right);
+  else {
+    row.pieces.slice(count).forEach((piece) => {
+      piece.isBraced = piece.kind === 'table';
+    });
+  }
+}
+
+function scriptsOf(piece) {
+  piece.scripts ??= {sub: null, sup: null, primes: 0, start: piece.end};
+  return piece.scripts;
+}
+
+function scriptContent(script) {
+  if (script.type === 'missing' || script.close === '') {
+    throw broken({start: script.start - 1, end: script.end});
+  }
+  const content = contentOf(script);
+  const isWrapped = content.length === 1 && content[0].type === 'group';
+  return isWrapped ? scriptContent(content[0]) : content;
+}
+
+function attachScripts(piece, {sub, sup, primes, end}) {
+  const lower = sub ? scriptContent(sub) : [];
+  const upper = sup ? scriptContent(sup) : [];
+  if (primes + lower.length + upper.length === 0) return;
+  const scripts = scriptsOf(piece);
+  piece.end = end;
+  let count = 0;
+  while (upper[count]?.name === '\\prime') count++;
+  scripts.primes += primes + count;
+  if (upper[count]?.base === null && !upper[count].sup && !upper[count].sub) {
+    scripts.primes += upper[count++].primes;
+  }
+  if (lower.length > 0) scripts.sub = lower;
+  if (upper.length > count) scripts.sup = count ? upper.slice(count) : upper;
+}
+
+function addScripts(row, node) {
+  const count = row.pieces.length;
+  const endBefore = row.last?.end;
+  if (node.base) addNode(row, node.base);
+  const {last} = row;
+  const hasBase = last?.end !== endBefore;
+  const isTaken =
+    (node.sup && last?.scripts?.sup) || (node.sub && last?.scripts?.sub);
+  if (row.pieces.length > count)
+    row.pieces[count].afterBlank = Boolean(node.lead);
+  if (isTaken && !node.base && !node.sub) {
+    // a^b^c nests to the right.
+    last.scripts.sup = [...last.scripts.sup, node];
+    last.end = node.end;
+    return;
+  }
+  if (hasBase && isTaken) enclose(row, count, node);
+  else if (!hasBase && (!last || isTaken || row.gap > 0 || isInfix(last))) {
+    push(row, 'prescript', '', node);
+  }
+  attachScripts(row.last, node);
+}
+
+function isInfix({kind}) {
+  return /^(sign|times|divide|relation|separator|open)$/.test(kind);
+}
+
+function addNode(row, node) {
+  const {type} = node;
+  if (type === 'char' || type === 'command') {
+    const known = VOCABULARY.get(node.name);
+    if (known) addKnown(row, known, node);
+    else addOther(row, node);
+  } else if (type === 'scripts') addScripts(row, node);
+  else if (type === 'group') addGroup(row, node);
+  else if (type === 'fence') addFence(row, node);
+  else if (type === 'environment') push(row, 'table', node.name, node);
+  else throw broken(node);
+}
+
+function addNodes(row, nodes) {
+  const infixAt = nodes.findIndex(isInfixCommand);
+  if (infixAt === -1) {
+    for (let at = 0; at < nodes.length; at++) addNode(row, nodes[at]);
+    return;
+  }
+  const range = {start: nodes[0].start, end: nodes.at(-1).end};
+  const args = [nodes.slice(0, infixAt), nodes.slice(infixAt + 1)].map(
+    (body) => ({type: 'group', body, close: '}', ...range}),
+  );
+  push(row, INFIX_KINDS.get(nodes[infixAt].name), '', {...range, args});
+}
+
+function isInfixCommand(node) {
+  return node.type === 'command' && INFIX_KINDS.has(node.name);
+}
+
+/** Syntax nodes as a flat row of pieces, brackets not yet paired. */
+export function flatten(nodes) {
+  const row = {pieces: [], last: undefined, gap: 0, upright: false};
+  addNodes(row, nodes);
+  return row.pieces;
+}

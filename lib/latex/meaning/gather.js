@@ -1,0 +1,103 @@
+import {contentOf} from '../syntax';
+import {flatten} from './flatten';
+import {joinNumerals} from './numerals';
+import {endsOperand} from './piece';
+import {joinSpelledWords} from './spelled-words';
+import {broken, forDisplay} from './trouble';
+
+// Scripts on anything else would be lost without a word.
+const TAKES_NO_SCRIPTS = new Set([
+  'sign',
+  'times',
+  'divide',
+  'relation',
+  'separator',
+  'open',
+  'point',
+]);
+
+const isBar = ({text}) => text === 'abs' || text === 'norm';
+const isIntervalEnd = ({text}) => text === '(' || text === '[';
+
+// A lone bar is "such that" or "evaluated at"; any other lone bracket is a slip.
+const unpaired = (piece) => (isBar(piece) ? forDisplay(piece) : broken(piece));
+
+function closes(piece, open, row) {
+  if (piece.kind !== 'bar') return piece.kind === 'close';
+  const last = row.at(-1);
+  return (
+    open?.text === piece.text && (endsOperand(last) || last?.kind === 'other')
+  );
+}
+
+/** Makes each pair of brackets one piece, with a `body` and how it `close`s. */
+function pairBrackets(pieces) {
+  const outer = [];
+  let open = null;
+  let row = [];
+  pieces.forEach((piece) => {
+    if (closes(piece, open, row)) {
+      const fits =
+        open?.text === piece.text ||
+        (open && isIntervalEnd(open) && isIntervalEnd(piece));
+      if (!fits) throw unpaired(open && isBar(open) ? open : piece);
+      const bracket = open;
+      bracket.kind = 'bracket';
+      bracket.body = row;
+      bracket.close = piece.text;
+      bracket.scripts = piece.scripts;
+      bracket.end = piece.end;
+      ({open, row} = outer.pop());
+      row.push(bracket);
+    } else if (piece.kind === 'open' || piece.kind === 'bar') {
+      if (piece.scripts) throw forDisplay(piece);
+      outer.push({open, row});
+      open = piece;
+      row = [];
+    } else {
+      row.push(piece);
+    }
+  });
+  if (open) throw unpaired(open);
+  return row;
+}
+
+/** Joins flat pieces into whole numbers, words and brackets. */
+export function gather(flat) {
+  let hasBrackets = false;
+  let hasNumerals = false;
+  let hasWords = false;
+  let previous = '';
+  for (let at = 0; at < flat.length; at++) {
+    const {kind, scripts} = flat[at];
+    if (scripts && TAKES_NO_SCRIPTS.has(kind)) throw forDisplay(flat[at]);
+    hasBrackets ||= kind === 'open' || kind === 'close' || kind === 'bar';
+    hasWords ||= kind === 'words' || (kind === 'letter' && previous === kind);
+    hasNumerals ||=
+      kind === 'number' &&
+      (previous === kind || previous === 'point' || previous === 'separator');
+    previous = kind;
+  }
+  let pieces = hasNumerals ? joinNumerals(flat) : flat;
+  if (hasWords) pieces = joinSpelledWords(pieces);
+  return hasBrackets ? pairBrackets(pieces) : pieces;
+}
+
+export const piecesOf = (nodes) => gather(flatten(nodes));
+
+/** The pieces of an argument of `owner`'s command, which may not be empty. */
+export function argumentPieces(argument, owner) {
+  const pieces = piecesOf(contentOf(argument));
+  if (pieces.length === 0 || argument.close === '') throw broken(owner);
+  return pieces;
+}
+
+/** The pieces above and below a fraction's line. */
+export function fractionParts(fraction) {
+  const {args} = fraction.node;
+  fraction.parts ??= [
+    argumentPieces(args[0], fraction),
+    argumentPieces(args[1], fraction),
+  ];
+  return fraction.parts;
+}

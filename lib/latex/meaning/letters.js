@@ -1,0 +1,137 @@
+import {build, findNode} from '../expression';
+import {placeFrom, readValue} from './arithmetic';
+import {readChoices} from './counting';
+import {argumentPieces} from './gather';
+import {leadingPoints, nameWithSubscript} from './names';
+import {isPlain, place} from './piece';
+import {applySuperscript, raise} from './powers';
+import {forDisplay} from './trouble';
+import {readApplication, readIndexed, readPrimed} from './user-functions';
+
+const TIME_DERIVATIVES = {dot: 1, ddot: 2};
+
+/** Reads `letters` with the scripts of `piece`, as a variable or a function. */
+function readNamed(letters, piece, cursor) {
+  const {context} = cursor;
+  const {scripts} = piece;
+  const name = nameWithSubscript(letters, piece);
+  const special =
+    (scripts?.sub && readIndexed(letters, piece, cursor)) ||
+    (cursor.pieces[cursor.at]?.kind === 'bracket' &&
+      readApplication(name, piece, cursor)) ||
+    (scripts && readPrimed(name, piece, context));
+  if (special) return special;
+  if (!scripts) return place(build.symbol(name), piece);
+  const primed = name.replace(/_|$/, `${"'".repeat(scripts.primes)}$&`);
+  const symbol = place(build.symbol(primed), piece);
+  if (!scripts.sub && scripts.primes === 0) symbol.end = scripts.start;
+  return applySuperscript(symbol, piece, context);
+}
+
+/** Δx is one quantity. */
+function readChange(piece, cursor) {
+  const letter = cursor.pieces[cursor.at++];
+  return readNamed(
+    `Delta:${letter.text}`,
+    {...letter, start: piece.start},
+    cursor,
+  );
+}
+
+/** Outside an integral or a derivative, dx has no value. */
+function checkDifferential(piece, next, context) {
+  const isDifferential =
+    (piece.upright && !next.upright) ||
+    piece.gap > 0 ||
+    /^([r-z]|theta)$/.test(next.text);
+  if (!isDifferential || context.variables.includes('d')) return;
+  context.differentials.push({start: piece.start, end: next.end});
+}
+
+export function readLetter(piece, cursor) {
+  const {context} = cursor;
+  const {text, scripts} = piece;
+  const next = cursor.pieces[cursor.at];
+  if (piece.upright && !'deij'.includes(text))
+    context.hasUprightVariables = true;
+  if (!scripts && next?.kind === 'letter') {
+    if (text === 'Delta') return readChange(piece, cursor);
+    if (text === 'd') checkDifferential(piece, next, context);
+  }
+  return (
+    (scripts && readChoices(piece, context)) || readNamed(text, piece, cursor)
+  );
+}
+
+/** Recognisers write △ for Δ; before three points it is a triangle. */
+export function readTriangle(piece, cursor) {
+  const points = leadingPoints(cursor.pieces.slice(cursor.at, cursor.at + 3));
+  if (points.length > 1) throw forDisplay(piece);
+  return readLetter(piece, cursor);
+}
+
+/** ∠ABC, ∠A and ∠1 are each one angle. */
+export function readAngle(piece, cursor) {
+  const following = cursor.pieces.slice(cursor.at, cursor.at + 3);
+  const points = leadingPoints(following);
+  const [next] = following;
+  if (
+    points.length === 0 &&
+    (isPlain(next, 'letter') || isPlain(next, 'number'))
+  ) {
+    points.push(next.text);
+  }
+  if (points.length === 0 || piece.scripts) throw forDisplay(piece);
+  cursor.at += points.length;
+  return placeFrom(build.symbol(`angle:${points.join('')}`), piece, cursor);
+}
+
+/** A quantity named in words: \text{speed}. */
+export function readWords(piece, cursor) {
+  const next = cursor.pieces[cursor.at];
+  const isName =
+    !/[_:\d\\(){}]/.test(piece.text) &&
+    (!next || /sign|times|divide|relation/.test(next.kind));
+  if (!isName) throw forDisplay(piece);
+  return readNamed(`text:${piece.text}`, piece, cursor);
+}
+
+function markedName(mark, pieces, content) {
+  if (
+    pieces.length === 1 &&
+    pieces[0].kind !== 'bracket' &&
+    content.type === 'symbol'
+  ) {
+    return `${mark}:${content.name}`;
+  }
+  const points = leadingPoints(pieces);
+  return points.length === pieces.length ? `${mark}:${points.join('')}` : null;
+}
+
+const isComplexLetter = ({type, name}) =>
+  type === 'symbol' && /^[ijzw](_|$)/.test(name);
+
+export function readAccent(piece, cursor) {
+  const {context} = cursor;
+  const mark = piece.text;
+  const pieces = argumentPieces(piece.node.args[0], piece);
+  const content = readValue(pieces, context);
+  const order = TIME_DERIVATIVES[mark];
+  if (order && context.timeDerivatives && content.type === 'symbol') {
+    const rate = {type: 'derivative', variable: 't', order, args: [content]};
+    return raise(place(rate, piece.node), piece, cursor);
+  }
+  const name = markedName(mark, pieces, content);
+  if (name && !(name.includes('_') && piece.scripts?.sub)) {
+    return readNamed(name, piece, cursor);
+  }
+  // Over anything else, a bar may be a mean or the digits of a number.
+  const isConjugate =
+    mark === 'bar' &&
+    (pieces[0].kind === 'bracket' || findNode(content, isComplexLetter));
+  if (isConjugate) {
+    return raise(place(build.call('conj', content), piece.node), piece, cursor);
+  }
+  if (mark === 'underline') return raise(content, piece, cursor);
+  throw forDisplay(piece);
+}

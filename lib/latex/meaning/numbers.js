@@ -1,0 +1,121 @@
+import {build} from '../expression';
+import {contentOf} from '../syntax';
+import {placeFrom} from './arithmetic';
+import {flatten} from './flatten';
+import {isPlain, place} from './piece';
+import {raise} from './powers';
+import {forDisplay} from './trouble';
+
+const numberAt = (text, range) =>
+  place({type: 'number', value: Number(text), text}, range);
+
+/** The digits of an argument that is one whole number, or null. */
+function wholeNumberIn(argument) {
+  const pieces = flatten(contentOf(argument));
+  return pieces.length === 1 && isPlain(pieces[0], 'number')
+    ? pieces[0].text
+    : null;
+}
+
+/** 2\frac{1}{2}: a whole number before a proper fraction of whole numbers. */
+function readMixed(whole, cursor) {
+  const {node} = cursor.pieces[cursor.at];
+  const [top, bottom] = node.args.map(wholeNumberIn);
+  if (!top || !bottom || Number(top) >= Number(bottom)) return null;
+  cursor.at++;
+  const part = build.div(
+    numberAt(top, node.args[0]),
+    numberAt(bottom, node.args[1]),
+  );
+  const args = [whole, place(part, node)];
+  return placeFrom({type: 'add', mixed: true, args}, whole, cursor);
+}
+
+const markedDigits = (piece, marks) =>
+  isPlain(piece, 'accent') && marks.includes(piece.text)
+    ? wholeNumberIn(piece.node.args[0])
+    : null;
+
+/** The digits under a bar, or from one dotted digit to another. */
+function scanPeriod(pieces, from) {
+  const digits = markedDigits(pieces[from], ['bar', 'dot']);
+  if (!digits) return null;
+  const middle = isPlain(pieces[from + 1], 'number')
+    ? pieces[from + 1].text
+    : '';
+  const closeAt = from + (middle ? 2 : 1);
+  const last = markedDigits(pieces[closeAt], ['bar', 'dot']);
+  return last
+    ? {digits: digits + middle + last, after: closeAt + 1}
+    : {digits, after: from + 1};
+}
+
+/** 0.1\overline{6} as the fraction that it is. */
+function readRepeating(piece, cursor) {
+  const [whole, decimals = ''] = piece.text.split('.');
+  if (!decimals && cursor.pieces[cursor.at].kind !== 'point') return null;
+  const period = scanPeriod(cursor.pieces, cursor.at + (decimals ? 0 : 1));
+  if (!period) return null;
+  cursor.at = period.after;
+  const top =
+    BigInt(whole + decimals + period.digits) - BigInt(whole + decimals);
+  const bottom = '9'.repeat(period.digits.length) + '0'.repeat(decimals.length);
+  const range = placeFrom({}, piece, cursor);
+  return place(
+    build.div(numberAt(String(top), range), numberAt(bottom, range)),
+    range,
+  );
+}
+
+/** The minutes and seconds of 30°15'20''. */
+function readMinutes(degrees, cursor) {
+  const terms = [...degrees.args];
+  [1, 2].forEach((primes) => {
+    const piece = cursor.pieces[cursor.at];
+    if (piece?.kind !== 'number' || piece.scripts?.primes !== primes) return;
+    if (piece.scripts.sup || piece.scripts.sub) throw forDisplay(piece);
+    const parts = numberAt(String(60 ** primes), piece);
+    terms.push(place(build.div(numberAt(piece.text, piece), parts), piece));
+    cursor.at++;
+  });
+  if (terms.length === 1) return degrees;
+  const args = [placeFrom(build.add(...terms), degrees, cursor)];
+  return placeFrom({type: 'degrees', args}, degrees, cursor);
+}
+
+/** 6.02e23 and 1.5E-3. With a whole number and a sign, 2e-3 has Euler's e. */
+function readExponent(piece, cursor) {
+  const [letter, second, third] = cursor.pieces.slice(cursor.at, cursor.at + 3);
+  const isSigned = second?.text === '-' || second?.text === '+';
+  const power = isSigned ? third : second;
+  const isExponent =
+    isPlain(power, 'number') &&
+    /^\d{1,3}$/.test(power.text) &&
+    !letter.scripts &&
+    (!isSigned || (piece.text.includes('.') && !second.afterBlank));
+  if (!isExponent) return null;
+  cursor.at += isSigned ? 3 : 2;
+  const written = `${piece.text}e${isSigned ? second.text : ''}${power.text}`;
+  return placeFrom(build.number(written), piece, cursor);
+}
+
+export function readNumber(piece, cursor) {
+  const number = numberAt(piece.text, piece);
+  if (piece.scripts) {
+    number.end = piece.scripts.start;
+    const raised = raise(number, piece, cursor);
+    return raised.type === 'degrees' ? readMinutes(raised, cursor) : raised;
+  }
+  const next = cursor.pieces[cursor.at];
+  if (!next) return number;
+  if (isPlain(next, 'fraction') && !piece.text.includes('.')) {
+    return readMixed(number, cursor) ?? number;
+  }
+  if (next.kind === 'accent' || next.kind === 'point') {
+    return readRepeating(piece, cursor) ?? number;
+  }
+  if (next.text === 'e' || next.text === 'E') {
+    return readExponent(piece, cursor) ?? number;
+  }
+  return number;
+}

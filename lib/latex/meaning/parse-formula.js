@@ -1,0 +1,63 @@
+import {message} from '../../work';
+import {freeSymbols} from '../expression';
+import {parseSyntax} from '../syntax';
+import {readStatements, rowsOf} from './statements';
+import {Trouble, broken, forDisplay} from './trouble';
+
+const LONGEST_TOKEN = 24;
+
+function readFormula(source, options) {
+  const context = {
+    source,
+    variables: options.variables ?? [],
+    functions: [...(options.functions ?? [])],
+    timeDerivatives: options.timeDerivatives ?? false,
+    depth: 0,
+    // The variables of the sums and limits that are open.
+    indices: [],
+    differentials: [],
+    hasUnits: false,
+    hasUprightVariables: false,
+    hasDecimalCommas: false,
+  };
+  const tree = parseSyntax(source);
+  if (tree.tooDeep) throw broken(tree);
+  const rows = rowsOf(tree.body);
+  const ast = readStatements(rows, context);
+  if (rows.length > 0 && (!ast || ast.name?.startsWith('text:'))) {
+    throw forDisplay(rows[0][0]);
+  }
+  // After a, b and c, the d of dx is one more coefficient.
+  const [differential] = context.differentials;
+  if (differential && !freeSymbols(ast).includes('c'))
+    throw forDisplay(differential);
+  return ast;
+}
+
+function tokenAt(source, {start, end}) {
+  const characters = [...source.slice(start, end).trim()];
+  return characters.length > LONGEST_TOKEN
+    ? `${characters.slice(0, LONGEST_TOKEN).join('')}…`
+    : characters.join('');
+}
+
+/**
+ * What a formula means, as `{ast, error, displayOnly}`. With an error there is
+ * no `ast`, `range` says where reading stopped, and `displayOnly` tells a
+ * formula that has no value from one that is broken. See docs/notation.md.
+ */
+export function parseFormula(latex, options = {}) {
+  try {
+    const ast = readFormula(latex, options);
+    return {
+      ast,
+      error: ast ? null : message('latex.empty'),
+      displayOnly: false,
+    };
+  } catch (trouble) {
+    if (!(trouble instanceof Trouble)) throw trouble;
+    const {range, displayOnly} = trouble;
+    const error = message('latex.unsupported', {token: tokenAt(latex, range)});
+    return {ast: null, error, displayOnly, range};
+  }
+}

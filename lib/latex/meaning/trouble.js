@@ -1,0 +1,14 @@
+/** Thrown at the piece where reading stops. It never leaves `parseFormula`. */
+export class Trouble extends Error {
+  constructor({start, end}, displayOnly) {
+    super();
+    this.range = {start, end};
+    this.displayOnly = displayOnly;
+  }
+}
+
+/** Well written, but with no value, or with more than one fair reading. */
+export const forDisplay = (piece) => new Trouble(piece, true);
+
+/** Something is missing: a bracket, an operand or an argument. */
+export const broken = (piece) => new Trouble(piece, false);

@@ -1,0 +1,164 @@
+import {findNode, freeSymbols, isConstantName} from '../expression';
+import {contentOf} from '../syntax';
+import {flatten} from './flatten';
+import {place, startsOperand} from './piece';
+import {isDegreeSign} from './powers';
+import {forDisplay} from './trouble';
+import {isUnitName} from './unit-names';
+
+const isLetter = (piece, text) =>
+  piece?.kind === 'letter' && piece.text === text;
+
+const isUprightLatin = (piece) =>
+  piece?.kind === 'letter' && piece.upright && piece.text.length === 1;
+
+function scanName(pieces, from) {
+  const first = pieces[from];
+  if (first?.kind === 'words') {
+    return {latex: `\\text{${first.text}}`, after: from + 1};
+  }
+  if (isLetter(first, 'Omega')) return {latex: '\\Omega', after: from + 1};
+  if (/^[kMm]$/.test(first?.text) && isLetter(pieces[from + 1], 'Omega')) {
+    return first.scripts
+      ? null
+      : {latex: `\\mathrm{${first.text}}\\Omega`, after: from + 2};
+  }
+  const isMicro = isLetter(first, 'mu') && !first.scripts;
+  let after = isMicro ? from + 1 : from;
+  let word = '';
+  while (isUprightLatin(pieces[after]) && (!word || pieces[after].gap === 0)) {
+    word += pieces[after].text;
+    if (pieces[after++].scripts) break;
+  }
+  const latex = `${isMicro ? '\\mu' : ''}\\mathrm{${word}}`;
+  return isUnitName(word) ? {latex, after} : null;
+}
+
+function scanFraction({node, scripts}, from) {
+  const [top, bottom] = node.args.map((argument) => {
+    const pieces = flatten(contentOf(argument));
+    const unit = scanUnit(pieces, 0);
+    return unit?.after === pieces.length ? unit.latex : null;
+  });
+  const isUnit = top && bottom && !scripts;
+  return isUnit ? {latex: `\\frac{${top}}{${bottom}}`, after: from + 1} : null;
+}
+
+function scanPoweredName(pieces, from) {
+  if (pieces[from]?.kind === 'fraction')
+    return scanFraction(pieces[from], from);
+  const name = scanName(pieces, from);
+  const scripts = name && pieces[name.after - 1].scripts;
+  if (!scripts) return name;
+  if (scripts.sub || scripts.primes > 0) return null;
+  const power = flatten(scripts.sup)
+    .map(({text}) => text)
+    .join('');
+  return /^-?\d$/.test(power)
+    ? {...name, latex: `${name.latex}^{${power}}`}
+    : null;
+}
+
+/** The longest unit that starts at `from`: its LaTeX, and the index after it. */
+function scanUnit(pieces, from) {
+  const unit = scanPoweredName(pieces, from);
+  while (unit) {
+    const link = pieces[unit.after];
+    const isLinked = link?.text === '/' || link?.text === 'cdot';
+    const next = scanPoweredName(pieces, unit.after + (isLinked ? 1 : 0));
+    if (!next) break;
+    unit.latex += (link.text === '/' ? '/' : '\\,') + next.latex;
+    unit.after = next.after;
+  }
+  return unit;
+}
+
+const isAmount = (node) => freeSymbols(node).every(isConstantName);
+
+function scanTemperature({pieces, at}, factors) {
+  const hasOwnSign =
+    pieces[at].kind === 'prescript' && isDegreeSign(pieces[at].scripts?.sup);
+  const after = at + (hasOwnSign ? 2 : 1);
+  const scale = pieces[after - 1];
+  const isScale =
+    (isLetter(scale, 'C') || isLetter(scale, 'F')) && !scale.scripts;
+  if (!isScale || !(hasOwnSign || factors.at(-1).type === 'degrees'))
+    return null;
+  if (!hasOwnSign) factors.push(factors.pop().args[0]);
+  return {latex: `{}^{\\circ}\\mathrm{${scale.text}}`, after};
+}
+
+/** Recognisers also set variables upright, so the surroundings decide. */
+function readsAsUnit({pieces, at, context}, factors, after) {
+  const first = pieces[at];
+  if (first.kind === 'words') return true;
+  const isSetOff = first.gap > 0 || first.isText;
+  const isOneLetter = after === at + 1 && first.kind === 'letter';
+  const isAfterAmount = factors.every(isAmount);
+  if (startsOperand(pieces[after]) && pieces[after].kind !== 'number')
+    return false;
+  if (isSetOff) return isAfterAmount || !context.hasUprightVariables;
+  const hasValue = pieces
+    .slice(at, after)
+    .every(({text}) => context.variables.includes(text));
+  return (
+    isAfterAmount &&
+    !hasValue &&
+    !context.hasUprightVariables &&
+    (!isOneLetter || (after === pieces.length && context.depth === 0))
+  );
+}
+
+const MAY_START_UNIT = /^(Omega|mu|[kMmCF])$/;
+
+/** Reads the unit after `factors`, if there is one, and gives its LaTeX. */
+export function readUnit(cursor, factors) {
+  const {pieces, at} = cursor;
+  const {kind, text, upright} = pieces[at];
+  const isCandidate =
+    kind === 'letter'
+      ? upright || MAY_START_UNIT.test(text)
+      : kind === 'words' || kind === 'fraction' || kind === 'prescript';
+  if (!isCandidate) return null;
+  const temperature = scanTemperature(cursor, factors);
+  const unit = temperature ?? scanUnit(pieces, at);
+  if (!unit || !(temperature || readsAsUnit(cursor, factors, unit.after))) {
+    return null;
+  }
+  cursor.at = unit.after;
+  cursor.context.hasUnits = true;
+  return unit.latex;
+}
+
+const isUnit = ({type}) => type === 'unit';
+
+function liftUnit(node) {
+  if (node.type === 'neg' || node.type === 'plusMinus') {
+    const inner = liftUnit(node.args[0]);
+    if (!isUnit(inner)) return node;
+    return place({...inner, args: [{...node, args: inner.args}]}, node);
+  }
+  if (node.type !== 'add') return node;
+  const terms = node.args.map(liftUnit);
+  const last = terms.at(-1);
+  const others = terms.slice(0, -1);
+  const sharesUnit =
+    others.every(({unit}) => unit === last.unit) ||
+    others.every((term) => !isUnit(term) && isAmount(term));
+  if (!isUnit(last) || !sharesUnit) return node;
+  const args = terms.map((term) => (isUnit(term) ? term.args[0] : term));
+  return place({...last, args: [{...node, args}]}, node);
+}
+
+/** Leaves at most one unit, around the whole side, or refuses. */
+export function settleUnits(sides) {
+  const lifted = sides.map(liftUnit);
+  const [first, ...others] = lifted.filter(isUnit);
+  const stray =
+    others.find(({unit}) => unit !== first.unit) ??
+    lifted
+      .map((side) => findNode(isUnit(side) ? side.args[0] : side, isUnit))
+      .find(Boolean);
+  if (stray) throw forDisplay(stray);
+  return lifted;
+}
