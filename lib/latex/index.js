@@ -24,3 +24,4 @@ export {
   symbolLatex,
 } from './expression';
 export {parseFormula} from './meaning';
+export {parseStandard, standardLatex} from './aliases';

@@ -11,3 +11,14 @@ export {
   tokenize,
 } from './tokens';
 export {childrenOf, contentOf, tableOf, walkSyntax} from './walk';
+export {
+  applyEdits,
+  editedPieces,
+  insertAt,
+  joinPieces,
+  rename,
+  replaceNode,
+  replaceRange,
+  surround,
+} from './edits';
+export {mathsInText} from './text-maths';

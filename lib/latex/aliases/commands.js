@@ -1,0 +1,211 @@
+import {wordsOf} from '../syntax';
+import {degrees} from './characters';
+import {CHEMISTRY} from './chemistry';
+import {PHYSICS} from './physics';
+import {rows} from './rows';
+import {SIUNITX} from './siunitx';
+
+const each = (names, latexOf) =>
+  wordsOf(names).map((name) => [`\\${name}`, latexOf(name)]);
+
+const SETS = rows`
+  \R \RR \IR \Reals \reals \Real \bbR \mdr \MdR => \mathbb{R}
+  \N \NN \IN \natnums \Nat \bbN \mdn \MdN => \mathbb{N}
+  \Z \ZZ \Integers \bbZ \mdz \MdZ => \mathbb{Z}
+  \Q \QQ \Rationals \bbQ \mdq \MdQ => \mathbb{Q}
+  \C \CC \Complex \cnums \bbC \mdc \MdC => \mathbb{C}
+  \FF => \mathbb{F}
+  \KK => \mathbb{K}
+  \PP => \mathbb{P}
+  \EE => \mathbb{E}
+`;
+
+const FUNCTION_NAMES = each(
+  `sen senh arcsen tg tgh arctg cotg ctg arcctg arccotg cosec cossec sh ch th
+  cth sech csch arccot arcsec arccsc arsinh arcosh artanh arcoth arcsinh arccosh
+  arctanh asin acos atan sgn sign lcm mcd mcm ggT kgV rank rk rg tr Tr
+  diag adj span Span im id ord grad rot curl erf erfc sinc cis Arg Log Ln Res
+  Var Cov Corr Hom End Aut Ker Dom dom supp proj card dist`,
+  (name) => `\\operatorname{${name}}`,
+);
+
+const UPRIGHT_GREEK = each(
+  `upalpha upbeta upgamma updelta upepsilon upvarepsilon upzeta upeta uptheta
+  upiota upkappa uplambda upmu upnu upxi uppi uprho upsigma uptau upphi
+  upvarphi upchi uppsi upomega`,
+  (name) => `\\${name.slice(2)}`,
+);
+
+// Shorthands, and the names that only KaTeX, MathJax or MediaWiki know.
+const SYMBOLS = rows`
+  \Alpha => A
+  \Beta => B
+  \Epsilon => E
+  \Zeta => Z
+  \Eta => H
+  \Iota => I
+  \Kappa => K
+  \Mu => M
+  \Nu => N
+  \Omicron => O
+  \omicron => o
+  \Rho => P
+  \Tau => T
+  \Chi => X
+  \eps \veps => \varepsilon
+  \vphi => \varphi
+  \thetasym => \vartheta
+  \Updelta \increment => \Delta
+  \Upomega \ohm \textohm => \Omega
+  \micro \textmu => \mu
+  \lt \textless => <
+  \gt \textgreater => >
+  \slash \fracslash \divslash => /
+  \minus \textminus => -
+  \lparen => (
+  \rparen => )
+  \mleft => \left
+  \mright => \right
+  \sp => ^
+  \sb => _
+  \cr \newline \tabularnewline => \\
+  \infin \infinity => \infty
+  \plusmn \textpm => \pm
+  \sdot \vdot \dotproduct => \cdot
+  \cross \crossproduct \texttimes => \times
+  \divide \textdiv => \div
+  \bull => \bullet
+  \hdots \mathellipsis => \ldots
+  \empty => \emptyset
+  \exist => \exists
+  \isin => \in
+  \sub => \subset
+  \sube => \subseteq
+  \supe => \supseteq
+  \alef \alefsym => \aleph
+  \real => \Re
+  \image => \Im
+  \lang => \langle
+  \rang => \rangle
+  \rarr \textrightarrow => \rightarrow
+  \larr => \leftarrow
+  \harr \lrarr => \leftrightarrow
+  \uarr => \uparrow
+  \darr => \downarrow
+  \Rarr \rArr \Ra => \Rightarrow
+  \Larr \lArr => \Leftarrow
+  \Harr \hArr \Lrarr \lrArr \gdw => \Leftrightarrow
+  \qed \qedsymbol => \square
+  \percent => \%
+  \AA \angstrom => \mathring{\mathrm{A}}
+  \argmax => \operatorname*{arg\,max}
+  \argmin => \operatorname*{arg\,min}
+  \exponentialE \eu \ee \rme \me => \mathrm{e}
+  \imaginaryI \iu \ii \rmi \mi => \mathrm{i}
+  \imaginaryJ => \mathrm{j}
+  \differentialD \dif \diff \ud \rmd => \mathrm{d}
+  \capitalDifferentialD => \mathrm{D}
+  \doubleprime \dprime => \prime\prime
+`;
+
+const STYLES = rows`
+  \mbox \hbox \textsc \ref => \text
+  \emph \textsl => \textit
+  \sl \mit \em \itshape => \it
+  \sc \normalfont \upshape \rmfamily => \rm
+  \bfseries => \bf
+  \bm \mathbfit \symbf \mathbold => \boldsymbol
+  \bold => \mathbf
+  \Bbb \mathds \mathbbm \symbb => \mathbb
+  \frak => \mathfrak
+  \mathup \symup => \mathrm
+  \nicefrac \sfrac \flatfrac \slfrac => \frac
+  \vv \overarrow => \overrightarrow
+  \overbar \widebar => \overline
+  \uline => \underline
+  \operatornamewithlimits => \operatorname*
+`;
+
+const WITH_ARGUMENTS = rows`
+  \abs \absolutevalue => \left|#\right|
+  \norm => \left\|#\right\|
+  \floor => \left\lfloor#\right\rfloor
+  \ceil => \left\lceil#\right\rceil
+  \paren => \left(#\right)
+  \set \Set => \left\{#\right\}
+  \cbrt => \sqrt[3]{#}
+  \wideparen \overarc \overparen \arc => \overset{\frown}{#}
+  \cancelto => \overset{#}{\cancel{#}}
+  \slashed => \not{#}
+  \prescript => {}^{#}_{#}{#}
+  \ensuremath \lefteqn \shoveleft \shoveright => {#}
+  \fbox \framebox => \boxed{\text{#}}
+  \eqref => \text{(#)}
+  \intertext \shortintertext => &\text{#}\\
+  \matrix \bordermatrix => \begin{matrix}#\end{matrix}
+  \pmatrix => \begin{pmatrix}#\end{pmatrix}
+  \cases => \begin{cases}#\end{cases}
+  \eqalign \eqalignno => \begin{aligned}#\end{aligned}
+  \displaylines => \begin{gathered}#\end{gathered}
+`;
+
+/** An alias that stands for the command with all its arguments. */
+const whole = (latex) => (call) => {
+  call.at = call.node.end;
+  return latex;
+};
+
+// These place things on a page, and have no work to do in a lone formula.
+const PAGE_LAYOUT = each(
+  `nonumber notag qedhere pause protect boldmath unboldmath displaybreak
+  allowdisplaybreaks noindent centering smallskip medskip bigskip newpage
+  pagebreak linebreak nolinebreak par strut xspace hfil hss vspace vskip noalign
+  tabcolsep arraycolsep raise lower displaylimits`,
+  () => whole(''),
+);
+
+const COMPUTED = Object.entries({
+  '\\hfill': '\\quad',
+  '\\dotfill': '\\ldots',
+  '\\cline': whole('\\hline'),
+  '\\placeholder': (call) => {
+    call.option();
+    return call.raw() || '\\square';
+  },
+  '\\multicolumn': (call) => {
+    const columns = Number(/^\d\d?$/.exec(call.raw())) || 1;
+    call.raw();
+    return `#${'&'.repeat(columns - 1)}`;
+  },
+  '\\bbox': (call) => {
+    call.option();
+    return '\\boxed{#}';
+  },
+  '\\require': (call) => {
+    call.raw();
+    return '';
+  },
+});
+
+/**
+ * Each command that is not standard, with what it stands for: a template in
+ * which every # takes the next argument, or a function from the call to one.
+ */
+export const COMMAND_ALIASES = new Map([
+  ...SETS,
+  ...FUNCTION_NAMES,
+  ...UPRIGHT_GREEK,
+  ...SYMBOLS,
+  ...STYLES,
+  ...WITH_ARGUMENTS,
+  ...PAGE_LAYOUT,
+  ...COMPUTED,
+  ...each('toprule midrule bottomrule', () => '\\hline'),
+  ...each('degree textdegree', () => degrees('')),
+  ...each('celsius degreeCelsius', () => degrees('\\mathrm{C}')),
+  ...each('permil textperthousand', () => '\\text{‰}'),
+  ...each('euro texteuro', () => '\\text{€}'),
+  ...PHYSICS,
+  ...SIUNITX,
+  ...CHEMISTRY,
+]);

@@ -1,0 +1,2 @@
+export {COMMAND_ALIASES} from './commands';
+export {parseStandard, standardLatex} from './standard';

@@ -1,0 +1,12 @@
+import {wordsOf} from '../syntax';
+
+/** Reads lines of `spelling spelling => LaTeX` as `[spelling, LaTeX]` entries. */
+export function rows(strings) {
+  return strings.raw[0]
+    .trim()
+    .split('\n')
+    .flatMap((line) => {
+      const [spellings, latex] = line.split(' => ');
+      return wordsOf(spellings).map((spelling) => [spelling, latex]);
+    });
+}
