@@ -1,3 +1,4 @@
+export {repairFormula} from './repairs';
 export {
   MAX_DEPTH,
   childrenOf,

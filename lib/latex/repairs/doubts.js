@@ -1,0 +1,63 @@
+// What may be wrong but has no one repair. `check` gives a message's values.
+import {walkSyntax} from '../syntax';
+import {repeats} from './repetition';
+import {matchAt} from './sites';
+import {isDigit, isKnownCommand} from './vocabulary';
+
+const OPENERS = new Map([
+  ['(', '('],
+  ['[', '['],
+  ['\\lbrack', '['],
+]);
+const CLOSERS = new Map([
+  [')', ')'],
+  [']', ']'],
+  ['\\rbrack', ']'],
+]);
+const ITEM_LABEL = /^\w{1,3} ?\)/;
+const OUTWARD_INTERVAL = /([[\]])[^[\],;]{1,40}[,;][^[\]]{1,40}\1/;
+
+function unpairedBracketOf(tree, source) {
+  const open = [];
+  const stray = [];
+  const from = ITEM_LABEL.exec(source)?.[0].length ?? 0;
+  walkSyntax(tree, (node) => {
+    if (node.start < from) return;
+    if (OPENERS.has(node.name)) open.push(OPENERS.get(node.name));
+    else if (CLOSERS.has(node.name) && !open.pop())
+      stray.push(CLOSERS.get(node.name));
+  });
+  return open.length === stray.length ? undefined : (open[0] ?? stray[0]);
+}
+
+const unpairedBracket = {
+  code: 'repairs.unpairedBracket',
+  on: ['root'],
+  check({node}, source) {
+    const bracket =
+      /[()[\]]|brack/.test(source) && unpairedBracketOf(node, source);
+    // `[0,1[` is an interval, and a lone `\left[` before a table means "or".
+    const isMeant =
+      (bracket === '[' || bracket === ']') &&
+      (OUTWARD_INTERVAL.test(source) || /\\left\[ ?\\begin/.test(source));
+    return bracket && !isMeant && {bracket};
+  },
+};
+
+const unknownCommand = {
+  code: 'repairs.unknownCommand',
+  on: ['command'],
+  check: ({node}) => !isKnownCommand(node.name) && {command: node.name},
+};
+
+/** TeX raises only the 1 of `2^10`, which its writer seldom means. */
+const longExponent = {
+  code: 'repairs.longExponent',
+  on: ['^'],
+  check({node: {arg}}, source) {
+    const match = isDigit(arg) && matchAt(/\d\.?\d+/y, source, arg.start);
+    return match && {exponent: match[0]};
+  },
+};
+
+export const DOUBTS = [unpairedBracket, unknownCommand, longExponent, repeats];

@@ -1,0 +1,89 @@
+import {standardLatex} from '../aliases';
+import {replaceNode} from '../syntax';
+import * as braces from './braces';
+import * as commands from './commands';
+import * as copying from './copying';
+import * as fences from './fences';
+import * as repetition from './repetition';
+import * as scripts from './scripts';
+import * as tables from './tables';
+import * as text from './text';
+import * as tidy from './tidy';
+import * as words from './words';
+import * as wrappers from './wrappers';
+
+const standardSpelling = {
+  on: ['root'],
+  mend({node}, source) {
+    const latex = standardLatex(source);
+    return latex !== source && replaceNode(node, latex);
+  },
+};
+
+/**
+ * A rule is `{on, mend, code, values, wholeRow}`. `mend(site, source, found)`
+ * gives an edit, a list of edits or nothing. A rule with a `code` is shown to
+ * the user; one without cannot change the meaning.
+ *
+ * A rule runs only when those above it find nothing, and relies on that.
+ */
+export const RULES = [
+  copying.escapeCharacters,
+  copying.doubledBackslashes,
+  copying.htmlEntity,
+  copying.comment,
+  copying.strayPercent,
+  copying.halvedRowBreak,
+  copying.loneBackslash,
+  repetition.runaway,
+  wrappers.outerDelimiters,
+  standardSpelling,
+
+  fences.bracedDelimiter,
+  fences.markdownDelimiter,
+  wrappers.strayDelimiter,
+  braces.unclosedBrace,
+  braces.strayBrace,
+  tables.unclosedEnvironment,
+  tables.unopenedEnvironment,
+  tables.unknownEnvironment,
+  tables.environmentHead,
+  tables.braceAcrossCells,
+  wrappers.referenceKey,
+  wrappers.plainTexNumber,
+  wrappers.tag,
+  fences.missingDelimiter,
+  fences.leftWithoutRight,
+  fences.rightWithoutLeft,
+
+  copying.escapedSign,
+  copying.escapedSubscript,
+  copying.asteriskSubscript,
+  copying.numberSign,
+  commands.textLetter,
+  commands.gluedCommand,
+  commands.brokenLength,
+  braces.missingArgument,
+  braces.bareArgument,
+  text.specialInText,
+  text.mathsInTextBox,
+  text.mathsInOverlap,
+
+  wrappers.outerSpacing,
+  tables.rowsWithoutTable,
+  tables.arrayColumns,
+  tables.strayRule,
+  wrappers.writtenNumber,
+  repetition.repeatedSpacing,
+  scripts.raisedPrime,
+  scripts.typedExponent,
+  scripts.doubleScript,
+  scripts.scatteredPrimes,
+  words.operatorName,
+  words.bareFunctionName,
+  words.letterAsTimes,
+  scripts.limitsWithoutOperator,
+  fences.midAsBar,
+  tidy.spacedTokens,
+  tidy.looseBlanks,
+];

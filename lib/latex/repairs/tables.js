@@ -1,0 +1,163 @@
+import {
+  insertAt,
+  replaceNode,
+  replaceRange,
+  surround,
+  tableOf,
+  wordsOf,
+} from '../syntax';
+import {before} from './sites';
+import {isDigit, isSeparator} from './vocabulary';
+
+const ENVIRONMENTS = new Set(
+  wordsOf(`array subarray aligned alignedat gathered cases rcases drcases CD
+    smallmatrix matrix pmatrix bmatrix Bmatrix vmatrix Vmatrix matrix* pmatrix*
+    bmatrix* Bmatrix* vmatrix* Vmatrix*`),
+);
+
+const spanOf = (row) => ({start: row[0].start, end: row.at(-1).end});
+const hasCells = (body) => body.some(({name}) => name === '&');
+
+const renameEnvironment = ({begin, finish}, name) => [
+  replaceNode(begin, name && `\\begin{${name}}`),
+  replaceNode(finish, name && `\\end{${name}}`),
+];
+
+export const unclosedEnvironment = {
+  code: 'repairs.unclosedEnvironment',
+  on: ['environment'],
+  mend({node: {name, finish, end}}) {
+    const closer = `\\end{${name}}`;
+    if (!finish) return insertAt(end, closer);
+    const closed = finish.args[0].text?.replace(/\s/g, '');
+    return closed !== name && replaceNode(finish, closer);
+  },
+};
+
+export const unopenedEnvironment = {
+  code: 'repairs.unclosedEnvironment',
+  on: ['\\end'],
+  wholeRow: true,
+  mend({node, row, index}) {
+    const name = node.args[0].text;
+    return ENVIRONMENTS.has(name) && row.slice(0, index).some(isSeparator)
+      ? insertAt(row[0].start, `\\begin{${name}}`)
+      : replaceNode(node, '');
+  },
+};
+
+const isSetting = (node) =>
+  node.type === 'group' && !node.lead && node.body.every(isDigit);
+
+export const unknownEnvironment = {
+  code: 'repairs.unknownEnvironment',
+  on: ['environment'],
+  values: ({node}) => ({name: node.name}),
+  mend({node}) {
+    if (ENVIRONMENTS.has(node.name)) return null;
+    const kind = /mat/i.test(node.name) ? 'pmatrix' : '';
+    const firstContent = node.body.findIndex((inner) => !isSetting(inner));
+    const isAllSettings =
+      firstContent < 0 || isSeparator(node.body[firstContent]);
+    const settings = isAllSettings ? [] : node.body.slice(0, firstContent);
+    return [
+      ...renameEnvironment(node, /case/i.test(node.name) ? 'cases' : kind),
+      ...settings.map((setting) => replaceNode(setting, '')),
+    ];
+  },
+};
+
+export const environmentHead = {
+  on: ['environment'],
+  mend({node}) {
+    const {name, begin, option, body, finish} = node;
+    if (option && !name.endsWith('*')) return replaceNode(option, '');
+    if (name === 'gathered' && hasCells(body))
+      return renameEnvironment(node, 'aligned');
+    const isSpelledOut = [begin, finish].some(
+      ({args}) => args[0].text !== name,
+    );
+    return isSpelledOut && renameEnvironment(node, name);
+  },
+};
+
+const COLUMN_SETTING = /[@!<>]\{(?:[^{}]|\{[^{}]*\})*\}/g;
+
+function plainColumns(written) {
+  return written
+    .replace(/\s/g, '')
+    .replace(COLUMN_SETTING, '')
+    .replace(/[pmb]\{[^{}]*\}/g, 'l')
+    .replace(/\*\{?(\d\d?)\}?\{([lcr|]{1,9})\}/g, (_, count, columns) =>
+      columns.repeat(count),
+    );
+}
+
+export const arrayColumns = {
+  on: ['environment'],
+  mend({node: {name, begin, args, body}}) {
+    if (name !== 'array') return null;
+    const [argument] = args;
+    const columns = argument.open ? plainColumns(argument.text) : null;
+    const needed = tableOf(body).reduce(
+      (most, cells) => Math.max(most, cells.length),
+      1,
+    );
+    // What stands there is the first cell.
+    if (columns === null || /[^lcr|:]/.test(columns)) {
+      return insertAt(begin.end, `{${'c'.repeat(needed)}}`);
+    }
+    const letters = columns.replace(/[|:]/g, '');
+    const more = (letters.at(-1) ?? 'c').repeat(
+      Math.max(0, needed - letters.length),
+    );
+    return (
+      columns + more !== argument.text &&
+      replaceNode(argument, `{${columns}${more}}`)
+    );
+  },
+};
+
+export const braceAcrossCells = {
+  code: 'repairs.strayBrace',
+  on: ['&'],
+  wholeRow: true,
+  mend({parent}) {
+    let outer = parent;
+    while (outer.node.type === 'group') outer = outer.parent;
+    if (outer === parent || outer.node.type !== 'environment') return null;
+    const {start, end} = parent.node;
+    return [replaceRange(start, start + 1, ''), replaceRange(end - 1, end, '')];
+  },
+};
+
+function tableKind(holder, row) {
+  if (holder.type !== 'fence') return hasCells(row) ? 'aligned' : 'gathered';
+  return holder.open === '.' || holder.close === '.' ? 'array' : 'matrix';
+}
+
+export const rowsWithoutTable = {
+  on: ['&', '\\\\'],
+  wholeRow: true,
+  mend({row, parent: {node: holder}}) {
+    const isStack = holder.type === 'group' && !hasCells(row);
+    if (holder.type === 'environment' || isStack) return null;
+    const kind = tableKind(holder, row);
+    // A leading [ would be taken for the table's position.
+    const guard = row[0].name === '[' ? '{}' : '';
+    const head = kind === 'array' ? '{l}' : guard;
+    return surround(spanOf(row), `\\begin{${kind}}${head}`, `\\end{${kind}}`);
+  },
+};
+
+export const strayRule = {
+  on: ['\\hline'],
+  mend(site) {
+    const previous = before(site)?.name;
+    if (site.parent.node.type !== 'environment')
+      return replaceNode(site.node, '');
+    const startsRow =
+      site.index === 0 || previous === '\\\\' || previous === '\\hline';
+    return !startsRow && insertAt(site.node.start, '\\\\');
+  },
+};
