@@ -2,7 +2,8 @@
 const {mkdirSync, readdirSync, writeFileSync} = require('node:fs');
 const path = require('node:path');
 const fontkit = require('fontkit');
-const {default: katexMetrics} = require('katex/src/fontMetricsData');
+// eslint-disable-next-line import-x/extensions -- KaTeX's exports map adds no ending.
+const {default: katexMetrics} = require('katex/src/fontMetricsData.js');
 const {packFont, kerningPairs} = require('./pack');
 
 const OUTPUT = path.join(__dirname, '../../lib/typeset/generated');
