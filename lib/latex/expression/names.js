@@ -20,6 +20,10 @@ export const COMMAND_LETTERS = new Set([
 const MARK_WRITERS = {
   angle: (letters) => `\\angle ${letters}`,
   Delta: (letters) => `\\Delta ${letters}`,
+  d: (letters) => `\\mathrm{d}${letters}`,
+  star: (letters) => `{${letters}^*}`,
+  plus: (letters) => `{${letters}^+}`,
+  minus: (letters) => `{${letters}^-}`,
   length: (letters) => `\\left|${letters}\\right|`,
 };
 

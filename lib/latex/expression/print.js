@@ -170,6 +170,11 @@ function printRelation({operators, args}) {
   );
 }
 
+const joinedBy =
+  (sign) =>
+  ({args}) =>
+    printEach(args).join(sign);
+
 const PRINTERS = {
   number: ({text}) => text,
   symbol: ({name}) => symbolLatex(name),
@@ -200,6 +205,19 @@ const PRINTERS = {
   limit: printLimit,
   piecewise: printPiecewise,
   relation: printRelation,
+  interval: ({ends, args}) =>
+    bracket(printEach(args).join(', '), ends[0], ends[1] === '(' ? ')' : ']'),
+  set: ({args}) =>
+    args.length === 0
+      ? '\\emptyset'
+      : bracket(printEach(args).join(', '), '\\{', '\\}'),
+  setBuilder: ({args}) => bracket(printEach(args).join('\\mid '), '\\{', '\\}'),
+  union: joinedBy('\\cup '),
+  intersection: joinedBy('\\cap '),
+  tendsTo: joinedBy('\\to '),
+  in: joinedBy('\\in '),
+  perpendicular: joinedBy('\\perp '),
+  parallel: joinedBy('\\parallel '),
   list: ({joiner, args}) => printEach(args).join(JOINERS[joiner] ?? ',\\quad '),
 };
 

@@ -11,6 +11,7 @@ const MEANINGFUL_FIELDS = [
   'side',
   'unit',
   'joiner',
+  'ends',
 ];
 
 export const isConstantName = (name) => CONSTANT_NAMES.has(name);

@@ -1,8 +1,13 @@
 import {build, findNode} from '../expression';
 import {readFactor} from './factors';
-import {argumentPieces, piecesOf} from './gather';
-import {joinAtCommas} from './numerals';
-import {hasKind, place, startsOperand} from './piece';
+import {
+  argumentPieces,
+  hasKind,
+  joinAtCommas,
+  piecesOf,
+  place,
+  startsOperand,
+} from './pieces';
 import {Trouble, forDisplay} from './trouble';
 import {readUnit} from './units';
 
@@ -10,8 +15,6 @@ import {readUnit} from './units';
 const MAX_NESTING = 200;
 // These come before their coefficient: 3+j4.
 const LEADING_CONSTANTS = new Set(['i', 'j', 'pi']);
-
-export const cursorOver = (pieces, context) => ({pieces, at: 0, context});
 
 /** Places a node from `first` to the last piece that was read. */
 export const placeFrom = (node, first, cursor) =>
@@ -81,7 +84,9 @@ function startsPhase({pieces, at}) {
   const next = pieces[at + 1];
   if (next?.kind === 'number')
     return Boolean(next.scripts) || !/^[1-9]$/.test(next.text);
-  return next?.kind !== 'letter' || /^(theta|phi|varphi|pi)$/.test(next.text);
+  return (
+    next?.kind !== 'letter' || /^(theta|phi|varphi|pi|omega)$/.test(next.text)
+  );
 }
 
 export function productOf(factors, first, last, sign) {
@@ -158,7 +163,7 @@ export function readTerm(cursor) {
   return placeFrom({type: 'unit', unit: run.unit, args: [term]}, first, cursor);
 }
 
-export function readSum(cursor) {
+function readSum(cursor) {
   const {pieces} = cursor;
   const first = pieces[cursor.at];
   const term = readSigned(cursor, readTerm);
@@ -173,10 +178,11 @@ export function readSum(cursor) {
 /** Reads pieces, at least one, that hold a single value and so no list. */
 export function readValue(pieces, context) {
   const hasCommas = pieces.length > 2 && hasKind(pieces, 'separator');
-  const cursor = cursorOver(
-    hasCommas ? joinAtCommas(pieces, context) : pieces,
+  const cursor = {
+    pieces: hasCommas ? joinAtCommas(pieces, context) : pieces,
+    at: 0,
     context,
-  );
+  };
   const value = readSum(cursor);
   if (cursor.at < cursor.pieces.length)
     throw forDisplay(cursor.pieces[cursor.at]);

@@ -5,9 +5,9 @@ import {
   readTerm,
   readValue,
 } from './arithmetic';
-import {piecesOf} from './gather';
 import {readIntegral} from './integrals';
 import {nameWithSubscript, subscriptText} from './names';
+import {piecesOf} from './pieces';
 import {forDisplay} from './trouble';
 
 /** The k and the 1 of k=1, or the x and the 0 of x→0. */

@@ -1,8 +1,7 @@
 import {build, findNode} from '../expression';
 import {readValue} from './arithmetic';
 import {leadingPoints} from './names';
-import {isCommaInDigits} from './numerals';
-import {hasKind, place, splitAt} from './piece';
+import {hasKind, isCommaInDigits, place, splitAt} from './pieces';
 import {applySuperscript, raise} from './powers';
 import {readMatrix} from './tables';
 import {forDisplay} from './trouble';

@@ -10,7 +10,7 @@ import {
 } from './arithmetic';
 import {readBracket, readItems} from './brackets';
 import {readFactor} from './factors';
-import {hasKind, isPlain, place, startsOperand} from './piece';
+import {hasKind, isPlain, place, startsOperand} from './pieces';
 import {applySuperscript, isDegreeSign, raise} from './powers';
 import {forDisplay} from './trouble';
 
@@ -132,6 +132,9 @@ export function readFunction(piece, cursor) {
   if (isInverse && !row.inverse) throw forDisplay(piece);
 
   const isBracketed = enclosesArguments(next);
+  if (!isBracketed && /^a(sin|cos|tan)$/.test(piece.text)) {
+    context.gluedInverse = piece;
+  }
   const args = isBracketed
     ? readBracketedArguments(row, cursor)
     : [readSigned(cursor, readBareArgument)];

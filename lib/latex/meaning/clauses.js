@@ -1,18 +1,21 @@
 import {isLoneLabel, undecorated} from './decorations';
-import {isCommaInDigits, joinAtCommas} from './numerals';
 import {
+  LINK_WORDS,
+  WIDE_GAP,
   endsOperand,
   hasKind,
+  isCommaInDigits,
   isRoundBracket,
+  isUnitName,
+  joinAtCommas,
   splitAt,
   startsOperand,
-} from './piece';
+} from './pieces';
 import {forDisplay} from './trouble';
-import {isUnitName} from './unit-names';
-import {LINK_WORDS, WIDE_GAP} from './vocabulary';
 
-const isRelation = ({kind}) => kind === 'relation' || kind === 'member';
+const isRelation = ({kind}) => kind === 'relation' || kind === 'claim';
 const isSeparator = ({kind}) => kind === 'separator';
+const endsStatement = (piece) => endsOperand(piece) || piece?.kind === 'point';
 const isListMark = (link) => link === ',' || link === ';';
 
 /** Tells x=1,5 (a decimal) from a>1,0<b<1 and 200,300,500 (lists). */
@@ -21,6 +24,13 @@ function settleCommas(row, context) {
   if (commaAt === -1) return row;
   const parts = splitAt(row, isSeparator).filter((part) => part.length > 0);
   if (parts.every((part) => part.some(isRelation))) return row;
+  const isValueList =
+    !row.some(isRelation) &&
+    row.some(
+      ({text}, at) =>
+        text === ',' && at < row.length - 1 && !isCommaInDigits(row, at),
+    );
+  if (isValueList) return row;
   const isLoneNumber = (part) =>
     part.length === 1 && /^(0|[1-9]\d*)$/.test(part[0].text);
   const isSeries =
@@ -28,6 +38,20 @@ function settleCommas(row, context) {
     parts.slice(1).every(isLoneNumber) &&
     (isLoneNumber(parts[0]) || parts[1][0].text.length !== 3);
   return isSeries ? row : joinAtCommas(row, context);
+}
+
+/** An arrow leads from one equation to the next, but in x→0 it is "tends to". */
+function settleArrow(row) {
+  const arrows = row.filter(({text}) => text === 'to');
+  if (arrows.length !== 1 || row.some(isRelation)) return row;
+  const tends =
+    row[0].kind === 'letter' &&
+    !hasKind(row.slice(0, row.indexOf(arrows[0])), 'sign');
+  return row.map((piece) =>
+    tends && piece === arrows[0]
+      ? {...piece, kind: 'claim', text: 'tendsTo'}
+      : piece,
+  );
 }
 
 /** How words join the statements around them, or null if they name a quantity or a unit. */
@@ -55,7 +79,11 @@ function hasRelationAhead(row, from) {
 function gapParts(row, at, clause) {
   const piece = row[at];
   const mayStart = startsOperand(piece) || piece.kind === 'sign';
-  if (!mayStart || piece.kind === 'words' || !endsOperand(clause.pieces.at(-1)))
+  if (
+    !mayStart ||
+    piece.kind === 'words' ||
+    !endsStatement(clause.pieces.at(-1))
+  )
     return false;
   // Recognisers also put wide gaps before brackets and signs inside a formula.
   const mayContinue = piece.kind === 'bracket' || piece.kind === 'sign';
@@ -80,7 +108,7 @@ function isSideCondition(row, at) {
 
 function split(written, context) {
   const row = hasKind(written, 'separator')
-    ? settleCommas(written, context)
+    ? settleArrow(settleCommas(written, context))
     : written;
   const clauses = [];
   let clause;

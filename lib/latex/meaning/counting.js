@@ -1,7 +1,7 @@
 import {build} from '../expression';
 import {placeFrom, readScript} from './arithmetic';
 import {subscriptText} from './names';
-import {place} from './piece';
+import {place} from './pieces';
 import {forDisplay} from './trouble';
 
 const COUNTS = new Map([

@@ -1,16 +1,16 @@
 // What is written around a statement and is no part of it.
 
 import {contentOf} from '../syntax';
-import {flatten} from './flatten';
 import {
+  WIDE_GAP,
   endsOperand,
+  flatten,
   hasKind,
   isPlain,
   isRoundBracket,
   startsOperand,
-} from './piece';
+} from './pieces';
 import {forDisplay} from './trouble';
-import {WIDE_GAP} from './vocabulary';
 
 const LABEL = /^(\d{1,3}(\.\d+)?[a-z]?|[a-h]|[ivx]{2,4}|i|[IVX]{1,4}|(cdot)+)$/;
 const WORD_GAP = 5;
@@ -97,10 +97,22 @@ export function undecorated(written) {
   if (pieces.at(-1)?.kind === 'point' && !isLeader(pieces.at(-2))) pieces.pop();
   dropEquationNumber(pieces);
   dropQuestion(pieces);
-  // A leading = continues the formula before this one.
-  if (pieces.length > 1 && /^(=|approx)$/.test(pieces[0].text)) pieces.shift();
+  // A leading relation continues the formula before this one.
+  if (pieces.length > 1 && pieces[0].kind === 'relation') pieces.shift();
   return pieces;
 }
 
 export const isLoneLabel = (pieces) =>
   pieces.length === 1 && pieces[0].gap >= WIDE_GAP && isLabel(pieces[0]);
+
+/** Takes `a) ` or `1) ` off a row whose brackets are not yet paired. */
+export function withoutListMarker(flat) {
+  const isMarker =
+    flat.length > 2 &&
+    isPlain(flat[1], 'close') &&
+    flat[1].text === '(' &&
+    LABEL.test(flat[0].text) &&
+    (flat[2].gap > 0 ||
+      (flat[2].afterBlank && !flat[1].afterBlank && startsOperand(flat[2])));
+  return isMarker ? flat.slice(2) : flat;
+}

@@ -7,7 +7,7 @@ import {
 } from './arithmetic';
 import {readFactor} from './factors';
 import {nameWithSubscript} from './names';
-import {isRoundBracket, place, startsOperand} from './piece';
+import {isRoundBracket, place, startsOperand} from './pieces';
 import {raise} from './powers';
 import {forDisplay} from './trouble';
 

@@ -6,7 +6,6 @@ import {readBracket} from './brackets';
 import {readFunction} from './calls';
 import {readPrescripted} from './counting';
 import {readDerivative} from './derivatives';
-import {fractionParts, piecesOf} from './gather';
 import {
   readAccent,
   readAngle,
@@ -15,7 +14,7 @@ import {
   readWords,
 } from './letters';
 import {readNumber} from './numbers';
-import {place} from './piece';
+import {fractionParts, piecesOf, place} from './pieces';
 import {raise} from './powers';
 import {readTable} from './tables';
 import {broken, forDisplay} from './trouble';
@@ -98,10 +97,11 @@ export function readFactor(cursor) {
   const piece = pieces[cursor.at];
   if (!piece) {
     // A sign on its own, as in f(\cdot), is a symbol and lacks nothing.
-    throw (pieces.length > 1 ? broken : forDisplay)(pieces[cursor.at - 1]);
+    const last = pieces[cursor.at - 1];
+    throw (pieces.length > 1 && last.text !== ':' ? broken : forDisplay)(last);
   }
   const read = READERS[piece.kind];
-  if (!read) throw (piece.kind === 'relation' ? broken : forDisplay)(piece);
+  if (!read) throw forDisplay(piece);
   descend(context, piece);
   cursor.at++;
   const factor = read(piece, cursor);

@@ -7,9 +7,14 @@ import {
   readValue,
 } from './arithmetic';
 import {isDifferentialSign} from './derivatives';
-import {fractionParts} from './gather';
 import {nameWithSubscript} from './names';
-import {createPiece, endsOperand, isPlain, startsOperand} from './piece';
+import {
+  createPiece,
+  endsOperand,
+  fractionParts,
+  isPlain,
+  startsOperand,
+} from './pieces';
 import {forDisplay} from './trouble';
 
 const isIntegralSign = (piece) =>
@@ -92,9 +97,11 @@ function readIntegrand({at, parts}, isDefinite, cursor) {
 }
 
 /** With no differential, the integrand's only variable is the one meant. */
-function impliedVariable(piece, body) {
+function impliedVariable(piece, body, {pieces, at}) {
+  const mayRunOn =
+    pieces[at]?.kind === 'sign' && !isIntegralSign(pieces[at + 1]);
   const names = freeSymbols(body).filter((name) => !isConstantName(name));
-  if (names.length !== 1) throw forDisplay(piece);
+  if (names.length !== 1 || mayRunOn) throw forDisplay(piece);
   return names[0];
 }
 
@@ -112,7 +119,7 @@ export function readIntegral(piece, cursor) {
     : readSigned(cursor, readTerm);
   const variable = differential
     ? nameWithSubscript(differential.letter.text, differential.letter)
-    : impliedVariable(piece, body);
+    : impliedVariable(piece, body, cursor);
   return placeFrom(
     {type: 'integral', variable, args: [body, ...limits]},
     piece,

@@ -1,13 +1,19 @@
 import {build, findNode} from '../expression';
 import {placeFrom, readValue} from './arithmetic';
 import {readChoices} from './counting';
-import {argumentPieces} from './gather';
 import {leadingPoints, nameWithSubscript} from './names';
-import {isPlain, place} from './piece';
+import {argumentPieces, isPlain, place, startsOperand} from './pieces';
 import {applySuperscript, raise} from './powers';
-import {forDisplay} from './trouble';
+import {broken, forDisplay} from './trouble';
 import {readApplication, readIndexed, readPrimed} from './user-functions';
 
+const NAME_MARKS = new Map([
+  ['*', 'star'],
+  ['\\ast', 'star'],
+  ['\\star', 'star'],
+  ['+', 'plus'],
+  ['-', 'minus'],
+]);
 const TIME_DERIVATIVES = {dot: 1, ddot: 2};
 
 /** Reads `letters` with the scripts of `piece`, as a variable or a function. */
@@ -22,30 +28,36 @@ function readNamed(letters, piece, cursor) {
     (scripts && readPrimed(name, piece, context));
   if (special) return special;
   if (!scripts) return place(build.symbol(name), piece);
+  // With a subscript below it, the (3) of x_i^{(3)} is one more index.
+  if (scripts.sub && scripts.sup?.length === 3 && scripts.sup[0].name === '(')
+    throw forDisplay(piece);
   const primed = name.replace(/_|$/, `${"'".repeat(scripts.primes)}$&`);
   const symbol = place(build.symbol(primed), piece);
   if (!scripts.sub && scripts.primes === 0) symbol.end = scripts.start;
   return applySuperscript(symbol, piece, context);
 }
 
-/** Δx is one quantity. */
-function readChange(piece, cursor) {
-  const letter = cursor.pieces[cursor.at++];
+/** The sign on x^* or V^+ is part of the name. */
+function readScripted(piece, cursor) {
+  const {text, scripts} = piece;
+  const mark = scripts.sup?.length === 1 && NAME_MARKS.get(scripts.sup[0].name);
+  if (!mark)
+    return readChoices(piece, cursor.context) ?? readNamed(text, piece, cursor);
+  // e^-x is a power that lost its braces.
+  if (mark !== 'star' && startsOperand(cursor.pieces[cursor.at]))
+    throw broken(piece);
   return readNamed(
-    `Delta:${letter.text}`,
-    {...letter, start: piece.start},
+    `${mark}:${text}`,
+    {...piece, scripts: {...scripts, sup: null, start: piece.end}},
     cursor,
   );
 }
 
-/** Outside an integral or a derivative, dx has no value. */
-function checkDifferential(piece, next, context) {
-  const isDifferential =
-    (piece.upright && !next.upright) ||
-    piece.gap > 0 ||
-    /^([r-z]|theta)$/.test(next.text);
-  if (!isDifferential || context.variables.includes('d')) return;
-  context.differentials.push({start: piece.start, end: next.end});
+/** After a, b and c, the d of dx is one more coefficient. */
+function isDifferential(piece, next, context) {
+  if (context.variables.includes('d') || next.text === 'd') return false;
+  if (piece.upright && !next.upright) return true;
+  return !context.hasLetterC && /^([r-z]|theta)$/.test(next.text);
 }
 
 export function readLetter(piece, cursor) {
@@ -54,12 +66,19 @@ export function readLetter(piece, cursor) {
   const next = cursor.pieces[cursor.at];
   if (piece.upright && !'deij'.includes(text))
     context.hasUprightVariables = true;
-  if (!scripts && next?.kind === 'letter') {
-    if (text === 'Delta') return readChange(piece, cursor);
-    if (text === 'd') checkDifferential(piece, next, context);
-  }
-  return (
-    (scripts && readChoices(piece, context)) || readNamed(text, piece, cursor)
+  if (text === 'c') context.hasLetterC = true;
+  if (scripts) return readScripted(piece, cursor);
+  // Δx and dx are each one quantity.
+  const isChange =
+    next?.kind === 'letter' &&
+    (text === 'Delta' ||
+      (text === 'd' && isDifferential(piece, next, context)));
+  if (!isChange) return readNamed(text, piece, cursor);
+  cursor.at++;
+  return readNamed(
+    `${text}:${next.text}`,
+    {...next, start: piece.start},
+    cursor,
   );
 }
 
@@ -90,7 +109,7 @@ export function readAngle(piece, cursor) {
 export function readWords(piece, cursor) {
   const next = cursor.pieces[cursor.at];
   const isName =
-    !/[_:\d\\(){}]/.test(piece.text) &&
+    !/[_:.\d\\(){}[\]]/.test(piece.text) &&
     (!next || /sign|times|divide|relation/.test(next.kind));
   if (!isName) throw forDisplay(piece);
   return readNamed(`text:${piece.text}`, piece, cursor);

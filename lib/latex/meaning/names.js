@@ -1,6 +1,6 @@
 import {COMMAND_LETTERS, joinLatex, script, symbolLatex} from '../expression';
 import {printSyntax} from '../syntax';
-import {flatten} from './flatten';
+import {flatten} from './pieces';
 import {forDisplay} from './trouble';
 
 const SPELLED_OUT = new Set(['number', 'words', 'function']);

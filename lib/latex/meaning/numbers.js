@@ -1,8 +1,7 @@
 import {build} from '../expression';
 import {contentOf} from '../syntax';
 import {placeFrom} from './arithmetic';
-import {flatten} from './flatten';
-import {isPlain, place} from './piece';
+import {flatten, isPlain, place} from './pieces';
 import {raise} from './powers';
 import {forDisplay} from './trouble';
 

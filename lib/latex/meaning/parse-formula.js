@@ -1,6 +1,6 @@
 import {message} from '../../work';
+import {parseStandard} from '../aliases';
 import {freeSymbols} from '../expression';
-import {parseSyntax} from '../syntax';
 import {readStatements, rowsOf} from './statements';
 import {Trouble, broken, forDisplay} from './trouble';
 
@@ -15,22 +15,23 @@ function readFormula(source, options) {
     depth: 0,
     // The variables of the sums and limits that are open.
     indices: [],
-    differentials: [],
+    hasLetterC: false,
+    // An asin with no brackets, which may be the a·sin of a recogniser.
+    gluedInverse: null,
     hasUnits: false,
     hasUprightVariables: false,
     hasDecimalCommas: false,
   };
-  const tree = parseSyntax(source);
+  const tree = parseStandard(source);
   if (tree.tooDeep) throw broken(tree);
   const rows = rowsOf(tree.body);
   const ast = readStatements(rows, context);
   if (rows.length > 0 && (!ast || ast.name?.startsWith('text:'))) {
     throw forDisplay(rows[0][0]);
   }
-  // After a, b and c, the d of dx is one more coefficient.
-  const [differential] = context.differentials;
-  if (differential && !freeSymbols(ast).includes('c'))
-    throw forDisplay(differential);
+  if (context.gluedInverse && freeSymbols(ast).includes('a')) {
+    throw forDisplay(context.gluedInverse);
+  }
   return ast;
 }
 

@@ -1,6 +1,6 @@
 import {build, findNode} from '../expression';
 import {readScript} from './arithmetic';
-import {flatten} from './flatten';
+import {flatten} from './pieces';
 import {forDisplay} from './trouble';
 
 const TRANSPOSE_SIGNS = new Set(['\\top', '\\intercal']);

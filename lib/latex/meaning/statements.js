@@ -1,10 +1,9 @@
 import {build} from '../expression';
-import {cursorOver, readSum} from './arithmetic';
-import {readItems} from './brackets';
+import {readValue} from './arithmetic';
 import {clausesOf} from './clauses';
-import {flatten} from './flatten';
-import {gather} from './gather';
-import {hasKind, isPlain, place, splitAt} from './piece';
+import {withoutListMarker} from './decorations';
+import {flatten, gather, hasKind, isPlain, place, splitAt} from './pieces';
+import {readClaim, readSetSide} from './sets';
 import {hasBrace, isMatrix} from './tables';
 import {broken, forDisplay} from './trouble';
 import {settleUnits} from './units';
@@ -37,7 +36,7 @@ export function rowsOf(nodes, isBraced = false) {
     if (line.length === 0) return;
     const previous = rows.at(-1);
     if (!previous || !continues(previous, line, isBraced)) {
-      rows.push(line);
+      rows.push(withoutListMarker(line));
       return;
     }
     // Some books repeat the sign at which a line breaks.
@@ -49,46 +48,56 @@ export function rowsOf(nodes, isBraced = false) {
   return rows.map(gather);
 }
 
-/** x∈(0,1] says 0<x≤1. */
-function readMembership(member, {pieces, at, context}) {
-  const interval = pieces[at + 1];
-  const isInterval =
-    at + 2 === pieces.length &&
-    isPlain(interval, 'bracket') &&
-    /[([]/.test(interval.text);
-  const ends = isInterval ? readItems(interval, context) : [];
-  if (ends.length !== 2) throw forDisplay(pieces[at]);
-  const operators = [interval.text, interval.close].map((end) =>
-    end === '(' ? '<' : '<=',
-  );
-  return place(
-    build.relation(operators, [ends[0], member, ends[1]]),
-    pieces[0],
-    interval,
-  );
+function readSide(pieces, from, to, context) {
+  if (from === to) {
+    const sign = pieces[to] ?? pieces[from - 1];
+    // A lone < or > is more often an angle bracket than a slip.
+    throw (
+      /^[<>]$/.test(sign.text) || pieces.length === 1 ? forDisplay : broken
+    )(sign);
+  }
+  const side = pieces.slice(from, to);
+  return readSetSide(side, context) ?? readValue(side, context);
 }
 
 function readChain(pieces, context) {
-  const cursor = cursorOver(pieces, context);
+  const claimAt = pieces.findIndex(({kind}) => kind === 'claim');
+  if (claimAt !== -1) return readClaim(pieces, claimAt, context);
   const operators = [];
-  const written = [readSum(cursor)];
-  if (pieces[cursor.at]?.kind === 'member')
-    return readMembership(written[0], cursor);
-  while (cursor.at < pieces.length) {
-    const piece = pieces[cursor.at++];
-    if (piece.kind !== 'relation') throw forDisplay(piece);
-    operators.push(piece.text);
-    written.push(readSum(cursor));
+  const written = [];
+  let from = 0;
+  for (let at = 0; at < pieces.length; at++) {
+    if (pieces[at].kind !== 'relation') continue;
+    operators.push(pieces[at].text);
+    written.push(readSide(pieces, from, at, context));
+    from = at + 1;
   }
+  written.push(readSide(pieces, from, pieces.length, context));
   const sides = context.hasUnits ? settleUnits(written) : written;
   if (sides.length === 1) return sides[0];
   return place(build.relation(operators, sides), pieces[0], pieces.at(-1));
 }
 
+/** On its own, A(0,-2) gives a point its name. */
+function withPointNamed(statement) {
+  const {type, name, args} = statement;
+  const isPoint =
+    type === 'apply' &&
+    /^[A-Z](_|$)/.test(name) &&
+    (args.length === 2 || args.length === 3) &&
+    args.some((arg) => arg.name?.length !== 1);
+  if (!isPoint) return statement;
+  const sides = [build.symbol(name), {type: 'tuple', args}];
+  return place(
+    build.equation(...sides.map((side) => place(side, statement))),
+    statement,
+  );
+}
+
 function readStatement(pieces, context) {
   const [table] = pieces;
   if (pieces.length > 1 || !isPlain(table, 'table') || isMatrix(table)) {
-    return readChain(pieces, context);
+    return withPointNamed(readChain(pieces, context));
   }
   const {begin, body, finish} = table.node;
   if (!finish) throw broken(begin);

@@ -1,13 +1,17 @@
 import {build} from '../expression';
 import {tableOf} from '../syntax';
 import {readValue} from './arithmetic';
-import {piecesOf} from './gather';
-import {joinAtCommas} from './numerals';
-import {hasKind, place} from './piece';
+import {
+  LINK_WORDS,
+  WIDE_GAP,
+  hasKind,
+  joinAtCommas,
+  piecesOf,
+  place,
+} from './pieces';
 import {raise} from './powers';
 import {readStatements, rowsOf} from './statements';
 import {broken, forDisplay} from './trouble';
-import {LINK_WORDS, WIDE_GAP} from './vocabulary';
 
 // Matrix environment → the function that its delimiters stand for, if any.
 const MATRICES = new Map([

@@ -1,10 +1,13 @@
 import {findNode, freeSymbols, isConstantName} from '../expression';
 import {contentOf} from '../syntax';
-import {flatten} from './flatten';
-import {place, startsOperand} from './piece';
+import {endsOperand, flatten, isUnitName, place, startsOperand} from './pieces';
 import {isDegreeSign} from './powers';
 import {forDisplay} from './trouble';
-import {isUnitName} from './unit-names';
+
+const UNIT_LINKS = new Map([
+  ['/', '/'],
+  ['cdot', '\\cdot'],
+]);
 
 const isLetter = (piece, text) =>
   piece?.kind === 'letter' && piece.text === text;
@@ -64,10 +67,10 @@ function scanUnit(pieces, from) {
   const unit = scanPoweredName(pieces, from);
   while (unit) {
     const link = pieces[unit.after];
-    const isLinked = link?.text === '/' || link?.text === 'cdot';
+    const isLinked = UNIT_LINKS.has(link?.text);
     const next = scanPoweredName(pieces, unit.after + (isLinked ? 1 : 0));
     if (!next) break;
-    unit.latex += (link.text === '/' ? '/' : '\\,') + next.latex;
+    unit.latex += (UNIT_LINKS.get(link.text) ?? '\\,') + next.latex;
     unit.after = next.after;
   }
   return unit;
@@ -88,23 +91,40 @@ function scanTemperature({pieces, at}, factors) {
   return {latex: `{}^{\\circ}\\mathrm{${scale.text}}`, after};
 }
 
+function isInSum({pieces, at}) {
+  for (
+    let back = at - 1;
+    back > 0 && pieces[back].kind !== 'relation';
+    back--
+  ) {
+    if (pieces[back].kind === 'sign' && endsOperand(pieces[back - 1]))
+      return true;
+  }
+  return false;
+}
+
 /** Recognisers also set variables upright, so the surroundings decide. */
-function readsAsUnit({pieces, at, context}, factors, after) {
+function readsAsUnit(cursor, factors, after) {
+  const {pieces, at, context} = cursor;
   const first = pieces[at];
   if (first.kind === 'words') return true;
-  const isSetOff = first.gap > 0 || first.isText;
-  const isOneLetter = after === at + 1 && first.kind === 'letter';
-  const isAfterAmount = factors.every(isAmount);
   if (startsOperand(pieces[after]) && pieces[after].kind !== 'number')
     return false;
-  if (isSetOff) return isAfterAmount || !context.hasUprightVariables;
-  const hasValue = pieces
-    .slice(at, after)
-    .every(({text}) => context.variables.includes(text));
+  if (first.isText) return factors.at(-1).type !== 'symbol' || first.gap > 0;
+  const isOneLetter = after === at + 1 && first.kind === 'letter';
+  if (context.hasUprightVariables) {
+    return (
+      first.gap > 0 &&
+      factors.every(isAmount) &&
+      !(isOneLetter && (context.depth > 0 || isInSum(cursor)))
+    );
+  }
+  if (first.gap > 0) return true;
+  const letters = pieces.slice(at, after);
+  if (letters.every(({text}) => context.variables.includes(text))) return false;
+  if (letters.at(-1).text === 'Omega') return pieces[at - 1].kind === 'number';
   return (
-    isAfterAmount &&
-    !hasValue &&
-    !context.hasUprightVariables &&
+    factors.every(isAmount) &&
     (!isOneLetter || (after === pieces.length && context.depth === 0))
   );
 }
@@ -143,8 +163,7 @@ function liftUnit(node) {
   const last = terms.at(-1);
   const others = terms.slice(0, -1);
   const sharesUnit =
-    others.every(({unit}) => unit === last.unit) ||
-    others.every((term) => !isUnit(term) && isAmount(term));
+    others.every(({unit}) => unit === last.unit) || !others.some(isUnit);
   if (!isUnit(last) || !sharesUnit) return node;
   const args = terms.map((term) => (isUnit(term) ? term.args[0] : term));
   return place({...last, args: [{...node, args}]}, node);

@@ -1,10 +1,10 @@
 import {build, findNode, freeSymbols, isConstantName} from '../expression';
 import {placeFrom, readScript, readValue} from './arithmetic';
 import {readItems} from './brackets';
-import {piecesOf} from './gather';
 import {subscriptText} from './names';
-import {hasKind, isPlain, isRoundBracket, place} from './piece';
+import {hasKind, isPlain, isRoundBracket, piecesOf, place} from './pieces';
 import {applySuperscript, raise} from './powers';
+import {readStatements} from './statements';
 import {forDisplay} from './trouble';
 
 // A prime on any other letter is part of its name.
@@ -61,7 +61,15 @@ function isCall(name, {scripts}, bracket, context) {
   )
     return false;
   if (isDeclared(name, context) || name === 'Gamma') return true;
-  if (name === 'pi' || scripts?.sup) return false;
+  if (name === 'pi') return false;
+  if (scripts?.sup)
+    return (
+      name !== 'e' &&
+      body.length === 1 &&
+      isPlain(body[0], 'letter') &&
+      !bracket.scripts
+    );
+  if (hasKind(body, 'relation')) return true;
   if (hasKind(body, 'separator') && !context.hasDecimalCommas) return true;
 
   const isSum = hasKind(body.slice(1), 'sign');
@@ -72,7 +80,7 @@ function isCall(name, {scripts}, bracket, context) {
     return true;
   }
   // x[n-1] is a sample of a signal.
-  if (text === '[') return /^[nk]$/.test(letters.join(''));
+  if (text === '[') return body.length <= 3 && /^[nk]$/.test(body[0]?.text);
   if (body.length === 1 && body[0].kind === 'letter')
     return !body[0].scripts?.sup;
   // As in y(0). In a(2)^2 the number was put in place of a letter.
@@ -91,7 +99,10 @@ export function readApplication(name, piece, cursor) {
   const bracket = cursor.pieces[cursor.at];
   if (!isCall(name, piece, bracket, context)) return null;
   cursor.at++;
-  const args = readItems(bracket, context);
+  // The argument of P(X=1) is an event.
+  const args = hasKind(bracket.body, 'relation')
+    ? [readStatements([bracket.body], context)]
+    : readItems(bracket, context);
   const isDefinition =
     cursor.at === 2 &&
     cursor.pieces[2]?.text === '=' &&
@@ -117,7 +128,19 @@ export function readApplication(name, piece, cursor) {
       throw forDisplay(piece);
     node = applySuperscript(node, piece, context);
   }
-  return raise(node, bracket, cursor);
+  const extreme = bracket.scripts?.sub && subscriptText(bracket.scripts.sub);
+  if (
+    node.type !== 'apply' ||
+    !/^(min|max)$/.test(extreme) ||
+    name.includes('_')
+  )
+    return raise(node, bracket, cursor);
+  // f(x)_{\min} is one quantity.
+  return applySuperscript(
+    place(build.symbol(`${name}_${extreme}`), node),
+    bracket,
+    context,
+  );
 }
 
 /** Under a sum over i, a_i is a function of i and not one fixed name. Else null. */

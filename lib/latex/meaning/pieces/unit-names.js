@@ -1,4 +1,4 @@
-import {wordsOf} from '../syntax';
+import {wordsOf} from '../../syntax';
 
 // Unit → the prefixes that it is met with. Others, such as "am", are products.
 const PREFIXED = {

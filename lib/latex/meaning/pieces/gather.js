@@ -1,9 +1,9 @@
-import {contentOf} from '../syntax';
+import {contentOf} from '../../syntax';
 import {flatten} from './flatten';
 import {joinNumerals} from './numerals';
 import {endsOperand} from './piece';
 import {joinSpelledWords} from './spelled-words';
-import {broken, forDisplay} from './trouble';
+import {broken, forDisplay} from '../trouble';
 
 // Scripts on anything else would be lost without a word.
 const TAKES_NO_SCRIPTS = new Set([
@@ -12,6 +12,8 @@ const TAKES_NO_SCRIPTS = new Set([
   'divide',
   'relation',
   'separator',
+  'claim',
+  'setOperator',
   'open',
   'point',
 ]);
@@ -21,6 +23,13 @@ const isIntervalEnd = ({text}) => text === '(' || text === '[';
 
 // A lone bar is "such that" or "evaluated at"; any other lone bracket is a slip.
 const unpaired = (piece) => (isBar(piece) ? forDisplay(piece) : broken(piece));
+
+/** The bar or colon after the x of {x | x>0} or {x∈ℝ : x>0}. */
+const isSuchThat = ({kind, text}, open, row) =>
+  open?.text === '{' &&
+  ((kind === 'bar' && text === 'abs') || text === ':') &&
+  row[0]?.kind === 'letter' &&
+  (row.length === 1 || (row.length === 3 && row[1].kind === 'claim'));
 
 function closes(piece, open, row) {
   if (piece.kind !== 'bar') return piece.kind === 'close';
@@ -36,7 +45,8 @@ function pairBrackets(pieces) {
   let open = null;
   let row = [];
   pieces.forEach((piece) => {
-    if (closes(piece, open, row)) {
+    if (isSuchThat(piece, open, row)) row.push({...piece, kind: 'suchThat'});
+    else if (closes(piece, open, row)) {
       const fits =
         open?.text === piece.text ||
         (open && isIntervalEnd(open) && isIntervalEnd(piece));

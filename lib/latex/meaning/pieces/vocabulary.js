@@ -1,5 +1,5 @@
-import {COMMAND_LETTERS} from '../expression';
-import {commandSet, wordsOf} from '../syntax';
+import {COMMAND_LETTERS} from '../../expression';
+import {commandSet, wordsOf} from '../../syntax';
 
 const {raw} = String;
 
@@ -76,7 +76,13 @@ const SPELLINGS = {
   },
   angle: {angle: raw`\angle \measuredangle`},
   triangle: {Delta: raw`\triangle \bigtriangleup`},
-  member: {in: raw`\in`},
+  claim: {
+    in: raw`\in`,
+    perpendicular: raw`\perp \bot`,
+    parallel: raw`\parallel`,
+  },
+  setOperator: {union: raw`\cup`, intersection: raw`\cap`},
+  emptySet: {empty: raw`\emptyset \varnothing`},
   partial: {partial: raw`\partial`},
   blank: {blank: raw`? \square \Box \_`},
   dots: {dots: raw`\dots \ldots \cdots`},
@@ -142,7 +148,7 @@ export const TEXT_COMMANDS = commandSet(`text textrm textit textbf textsf texttt
 const LINKS = {
   or: 'or oder ou или 或 或者 または',
   and: `and und et where with when if for given so then thus hence since let
-    solve si para donde con für mit wenn falls avec pour при если где 且 和 当 时`,
+    solve at of si para donde con für mit wenn falls avec pour при если где 且 和 当 时`,
   otherwise: 'otherwise else elsewhere sonst sinon иначе 其他',
 };
 

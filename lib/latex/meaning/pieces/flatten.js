@@ -1,7 +1,9 @@
-import {functionSpelled} from '../../numbers';
-import {contentOf, parseSyntax} from '../syntax';
-import {createPiece, isPlain} from './piece';
-import {broken} from './trouble';
+import {functionSpelled} from '../../../numbers';
+import {contentOf, parseSyntax} from '../../syntax';
+import {addScripts, scriptsOf} from './flatten-scripts';
+import {isPlain} from './piece';
+import {createRow, enclose, push} from './row';
+import {broken} from '../trouble';
 import {
   IGNORED,
   SPACES,
@@ -23,17 +25,6 @@ const BEFORE_EQUALS = new Map([
 ]);
 const HAS_WORDS = /[a-z]{2}|[^ -~]/i;
 const WORD_GAP = SPACES.get('~');
-
-function push(row, kind, text, node) {
-  const piece = createPiece(kind, text, node);
-  piece.gap = row.gap;
-  piece.afterBlank = Boolean(node.lead);
-  piece.upright = row.upright;
-  row.gap = 0;
-  row.pieces.push(piece);
-  row.last = piece;
-  return piece;
-}
 
 function addKnown(row, {kind, text}, node) {
   const {last} = row;
@@ -62,14 +53,6 @@ function addInside(row, wrapper, nodes, upright = row.upright) {
   }
 }
 
-/** Makes one invisible bracket of the pieces from `count` on. */
-function enclose(row, count, node) {
-  const body = row.pieces.splice(count);
-  push(row, 'open', '(', node);
-  row.pieces.push(...body);
-  push(row, 'close', '(', node);
-}
-
 function addGroup(row, group) {
   if (!group.close) throw broken({start: group.start, end: group.start + 1});
   const count = row.pieces.length;
@@ -90,7 +73,7 @@ function addText(row, node) {
   const written = (node.args[0].text ?? '').replace(/~|\\[ ,;]/g, ' ');
   const text = written.trim().replace(/\s+/g, ' ');
   if (/^\s/.test(written)) row.gap += WORD_GAP;
-  if (HAS_WORDS.test(text)) {
+  if (HAS_WORDS.test(text.replace(/\\[a-z]+/gi, ''))) {
     push(row, 'words', text, node);
   } else {
     const {start, end} = node;
@@ -169,64 +152,7 @@ function addFence(row, {open, close, left, body, right}) {
   }
 }
 
-function scriptsOf(piece) {
-  piece.scripts ??= {sub: null, sup: null, primes: 0, start: piece.end};
-  return piece.scripts;
-}
-
-function scriptContent(script) {
-  if (script.type === 'missing' || script.close === '') {
-    throw broken({start: script.start - 1, end: script.end});
-  }
-  const content = contentOf(script);
-  const isWrapped = content.length === 1 && content[0].type === 'group';
-  return isWrapped ? scriptContent(content[0]) : content;
-}
-
-function attachScripts(piece, {sub, sup, primes, end}) {
-  const lower = sub ? scriptContent(sub) : [];
-  const upper = sup ? scriptContent(sup) : [];
-  if (primes + lower.length + upper.length === 0) return;
-  const scripts = scriptsOf(piece);
-  piece.end = end;
-  let count = 0;
-  while (upper[count]?.name === '\\prime') count++;
-  scripts.primes += primes + count;
-  if (upper[count]?.base === null && !upper[count].sup && !upper[count].sub) {
-    scripts.primes += upper[count++].primes;
-  }
-  if (lower.length > 0) scripts.sub = lower;
-  if (upper.length > count) scripts.sup = count ? upper.slice(count) : upper;
-}
-
-function addScripts(row, node) {
-  const count = row.pieces.length;
-  const endBefore = row.last?.end;
-  if (node.base) addNode(row, node.base);
-  const {last} = row;
-  const hasBase = last?.end !== endBefore;
-  const isTaken =
-    (node.sup && last?.scripts?.sup) || (node.sub && last?.scripts?.sub);
-  if (row.pieces.length > count)
-    row.pieces[count].afterBlank = Boolean(node.lead);
-  if (isTaken && !node.base && !node.sub) {
-    // a^b^c nests to the right.
-    last.scripts.sup = [...last.scripts.sup, node];
-    last.end = node.end;
-    return;
-  }
-  if (hasBase && isTaken) enclose(row, count, node);
-  else if (!hasBase && (!last || isTaken || row.gap > 0 || isInfix(last))) {
-    push(row, 'prescript', '', node);
-  }
-  attachScripts(row.last, node);
-}
-
-function isInfix({kind}) {
-  return /^(sign|times|divide|relation|separator|open)$/.test(kind);
-}
-
-function addNode(row, node) {
+export function addNode(row, node) {
   const {type} = node;
   if (type === 'char' || type === 'command') {
     const known = VOCABULARY.get(node.name);
@@ -258,7 +184,7 @@ function isInfixCommand(node) {
 
 /** Syntax nodes as a flat row of pieces, brackets not yet paired. */
 export function flatten(nodes) {
-  const row = {pieces: [], last: undefined, gap: 0, upright: false};
+  const row = createRow();
   addNodes(row, nodes);
   return row.pieces;
 }

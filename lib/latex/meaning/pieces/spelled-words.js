@@ -1,4 +1,4 @@
-import {FUNCTIONS, functionSpelled} from '../../numbers';
+import {FUNCTIONS, functionSpelled} from '../../../numbers';
 import {endsOperand, startsOperand} from './piece';
 import {isUnitName} from './unit-names';
 import {LINK_WORDS} from './vocabulary';
@@ -41,6 +41,8 @@ function merge(pieces, from, to, meaning) {
 }
 
 function findName(pieces, at, rest, isWholeRun) {
+  // In absinC, the s belongs to sin and not to abs.
+  if (rest.startsWith('absin')) return null;
   const longest = Math.min(rest.length, LONGEST_SPELLING);
   for (let length = longest; length > 1; length--) {
     const word = rest.slice(0, length);

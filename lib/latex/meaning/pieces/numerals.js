@@ -1,10 +1,11 @@
 import {isPlain} from './piece';
-import {forDisplay} from './trouble';
+import {forDisplay} from '../trouble';
 import {WIDE_GAP} from './vocabulary';
 
 // How digits and marks make one number. A blank stands for a thin space.
 const FORMATS = [
   {pattern: /^\d*\.\d+$/, decimalMark: '.'},
+  {pattern: /^[1-9]\d{0,2},000$/, decimalMark: '.'},
   {pattern: /^\d+,\d+$/, decimalMark: ','},
   {pattern: /^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/, decimalMark: '.'},
   {pattern: /^[1-9]\d{0,2}(\.\d{3})+(,\d+)?$/, decimalMark: ','},
@@ -12,7 +13,7 @@ const FORMATS = [
   {pattern: /^\d{1,3}( \d{3})*,(\d{3} )*\d+$/, decimalMark: ','},
 ];
 // A thousand and a half in English, one and a half in German.
-const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2},\d{3}$/;
+const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2},(?!000)\d{3}$/;
 
 function digitsOf(written) {
   const format = FORMATS.find(({pattern}) => pattern.test(written));

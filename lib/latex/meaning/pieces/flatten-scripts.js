@@ -1,0 +1,61 @@
+import {contentOf} from '../../syntax';
+import {addNode} from './flatten';
+import {enclose, push} from './row';
+import {broken} from '../trouble';
+
+export function scriptsOf(piece) {
+  piece.scripts ??= {sub: null, sup: null, primes: 0, start: piece.end};
+  return piece.scripts;
+}
+
+function scriptContent(script) {
+  if (script.type === 'missing' || script.close === '') {
+    throw broken({start: script.start - 1, end: script.end});
+  }
+  const content = contentOf(script);
+  const isWrapped = content.length === 1 && content[0].type === 'group';
+  return isWrapped ? scriptContent(content[0]) : content;
+}
+
+function attachScripts(piece, {sub, sup, primes, end}) {
+  const lower = sub ? scriptContent(sub) : [];
+  const upper = sup ? scriptContent(sup) : [];
+  if (primes + lower.length + upper.length === 0) return;
+  const scripts = scriptsOf(piece);
+  piece.end = end;
+  let count = 0;
+  while (upper[count]?.name === '\\prime') count++;
+  scripts.primes += primes + count;
+  if (upper[count]?.base === null && !upper[count].sup && !upper[count].sub) {
+    scripts.primes += upper[count++].primes;
+  }
+  if (lower.length > 0) scripts.sub = lower;
+  if (upper.length > count) scripts.sup = count ? upper.slice(count) : upper;
+}
+
+export function addScripts(row, node) {
+  const count = row.pieces.length;
+  const endBefore = row.last?.end;
+  if (node.base) addNode(row, node.base);
+  const {last} = row;
+  const hasBase = last?.end !== endBefore;
+  const isTaken =
+    (node.sup && last?.scripts?.sup) || (node.sub && last?.scripts?.sub);
+  if (row.pieces.length > count)
+    row.pieces[count].afterBlank = Boolean(node.lead);
+  if (isTaken && !node.base && !node.sub) {
+    // a^b^c nests to the right.
+    last.scripts.sup = [...last.scripts.sup, node];
+    last.end = node.end;
+    return;
+  }
+  if (hasBase && isTaken) enclose(row, count, node);
+  else if (!hasBase && (!last || isTaken || row.gap > 0 || isInfix(last))) {
+    push(row, 'prescript', '', node);
+  }
+  attachScripts(row.last, node);
+}
+
+function isInfix({kind}) {
+  return /^(sign|times|divide|relation|separator|open)$/.test(kind);
+}

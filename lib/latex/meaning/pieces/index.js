@@ -1,0 +1,15 @@
+export {flatten} from './flatten';
+export {argumentPieces, fractionParts, gather, piecesOf} from './gather';
+export {isCommaInDigits, joinAtCommas} from './numerals';
+export {
+  createPiece,
+  endsOperand,
+  hasKind,
+  isPlain,
+  isRoundBracket,
+  place,
+  splitAt,
+  startsOperand,
+} from './piece';
+export {isUnitName} from './unit-names';
+export {LINK_WORDS, WIDE_GAP} from './vocabulary';
