@@ -1,0 +1,46 @@
+export {appendBlocks, buildDocument, documentFromBlocks} from './blocks';
+export {
+  bottomOf,
+  boundsOf,
+  encloses,
+  inflate,
+  overlaps,
+  rightOf,
+} from './boxes';
+export {
+  copyDocument,
+  createDocument,
+  renameDocument,
+  usedFiles,
+} from './documents';
+export {
+  addItems,
+  bringToFront,
+  findItem,
+  findItems,
+  moveItems,
+  removeItems,
+  sendToBack,
+} from './edits';
+export {record, redo, startHistory, undo} from './history';
+export {newId} from './ids';
+export {
+  createItem,
+  inlineFormulaAt,
+  itemAt,
+  itemPicture,
+  resizeItem,
+  sizingOf,
+} from './items';
+export {LIMITS} from './limits';
+export {
+  addAtEnd,
+  addBelow,
+  addInView,
+  duplicateItems,
+  replaceItem,
+  reviseItem,
+} from './placement';
+export {readingOrder} from './reading-order';
+export {SHEET} from './sheet';
+export {snapBox} from './snapping';

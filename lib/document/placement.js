@@ -1,0 +1,132 @@
+import {bottomOf, boundsOf, overlaps, overlapsAcross, rightOf} from './boxes';
+import {addItems, findItem, findItems, moveItems} from './edits';
+import {newId} from './ids';
+import {withPayload} from './items';
+import {INDENT, ITEM_GAP, SHEET} from './sheet';
+
+const ROUNDING = 1e-6;
+
+const topDown = (items) => [...items].sort((a, b) => a.y - b.y);
+
+const columnLeft = (item) =>
+  SHEET.columnX + (item.kind === 'formula' ? INDENT : 0);
+
+/** Where the next item goes, below all that is on the sheet. */
+export function endOfSheet({items}) {
+  const sheet = {x: 0, width: SHEET.width};
+  const used = boundsOf(items.filter((item) => overlapsAcross(item, sheet)));
+  return Math.max(used ? bottomOf(used) + ITEM_GAP : 0, SHEET.top);
+}
+
+/**
+ * Pushes down what `box` would cover, with all that stands under it, so that
+ * the gaps between them are kept. What already touched `source` stays with it.
+ */
+function makeRoom(document, box, source) {
+  const pushFor = (item) => {
+    if (bottomOf(item) <= box.y || !overlapsAcross(item, box)) return 0;
+    const gapBefore = item.y - bottomOf(source);
+    const gap = gapBefore < 0 ? ITEM_GAP : Math.min(gapBefore, ITEM_GAP);
+    return bottomOf(box) + gap - item.y;
+  };
+
+  const pushed = [];
+  let lane = null;
+  let distance = 0;
+  for (const item of topDown(document.items)) {
+    if (overlaps(item, source)) continue;
+    const push = pushFor(item);
+    if (push > ROUNDING || (lane && overlapsAcross(item, lane))) {
+      pushed.push(item.id);
+      lane = boundsOf([lane ?? item, item]);
+      distance = Math.max(distance, push);
+    }
+  }
+  return moveItems(document, pushed, {x: 0, y: distance});
+}
+
+/** The first y, from the box's own downwards, at which it touches no item. */
+function firstFreeTop(items, box) {
+  let {y} = box;
+  for (const item of topDown(items)) {
+    if (item.y >= y + box.height + ITEM_GAP) break;
+    y = Math.max(y, bottomOf(item) + ITEM_GAP);
+  }
+  return y;
+}
+
+export const addAtEnd = (document, item) =>
+  addItems(document, [{...item, x: columnLeft(item), y: endOfSheet(document)}]);
+
+/**
+ * Adds an item on free space in `view`: after what is there or else in a gap,
+ * and in the column if that shows. A full view has room made in its middle.
+ */
+export function addInView(document, item, view) {
+  const inColumn = columnLeft(item);
+  const showsColumn = inColumn >= view.x && inColumn < rightOf(view) - INDENT;
+  const x = showsColumn ? inColumn : view.x + ITEM_GAP;
+  const top = Math.max(view.y + ITEM_GAP, SHEET.top);
+  const lane = document.items.filter(
+    (other) =>
+      overlapsAcross(other, {...item, x}) ||
+      (showsColumn &&
+        overlapsAcross(other, {x: SHEET.columnX, width: SHEET.columnWidth})),
+  );
+  const seen = topDown(lane.filter((other) => overlaps(other, view)));
+
+  const afterSeen = seen.length > 0 ? bottomOf(boundsOf(seen)) + ITEM_GAP : top;
+  const tops = [afterSeen, top].map((y) => firstFreeTop(lane, {...item, y}));
+  const isEnd = lane.every((other) => other.y < afterSeen);
+  const y = isEnd
+    ? tops[0]
+    : tops.find((free) => free + item.height <= bottomOf(view));
+  if (y !== undefined || seen.length === 0) {
+    return addItems(document, [{...item, x, y: y ?? tops[0]}]);
+  }
+
+  const middle = view.y + view.height / 2;
+  const source = seen.findLast((other) => other.y <= middle) ?? seen[0];
+  return insertUnder(document, source, [{...item, x}]);
+}
+
+/** Adds items, as a group, right under `source`. */
+function insertUnder(document, source, items) {
+  const drop = bottomOf(source) + ITEM_GAP - boundsOf(items).y;
+  const placed = items.map((item) => ({...item, y: item.y + drop}));
+  return addItems(makeRoom(document, boundsOf(placed), source), placed);
+}
+
+/** Adds an item, such as an answer, below its source. */
+export function addBelow(document, sourceId, item) {
+  const source = findItem(document, sourceId);
+  if (!source) return addAtEnd(document, item);
+  const indent = source.kind === 'text' ? columnLeft(item) - SHEET.columnX : 0;
+  return insertUnder(document, source, [{...item, x: source.x + indent}]);
+}
+
+/** The copies go below the originals, and are the document's last items. */
+export function duplicateItems(document, ids) {
+  const originals = findItems(document, ids);
+  if (originals.length === 0) return document;
+  const copies = originals.map((item) => ({...item, id: newId()}));
+  return insertUnder(document, boundsOf(originals), copies);
+}
+
+/** Puts an item in place of the one with its id, making room if it has grown. */
+export function replaceItem(document, replacement) {
+  const original = findItem(document, replacement.id);
+  const {items} = makeRoom(document, replacement, original);
+  return {
+    ...document,
+    items: items.map((item) => (item === original ? replacement : item)),
+  };
+}
+
+/** Changes fields of an item's payload. */
+export function reviseItem(document, id, changes) {
+  const item = findItem(document, id);
+  const isSame = ([field, value]) => item.payload[field] === value;
+  if (!item || Object.entries(changes).every(isSame)) return document;
+  return replaceItem(document, withPayload(item, changes));
+}

@@ -1,0 +1,18 @@
+import {LIST_INDENT} from '../typeset';
+
+/** The paper on the board, in canvas units: as wide as A4, with a centred column. */
+export const SHEET = {
+  width: 794,
+  columnX: 157,
+  columnWidth: 480,
+  top: 48,
+  grid: 16,
+};
+
+/** Room between one item and the next below it. */
+export const ITEM_GAP = 16;
+
+export const PROSE_SIZE = 16;
+
+/** How far a displayed formula, or each level of a list, stands in. */
+export const INDENT = LIST_INDENT * PROSE_SIZE;
