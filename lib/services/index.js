@@ -1,0 +1,16 @@
+export {ServicesProvider} from './ServicesProvider';
+export {usePlatform, useStore} from './context';
+export {useDocument, useDocumentList, useSaveState} from './documents';
+export {useImageUri, useImageUris} from './images';
+export {
+  useContextMenu,
+  useDrop,
+  useKeys,
+  useLeaveWarning,
+  usePaste,
+  useShiftKey,
+  useWheel,
+} from './input';
+export {useOnline} from './connectivity';
+export {useSettings} from './settings';
+export {useWork} from './work';

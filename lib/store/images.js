@@ -1,0 +1,42 @@
+import {newId, usedFiles} from '../document';
+import {imageFolder, imagePath, isPlainName} from './paths';
+
+const ENDINGS = {'image/jpeg': 'jpg', 'image/png': 'png'};
+
+/** The image files of documents. Each is written once, under a new name. */
+export function createImages({files, tabs}) {
+  const read = async (id, name) =>
+    isPlainName(name) ? files.readBytes(imagePath(id, name)) : null;
+
+  return {
+    read,
+
+    uri: async (id, name) =>
+      isPlainName(name) ? files.uri(imagePath(id, name)) : null,
+
+    async add(id, {bytes, mime}) {
+      const name = `${newId()}.${ENDINGS[mime]}`;
+      await files.writeBytes(imagePath(id, name), bytes);
+      return name;
+    },
+
+    /** Gives `copy` its own files, one at a time since photos are large. */
+    copy: (originalId, copy) =>
+      [...new Set(usedFiles(copy))].reduce(async (earlier, name) => {
+        await earlier;
+        await files.copy(imagePath(originalId, name), imagePath(copy.id, name));
+      }, Promise.resolve()),
+
+    /** Removes unused files, unless another tab's undo may still want them. */
+    async sweep(document, isStillClosed) {
+      const used = new Set(usedFiles(document));
+      const names = await files.list(imageFolder(document.id));
+      const unused = names.filter((name) => !used.has(name));
+      if (unused.length > 0 && (await tabs.isAlone()) && isStillClosed()) {
+        await Promise.all(
+          unused.map((name) => files.remove(imagePath(document.id, name))),
+        );
+      }
+    },
+  };
+}

@@ -1,0 +1,146 @@
+import {copyDocument, renameDocument} from '../document';
+import {createDesk} from './desk';
+import {ifPossible, refuseAs} from './failure';
+import {createImages} from './images';
+import {createJournal} from './journal';
+import {createList} from './list';
+import {observable} from './observable';
+import {LOADING} from './open-document';
+import {DOCUMENTS, folderOf} from './paths';
+import {createSettings} from './settings';
+
+/**
+ * Everything that the app keeps, on the `{files, journal, tabs, preferences}`
+ * that it is handed. docs/storage.md describes both.
+ */
+export function createStore(storage) {
+  const {files, tabs} = storage;
+  const settings = createSettings(storage);
+  const list = createList(storage);
+  const images = createImages(storage);
+  const journal = createJournal(storage);
+  const recovered = journal.recover();
+
+  const saveProblem = observable(null);
+  const saveProblems = new Map();
+  function onSaveResult(id, problem) {
+    if (problem) saveProblems.set(id, problem);
+    else saveProblems.delete(id);
+    const [first = null] = saveProblems.values();
+    if (first?.code !== saveProblem.get()?.code) saveProblem.set(first);
+  }
+
+  const desk = createDesk({
+    files,
+    tabs,
+    list,
+    images,
+    journal,
+    recovered,
+    onSaveResult,
+  });
+
+  async function flush() {
+    await Promise.all(desk.all().map((opened) => opened.flush()));
+  }
+
+  async function load() {
+    await Promise.all([settings.load(), recovered.then(list.load)]);
+  }
+
+  /** Takes in another tab's change to one document, or to anything if `id` is null. */
+  const takeIn = (id) =>
+    Promise.all(
+      id === null
+        ? [load(), flush()]
+        : [list.reread(id), desk.find(id)?.flush()],
+    );
+
+  const update = (id, change) =>
+    desk.borrow(id, (opened) => opened.edit(change));
+
+  const create = (document) => desk.hold(document.id, document).release();
+
+  const removeFolder = (id) =>
+    tabs.exclusively(id, async () => {
+      await files.remove(folderOf(id));
+      desk.find(id)?.abandon('store.missing');
+    });
+
+  async function duplicate(original, title) {
+    const copy = copyDocument(original, title);
+    await images.copy(original.id, copy).catch(async (error) => {
+      await ifPossible(removeFolder(copy.id));
+      refuseAs('store.notDuplicated')(error);
+    });
+    await create(copy);
+    return copy.id;
+  }
+
+  async function eraseAll() {
+    const ids = list.state.get().documents.map(({id}) => id);
+    await Promise.all(ids.map(removeFolder));
+    list.drop(ids);
+    await Promise.all([
+      files.remove(DOCUMENTS),
+      journal.erase(),
+      settings.erase(),
+    ]);
+    tabs.announce(null);
+  }
+
+  return {
+    settings: settings.state,
+    list: list.state,
+    saveProblem,
+    changeSettings: settings.change,
+    load,
+    flush,
+    create,
+    update,
+    rename: (id, title) =>
+      update(id, (document) => renameDocument(document, title)),
+    duplicate: (id, title) =>
+      desk.borrow(id, ({state}) => duplicate(state.get().document, title)),
+    eraseAll: () => eraseAll().catch(refuseAs('store.notErased')),
+
+    async remove(id) {
+      await removeFolder(id).catch(refuseAs('store.notDeleted'));
+      list.drop([id]);
+      tabs.announce(id);
+    },
+
+    /** Keeps a document open until the function that it gives is called. */
+    watch(id, listener) {
+      const {opened, release} = desk.hold(id);
+      const unsubscribe = opened.state.subscribe(listener);
+      return () => {
+        unsubscribe();
+        return release();
+      };
+    },
+    opened: desk.find,
+    stateOf: (id) => desk.find(id)?.state.get() ?? LOADING,
+
+    addImage: (id, image) =>
+      images.add(id, image).catch(refuseAs('store.imageNotSaved')),
+    readImage: images.read,
+    imageUri: images.uri,
+
+    /** Follows what other tabs store, until the function that it gives is called. */
+    followTabs: () => tabs.subscribe(takeIn),
+
+    /** For when the app leaves the foreground, and may get no more time. */
+    leave() {
+      desk.all().forEach((opened) => opened.noteUnsaved());
+      return flush();
+    },
+
+    /** For when it comes back: a tab may have closed with edits unsaved. */
+    async resume() {
+      const ids = await journal.recover();
+      ids.forEach((id) => tabs.announce(id));
+      await Promise.all([...ids.map(list.reread), flush()]);
+    },
+  };
+}
