@@ -1,0 +1,33 @@
+import {Backstage, capturePng} from './Backstage';
+import {
+  clipboard,
+  connectivity,
+  input,
+  openSettings,
+  preferences,
+  tabs,
+  watchForeground,
+} from './device';
+import {makePdf, share} from './exporting';
+import {files} from './files';
+import {pickImage, pickTextFile} from './pickers';
+
+export const phonePlatform = {
+  files,
+  journal: files,
+  tabs,
+  preferences,
+  language: new Intl.DateTimeFormat().resolvedOptions().locale,
+  watchForeground,
+  connectivity,
+  clipboard,
+  input,
+  pickTextFile,
+  pickImage,
+  openSettings,
+  share,
+  sharesByDownload: false,
+  makePdf,
+  capturePng,
+  Backstage,
+};
