@@ -1,4 +1,6 @@
-export * as build from './build';
+import * as build from './build';
+
+export {build};
 export {COMMAND_LETTERS, symbolLatex} from './names';
 export {printExpression} from './print';
 export {join as joinLatex, script} from './print-parts';

@@ -42,7 +42,7 @@ export function symbolLatex(name) {
   const letters = primed.replace(/'+$/, '');
   const marked = marks.reduceRight(
     (inner, mark) => MARK_WRITERS[mark]?.(inner) ?? `\\${mark}{${inner}}`,
-    pointsLatex(lettersLatex(letters)),
+    marks.at(-1) === 'text' ? letters : pointsLatex(lettersLatex(letters)),
   );
   const written = marked + primed.slice(letters.length);
   const subscript = lettersLatex(subscriptParts.join('_'));

@@ -1,4 +1,5 @@
 import {build, findNode} from '../expression';
+import {MAX_DEPTH} from '../syntax';
 import {readFactor} from './factors';
 import {
   argumentPieces,
@@ -11,8 +12,6 @@ import {
 import {Trouble, forDisplay} from './trouble';
 import {readUnit} from './units';
 
-// Every walk of an expression recurses, so none may nest deeper than this.
-const MAX_NESTING = 200;
 // These come before their coefficient: 3+j4.
 const LEADING_CONSTANTS = new Set(['i', 'j', 'pi']);
 
@@ -20,8 +19,9 @@ const LEADING_CONSTANTS = new Set(['i', 'j', 'pi']);
 export const placeFrom = (node, first, cursor) =>
   place(node, first, cursor.pieces[cursor.at - 1]);
 
+/** Every walk of an expression recurses, so its depth is limited. */
 export function descend(context, piece) {
-  if (++context.depth > MAX_NESTING) throw forDisplay(piece);
+  if (++context.depth > MAX_DEPTH) throw forDisplay(piece);
 }
 
 /** Reads any signs, and then what `read` reads. */
@@ -41,14 +41,21 @@ export function readSigned(cursor, read) {
   }, read(cursor));
 }
 
-/** Refuses `2\,3`, and `x2` or `3x10^2`, where a script or a sign was lost. */
+function isSuspectBefore(before, number) {
+  if (before.scripts) {
+    const {sub, sup} = before.scripts;
+    const touches = (script) =>
+      script?.[0].end === number.start && /^\d$/.test(script[0].name);
+    return !number.scripts && (touches(sub) || touches(sup));
+  }
+  if (before.kind !== 'letter') return before.kind === 'number';
+  if (number.scripts) return /^x$/i.test(before.text) && number.text === '10';
+  return !LEADING_CONSTANTS.has(before.text);
+}
+
+/** Refuses `2\,3`, `2^10`, `x2` and `3x10^2`, where braces, a script or a sign were lost. */
 export function checkAdjacent(before, piece) {
-  if (piece.kind !== 'number' || before.scripts) return;
-  const isAfterLetter =
-    before.kind === 'letter' &&
-    !LEADING_CONSTANTS.has(before.text) &&
-    (!piece.scripts || (/^x$/i.test(before.text) && piece.text === '10'));
-  if (isAfterLetter || before.kind === 'number') {
+  if (piece.kind === 'number' && isSuspectBefore(before, piece)) {
     throw forDisplay({start: before.start, end: piece.end});
   }
 }
@@ -111,7 +118,7 @@ function quotientOf(dividend, operator, before, run) {
   const isDisputed =
     before.kind === 'number' &&
     run.factors.length > 1 &&
-    run.factors[0].type === 'number';
+    (run.factors[0].type === 'number' || run.first.kind === 'fraction');
   if (isDisputed) throw forDisplay({start: before.start, end: run.last.end});
   const divisor = productOf(run.factors, run.first, run.last);
   return operator.text === 'mod'

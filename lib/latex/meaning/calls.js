@@ -14,6 +14,14 @@ import {hasKind, isPlain, place, startsOperand} from './pieces';
 import {applySuperscript, isDegreeSign, raise} from './powers';
 import {forDisplay} from './trouble';
 
+const ENDS_ARGUMENT = new Set([
+  'function',
+  'operator',
+  'words',
+  'table',
+  'angle',
+]);
+
 const isConstant = (node) => freeSymbols(node).every(isConstantName);
 
 const isFunctionOfItsOwn = ({type, args}) =>
@@ -22,9 +30,16 @@ const isFunctionOfItsOwn = ({type, args}) =>
   type === 'derivative' ||
   (type === 'pow' && args[0].name === 'e');
 
-const mayJoinArgument = (piece) =>
-  startsOperand(piece) &&
-  !/function|operator|words|table|angle/.test(piece.kind);
+function mayJoinArgument({pieces, at, context}) {
+  const piece = pieces[at];
+  if (!startsOperand(piece) || ENDS_ARGUMENT.has(piece.kind)) return false;
+  const isVector = piece.kind === 'accent' && /^(vec|hat)$/.test(piece.text);
+  const mayBeUnit =
+    piece.upright &&
+    (piece.isText || piece.gap > 0) &&
+    !context.hasUprightVariables;
+  return !isVector && !mayBeUnit;
+}
 
 /** In sin x(1+x), the x is no function of what follows it. */
 function readArgumentFactor(cursor) {
@@ -47,7 +62,7 @@ function readBareArgument(cursor) {
   const isClosed = first.kind === 'bracket' || first.kind === 'table';
   while (
     !isClosed &&
-    mayJoinArgument(pieces[cursor.at]) &&
+    mayJoinArgument(cursor) &&
     factors.at(-1).type !== 'degrees'
   ) {
     const {at} = cursor;
@@ -57,7 +72,7 @@ function readBareArgument(cursor) {
     const hasVariable = !factors.every(isConstant);
     if (
       findNode(factor, isFunctionOfItsOwn) &&
-      (hasVariable || !isConstant(factor))
+      (hasVariable || (piece.kind !== 'root' && !isConstant(factor)))
     ) {
       // Kept, so that the factor is read once however deeply such calls nest.
       cursor.pieces[at] = {
@@ -95,6 +110,8 @@ const enclosesArguments = (piece) =>
 
 /** Books mean ln((x+1)²) and sin((n+1)x) where programs mean the other reading. */
 function isDisputed(row, bracket, next) {
+  // In log(8,2) the comma could mark a decimal, or either number as the base.
+  if (row.name === 'log' && hasKind(bracket.body, 'separator')) return true;
   if (!hasKind(bracket.body.slice(1), 'sign')) return false;
   if (row.name === 'ln' || row.name === 'log') return Boolean(bracket.scripts);
   const counts = bracket.body.some(({text}) => /^[kmn]$/.test(text));
@@ -111,9 +128,7 @@ function readBracketedArguments(row, cursor) {
   if (body.length === 0) throw forDisplay(bracket);
   if (body[0].kind === 'table')
     return [readBracket({...bracket, scripts: null}, cursor)];
-  // A logarithm's base is its subscript, so a comma in its bracket is a decimal mark.
-  const takesList = row.arity[1] > 1 && row.name !== 'log';
-  return takesList
+  return row.arity[1] > 1
     ? readItems(bracket, cursor.context)
     : [readValue(body, cursor.context)];
 }

@@ -46,6 +46,7 @@ function settleArrow(row) {
   if (arrows.length !== 1 || row.some(isRelation)) return row;
   const tends =
     row[0].kind === 'letter' &&
+    !row.some(({text}) => text === ':') &&
     !hasKind(row.slice(0, row.indexOf(arrows[0])), 'sign');
   return row.map((piece) =>
     tends && piece === arrows[0]

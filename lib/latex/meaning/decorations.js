@@ -65,7 +65,7 @@ function curveNameLength(pieces) {
   const rest = pieces.slice(colonAt + 1);
   const isName = pieces
     .slice(0, colonAt)
-    .every(({kind, text}) => kind === 'letter' && /^([A-Z]|l|ell)$/.test(text));
+    .every(({text}) => /^([A-Z]|l|ell|odot)$/.test(text));
   const equalsAt = rest.findIndex(({kind}) => kind === 'relation');
   const isEquation =
     equalsAt > 1 || (equalsAt === 1 && /^([xyz]|rho|div)$/.test(rest[0].text));

@@ -79,3 +79,23 @@ export function readDerivative(piece, top, bottom, cursor) {
   }, body);
   return raise(derivative, piece, cursor);
 }
+
+/** Reads dy/dx or d/dx from its first d, which is already taken, or gives null. */
+export function readSlashedDerivative(cursor) {
+  const {pieces, at} = cursor;
+  const slashAt = pieces[at]?.kind === 'letter' ? at + 1 : at;
+  const bottom = pieces.slice(slashAt + 1, slashAt + 3);
+  const isSlashed =
+    pieces[slashAt]?.text === '/' &&
+    isDifferentialSign(bottom[0]) &&
+    bottom[1]?.kind === 'letter';
+  if (!isSlashed || !isDifferentialSign(pieces[at - 1])) return null;
+  const range = {start: pieces[at - 1].start, end: bottom[1].end};
+  cursor.at = slashAt + 3;
+  return readDerivative(
+    {...range, node: range},
+    pieces.slice(at - 1, slashAt),
+    bottom,
+    cursor,
+  );
+}

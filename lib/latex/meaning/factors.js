@@ -10,7 +10,7 @@ import {
   readAccent,
   readAngle,
   readLetter,
-  readTriangle,
+  readFigure,
   readWords,
 } from './letters';
 import {readNumber} from './numbers';
@@ -64,7 +64,7 @@ const READERS = {
   letter: readLetter,
   accent: readAccent,
   angle: readAngle,
-  triangle: readTriangle,
+  figure: readFigure,
   words: readWords,
   bracket: readBracket,
   fraction: readFraction,
@@ -101,7 +101,10 @@ export function readFactor(cursor) {
     throw (pieces.length > 1 && last.text !== ':' ? broken : forDisplay)(last);
   }
   const read = READERS[piece.kind];
-  if (!read) throw forDisplay(piece);
+  if (!read) {
+    const isSecondSign = cursor.at > 0 && /^(times|div)$/.test(piece.text);
+    throw (isSecondSign ? broken : forDisplay)(piece);
+  }
   descend(context, piece);
   cursor.at++;
   const factor = read(piece, cursor);

@@ -1,6 +1,7 @@
 import {build, findNode} from '../expression';
 import {placeFrom, readValue} from './arithmetic';
 import {readChoices} from './counting';
+import {readSlashedDerivative} from './derivatives';
 import {leadingPoints, nameWithSubscript} from './names';
 import {argumentPieces, isPlain, place, startsOperand} from './pieces';
 import {applySuperscript, raise} from './powers';
@@ -14,6 +15,7 @@ const NAME_MARKS = new Map([
   ['+', 'plus'],
   ['-', 'minus'],
 ]);
+const FIGURE_POINTS = {triangle: 3, odot: 1};
 const TIME_DERIVATIVES = {dot: 1, ddot: 2};
 
 /** Reads `letters` with the scripts of `piece`, as a variable or a function. */
@@ -67,6 +69,8 @@ export function readLetter(piece, cursor) {
   if (piece.upright && !'deij'.includes(text))
     context.hasUprightVariables = true;
   if (text === 'c') context.hasLetterC = true;
+  const derivative = text === 'd' && readSlashedDerivative(cursor);
+  if (derivative) return derivative;
   if (scripts) return readScripted(piece, cursor);
   // Δx and dx are each one quantity.
   const isChange =
@@ -82,11 +86,20 @@ export function readLetter(piece, cursor) {
   );
 }
 
-/** Recognisers write △ for Δ; before three points it is a triangle. */
-export function readTriangle(piece, cursor) {
+/** △ABC and ⊙M are each one name. Before anything else, △ is a recogniser's Δ. */
+export function readFigure(piece, cursor) {
   const points = leadingPoints(cursor.pieces.slice(cursor.at, cursor.at + 3));
-  if (points.length > 1) throw forDisplay(piece);
-  return readLetter(piece, cursor);
+  if (piece.text === 'triangle' && points.length < 2)
+    return readLetter({...piece, text: 'Delta'}, cursor);
+  // After a factor, ⊙ is a product of its own.
+  if (points.length !== FIGURE_POINTS[piece.text] || cursor.at > 1)
+    throw forDisplay(piece);
+  cursor.at += points.length;
+  return placeFrom(
+    build.symbol(`${piece.text}:${points.join('')}`),
+    piece,
+    cursor,
+  );
 }
 
 /** ∠ABC, ∠A and ∠1 are each one angle. */

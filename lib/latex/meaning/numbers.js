@@ -1,7 +1,7 @@
 import {build} from '../expression';
 import {contentOf} from '../syntax';
 import {placeFrom} from './arithmetic';
-import {flatten, isPlain, place} from './pieces';
+import {exactDigits, flatten, isPlain, place} from './pieces';
 import {raise} from './powers';
 import {forDisplay} from './trouble';
 
@@ -99,7 +99,7 @@ function readExponent(piece, cursor) {
 }
 
 export function readNumber(piece, cursor) {
-  const number = numberAt(piece.text, piece);
+  const number = numberAt(exactDigits(piece, cursor.context.source), piece);
   if (piece.scripts) {
     number.end = piece.scripts.start;
     const raised = raise(number, piece, cursor);

@@ -26,7 +26,8 @@ function readFormula(source, options) {
   if (tree.tooDeep) throw broken(tree);
   const rows = rowsOf(tree.body);
   const ast = readStatements(rows, context);
-  if (rows.length > 0 && (!ast || ast.name?.startsWith('text:'))) {
+  const isOnlyProse = !ast || /^text:.*( |[^ -~])/.test(ast.name);
+  if (rows.length > 0 && isOnlyProse) {
     throw forDisplay(rows[0][0]);
   }
   if (context.gluedInverse && freeSymbols(ast).includes('a')) {

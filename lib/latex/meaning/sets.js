@@ -1,5 +1,5 @@
 import {build, findNode} from '../expression';
-import {readValue} from './arithmetic';
+import {descend, readValue} from './arithmetic';
 import {readItems} from './brackets';
 import {leadingPoints} from './names';
 import {hasKind, isPlain, place, splitAt} from './pieces';
@@ -24,9 +24,11 @@ function readBracedSet(bracket, context) {
   );
   if (element.length === 0 || extra) throw forDisplay(bracket);
   if (!condition) return {type: 'set', args: readItems(bracket, context)};
+  descend(context, bracket);
   const args = [element, condition].map((row) =>
     readStatements([row], context),
   );
+  context.depth--;
   if (args.includes(null)) throw forDisplay(bracket);
   return {type: 'setBuilder', args};
 }
@@ -62,7 +64,11 @@ function readSet(pieces, sign, context) {
 function isSurelySet(piece) {
   if (piece.kind !== 'bracket') return piece.kind === 'emptySet';
   if (piece.text === '{') {
-    return hasKind(piece.body, 'separator') || hasKind(piece.body, 'suchThat');
+    return (
+      piece.body.length === 1 ||
+      hasKind(piece.body, 'separator') ||
+      hasKind(piece.body, 'suchThat')
+    );
   }
   const isRound = piece.text === '(' && piece.close === '(';
   return (

@@ -1,3 +1,4 @@
+import {functionNamed} from '../../numbers';
 import {findNode, freeSymbols, isConstantName} from '../expression';
 import {contentOf} from '../syntax';
 import {endsOperand, flatten, isUnitName, place, startsOperand} from './pieces';
@@ -107,7 +108,28 @@ function isInSum({pieces, at}) {
 function readsAsUnit(cursor, factors, after) {
   const {pieces, at, context} = cursor;
   const first = pieces[at];
-  if (first.kind === 'words') return true;
+  // The degrees of sin 30 deg belong to the angle, not to the sine.
+  const written = pieces
+    .slice(at, after)
+    .map(({text}) => text)
+    .join('');
+  if (
+    /^(deg|rad)/.test(written) &&
+    functionNamed(factors.at(-1).name)?.angle === 'takes'
+  )
+    throw forDisplay(first);
+  if (first.kind === 'words') {
+    // Other words, such as "million" or "squared", would change a calculation.
+    const countsThings =
+      at === 1 && factors[0].type === 'number' && after === pieces.length;
+    return (
+      countsThings ||
+      first.text
+        .split(/[\s/^\d]+/)
+        .filter(Boolean)
+        .every(isUnitName)
+    );
+  }
   if (startsOperand(pieces[after]) && pieces[after].kind !== 'number')
     return false;
   if (first.isText) return factors.at(-1).type !== 'symbol' || first.gap > 0;

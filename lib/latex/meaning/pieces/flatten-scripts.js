@@ -33,7 +33,24 @@ function attachScripts(piece, {sub, sup, primes, end}) {
   if (upper.length > count) scripts.sup = count ? upper.slice(count) : upper;
 }
 
+/** Reads the n of a\_{n}, where Markdown's escape was left in. Says whether it did. */
+export function addEscapedSubscript(row, node) {
+  const sub = node?.type === 'scripts' ? node.base : node;
+  const fits =
+    /^(letter|operator|function|accent)$/.test(row.last?.kind) &&
+    !row.last.scripts?.sub &&
+    !node?.sub &&
+    (sub?.type === 'group' || /^[a-z\d]$/i.test(sub?.name));
+  if (fits) attachScripts(row.last, {primes: 0, ...node, sub});
+  return fits;
+}
+
 export function addScripts(row, node) {
+  // The script of a brace is a caption.
+  if (node.base?.name === '\\underbrace' || node.base?.name === '\\overbrace') {
+    addNode(row, node.base);
+    return;
+  }
   const count = row.pieces.length;
   const endBefore = row.last?.end;
   if (node.base) addNode(row, node.base);

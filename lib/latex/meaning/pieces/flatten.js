@@ -1,6 +1,6 @@
 import {functionSpelled} from '../../../numbers';
 import {contentOf, parseSyntax} from '../../syntax';
-import {addScripts, scriptsOf} from './flatten-scripts';
+import {addEscapedSubscript, addScripts, scriptsOf} from './flatten-scripts';
 import {isPlain} from './piece';
 import {createRow, enclose, push} from './row';
 import {broken} from '../trouble';
@@ -168,7 +168,11 @@ export function addNode(row, node) {
 function addNodes(row, nodes) {
   const infixAt = nodes.findIndex(isInfixCommand);
   if (infixAt === -1) {
-    for (let at = 0; at < nodes.length; at++) addNode(row, nodes[at]);
+    for (let at = 0; at < nodes.length; at++) {
+      if (nodes[at].name === '\\_' && addEscapedSubscript(row, nodes[at + 1]))
+        at++;
+      else addNode(row, nodes[at]);
+    }
     return;
   }
   const range = {start: nodes[0].start, end: nodes.at(-1).end};

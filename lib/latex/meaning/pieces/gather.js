@@ -1,4 +1,4 @@
-import {contentOf} from '../../syntax';
+import {MAX_DEPTH, contentOf} from '../../syntax';
 import {flatten} from './flatten';
 import {joinNumerals} from './numerals';
 import {endsOperand} from './piece';
@@ -60,7 +60,7 @@ function pairBrackets(pieces) {
       ({open, row} = outer.pop());
       row.push(bracket);
     } else if (piece.kind === 'open' || piece.kind === 'bar') {
-      if (piece.scripts) throw forDisplay(piece);
+      if (piece.scripts || outer.length === MAX_DEPTH) throw forDisplay(piece);
       outer.push({open, row});
       open = piece;
       row = [];

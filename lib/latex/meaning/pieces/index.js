@@ -1,6 +1,6 @@
 export {flatten} from './flatten';
 export {argumentPieces, fractionParts, gather, piecesOf} from './gather';
-export {isCommaInDigits, joinAtCommas} from './numerals';
+export {exactDigits, isCommaInDigits, joinAtCommas} from './numerals';
 export {
   createPiece,
   endsOperand,

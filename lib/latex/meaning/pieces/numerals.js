@@ -14,6 +14,8 @@ const FORMATS = [
 ];
 // A thousand and a half in English, one and a half in German.
 const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2},(?!000)\d{3}$/;
+const DECIMAL_COMMA = /\b0,\d|\d,(\d{1,2}|\d{4,})(?!\d)/;
+const DECIMAL_POINT = /\d\s*\.\s*\d/;
 
 function digitsOf(written) {
   const format = FORMATS.find(({pattern}) => pattern.test(written));
@@ -100,12 +102,17 @@ export function joinAtCommas(pieces, context) {
     isTightComma,
     isNumber,
     (written) =>
-      THOUSANDS_OR_DECIMAL.test(written) && !showsDecimalComma(context.source),
+      THOUSANDS_OR_DECIMAL.test(written) &&
+      !DECIMAL_COMMA.test(context.source) &&
+      !DECIMAL_POINT.test(context.source),
   );
   context.hasDecimalCommas ||= joined.length < pieces.length;
   return joined;
 }
 
-function showsDecimalComma(source) {
-  return /\b0,\d|\d,(\d{1,2}|\d{4,})(?!\d)/.test(source);
+/** Beside a decimal point, the comma of 12,500 can only group thousands. */
+export function exactDigits({text, written}, source) {
+  const isGrouped =
+    written && THOUSANDS_OR_DECIMAL.test(written) && DECIMAL_POINT.test(source);
+  return isGrouped ? written.replace(',', '') : text;
 }

@@ -33,7 +33,7 @@ const OPERAND_STARTS = new Set([
   'function',
   'operator',
   'angle',
-  'triangle',
+  'figure',
   'prescript',
   'read',
 ]);

@@ -1,4 +1,5 @@
 import {FUNCTIONS, functionSpelled} from '../../../numbers';
+import {COMMAND_LETTERS} from '../../expression';
 import {endsOperand, startsOperand} from './piece';
 import {isUnitName} from './unit-names';
 import {LINK_WORDS} from './vocabulary';
@@ -82,7 +83,12 @@ function addRun(joined, pieces, from, word) {
     (loose > 3 && looksLikeWord(word, upright) && !isUnitName(word))
   ) {
     joined.length = count;
-    joined.push(merge(pieces, from, to, {kind: 'words', text: word}));
+    joined.push(
+      merge(pieces, from, to, {
+        kind: COMMAND_LETTERS.has(word) ? 'letter' : 'words',
+        text: word,
+      }),
+    );
   }
 }
 

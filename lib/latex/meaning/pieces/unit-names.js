@@ -38,4 +38,8 @@ const UNIT_NAMES = new Set([
   ...wordsOf('Nm Ns Js Ah mAh kgm'),
 ]);
 
-export const isUnitName = (word) => UNIT_NAMES.has(word);
+const SPELLED_OUT =
+  /^((kilo|centi|milli)?(met(er|re)|gram|lit(er|re)|second)s?|(minute|hour|day|year|mile|unit|degree|radian|volt|amp|watt|joule|newton)s?|feet|inches)$/i;
+
+export const isUnitName = (word) =>
+  UNIT_NAMES.has(word) || SPELLED_OUT.test(word);

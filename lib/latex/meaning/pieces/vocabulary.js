@@ -75,7 +75,7 @@ const SPELLINGS = {
     mathfrak: raw`\mathfrak \frak`,
   },
   angle: {angle: raw`\angle \measuredangle`},
-  triangle: {Delta: raw`\triangle \bigtriangleup`},
+  figure: {triangle: raw`\triangle \bigtriangleup`, odot: raw`\odot`},
   claim: {
     in: raw`\in`,
     perpendicular: raw`\perp \bot`,
@@ -139,7 +139,8 @@ export const IGNORED = commandSet(`! negthinspace negmedspace negthickspace
 /** Commands that only change how their last argument looks. */
 export const WRAPPERS = commandSet(`mathit mathbf mathsf mathtt mathnormal
   boldsymbol bm bold pmb mathop mathbin mathrel mathord mathopen mathclose
-  mathpunct mathinner boxed textcolor smash big Big bigg Bigg bigl Bigl biggl
+  mathpunct mathinner boxed underbrace overbrace
+  textcolor smash big Big bigg Bigg bigl Bigl biggl
   Biggl bigr Bigr biggr Biggr bigm Bigm biggm Biggm middle right`);
 
 export const TEXT_COMMANDS = commandSet(`text textrm textit textbf textsf texttt
