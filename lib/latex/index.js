@@ -1,4 +1,4 @@
-export {repairFormula} from './repairs';
+export {isKnownCommand, repairFormula} from './repairs';
 export {
   MAX_DEPTH,
   childrenOf,

@@ -1,14 +1,9 @@
-import {
-  characterEnd,
-  closingBrace,
-  commandEnd,
-  replaceRange,
-  spaceEnd,
-} from '../syntax';
+import {closingBrace, parseSyntax, replaceRange, spaceEnd} from '../syntax';
 
 const OPTION = /\s*\[([^[\]]{0,120})\]/y;
 const CLOSERS = {'(': ')', '[': ']', '|': '|'};
-const NO_ARGUMENT = /^(?:[}&^_]|\\(?:\\|right|end))?$/;
+const NOT_ARGUMENTS = new Set(['}', '&', '\\\\', '\\right', '\\end']);
+const LONGEST_UNBRACED = 100;
 const LONGEST_BRACKETED = 1000;
 
 /** One use of an alias: reads its arguments, and gives the edits to make. */
@@ -53,11 +48,13 @@ export class Call {
         ? {start, end: this.at}
         : {start: start + 1, end: closeAt};
     }
-    const endOf = source[start] === '\\' ? commandEnd : characterEnd;
-    const end = endOf(source, start);
-    if (NO_ARGUMENT.test(source.slice(start, end))) return {start: at, end: at};
-    this.at = end;
-    return {start, end};
+    const [next] = parseSyntax(
+      source.slice(start, start + LONGEST_UNBRACED),
+    ).body;
+    const node = next?.type === 'scripts' ? next.base : next;
+    if (!node || NOT_ARGUMENTS.has(node.name)) return {start: at, end: at};
+    this.at = start + node.end;
+    return {start, end: this.at};
   }
 
   /** Consumes an argument and gives its text. */

@@ -37,7 +37,7 @@ const script = (mark, characters) => (call) => {
 const root = (command) => (call) => {
   const number = call.take(/\s*(\d+(?:\.\d+)?)/y);
   if (number) return `${command}{${number[1]}}`;
-  return '\\√∛∜'.includes(call.peek()) ? command : `${command}{#}`;
+  return '√∛∜'.includes(call.peek()) ? command : `${command}{#}`;
 };
 
 const primes = (count) => (call) =>

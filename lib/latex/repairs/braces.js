@@ -1,6 +1,6 @@
 import {COMMAND_SIGNATURES, insertAt, replaceNode, surround} from '../syntax';
 import {isInTable} from './sites';
-import {coreOf, isKnownCommand, isSeparator, isSymbol} from './vocabulary';
+import {coreOf, isSeparator, isSymbol} from './vocabulary';
 
 export const strayBrace = {
   code: 'repairs.strayBrace',
@@ -16,7 +16,7 @@ function groupEnd(site) {
   const limit = body.find(
     (node) =>
       coreOf(node).name === '\\right' ||
-      (open === '[' && coreOf(node).type === 'group') ||
+      (open === '[' && coreOf(node).type !== 'char') ||
       (endsAtSeparator && isSeparator(node)),
   );
   return limit?.start ?? end;
@@ -30,14 +30,19 @@ function swallowedArgument({node, index, parent}) {
     : undefined;
 }
 
+export const unclosedText = {
+  code: 'repairs.unclosedBrace',
+  on: ['text'],
+  mend: ({node: {open, close, end}}, source) =>
+    open && !close && insertAt(end, source.endsWith('\\') ? ' }' : '}'),
+};
+
 export const unclosedBrace = {
   code: 'repairs.unclosedBrace',
-  on: ['group', 'text'],
-  mend(site, source) {
-    const {type, open, close, end} = site.node;
-    if (close || !open) return null;
-    if (type === 'text')
-      return insertAt(end, source.endsWith('\\') ? ' }' : '}');
+  on: ['group'],
+  mend(site) {
+    const {open, close} = site.node;
+    if (close) return null;
     const at = swallowedArgument(site)?.start ?? groupEnd(site);
     return insertAt(at, open === '[' ? ']' : '}');
   },
@@ -56,15 +61,13 @@ export const missingArgument = {
 
 /** TeX takes one token as an argument, so `\bar\mathcal V` needs braces. */
 export const bareArgument = {
-  on: ['command', 'fence', 'environment'],
+  on: ['command', 'fence', 'environment', "'"],
   mend(site) {
     const {node, row, parent} = site;
     if (row || parent.node.type === 'fence' || argumentKind(site) !== 'm')
       return null;
     const isOneToken =
-      node.type === 'command' &&
-      node.args.length === 0 &&
-      (isSymbol(node.name) || !isKnownCommand(node.name));
+      node.type === 'command' && node.args.length === 0 && isSymbol(node.name);
     return !isOneToken && surround(node, '{', '}');
   },
 };

@@ -52,6 +52,7 @@ export const gluedCommand = {
 };
 
 const LENGTH = /^[-+]?(?:\d+\.?\d*|\.\d+)(?:p[tcx]|[cm]m|e[mx]|mu|in|[bs]p)$/;
+const PAGE_LENGTH = /\\(?:fill|stretch|[a-z]*(?:width|skip|sep|indent|space))/;
 
 export const brokenLength = {
   on: [
@@ -72,6 +73,8 @@ export const brokenLength = {
       return replaceRange(start, end, open + length + close);
     if (node.name === '\\raisebox') return replaceNode(argument, '{0pt}');
     if (node.option) return replaceNode(argument, '');
-    return replaceNode(node, text && '\\quad');
+    return PAGE_LENGTH.test(length)
+      ? replaceNode(node, '\\quad')
+      : replaceRange(node.start, start, '');
   },
 };

@@ -1,6 +1,5 @@
 // Damage done on the way here, by Markdown, HTML, JSON or a chat's Copy button.
 import {decodeHTMLStrict} from 'entities';
-import {COMMAND_ALIASES} from '../aliases';
 import {
   commandSet,
   insertAt,
@@ -27,9 +26,7 @@ export const doubledBackslashes = {
     const isDoubled = (word) => word.lastIndexOf('\\') % 2 === 1;
     const namesCommand = (word) => {
       const name = word.slice(word.lastIndexOf('\\'));
-      return (
-        name.length > 2 && (isKnownCommand(name) || COMMAND_ALIASES.has(name))
-      );
+      return name.length > 2 && isKnownCommand(name);
     };
     return (
       words.every(isDoubled) &&

@@ -1,1 +1,2 @@
 export {repairFormula} from './repair';
+export {isKnownCommand} from './vocabulary';

@@ -6,7 +6,7 @@ import {
   tableOf,
   wordsOf,
 } from '../syntax';
-import {before} from './sites';
+import {after, before} from './sites';
 import {isDigit, isSeparator} from './vocabulary';
 
 const ENVIRONMENTS = new Set(
@@ -148,6 +148,12 @@ export const rowsWithoutTable = {
     const head = kind === 'array' ? '{l}' : guard;
     return surround(spanOf(row), `\\begin{${kind}}${head}`, `\\end{${kind}}`);
   },
+};
+
+/** TeX takes a [ at the start of a row for the height of the break. */
+export const bracketAfterBreak = {
+  on: ['\\\\'],
+  mend: (site) => after(site)?.name === '[' && insertAt(site.node.end, '{}'),
 };
 
 export const strayRule = {

@@ -1,4 +1,3 @@
-import {COMMAND_ALIASES} from '../aliases';
 import {
   applyEdits,
   insertAt,
@@ -6,6 +5,7 @@ import {
   parseSyntax,
   rename,
   replaceNode,
+  surround,
 } from '../syntax';
 import {textOf} from './sites';
 import {
@@ -15,16 +15,25 @@ import {
   worksInText,
 } from './vocabulary';
 
+const OVERLAPS = ['\\rlap', '\\llap', '\\clap'];
 const MAY_HOLD_MATHS = /[\\^_%#&$]/;
+
+export const unbracedText = {
+  on: [...TEXT_COMMANDS, ...OVERLAPS],
+  mend: ({node: {args}}) => !args[0].open && surround(args[0], '{', '}'),
+};
+
+const withoutScripts = (row) =>
+  row.flatMap((node) =>
+    node.type === 'scripts' ? [node.base ?? [], node.marks].flat() : node,
+  );
 
 /** The nodes of a text that are outside its `$…$`, with scripts taken apart. */
 function nodesOfText(text) {
   const blanks = mathsInText(text).map((span) =>
     replaceNode(span, '.'.repeat(span.end - span.start)),
   );
-  return parseSyntax(applyEdits(text, blanks)).body.flatMap((node) =>
-    node.type === 'scripts' ? [node.base ?? [], node.marks].flat() : node,
-  );
+  return withoutScripts(parseSyntax(applyEdits(text, blanks)).body);
 }
 
 function needsEscape(node, text) {
@@ -48,11 +57,16 @@ export const specialInText = {
 };
 
 function isMaths({type, name}) {
+  if (type === 'fence' || type === 'environment') return true;
   if (type !== 'command') return name === '^' || name === '_';
-  return (
-    (isKnownCommand(name) || COMMAND_ALIASES.has(name)) && !worksInText(name)
-  );
+  return isKnownCommand(name) && !worksInText(name);
 }
+
+const holdsMaths = (node) =>
+  node.type === 'group' &&
+  withoutScripts(node.body).some(
+    (inner) => isMaths(inner) || holdsMaths(inner),
+  );
 
 /** The ranges of a text that only work as maths. */
 function mathsRanges(text) {
@@ -63,7 +77,8 @@ function mathsRanges(text) {
     const continues =
       last?.end === node.start && (node.type === 'group' || isMaths(node));
     if (continues) last.end = node.end;
-    else if (isMaths(node)) ranges.push({start: node.start, end: node.end});
+    else if (isMaths(node) || holdsMaths(node))
+      ranges.push({start: node.start, end: node.end});
   });
   return ranges;
 }
@@ -91,7 +106,7 @@ export const mathsInTextBox = {
 
 export const mathsInOverlap = {
   code: 'repairs.mathsInText',
-  on: ['\\rlap', '\\llap', '\\clap'],
+  on: OVERLAPS,
   mend: ({node}) =>
     mathsRanges(node.args[0].text).length > 0 &&
     rename(node, `\\math${node.name.slice(1)}`),

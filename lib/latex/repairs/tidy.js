@@ -3,7 +3,7 @@ import {isDigit, isLetter} from './vocabulary';
 
 // People do not put blanks in these places; recognisers do.
 const SPACED_TOKENS =
-  /\s[\^_]\s|[\^_]\s\{|\s\{\s|\d\s\d\s|\s\d\s\d|^\d\s\d|\d\s\.\s\d/;
+  /\s[\^_']\s|[\^_]\s\{|\s\{\s|\d\s\d\s|\s\d\s\d|^\d\s\d|\d\s\.\s\d/;
 const LOOSE_BLANKS = /\s\s|[^\S ]|^ | $/;
 
 /** Whether two tokens that had a blank between them read differently without. */

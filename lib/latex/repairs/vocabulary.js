@@ -1,4 +1,5 @@
 import katex from 'katex';
+import {COMMAND_ALIASES} from '../aliases';
 import {commandSet} from '../syntax';
 
 const MAX_REMEMBERED = 5000;
@@ -25,7 +26,9 @@ function remembered(ask) {
 }
 
 export const isKnownCommand = remembered(
-  (name) => !katexError(name).includes('Undefined control sequence'),
+  (name) =>
+    COMMAND_ALIASES.has(name) ||
+    !katexError(name).includes('Undefined control sequence'),
 );
 export const isDelimiter = remembered((name) => !katexError(`\\big${name}`));
 export const isSymbol = remembered((name) => !katexError(`x^${name}`));

@@ -28,6 +28,7 @@ const CLOSERS = new Map([
   ['\\\\', AT_CELL],
 ]);
 const AT_ANY_CLOSER = AT_BRACE | AT_RIGHT | AT_END | AT_CELL;
+const NOT_ARGUMENTS = new Set(['^', '_', '$']);
 const NO_ARGUMENTS = Object.freeze([]);
 
 /** The character or command at `start`; undefined at the end of the source. */
@@ -116,8 +117,7 @@ function readArgument(reader, stops, asDelimiter) {
   const name = nameAt(source, start);
   const isAbsent =
     name === undefined ||
-    name === '^' ||
-    name === '_' ||
+    NOT_ARGUMENTS.has(name) ||
     (asDelimiter ? AT_ANY_CLOSER : stops | AT_ANY_CLOSER) & CLOSERS.get(name) ||
     (asDelimiter && (name === '{' || COMMAND_SIGNATURES.has(name)));
   if (isAbsent) return missingAt(at);
