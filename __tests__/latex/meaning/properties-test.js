@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {build, parseFormula, printExpression} from '../../../lib/latex';
 import {outline} from './outline';
 
-const SETTINGS = {seed: 20, numRuns: Number(process.env.RUNS ?? 500)};
+const SETTINGS = {seed: 20, numRuns: 500};
 
 const leaf = fc.oneof(
   fc.constantFrom('0', '1', '2', '10', '345', '0.5').map(build.number),

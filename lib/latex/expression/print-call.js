@@ -1,6 +1,10 @@
 import {functionNamed} from '../../numbers';
 import {printExpression, printAsBase, printAsFactor} from './print';
 import {bracket, join, script} from './print-parts';
+import {findNode} from './walk';
+
+const isRectangular = (node) =>
+  node.type === 'add' && findNode(node, ({name}) => name === 'i');
 
 const between = (open, close) => (inner) =>
   bracket(printExpression(inner), open, close);
@@ -21,9 +25,9 @@ const NOTATIONS = {
     `\\binom{${printExpression(top)}}{${printExpression(bottom)}}`,
   mod: (left, right) =>
     join(printAsFactor(left), '\\bmod', printAsFactor(right)),
-  // A bar over a lone letter is part of its name.
+  // Without brackets, a bar may be part of a name, or a mean.
   conj: (operand) =>
-    `\\overline{${operand.type === 'add' ? printExpression(operand) : bracket(printExpression(operand))}}`,
+    `\\overline{${isRectangular(operand) ? printExpression(operand) : bracket(printExpression(operand))}}`,
 };
 
 const hasNotation = (node) => Object.hasOwn(NOTATIONS, node.name);

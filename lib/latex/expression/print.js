@@ -1,7 +1,7 @@
 import {symbolLatex} from './names';
 import {isNamedCall, printCall} from './print-call';
 import {bracket, environment, join, script} from './print-parts';
-import {matrixRows} from './walk';
+import {freeSymbols, matrixRows} from './walk';
 
 const RELATION_SIGNS = {
   '<=': '\\le',
@@ -10,6 +10,9 @@ const RELATION_SIGNS = {
   approx: '\\approx',
 };
 const JOINERS = {or: '\\text{ or }', then: '\\Rightarrow '};
+
+// Side by side, these letters would begin pi, ln, sin and the like.
+const SPELLS_A_NAME = /^(pi|l[ngo]|si|co|ta)$/;
 
 const SIGNED = new Set(['add', 'neg', 'plusMinus', 'unit']);
 // These take in every factor to their right.
@@ -54,15 +57,24 @@ const isPoweredCall = ({type, args}) =>
 
 function printPower(node, isFollowed = false) {
   const [base, exponent] = node.args;
-  const power = printExpression(exponent);
+  // A^T would be a transpose.
+  const looksTransposed =
+    exponent.name === 'T' &&
+    freeSymbols(base).some((name) => /^[A-Z]/.test(name));
+  const power = looksTransposed ? '(T)' : printExpression(exponent);
   return isPoweredCall(node)
     ? printCall(base, {power, isFollowed})
     : printAsBase(base) + script('^', power);
 }
 
+/** A function's name ends the bare argument before it. Γ is also a letter. */
+function endsArgument(node) {
+  const call = isPoweredCall(node) ? node.args[0] : node;
+  return isNamedCall(call) && call.name !== 'gamma';
+}
+
 function printFactor(node, next) {
-  const isFollowed =
-    Boolean(next) && !isNamedCall(next) && !isPoweredCall(next);
+  const isFollowed = Boolean(next) && !endsArgument(next);
   if (isNamedCall(node)) return printCall(node, {isFollowed});
   if (node.type === 'pow') return printPower(node, isFollowed);
   return !next && isOpenEnded(node)
@@ -80,6 +92,7 @@ function needsSign(left, right, rightLatex) {
   if (letter.type === 'derivative') return /^(\\left)?\(/.test(rightLatex);
   if (letter.type !== 'symbol') return false;
   if (letter.name === 'd' || letter.name === 'Delta') return true;
+  if (SPELLS_A_NAME.test(letter.name + rightLatex[0])) return true;
   if (!/^(\\left)?\(/.test(rightLatex)) return false;
   const inner = right.type === 'pow' ? right.args[0] : right;
   return inner.type !== 'add' || /^[fgh](_|$)/.test(letter.name);

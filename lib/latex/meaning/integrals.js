@@ -56,7 +56,9 @@ function findDifferential({pieces, at: from}) {
     if (piece.kind === 'fraction') {
       const [top, bottom] = fractionParts(piece);
       const isInTop =
-        isDifferentialAt(top, top.length - 2) && !isDifferentialSign(bottom[0]);
+        isDifferentialAt(top, top.length - 2) &&
+        !isDifferentialSign(bottom[0]) &&
+        !top.some(isIntegralSign);
       found = isInTop && {
         at,
         letter: top.at(-1),

@@ -18,7 +18,8 @@ function bracketedOrder(name, piece, context) {
   const sup = piece.scripts?.sup;
   if (!sup || !(name === 'y' || isDeclared(name, context))) return 0;
   const pieces = piecesOf(sup);
-  if (pieces.length !== 1 || !isRoundBracket(pieces[0])) return 0;
+  if (pieces.length !== 1 || !isRoundBracket(pieces[0]) || pieces[0].scripts)
+    return 0;
   const order = readScript(sup, context);
   if (freeSymbols(order).length > 0) throw forDisplay(piece);
   return Number.isInteger(order.value) ? order.value : 0;
@@ -103,9 +104,10 @@ export function readApplication(name, piece, cursor) {
   const args = hasKind(bracket.body, 'relation')
     ? [readStatements([bracket.body], context)]
     : readItems(bracket, context);
+  if (!args[0]) throw forDisplay(bracket);
   const isDefinition =
-    cursor.at === 2 &&
-    cursor.pieces[2]?.text === '=' &&
+    context.depth === 1 &&
+    cursor.pieces.length === 2 &&
     args[0].type === 'symbol';
   if (isDefinition) context.functions.push(name);
   const writtenOrder = bracketedOrder(name, piece, context);
