@@ -1,6 +1,7 @@
 import MarkdownIt from 'markdown-it';
 import {listItem} from './rules/list-items';
 import {blockMath, inlineMath} from './rules/maths';
+import {deepLine} from './rules/nesting';
 import {styleTag} from './rules/tags';
 
 const INTERRUPTS = {alt: ['paragraph', 'blockquote']};
@@ -10,6 +11,7 @@ export const tokenizer = new MarkdownIt().disable(['code', 'reference']);
 
 tokenizer.block.ruler.at('list', listItem, INTERRUPTS);
 tokenizer.block.ruler.before('table', 'math_block', blockMath, INTERRUPTS);
+tokenizer.block.ruler.before('math_block', 'deep_line', deepLine);
 tokenizer.inline.ruler.after('text', 'math', inlineMath);
 tokenizer.inline.ruler.before('autolink', 'style_tag', styleTag);
 

@@ -51,10 +51,10 @@ function writeMath({latex, display}, {before, after}) {
     return '';
   }
   const written = display ? `$$${body}$$` : `$${body}$`;
-  // Braces keep it from being read as a price.
+  // Blanks keep it from being read as a price.
   return mathAt(before + written + after, before.length)
     ? written
-    : `$\{${body}}$`;
+    : `$ ${body} $`;
 }
 
 const escapeBrackets = (text) =>

@@ -26,6 +26,9 @@ const PROSE_RANGES = [
 ];
 const MATHS_RANGES = [[0x20, 0xfffd]];
 
+// KaTeX's cut of Computer Modern is heavier than CMU's by this much on each side of a stroke.
+const PROSE_WEIGHT = 5;
+
 const folderIn = (name, folder) =>
   path.join(__dirname, '../../node_modules', name, folder);
 
@@ -45,7 +48,10 @@ function proseFonts() {
     const font = fontkit.openSync(path.join(folder, file));
     return [
       name,
-      {...packFont(font, PROSE_RANGES), kerning: kerningPairs(font)},
+      {
+        ...packFont(font, PROSE_RANGES, PROSE_WEIGHT),
+        kerning: kerningPairs(font),
+      },
     ];
   });
 }
@@ -53,8 +59,8 @@ function proseFonts() {
 const exportOf = (name, entries) =>
   `export const ${name} = ${JSON.stringify(Object.fromEntries(entries))};\n`;
 
-const textMetrics = Object.entries(katexMetrics).filter(
-  ([name]) => name.startsWith('Main-') || name === 'Math-Italic',
+const textMetrics = Object.entries(katexMetrics).filter(([name]) =>
+  /^(Main-|Math-Italic|Typewriter-)/.test(name),
 );
 
 mkdirSync(OUTPUT, {recursive: true});

@@ -1,5 +1,6 @@
 // The packed form that lib/typeset/fonts/ reads back, one glyph at a time.
 const {encode} = require('vlq');
+const {embolden} = require('./embolden');
 
 const START = 0;
 const CORNER = 1;
@@ -25,11 +26,23 @@ const isImplied = (point, before, after) =>
   before.x + after.x === 2 * point.x &&
   before.y + after.y === 2 * point.y;
 
-/** Two integers a point: the step in x with the kind in its low bits, and the step in y. */
-function packOutline(glyph) {
-  const points = glyph.path.commands
+function contoursOf({path}) {
+  const contours = [];
+  path.commands
     .flatMap(({command, args}) => POINTS_OF_COMMAND[command](args))
     .filter((point, at, all) => !isImplied(point, all[at - 1], all[at + 1]))
+    .forEach((point) =>
+      point.kind === START
+        ? contours.push([point])
+        : contours.at(-1).push(point),
+    );
+  return contours;
+}
+
+/** Two integers a point: the step in x with the kind in its low bits, and the step in y. */
+function packOutline(glyph, weight) {
+  const points = contoursOf(glyph)
+    .flatMap((contour) => embolden(contour, weight))
     .map(({kind, x, y}) => ({kind, x: Math.round(x), y: Math.round(y)}));
   return encode(
     points.flatMap(({kind, x, y}, at) => {
@@ -45,7 +58,7 @@ function packMetrics({advanceWidth, path}) {
   return encode([advanceWidth, ...box].map(Math.round));
 }
 
-function packFont(font, ranges) {
+function packFont(font, ranges, weight = 0) {
   const codePoints = font.characterSet.filter(
     (code) =>
       font.hasGlyphForCodePoint(code) &&
@@ -55,7 +68,7 @@ function packFont(font, ranges) {
     chars: String.fromCodePoint(...codePoints),
     glyphs: codePoints
       .map((code) => font.glyphForCodePoint(code))
-      .map((glyph) => `${packMetrics(glyph)} ${packOutline(glyph)}`),
+      .map((glyph) => `${packMetrics(glyph)} ${packOutline(glyph, weight)}`),
   };
 }
 

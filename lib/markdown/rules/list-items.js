@@ -10,7 +10,6 @@ const LABEL = new RegExp(
 );
 
 const NESTING_INDENT = 2;
-const MAX_NESTING = 20;
 
 /** The label, as written, that opens a list item at this place; otherwise null. */
 export function listLabelAt(text, at = 0) {
@@ -35,7 +34,7 @@ function contentIndent(state, startLine, endLine, label) {
 export function listItem(state, line, endLine, silent) {
   const start = state.bMarks[line] + state.tShift[line];
   const label = listLabelAt(state.src, start);
-  if (!label || state.level >= MAX_NESTING) {
+  if (!label) {
     return false;
   }
   const contentStart = state.skipSpaces(start + label.length);

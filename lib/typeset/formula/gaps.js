@@ -1,7 +1,9 @@
 // The gaps in a formula at which a line may break. A gap is
 // `{at, from, to, before, after, depth}`: the index of the first mark after it, its
 // two edges, the roles of its neighbours, and how many brackets are open.
+import {ems} from './stylesheet';
 
+const TAG_GAP = 2;
 const DEPTH_CHANGES = {open: 1, close: -1};
 
 export const createGaps = () => ({
@@ -28,7 +30,7 @@ export function noteSpace(gaps, at, from, to) {
 }
 
 /** A written line break: a gap with a `skip`, the extra room before the next line. */
-export function noteNewline(gaps, at, x, skip) {
+function noteNewline(gaps, at, x, skip) {
   noteSpace(gaps, at, x, x);
   gaps.open.skip = skip;
 }
@@ -44,15 +46,44 @@ export function noteAtom(gaps, role) {
   }
 }
 
+/** Notes the node as a place to break, and says whether a line may break inside it. */
+export function noteRole({style}, {role, overhang}, {gaps, size}, pen) {
+  const at = pen.marks.length;
+  if (role === 'space') {
+    if (style.marginRight) {
+      noteSpace(gaps, at, pen.x, pen.x + ems(style.marginRight) * size);
+    }
+    return true;
+  }
+  if (role === 'newline') {
+    noteNewline(gaps, at, pen.x, ems(style.marginTop) * size);
+    return true;
+  }
+  if (role === 'tag') {
+    noteSpace(gaps, at, pen.x, pen.x + TAG_GAP * size);
+    pen.x += TAG_GAP * size;
+  }
+  if (role === 'open' && gaps.lastRole === 'close') {
+    noteSpace(gaps, at, pen.x, pen.x);
+  }
+  if (role) {
+    noteAtom(gaps, role);
+  }
+  return overhang === null && (!role || role === 'operand');
+}
+
 export const isWritten = (gap) => gap.skip !== null;
 
 export const innerGaps = (gaps) =>
   gaps.list.filter(({before, after}) => before && after);
 
-const COST_AT_SIGN = {relation: 0, operator: 2};
-const COST_AFTER = {punctuation: 2, word: 1};
-const COST_OF_BRACKET = 3;
-const LAST_RESORT_COST = 10;
+const COST_AT_SIGN = {relation: 2, operator: 4};
+const COST_AFTER = {punctuation: 1, word: 2, close: 7};
+const COST_OF_BRACKET = 6;
+const LAST_RESORT_COST = 12;
+
+/** The most that a break at a sign or comma outside all brackets costs. */
+export const EASY_BREAK_COST = COST_AT_SIGN.operator;
 
 /**
  * How unwelcome a break is here. `signSide` is the side of the gap on which a sign

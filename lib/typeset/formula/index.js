@@ -2,7 +2,10 @@ import {INK} from '../colors';
 import {placeMarks} from '../picture/marks';
 import {pictureOfRun} from './lines';
 import {readFormula} from './read';
+import {unalignedRows} from './unalign';
 import {walkTree} from './walk';
+
+const SMALLEST_ALIGNED_SCALE = 0.72;
 
 /** The formula on one line: see walkTree. */
 export function formulaRun(latex, options) {
@@ -16,6 +19,7 @@ function shrinkToFit(picture, maxWidth) {
   }
   const scale = maxWidth / picture.width;
   return {
+    ...picture,
     width: maxWidth,
     height: picture.height * scale,
     baseline: picture.baseline * scale,
@@ -23,13 +27,52 @@ function shrinkToFit(picture, maxWidth) {
   };
 }
 
-/** A picture of any LaTeX. What can't be typeset shows in red and is listed in `errors`. */
+function withBoxes(picture) {
+  const boxes = picture.marks
+    .filter(({type}) => type === 'box')
+    .map(({range, x, y, width, height}) => {
+      const [start, end] = range.split(':').map(Number);
+      return {start, end, x, y, width, height};
+    });
+  return {
+    ...picture,
+    marks: picture.marks.filter(({type}) => type !== 'box'),
+    boxes,
+  };
+}
+
+function fullSizePicture(latex, options) {
+  const {run, errors} = formulaRun(latex, options);
+  return {...pictureOfRun(run, options), errors};
+}
+
+/** Rows give up their alignment sooner than become too small to read. */
+function narrowestPicture(latex, options) {
+  const picture = fullSizePicture(latex, options);
+  const isTooWide = picture.width * SMALLEST_ALIGNED_SCALE > options.maxWidth;
+  const rows =
+    isTooWide &&
+    !options.boxes &&
+    picture.errors.length === 0 &&
+    unalignedRows(latex);
+  const unaligned = rows && fullSizePicture(rows, options);
+  return unaligned &&
+    unaligned.errors.length === 0 &&
+    unaligned.width < picture.width
+    ? unaligned
+    : picture;
+}
+
+/**
+ * A picture of any LaTeX, broken and then shrunk to `maxWidth`. What can't be typeset
+ * shows in red and is listed in `errors`. With `boxes`, it says where each atom of the source is.
+ */
 export function typesetFormula(latex, options = {}) {
   const {fontSize = 18, display = true, color = INK, boxes = false} = options;
-  const maxWidth = options.maxWidth ?? Infinity;
-  const {run, errors} = formulaRun(latex, {fontSize, display, color, boxes});
-  return {
-    ...shrinkToFit(pictureOfRun(run, {maxWidth, fontSize}), maxWidth),
-    errors,
-  };
+  const maxWidth = options.maxWidth > 0 ? options.maxWidth : Infinity;
+  const picture = shrinkToFit(
+    narrowestPicture(latex, {fontSize, display, color, boxes, maxWidth}),
+    maxWidth,
+  );
+  return boxes ? withBoxes(picture) : picture;
 }

@@ -5,7 +5,12 @@ import {glyphOf, UNITS_PER_EM} from '../fonts/glyphs';
 import {KATEX_METRICS} from '../generated/fonts';
 
 const MAX_LENGTH_IN_EMS = 50;
-const MAX_EXPANSIONS = 10000;
+const MAX_EXPANSIONS = 20000;
+const MAX_EXPANDED_LENGTH = 100000;
+
+const DEFINES_MACRO =
+  /\\(?:[gex]?def|(?:future)?let|(?:new|renew|provide)command)(?![a-zA-Z])/;
+const GROWS_UNBOUNDED = /#|\\[ex]def/;
 
 /** KaTeX's depth, height, italic correction, skew and width, from the glyph that we draw. */
 function fallbackMetrics(font, code) {
@@ -21,16 +26,35 @@ for (const [font, metrics] of Object.entries(KATEX_METRICS)) {
   katex.__setFontMetrics(font, Object.setPrototypeOf({...metrics}, others));
 }
 
-const trustBoxes = ({command}) => command === '\\htmlData';
+/** KaTeX counts expansions and not their length, which a macro with a parameter can double each time. */
+export function expansionLimit(latex) {
+  if (!DEFINES_MACRO.test(latex)) {
+    return MAX_EXPANSIONS;
+  }
+  return GROWS_UNBOUNDED.test(latex)
+    ? 0
+    : Math.floor(MAX_EXPANDED_LENGTH / latex.length);
+}
 
-/** The span that holds the formula's bases, line breaks and tag. Throws on bad LaTeX. */
+// Merely distrusted, \href or \includegraphics would lose its argument without a word.
+function trustNothing({command}) {
+  throw new Error(`${command} is not trusted`);
+}
+
+const trustBoxes = (use) => use.command === '\\htmlData' || trustNothing(use);
+
+/** The span that holds the formula's bases, line breaks and tag; null if KaTeX refuses it. */
 export function katexTree(latex, {display, boxes}) {
-  const root = katex.__renderToHTMLTree(latex, {
-    displayMode: display,
-    strict: false,
-    maxSize: MAX_LENGTH_IN_EMS,
-    maxExpand: MAX_EXPANSIONS,
-    trust: boxes ? trustBoxes : false,
-  });
-  return (display ? root.children[0] : root).children[0];
+  try {
+    const root = katex.__renderToHTMLTree(latex, {
+      displayMode: display,
+      strict: false,
+      maxSize: MAX_LENGTH_IN_EMS,
+      maxExpand: expansionLimit(latex),
+      trust: boxes ? trustBoxes : trustNothing,
+    });
+    return (display ? root.children[0] : root).children[0];
+  } catch {
+    return null;
+  }
 }

@@ -9,7 +9,7 @@ const LINE_DESCENT = 0.3;
 const LINE_GAP = 0.3;
 
 // In the units of breakCost.
-const COST_OF_LINE = 4;
+const COST_OF_LINE = 3;
 const COST_OF_EMPTY_LINE = 4;
 const COST_OF_DOUBLE_WIDTH = 80;
 
@@ -51,6 +51,9 @@ function chooseBreaks(run, maxWidth, fontSize) {
   return breaks.reverse();
 }
 
+const runsOn = (gap) =>
+  !isWritten(gap) || gap.after === 'relation' || gap.after === 'operator';
+
 function singleLine({marks, width, ascent, descent}) {
   const ink = inkEdges(marks, {
     left: 0,
@@ -84,7 +87,7 @@ export function pictureOfRun(run, {maxWidth, fontSize}) {
       top: -LINE_ASCENT * fontSize,
       bottom: LINE_DESCENT * fontSize,
     });
-    const indent = gap && !isWritten(gap) ? RUN_ON_INDENT * fontSize : 0;
+    const indent = gap && runsOn(gap) ? RUN_ON_INDENT * fontSize : 0;
     const top = gap
       ? picture.height + Math.max(0, LINE_GAP * fontSize + gap.skip)
       : 0;

@@ -2,7 +2,7 @@
 import {glyphOf, UNITS_PER_EM} from '../fonts/glyphs';
 import {addGlyph, shiftMarks} from '../picture/marks';
 import {FIGURES} from './figures';
-import {createGaps, innerGaps, noteAtom, noteNewline, noteSpace} from './gaps';
+import {createGaps, innerGaps, noteAtom, noteRole, noteSpace} from './gaps';
 import {SVG_FIGURE} from './stretchy';
 import {
   CENTER,
@@ -14,7 +14,6 @@ import {
   ruleFor,
 } from './stylesheet';
 
-const TAG_GAP = 2;
 const POOR_BOLD = {bold: true};
 const WHOLE_WIDTH = [0, 1];
 
@@ -145,33 +144,12 @@ function walkSpan(node, rule, context, pen) {
   }
   const range = node.attributes?.['data-range'];
   if (range) {
-    const y = context.y - node.height * pen.fontSize;
-    const height = (node.height + node.depth) * pen.fontSize;
+    // KaTeX gives a node's height in the ems of its parent.
+    const em = size / rule.scale;
+    const y = context.y - node.height * em;
+    const height = (node.height + node.depth) * em;
     marks.push({type: 'box', range, x: left, y, width: pen.x - left, height});
   }
-}
-
-/** Notes the node as a place to break, and says whether a line may break inside it. */
-function noteRole({style}, {role, overhang}, {gaps, size}, pen) {
-  const at = pen.marks.length;
-  if (role === 'space') {
-    if (style.marginRight) {
-      noteSpace(gaps, at, pen.x, pen.x + ems(style.marginRight) * size);
-    }
-    return true;
-  }
-  if (role === 'newline') {
-    noteNewline(gaps, at, pen.x, ems(style.marginTop) * size);
-    return true;
-  }
-  if (role === 'tag') {
-    noteSpace(gaps, at, pen.x, pen.x + TAG_GAP * size);
-    pen.x += TAG_GAP * size;
-  }
-  if (role) {
-    noteAtom(gaps, role);
-  }
-  return overhang === null && (!role || role === 'operand');
 }
 
 function contextInside(node, rule, outer, pen) {
@@ -229,7 +207,7 @@ const isDrawn = (node) => !node.hasClass('katex-tag') || hasText(node);
 
 /** The whole formula on one line, whose baseline is y = 0, with the gaps at which it may break. */
 export function walkTree(tree, {fontSize, display, color}) {
-  const pen = {x: 0, marks: [], stretched: [], inset: 0, fontSize};
+  const pen = {x: 0, marks: [], stretched: [], inset: 0};
   const gaps = createGaps();
   const context = {
     look: display ? DISPLAY_LOOK : INLINE_LOOK,

@@ -1,5 +1,6 @@
 // A line is `{marks, width, ascent, descent, gap}`: its baseline is y = 0, and gap is
 // the room above it. Until the picture is finished, marks of type 'box' locate its formulas.
+import {UNITS_PER_EM} from '../fonts/glyphs';
 import {addGlyph, placeMarks, ruleMark, shiftMarks} from '../picture/marks';
 import {widthOf, wrapAtoms} from './wrap';
 
@@ -13,6 +14,16 @@ const STRIKE_THICKNESS = 0.05;
 const ALIGNMENT_SHARES = {left: 0, center: 0.5, right: 1};
 
 const isSystemText = (atom) => atom?.glyph?.font === null;
+
+const isUnderscore = (atom) => atom?.glyph?.char === '_';
+
+/** Closes the gap to the next underscore, so that a row of them is a line to write on. */
+function underscoreBridge({glyph, width, style}, x) {
+  const [, bottom, , top] = glyph.box.map(
+    (edge) => (edge * style.size) / UNITS_PER_EM,
+  );
+  return ruleMark(x + width / 2, -top, width, top - bottom, style.color);
+}
 
 function drawMath(line, atom, x) {
   const {marks, formula, width, style} = atom;
@@ -46,7 +57,7 @@ export function drawRow(atoms, fontSize, left = 0) {
     descent: DESCENT * fontSize,
     gap: 0,
   };
-  const strikes = [];
+  const rules = [];
   let x = left;
   atoms.forEach((atom, at) => {
     const {kind, glyph, width} = atom;
@@ -68,8 +79,11 @@ export function drawRow(atoms, fontSize, left = 0) {
         color,
       );
     }
+    if (isUnderscore(atom) && isUnderscore(atoms[at + 1])) {
+      rules.push(underscoreBridge(atom, x));
+    }
     if (isStruck) {
-      strikes.push(
+      rules.push(
         ruleMark(
           x,
           -STRIKE_HEIGHT * size,
@@ -81,7 +95,7 @@ export function drawRow(atoms, fontSize, left = 0) {
     }
     x += width;
   });
-  line.marks.push(...strikes);
+  line.marks.push(...rules);
   line.width = x;
   return line;
 }

@@ -1,12 +1,15 @@
 import {formulaRun, typesetFormula} from '../formula';
-import {breakCost, cutAtGaps, isWritten} from '../formula/gaps';
+import {
+  breakCost,
+  cutAtGaps,
+  EASY_BREAK_COST,
+  isWritten,
+} from '../formula/gaps';
 import {inkEdges} from '../picture/marks';
 import {canBreakBefore} from './text-atoms';
 
 // A formula up to this share of the line stays whole.
-const SHORT_SHARE = 0.3;
-// A sign outside all brackets.
-const EASY_BREAK_COST = 2;
+const SHORT_SHARE = 0.4;
 // In ems, above and below a display.
 const DISPLAY_MARGIN = 0.35;
 
