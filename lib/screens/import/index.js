@@ -1,0 +1,1 @@
+export {openImport, useImportOnPasteOrDrop} from './open-import';

@@ -1,0 +1,49 @@
+import {useMemo} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {spokenFormula, typesetFormula} from '../../typeset';
+import {useLayoutSize} from '../layout/sizes';
+import {PictureView} from './PictureView';
+
+const styles = StyleSheet.create({
+  frame: {maxWidth: '100%', overflow: 'hidden'},
+  left: {alignItems: 'flex-start'},
+  center: {alignItems: 'center'},
+  right: {alignItems: 'flex-end'},
+});
+
+// Layout rounds widths, and a frame that hugs its formula mustn't shrink it.
+const ROUNDING = 1;
+
+/** A typeset formula. Too wide, it shrinks as far as `minScale`, then scrolls. */
+export function Formula({
+  latex,
+  size = 18,
+  color,
+  align = 'left',
+  minScale = 0.6,
+  style,
+}) {
+  const [frame, onLayout] = useLayoutSize();
+  const picture = useMemo(
+    () => typesetFormula(latex, {fontSize: size, color}),
+    [latex, size, color],
+  );
+  const spoken = useMemo(() => spokenFormula(latex), [latex]);
+  const isTooWide = frame !== null && picture.width > frame.width + ROUNDING;
+  const scale = isTooWide ? frame.width / picture.width : 1;
+  return (
+    <View
+      onLayout={onLayout}
+      style={[styles.frame, styles[isTooWide ? 'left' : align], style]}>
+      {scale < minScale ? (
+        <ScrollView horizontal tabIndex={0} style={{width: frame.width}}>
+          <PictureView picture={picture} scale={minScale} label={spoken} />
+        </ScrollView>
+      ) : (
+        <PictureView picture={picture} scale={scale} label={spoken} />
+      )}
+      {/* Asks for the full width, so that the formula grows back when it can. */}
+      {isTooWide && <View style={{width: picture.width}} />}
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import {parseMarkdown, plainText} from '../../markdown';
+import {typesetText} from '../../typeset';
+import {useLayoutSize} from '../layout/sizes';
+import {PictureView} from './PictureView';
+
+/** Typeset Markdown with inline maths, wrapped to the width that it is given. */
+export function Prose({markdown, size = 16, color, style}) {
+  const [frame, onLayout] = useLayoutSize();
+  const width = frame?.width;
+  const picture = useMemo(
+    () =>
+      width ? typesetText(markdown, {width, fontSize: size, color}) : null,
+    [markdown, width, size, color],
+  );
+  const spoken = useMemo(() => plainText(parseMarkdown(markdown)), [markdown]);
+  return (
+    <View onLayout={onLayout} style={style}>
+      {picture && <PictureView picture={picture} label={spoken} />}
+    </View>
+  );
+}
