@@ -1,4 +1,5 @@
+import {score as maths} from './maths';
 import {score as meaning} from './meaning';
 
 // Each suite takes the folder of cases and gives rows of figures.
-export const suites = {meaning};
+export const suites = {maths, meaning};

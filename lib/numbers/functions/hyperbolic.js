@@ -38,6 +38,7 @@ const DIRECT = [
   },
   {
     name: 'sech',
+    fades: true,
     real: (x) => 1 / Math.cosh(x),
     complex: (z) => Complex.inverse(Complex.cosh(z)),
     derivative: '-\\operatorname{sech} x\\tanh x',
@@ -46,6 +47,7 @@ const DIRECT = [
   },
   {
     name: 'csch',
+    fades: true,
     spellings: ['csch', 'cosech'],
     real: (x) => 1 / Math.sinh(x),
     complex: (z) => Complex.inverse(Complex.sinh(z)),

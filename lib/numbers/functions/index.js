@@ -36,6 +36,7 @@ function completed(row) {
  * - breaks: a real function that is zero at its poles, jumps, corners, narrow
  *   features and the ends of its domain
  * - discrete: it jumps at whole numbers, or takes only those
+ * - fades: it comes nearer to zero than a Number can hold, without reaching it
  * - onMatrix: it takes a matrix
  */
 export const FUNCTIONS = [

@@ -31,7 +31,13 @@ function exactLog(x, base = Rational.of(10)) {
 }
 
 export const POWERS = [
-  {name: 'exp', real: Math.exp, complex: Complex.exp, derivative: 'e^x'},
+  {
+    name: 'exp',
+    fades: true,
+    real: Math.exp,
+    complex: Complex.exp,
+    derivative: 'e^x',
+  },
   {
     name: 'ln',
     real: Math.log,

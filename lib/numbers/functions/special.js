@@ -59,6 +59,7 @@ function erf(x) {
 export const SPECIAL = [
   {
     name: 'gamma',
+    fades: true,
     spellings: ['Gamma'],
     real: gamma,
     complex: complexGamma,

@@ -1,0 +1,94 @@
+import {Complex} from '../../numbers';
+import {finish} from '../../work';
+import {createBudget, unlessRefused} from '../budget';
+import {hasDegreeSign} from './angles';
+import {evaluateNode} from './nodes';
+import {mapValue} from './operations';
+import {resolveNames} from './resolve';
+import {compileIn, scalarAt} from './sampler';
+import * as Scalar from './scalar';
+
+const STEPS_PER_POINT = 2e6;
+
+const nothingDefined = () => undefined;
+
+/** Resolves an expression's names, and evaluates the variables that it uses. */
+function* prepare(
+  node,
+  free,
+  {definitionOf = nothingDefined, angle = 'rad', budget = createBudget()},
+) {
+  const {expression, needed} = resolveNames(node, definitionOf, free);
+  const scope = {
+    values: new Map(),
+    angleNames: new Set(),
+    angle,
+    budget,
+    used: {angle: null},
+  };
+  for (const [name, definition] of needed) {
+    scope.values.set(name, yield* evaluateNode(definition, scope));
+    if (hasDegreeSign(definition, scope)) scope.angleNames.add(name);
+  }
+  return {expression, scope};
+}
+
+/**
+ * Gives the `value`, a scalar or a matrix of them; the `angle` unit if the value
+ * depended on it; and `isAngle` if degree signs make it an angle, in radians.
+ */
+export function* evaluate(node, options = {}) {
+  const {expression, scope} = yield* prepare(node, [], options);
+  const value = mapValue(
+    yield* evaluateNode(expression, scope),
+    Scalar.trusted,
+  );
+  return {
+    value,
+    angle: scope.used.angle,
+    isAngle: hasDegreeSign(expression, scope),
+  };
+}
+
+/**
+ * An expression as a function of `names`, in radians.
+ * - valueAt takes Numbers or complex numbers, and gives a value or null.
+ * - realAt takes Numbers, and gives a Number: NaN where there is no real value.
+ * - compile(part, variables) is `compileReal` for a part of `expression`.
+ */
+export function functionOf(node, names, options = {}) {
+  const {expression, scope} = finish(
+    prepare(node, names, {...options, angle: 'rad'}),
+  );
+  const compile = (part, variables = names) =>
+    compileIn(scope, part, variables);
+
+  function valueAt(...point) {
+    const values = new Map(scope.values);
+    point.forEach((value, at) => {
+      values.set(
+        names[at],
+        typeof value === 'number'
+          ? scalarAt(value)
+          : Scalar.approximately(value, value.error),
+      );
+    });
+    const inner = {...scope, values, budget: createBudget(STEPS_PER_POINT)};
+    return unlessRefused(() => finish(evaluateNode(expression, inner)));
+  }
+
+  function carefulRealAt(...point) {
+    const value = valueAt(...point);
+    return value?.im === 0 ? value.re : NaN;
+  }
+
+  return {
+    expression,
+    compile,
+    valueAt,
+    realAt: compile(expression) ?? carefulRealAt,
+  };
+}
+
+/** A value as the doors give it: `[re, im]`, or rows of those. */
+export const plainValue = (value) => mapValue(value, Complex.toPair);

@@ -1,0 +1,164 @@
+import {printExpression} from '../../latex';
+import {Rational, functionNamed} from '../../numbers';
+import {Refusal} from '../../work';
+import {COMPARISONS} from '../comparisons';
+import {fromRadians, hasDegreeSign, toRadians} from './angles';
+import {evaluateIntegral} from './integrals';
+import * as Operations from './operations';
+import * as Scalar from './scalar';
+import {evaluateProduct, evaluateSum} from './series';
+
+const STEPS_PER_NODE = 50;
+
+const CONSTANTS = new Map([
+  ['e', Scalar.E],
+  ['i', Scalar.I],
+  ['pi', Scalar.PI],
+]);
+
+export const valueOfName = (name, scope) =>
+  scope.values.get(name) ?? CONSTANTS.get(name);
+
+export const noValue = (node) =>
+  new Refusal('maths.noValue', {latex: printExpression(node)});
+
+function evaluateCall(args, node, scope) {
+  const {angle} = functionNamed(node.name);
+  if (angle === 'takes') {
+    return Operations.call(node.name, [
+      toRadians(args[0], node.args[0], scope),
+    ]);
+  }
+  const value = Operations.call(node.name, args);
+  return angle === 'gives' ? fromRadians(value, scope) : value;
+}
+
+function evaluateAddition(args, node, scope) {
+  const terms = hasDegreeSign(node, scope)
+    ? args.map((value, at) => toRadians(value, node.args[at], scope))
+    : args;
+  return terms.reduce(Operations.add);
+}
+
+function evaluatePolar(args, node, scope) {
+  const exponent = Operations.mul(
+    Scalar.I,
+    toRadians(args[1], node.args[1], scope),
+  );
+  return Operations.mul(args[0], Operations.pow(Scalar.E, exponent));
+}
+
+const matrixOf = (entries, columns) =>
+  Array.from({length: entries.length / columns}, (_, row) =>
+    entries
+      .slice(row * columns, (row + 1) * columns)
+      .map(Operations.scalarOnly),
+  );
+
+// Each takes the values of the node's children.
+const FROM_CHILDREN = {
+  add: evaluateAddition,
+  neg: (args) => Operations.mapValue(args[0], Scalar.neg),
+  mul: (args, {sign}) => args.reduce((a, b) => Operations.mul(a, b, sign)),
+  div: (args) => Operations.div(args[0], args[1]),
+  pow: (args) => Operations.pow(args[0], args[1]),
+  call: evaluateCall,
+  degrees: (args) => Operations.mul(args[0], Scalar.DEGREE),
+  percent: (args) => Operations.div(args[0], Scalar.whole(100)),
+  polar: evaluatePolar,
+  unit: (args) => args[0],
+  matrix: (args, {columns}) => matrixOf(args, columns),
+  tuple: (args) => matrixOf(args, args.length),
+};
+
+/** A real Number, which unlike any other value may be infinite. */
+export function* evaluateBound(node, scope) {
+  if (node.type === 'symbol' && node.name === 'infty') return Infinity;
+  if (node.type === 'neg')
+    return 0 - (yield* evaluateBound(node.args[0], scope));
+  const value = Scalar.trusted(
+    Operations.scalarOnly(yield* evaluateNode(node, scope)),
+  );
+  if (value.im !== 0) throw new Refusal('maths.badLimits');
+  return Scalar.wholeValueOf(value) ?? value.re;
+}
+
+function* holds(condition, scope) {
+  const {type, args, operators, joiner} = condition;
+  if (type !== 'list' && type !== 'relation') throw noValue(condition);
+  const verdicts = [];
+  if (type === 'list') {
+    for (const part of args) verdicts.push(yield* holds(part, scope));
+    return joiner === 'or'
+      ? verdicts.includes(true)
+      : !verdicts.includes(false);
+  }
+  for (const [at, operator] of operators.entries()) {
+    const difference =
+      (yield* evaluateBound(args[at], scope)) -
+      (yield* evaluateBound(args[at + 1], scope));
+    if (difference === 0) scope.onJump?.();
+    verdicts.push(COMPARISONS[operator](difference));
+  }
+  return !verdicts.includes(false);
+}
+
+function* evaluatePiecewise({args}, scope) {
+  for (let at = 0; at < args.length; at += 2) {
+    if (!args[at + 1] || (yield* holds(args[at + 1], scope))) {
+      return yield* evaluateNode(args[at], scope);
+    }
+  }
+  throw new Refusal('maths.undefined');
+}
+
+// The formula for a derivative doesn't hold where the function jumps or has no value.
+function* evaluateSlope({args: [derivative, original]}, scope) {
+  const onJump = () => {
+    throw new Refusal('maths.noDerivative');
+  };
+  yield* evaluateNode(original, {...scope, angle: null, onJump});
+  return yield* evaluateNode(derivative, {...scope, angle: null});
+}
+
+// Each decides for itself which children to evaluate, and how often.
+const FROM_NODE = {
+  piecewise: evaluatePiecewise,
+  slope: evaluateSlope,
+  sum: (node, scope) => evaluateSum(node, scope),
+  product: (node, scope) => evaluateProduct(node, scope),
+  integral: (node, scope) => evaluateIntegral(node, scope),
+};
+
+function evaluateLeaf(node, scope) {
+  if (node.type === 'number')
+    return Scalar.exactly(Rational.fromDecimal(node.text));
+  const value = valueOfName(node.name, scope);
+  if (!value) throw noValue(node);
+  return value;
+}
+
+function isAtJump({type, name}, args) {
+  const row = type === 'call' && functionNamed(name);
+  return (
+    row.discrete &&
+    Math.abs(row.breaks?.(...args.map(({re}) => re))) < Scalar.NOISE
+  );
+}
+
+/** The value, a scalar or a matrix, of an expression whose names are resolved. */
+export function* evaluateNode(node, scope) {
+  if (!node.args) return evaluateLeaf(node, scope);
+  scope.budget.spend(STEPS_PER_NODE * node.args.length);
+  if (FROM_NODE[node.type]) return yield* FROM_NODE[node.type](node, scope);
+  if (!FROM_CHILDREN[node.type]) throw noValue(node);
+  const args = [];
+  for (let at = 0; at < node.args.length; at++) {
+    const arg = node.args[at];
+    args.push(
+      arg.args ? yield* evaluateNode(arg, scope) : evaluateLeaf(arg, scope),
+    );
+  }
+  if (scope.onJump && isAtJump(node, args)) scope.onJump();
+  return FROM_CHILDREN[node.type](args, node, scope);
+}

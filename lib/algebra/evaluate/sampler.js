@@ -1,0 +1,79 @@
+import {Complex} from '../../numbers';
+import {finish} from '../../work';
+import {compileReal} from '../numeric/compile';
+import {nodeCount} from '../size';
+import {evaluateNode, valueOfName} from './nodes';
+import {scalarOnly} from './operations';
+import * as Scalar from './scalar';
+
+const OUT_OF_DOMAIN = new Set([
+  'maths.undefined',
+  'maths.overflow',
+  'maths.imprecise',
+  'maths.diverges',
+]);
+
+export const scalarAt = (point) =>
+  Number.isSafeInteger(point)
+    ? Scalar.whole(point)
+    : Scalar.approximately(Complex.of(point));
+
+/** A scope in which `values` can be set without touching the outer one. */
+export const innerScope = (scope) => ({
+  ...scope,
+  values: new Map(scope.values),
+});
+
+/** `compileReal`, with the scope's real values as its constants. */
+export const compileIn = (scope, node, names) =>
+  compileReal(node, names, (name) => {
+    const value = valueOfName(name, scope);
+    return value?.im === 0 ? value.re : undefined;
+  });
+
+/**
+ * The body of a sum or an integral as a function on Numbers. It runs compiled,
+ * and asks the evaluator wherever that gives no finite real value.
+ */
+export function createSampler({variable, args: [body]}, scope, part) {
+  const inner = innerScope(scope);
+  const steps = nodeCount(body) + 2;
+  const sampler = {
+    compiled: compileIn(scope, body, [variable]),
+    isComplex: false,
+    refusal: null,
+    carefully(point, otherwise = NaN) {
+      inner.values.set(variable, scalarAt(point));
+      try {
+        const value = scalarOnly(finish(evaluateNode(body, inner)));
+        sampler.isComplex ||= value.im !== 0;
+        return value[part];
+      } catch (error) {
+        if (!OUT_OF_DOMAIN.has(error.code)) throw error;
+        sampler.refusal = error;
+        return otherwise;
+      }
+    },
+    at(point) {
+      scope.budget.spend(steps);
+      const value = sampler.compiled ? sampler.compiled(point) : NaN;
+      if (value - value !== 0) return sampler.carefully(point, value);
+      return part === 're' ? value : 0;
+    },
+  };
+  return sampler;
+}
+
+/** Runs `total`, which gives `{value, error}`, on the real part and on any imaginary part. */
+export function* totalByParts(node, scope, total) {
+  const sampler = createSampler(node, scope, 're');
+  const real = yield* total(sampler);
+  const imaginary = sampler.isComplex
+    ? yield* total(createSampler(node, scope, 'im'))
+    : {value: 0, error: 0};
+  const error = real.error + imaginary.error;
+  const value = Complex.of(real.value, imaginary.value);
+  return error === 0 && Complex.isZero(value)
+    ? Scalar.ZERO
+    : Scalar.denoised(value, error);
+}

@@ -1,0 +1,118 @@
+import {build, findNode, substitute} from '../../latex';
+import {Complex, Rational, functionNamed} from '../../numbers';
+import {Refusal} from '../../work';
+import {sumRange, sumToInfinity} from '../numeric/series';
+import {evaluateBound, evaluateNode} from './nodes';
+import * as Operations from './operations';
+import {innerScope, totalByParts} from './sampler';
+import * as Scalar from './scalar';
+
+const MOST_CAREFUL_TERMS = 400;
+const LEADING_FACTORS = 32;
+const LONGEST_FRACTION_BITS = 200;
+const STEPS_PER_TERM = 100;
+
+const SUM = {empty: Scalar.ZERO, combine: Operations.add};
+const PRODUCT = {empty: Scalar.ONE, combine: Operations.mul};
+
+// The denominator of a long sum of fractions grows without end.
+function shortened(scalar) {
+  const {exact} = scalar;
+  const isLong =
+    exact &&
+    !Rational.isSmall(exact) &&
+    !Rational.isInteger(exact) &&
+    Rational.bits(exact) > LONGEST_FRACTION_BITS;
+  return isLong ? Scalar.approximately(scalar, scalar.error) : scalar;
+}
+
+function* termByTerm({empty, combine}, {variable, args}, scope, from, to) {
+  scope.budget.spend(Math.max(0, to - from) * STEPS_PER_TERM);
+  const inner = innerScope(scope);
+  let total = null;
+  for (let index = from; index <= to; index++) {
+    inner.values.set(variable, Scalar.whole(index));
+    const term = yield* evaluateNode(args[0], inner);
+    total = total ? Operations.mapValue(combine(total, term), shortened) : term;
+    if ((index - from) % 16 === 0) yield;
+  }
+  return total ?? empty;
+}
+
+const usesAngleUnit = (body) =>
+  findNode(
+    body,
+    ({type, name}) => type === 'call' && functionNamed(name).angle,
+  );
+
+/** Compiled terms, unless rounding makes them up, as it does for sin(nπ). */
+function termsFrom(sampler, from) {
+  const agreesAt = (index) => {
+    const careful = sampler.carefully(index);
+    return (
+      Math.abs(sampler.at(index) - careful) <= Scalar.NOISE * Math.abs(careful)
+    );
+  };
+  const verdicts = [0, 1, 2, 3].map(
+    (offset) => from + offset !== 0 && agreesAt(from + offset),
+  );
+  if (sampler.refusal) throw sampler.refusal;
+  if (!verdicts.includes(true)) sampler.compiled = null;
+  let previous = 0;
+  return (index) => {
+    const quick = sampler.at(index);
+    // A term also drops to zero when only its denominator has overflowed.
+    previous =
+      quick === 0 && previous !== 0 ? sampler.carefully(index, 0) : quick;
+    if (sampler.refusal?.code === 'maths.undefined') throw sampler.refusal;
+    return previous;
+  };
+}
+
+const longSum = (node, scope, from, to) =>
+  totalByParts(node, scope, (sampler) => {
+    if (scope.angle === 'deg' && usesAngleUnit(node.args[0]))
+      sampler.compiled = null;
+    const term = termsFrom(sampler, from);
+    if (to === Infinity) return sumToInfinity(term, from);
+    scope.budget.spend(4 * (to - from));
+    return sumRange(term, from, to);
+  });
+
+const withBody = (node, body) => ({
+  ...node,
+  args: [body, ...node.args.slice(1)],
+});
+
+const sumBetween = (node, scope, from, to) =>
+  to - from < MOST_CAREFUL_TERMS
+    ? termByTerm(SUM, node, scope, from, to)
+    : longSum(node, scope, from, to);
+
+function* productBetween(node, scope, from, to) {
+  if (to < Infinity) return yield* termByTerm(PRODUCT, node, scope, from, to);
+  const split = Math.max(from, 0) + LEADING_FACTORS;
+  const leading = yield* termByTerm(PRODUCT, node, scope, from, split - 1);
+  if (Complex.isZero(leading)) return leading;
+  const logarithms = withBody(node, build.call('ln', node.args[0]));
+  const exponent = yield* longSum(logarithms, scope, split, to);
+  return Operations.mul(leading, Operations.pow(Scalar.E, exponent));
+}
+
+function* overIndices(between, {combine}, node, scope) {
+  const from = yield* evaluateBound(node.args[1], scope);
+  const to = yield* evaluateBound(node.args[2], scope);
+  const isIndex = (bound, end) => Number.isSafeInteger(bound) || bound === end;
+  if (!isIndex(from, -Infinity) || !isIndex(to, Infinity))
+    throw new Refusal('maths.badLimits_whole');
+  if (from > -Infinity) return yield* between(node, scope, from, to);
+  const opposite = {[node.variable]: build.neg(build.symbol(node.variable))};
+  const mirrored = withBody(node, substitute(node.args[0], opposite));
+  const upToZero = yield* between(mirrored, scope, Math.max(0, -to), Infinity);
+  return combine(upToZero, yield* between(node, scope, 1, to));
+}
+
+export const evaluateSum = (node, scope) =>
+  overIndices(sumBetween, SUM, node, scope);
+export const evaluateProduct = (node, scope) =>
+  overIndices(productBetween, PRODUCT, node, scope);

@@ -1,0 +1,1 @@
+export {runTask, taskWork} from './run-task';

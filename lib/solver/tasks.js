@@ -1,0 +1,10 @@
+import {evaluateTask} from './evaluate';
+
+/**
+ * A task is a generator that takes a formula's meaning and the user's options,
+ * with `definitionOf` for the variable table and a `budget` of steps. It returns
+ * `{latex, …}`, or throws a Refusal.
+ */
+export const TASKS = {
+  evaluate: evaluateTask,
+};
