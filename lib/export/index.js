@@ -1,0 +1,7 @@
+export {fileName} from './file-name';
+export {writeHtmlPages} from './html-pages';
+export {pagePicture, paginate} from './pages';
+export {writePdf} from './pdf';
+export {drawBoard, PNG_SCALES, pngSize, writeBoardSvg} from './png';
+export {writeTex} from './tex';
+export {packTex} from './tex/archive';

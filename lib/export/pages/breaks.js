@@ -1,0 +1,79 @@
+import {itemPicture} from '../../document';
+
+// A piece is what a page takes whole: an item, or one line of a text.
+const wholeItem = (item) => ({
+  item,
+  top: item.y,
+  bottom: item.y + item.height,
+  whole: true,
+});
+
+function linesOf(item) {
+  const tops = itemPicture(item)
+    .lines.slice(1)
+    .map(({top}) => item.y + top);
+  return [item.y, ...tops].map((top, index) => ({
+    item,
+    top,
+    bottom: tops[index] ?? item.y + item.height,
+    whole: false,
+  }));
+}
+
+const isHeading = ({item}) =>
+  item.kind === 'text' && /^#+ [^\n]*$/.test(item.payload.markdown);
+
+const byTop = (a, b) => a.top - b.top;
+
+/** The lowest gap from `from` to `limit` that runs clear across the page. */
+function lastGap(pieces, from, limit) {
+  let gap = null;
+  let reach = -Infinity;
+  pieces.forEach((piece, index) => {
+    reach = Math.max(reach, piece.bottom);
+    const isClear = reach <= (pieces[index + 1]?.top ?? Infinity);
+    if (isClear && reach >= from && reach <= limit && !isHeading(piece))
+      gap = reach;
+  });
+  return gap;
+}
+
+/**
+ * Deals items out to pages `height` units tall, as lists of pieces. A page
+ * starts at its first piece, so an empty stretch makes no page. Only a text
+ * that crosses the end of a page is typeset.
+ */
+export function breakIntoPages(items, height) {
+  const waiting = items.map(wholeItem).sort(byTop).reverse();
+  const pages = [];
+  let pieces = [];
+  while (pieces.length + waiting.length > 0) {
+    const top = Math.min(
+      pieces[0]?.top ?? Infinity,
+      waiting.at(-1)?.top ?? Infinity,
+    );
+    const takeUpTo = (taken, limit) => {
+      while (waiting.at(-1)?.top < limit) taken.push(waiting.pop());
+      const mustSplit = ({item, whole, bottom}) =>
+        whole && bottom > limit && item.kind === 'text';
+      return taken
+        .flatMap((piece) => (mustSplit(piece) ? linesOf(piece.item) : piece))
+        .sort(byTop);
+    };
+    pieces = takeUpTo(pieces, top + height);
+
+    // A piece taller than a page gets a longer one, which is then shrunk.
+    const limit = Math.max(top + height, pieces[0].bottom);
+    pieces = takeUpTo(pieces, limit);
+
+    // Where columns leave no common gap, each breaks on its own.
+    const isLast =
+      waiting.length === 0 && pieces.every(({bottom}) => bottom <= limit);
+    const end = isLast
+      ? limit
+      : (lastGap(pieces, top + height / 4, limit) ?? limit);
+    pages.push(pieces.filter(({bottom}) => bottom <= end));
+    pieces = pieces.filter(({bottom}) => bottom > end);
+  }
+  return pages;
+}

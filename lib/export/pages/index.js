@@ -1,0 +1,2 @@
+export {paginate, POINTS_PER_UNIT} from './layout';
+export {pagePicture} from './picture';
