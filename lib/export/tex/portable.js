@@ -5,12 +5,25 @@ import tinycolor from 'tinycolor2';
 
 import {childrenOf, printSyntax, tableOf} from '../../latex';
 
-const TEXT_ONLY = new Set(
-  [
-    ...'"\'`^~=.',
-    ...'c d b u v r H i j o O ss ae AE oe OE aa AA textcircled'.split(' '),
-  ].map((name) => `\\${name}`),
-);
+const TEXT_ONLY = /^\\(i|j|o|O|ss|ae|AE|oe|OE|aa|AA|textcircled)$/;
+
+// Row breaks and text accents, as they are written in maths.
+const IN_MATHS = {
+  '\\newline': '\\\\',
+  '\\cr': '\\\\',
+  '\\"': '\\ddot',
+  "\\'": '\\acute',
+  '\\`': '\\grave',
+  '\\^': '\\hat',
+  '\\~': '\\tilde',
+  '\\=': '\\bar',
+  '\\.': '\\dot',
+  '\\u': '\\breve',
+  '\\v': '\\check',
+  '\\r': '\\mathring',
+  '\\H': '\\overset{\\prime\\prime}',
+  '\\c': '\\underset{\\lrcorner}',
+};
 
 // Environments that make a display of their own, and their twins for inside one.
 const INNER_ENVIRONMENTS = {
@@ -55,7 +68,8 @@ function printCommand(node, preamble) {
   if (TAKES_BARE_LENGTH.test(name)) {
     return `${/mu\s*$/.test(args[0].text) ? '\\mkern' : '\\kern'}${args[0].text} `;
   }
-  if (name === '\\newline' || name === '\\cr') return '\\\\';
+  if (IN_MATHS[name])
+    return `${IN_MATHS[name]} ${printChildren(node, preamble)}`;
 
   const colours = args.slice(0, COLOUR_ARGUMENTS[name] ?? 0);
   const rest = args
@@ -73,7 +87,7 @@ function printCommand(node, preamble) {
 
   const text =
     name + star + (option ? printPortable([option], preamble) : '') + rest;
-  return TEXT_ONLY.has(name) ? `\\text{${text}}` : text;
+  return TEXT_ONLY.test(name) ? `\\text{${text}}` : text;
 }
 
 function printEnvironment(node, preamble) {

@@ -17,7 +17,7 @@ const PACKAGES = {
 };
 
 const XELATEX_FONTS = [
-  '\\usepackage{fontspec}',
+  '\\usepackage[no-math]{fontspec}',
   '\\setmainfont{Noto Serif CJK SC}[AutoFakeSlant]',
   '\\setsansfont{Noto Sans CJK SC}[AutoFakeSlant]',
   '\\setmonofont{Noto Sans Mono CJK SC}[AutoFakeSlant]',

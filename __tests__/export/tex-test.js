@@ -1,0 +1,47 @@
+import {writeTex} from '../../lib/export';
+import {documentOf, formula, text} from './documents';
+
+const texOf = async (...blocks) => (await writeTex(documentOf(...blocks))).text;
+
+test.each([
+  [text('## Part **A**'), '\\subsection*{Part \\textbf{A}}'],
+  [text('15% of $x^2$ & more'), '15\\% of $x^2$ \\& more'],
+  [formula('\\frac{a}{b}'), '\\[\n  \\frac{a}{b}\n\\]'],
+  [formula('x=1', {number: '(3)'}), 'x=1 \\tag{3}'],
+  [
+    formula('x=1', {label: '(a)', depth: 1}),
+    '\\item[(a)] $\\displaystyle x=1$',
+  ],
+  [formula('\\write18{ls}'), '\\texttt{\\textbackslash{}write18\\{ls\\}}'],
+  [
+    {kind: 'figure', name: '', caption: '', source: 'one\r\\two'},
+    '% one\n% \\two',
+  ],
+])('%j is written as a person would', async (block, expected) => {
+  expect(await texOf(block)).toContain(expected);
+});
+
+test('the preamble holds only what is used', async () => {
+  const packagesOf = async (block) =>
+    (await texOf(block)).match(/(?<=usepackage(\[.*\])?\{)\w+/g);
+  expect(await packagesOf(text('Words'))).toEqual(['fontenc']);
+  expect(await packagesOf(formula('\\cancel{x}'))).toEqual([
+    'fontenc',
+    'amsmath',
+    'amssymb',
+    'cancel',
+  ]);
+});
+
+test('entries that are items of their own make one list, with their formulas and gaps', async () => {
+  const entry = {depth: 1, opensItem: true};
+  const tex = await texOf(
+    text('1. Solve', entry),
+    formula('x=1', {depth: 1, gap: 100}),
+    text('2. Check', entry),
+    text('The end'),
+  );
+  expect(tex.replace(/\s+/g, ' ')).toMatch(
+    /\\begin\{enumerate\} \\item Solve \\\[ x=1 \\\] \\vspace\{3\.\d+cm\} \\item Check \\end\{enumerate\} The end/,
+  );
+});

@@ -1,0 +1,113 @@
+import {readJsonLines} from '../../scripts/cases';
+import {documentFromBlocks} from '../../lib/document';
+import {writeTex} from '../../lib/export';
+import {repairFormula} from '../../lib/latex';
+import {formula, text} from '../export/documents';
+import {casesDir, compileTex, hasCases} from './programs';
+
+const compile = async (blocks) =>
+  compileTex(
+    await writeTex(documentFromBlocks({title: '50% of R&D_1', blocks})),
+  );
+
+test.each([
+  [
+    'commands of web renderers',
+    formula('17 \\lt x \\lt 42,\\ x\\in\\R'),
+    ['17', '42'],
+  ],
+  [
+    'a command from a package',
+    formula('\\frac{\\cancel{13}\\cdot 29}{\\cancel{13}}'),
+    ['29'],
+  ],
+  ['raw Greek and signs', formula('ω=2π·50'), ['50']],
+  [
+    "an editor's own commands",
+    formula('\\int_0^{19}\\exponentialE^{x}\\differentialD x'),
+    ['19'],
+  ],
+  ['Cyrillic', text('Задача 27: найти скорость'), ['27', 'скорость']],
+  ['Cyrillic in a formula', formula('v_{ср}=5\\text{ метров}'), ['метров']],
+  ['Greek', text('Λύση 12'), ['12']],
+  [
+    'Chinese and Korean',
+    text('解方程 **풀이** Größe č ≤ 😀 $x_甲$'),
+    ['解方程', '풀이', 'Größe'],
+  ],
+  [
+    'a per cent sign',
+    text('Allow 15% extra for waste'),
+    ['15%', 'extra for waste'],
+  ],
+  [
+    'commands as text',
+    text('Type \\\\input{a} ^^41 ~ # & a_b -- <<'),
+    ['\\input{a}', '41', '--', '<<'],
+  ],
+  ['signs and rare letters', text('a ≤ b → c² ½ ① ǎ ✓ 😀 end'), ['end']],
+  [
+    'a formula that reads a file',
+    formula('x+\\input{notes}'),
+    ['\\input{notes}'],
+  ],
+  [
+    'a formula that redefines',
+    formula('\\gdef\\par{\\input{notes}}1'),
+    ['\\gdef'],
+  ],
+  ['a broken formula', formula('\\frac{1}{x+\\vO'), ['\\vO']],
+  [
+    'a display environment',
+    formula('\\begin{align*}a&=31\\\\\n\n[b]&=2\\end{align*}'),
+    ['31'],
+  ],
+  [
+    'too few columns',
+    formula('\\begin{array}{c}1&23\\end{array}\\begin{cases}1&2&3\\end{cases}'),
+    ['23'],
+  ],
+  [
+    'a wide matrix',
+    formula(`\\begin{pmatrix}${'1&'.repeat(11)}77\\end{pmatrix}`),
+    ['77'],
+  ],
+  [
+    'bare arguments',
+    formula('x^\\frac12+\\sqrt\\frac34+y_\\mathrm a+64'),
+    ['64'],
+  ],
+  ['colours', formula('\\color{#f00}{81}+\\textcolor{teal}{2}'), ['81']],
+  [
+    'deep lists',
+    text('- a\n  - b\n    - c\n      - d\n        - [deepest]'),
+    ['[deepest]'],
+  ],
+  [
+    'a table, code and a quote',
+    text(
+      '|a|$|x|$|\n|-|-|\n|[1]|~~two~~|\n\n```\n\\end{document}\n\n  %\n```\n\n> last',
+    ),
+    ['\\end{document}', 'last'],
+  ],
+])('the .tex compiles with %s', async (_, block, expected) => {
+  const compiled = await compile([block]);
+  expect(compiled.faults).toEqual([]);
+  expected.forEach((words) => expect(compiled.text).toContain(words));
+});
+
+(hasCases ? test : test.skip).each([
+  ['as they came', formula],
+  ['repaired', (latex) => formula(repairFormula(latex).latex)],
+])('all the sample formulas compile, %s', async (_, blockOf) => {
+  const cases = readJsonLines(`${casesDir}/latex/formulas.jsonl`);
+  // With the few that hold Chinese the engine is XeLaTeX; without, pdflatex.
+  for (const chosen of [
+    cases,
+    cases.filter(({latex}) => !/\p{sc=Han}/u.test(latex)),
+  ]) {
+    expect(
+      (await compile(chosen.map(({latex}) => blockOf(latex)))).faults,
+    ).toEqual([]);
+  }
+});

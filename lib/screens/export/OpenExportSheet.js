@@ -1,0 +1,127 @@
+import {useCallback, useMemo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {fileName, paginate, pngSize} from '../../export';
+import {usePlatform, useStore, useWork} from '../../services';
+import {Notice, Sheet, space, toastError} from '../../ui';
+import {BoardPreview} from './BoardPreview';
+import {ExportChoices} from './ExportChoices';
+import {ExportFooter} from './ExportFooter';
+import {FORMATS} from './formats';
+import {PagesPreview} from './PagesPreview';
+import {SourcePreview} from './SourcePreview';
+import {TooLargeNotice} from './TooLargeNotice';
+
+const styles = StyleSheet.create({
+  body: {gap: space.md},
+});
+
+export function OpenExportSheet({
+  document: whole,
+  selectedItem,
+  scope,
+  visible,
+  onClose,
+  onClosed,
+}) {
+  const {t} = useTranslation();
+  const platform = usePlatform();
+  const store = useStore();
+  const work = useWork();
+  const written = useRef(null);
+  const [choices, setChoices] = useState({
+    format: 'pdf',
+    scope,
+    page: 'a4',
+    scale: 2,
+  });
+  const choose = (changes) => setChoices({...choices, ...changes});
+
+  const only = choices.scope === 'selection' ? selectedItem : null;
+  const document = useMemo(
+    () => (only ? {...whole, items: [only]} : whole),
+    [whole, only],
+  );
+  const readImage = useCallback(
+    (name) => store.readImage(whole.id, name),
+    [store, whole.id],
+  );
+  const pages = useMemo(
+    () => paginate(document, {page: choices.page}),
+    [document, choices.page],
+  );
+
+  const format = FORMATS[choices.format];
+  const {ending, mime} = format.fileType(document);
+  const name = fileName(document.title, ending);
+  const isEmpty = document.items.length === 0;
+  const isPdf = !isEmpty && choices.format === 'pdf';
+  const png =
+    !isEmpty && choices.format === 'png'
+      ? pngSize(document, choices.scale)
+      : null;
+
+  async function write() {
+    const bytes = await work.run((control) =>
+      format.write(document, {...choices, ...control, readImage}, platform),
+    );
+    if (!bytes) return;
+    written.current = {name, mime, bytes};
+    onClose();
+  }
+
+  // The system's share sheet can open only once ours has gone.
+  const shareWritten = () => {
+    if (written.current) platform.share(written.current).catch(toastError);
+    onClosed();
+  };
+
+  const footer = (
+    <ExportFooter
+      name={name}
+      measure={
+        isPdf
+          ? t('exporting.pages', {count: pages.length})
+          : png && t('exporting.pixels', png)
+      }
+      disabled={isEmpty || png?.fits === false}
+      work={work}
+      onExport={() => write().catch(toastError)}
+    />
+  );
+
+  return (
+    <Sheet
+      visible={visible}
+      title={t('exporting.title')}
+      footer={footer}
+      onClose={onClose}
+      onClosed={shareWritten}>
+      <View style={styles.body}>
+        {isEmpty && <Notice tone="info" text={t('exporting.empty')} />}
+        {isPdf && <PagesPreview documentId={document.id} pages={pages} />}
+        {png?.fits && <BoardPreview document={document} />}
+        {png?.fits === false && (
+          <TooLargeNotice
+            document={document}
+            scale={choices.scale}
+            onChange={choose}
+          />
+        )}
+        {!isEmpty && format.source && (
+          <SourcePreview
+            document={document}
+            source={format.source}
+            readImage={readImage}
+          />
+        )}
+        <ExportChoices
+          choices={choices}
+          selectedItem={selectedItem}
+          onChange={choose}
+        />
+      </View>
+    </Sheet>
+  );
+}
