@@ -55,6 +55,8 @@ const READINGS = {
     [raw`\overline{4+3i}`, '(conj (add 4 (mul 3 i)))'],
   ],
   functions: [
+    [raw`\sin 2 \mathrm{~A}`, '(sin (mul 2 A))'],
+    [raw`\sin x\,dx`, '(mul (sin x) d:x)'],
     [raw`\sin 3t \cos t`, '(mul (sin (mul 3 t)) (cos t))'],
     [raw`c o s x+\operatorname { l n } x`, '(add (cos x) (ln x))'],
     [raw`\operatorname{t a n} x`, '(tan x)'],
@@ -96,6 +98,7 @@ const READINGS = {
     [raw`\lim\limits_{x\rightarrow0^+}x`, '(limit:x:+ x 0)'],
   ],
   units: [
+    [raw`\cos 2t\,\mathrm{V}`, raw`(unit:\mathrm{V} (cos (mul 2 t)))`],
     [
       raw`v=5 \mathrm{~m} / \mathrm{s}`,
       raw`(= v (unit:\mathrm{m}/\mathrm{s} 5))`,
@@ -157,6 +160,8 @@ describe.each(Object.entries(READINGS))('%s', (_, readings) => {
 });
 
 test.each([
+  ['g(x)=x', {variables: ['g']}, '(= (apply:g x) x)'],
+  ['k(m)', {variables: ['k', 'm']}, '(mul k m)'],
   ['f(2)', {variables: ['f']}, '(mul f 2)'],
   ['p(x+1)', {functions: ['p']}, '(apply:p (add x 1))'],
   [

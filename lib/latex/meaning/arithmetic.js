@@ -2,6 +2,7 @@ import {build, findNode} from '../expression';
 import {MAX_DEPTH} from '../syntax';
 import {readFactor} from './factors';
 import {
+  QUAD,
   argumentPieces,
   hasKind,
   joinAtCommas,
@@ -55,6 +56,9 @@ function isSuspectBefore(before, number) {
 
 /** Refuses `2\,3`, `2^10`, `x2` and `3x10^2`, where braces, a script or a sign were lost. */
 export function checkAdjacent(before, piece) {
+  // This far apart, they may be two formulas. Recognisers put one quad before brackets.
+  if (piece.gap >= (piece.kind === 'bracket' ? 2 * QUAD : QUAD))
+    throw forDisplay(piece);
   if (piece.kind === 'number' && isSuspectBefore(before, piece)) {
     throw forDisplay({start: before.start, end: piece.end});
   }
@@ -177,6 +181,8 @@ function readSum(cursor) {
   if (pieces[cursor.at]?.kind !== 'sign') return term;
   const args = [term];
   while (pieces[cursor.at]?.kind === 'sign') {
+    // Set far apart, -1 is a note of what is done to both sides.
+    if (pieces[cursor.at].gap >= 2 * QUAD) throw forDisplay(pieces[cursor.at]);
     args.push(readSigned(cursor, readTerm));
   }
   return placeFrom({type: 'add', args}, first, cursor);

@@ -6,7 +6,7 @@ import {
   readValue,
 } from './arithmetic';
 import {readIntegral} from './integrals';
-import {nameWithSubscript, subscriptText} from './names';
+import {nameWithSubscript, scriptText} from './names';
 import {piecesOf} from './pieces';
 import {forDisplay} from './trouble';
 
@@ -43,7 +43,7 @@ function readSeries(piece, cursor) {
 function takeSide(target) {
   const last = target.at(-1);
   if (target.length > 1 && /^[+-]$/.test(last.text)) return target.pop().text;
-  const side = last.scripts?.sup && subscriptText(last.scripts.sup);
+  const side = last.scripts?.sup && scriptText(last.scripts.sup);
   if (side !== '+' && side !== '-') return null;
   if (last.kind === 'prescript' && target.length > 1) target.pop();
   else last.scripts.sup = null;

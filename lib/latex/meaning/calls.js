@@ -10,7 +10,8 @@ import {
 } from './arithmetic';
 import {readBracket, readItems} from './brackets';
 import {readFactor} from './factors';
-import {hasKind, isPlain, place, startsOperand} from './pieces';
+import {scriptText} from './names';
+import {hasKind, isPlain, isUnitName, place, startsOperand} from './pieces';
 import {applySuperscript, isDegreeSign, raise} from './powers';
 import {forDisplay} from './trouble';
 
@@ -30,15 +31,18 @@ const isFunctionOfItsOwn = ({type, args}) =>
   type === 'derivative' ||
   (type === 'pow' && args[0].name === 'e');
 
+/** Vectors, differentials and units stand outside a bare argument. */
 function mayJoinArgument({pieces, at, context}) {
-  const piece = pieces[at];
+  const [before, piece, after] = pieces.slice(at - 1, at + 2);
   if (!startsOperand(piece) || ENDS_ARGUMENT.has(piece.kind)) return false;
   const isVector = piece.kind === 'accent' && /^(vec|hat)$/.test(piece.text);
-  const mayBeUnit =
-    piece.upright &&
-    (piece.isText || piece.gap > 0) &&
-    !context.hasUprightVariables;
-  return !isVector && !mayBeUnit;
+  const isDifferential =
+    piece.text === 'd' && !piece.scripts && after?.kind === 'letter';
+  const isSetOff =
+    piece.gap > 0 && before.kind === 'letter' && !context.hasUprightVariables;
+  const isUnit =
+    piece.upright && isUnitName(piece.text) && (piece.isText || isSetOff);
+  return !isVector && !isDifferential && !isUnit;
 }
 
 /** In sin x(1+x), the x is no function of what follows it. */
@@ -59,6 +63,7 @@ function readBareArgument(cursor) {
   const {pieces} = cursor;
   const first = pieces[cursor.at];
   const factors = [readArgumentFactor(cursor)];
+  let hasVariable = false;
   const isClosed = first.kind === 'bracket' || first.kind === 'table';
   while (
     !isClosed &&
@@ -69,7 +74,7 @@ function readBareArgument(cursor) {
     const piece = pieces[at];
     checkAdjacent(pieces[at - 1], piece);
     const factor = readArgumentFactor(cursor);
-    const hasVariable = !factors.every(isConstant);
+    hasVariable ||= !isConstant(factors.at(-1));
     if (
       findNode(factor, isFunctionOfItsOwn) &&
       (hasVariable || (piece.kind !== 'root' && !isConstant(factor)))
@@ -133,8 +138,6 @@ function readBracketedArguments(row, cursor) {
     : [readValue(body, cursor.context)];
 }
 
-const isMinusOne = ({type, args}) => type === 'neg' && args[0].value === 1;
-
 export function readFunction(piece, cursor) {
   const {context} = cursor;
   const row = functionSpelled(piece.text);
@@ -143,7 +146,7 @@ export function readFunction(piece, cursor) {
   const hasArgument = startsOperand(next) || next?.kind === 'sign';
   if (!hasArgument || primes > 0 || (sub && row.name !== 'log'))
     throw forDisplay(piece);
-  const isInverse = sup && isMinusOne(readScript(sup, context));
+  const isInverse = sup && /^\(?-1\)?$/.test(scriptText(sup));
   if (isInverse && !row.inverse) throw forDisplay(piece);
 
   const isBracketed = enclosesArguments(next);

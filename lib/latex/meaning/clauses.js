@@ -69,30 +69,24 @@ function linkOf(row, at) {
     : null;
 }
 
-function hasRelationAhead(row, from) {
-  for (let at = from; at < row.length && !isSeparator(row[at]); at++) {
-    if (isRelation(row[at])) return true;
+/** For each piece, whether a relation comes before the next separator. */
+function relationsAhead(row) {
+  const ahead = new Array(row.length + 1).fill(false);
+  for (let at = row.length - 1; at >= 0; at--) {
+    ahead[at] = isRelation(row[at]) || (ahead[at + 1] && !isSeparator(row[at]));
   }
-  return false;
+  return ahead;
 }
 
-/** Whether the wide gap before `row[at]` parts two statements. */
-function gapParts(row, at, clause) {
-  const piece = row[at];
+/** Whether a wide gap with a relation on each side parts two statements. */
+function gapParts(piece, before) {
   const mayStart = startsOperand(piece) || piece.kind === 'sign';
-  if (
-    !mayStart ||
-    piece.kind === 'words' ||
-    !endsStatement(clause.pieces.at(-1))
-  )
+  if (!mayStart || piece.kind === 'words' || !endsStatement(before))
     return false;
   // Recognisers also put wide gaps before brackets and signs inside a formula.
-  const mayContinue = piece.kind === 'bracket' || piece.kind === 'sign';
-  if (clause.hasRelation && hasRelationAhead(row, at)) {
-    if (mayContinue) throw forDisplay(piece);
-    return true;
-  }
-  return false;
+  if (piece.kind === 'bracket' || piece.kind === 'sign')
+    throw forDisplay(piece);
+  return true;
 }
 
 /** The (p>0) that ends y²=2px(p>0), as opposed to the event in P(X>0). */
@@ -113,6 +107,7 @@ function split(written, context) {
     : written;
   const clauses = [];
   let clause;
+  let ahead;
   const open = (link, mark) => {
     clause = {pieces: [], link, mark, hasRelation: false};
     clauses.push(clause);
@@ -127,7 +122,10 @@ function split(written, context) {
       clauses.push(...split(piece.body, context));
       open(null, null);
     } else {
-      if (piece.gap >= WIDE_GAP && gapParts(row, at, clause)) open(',', piece);
+      if (piece.gap >= WIDE_GAP && clause.hasRelation) {
+        ahead ??= relationsAhead(row);
+        if (ahead[at] && gapParts(piece, row[at - 1])) open(',', piece);
+      }
       clause.pieces.push(piece);
       clause.hasRelation ||= isRelation(piece);
     }

@@ -1,6 +1,6 @@
 import {build} from '../expression';
 import {placeFrom, readScript} from './arithmetic';
-import {subscriptText} from './names';
+import {scriptText} from './names';
 import {place} from './pieces';
 import {forDisplay} from './trouble';
 
@@ -30,7 +30,7 @@ export function readPrescripted(piece, cursor) {
 export function readChoices(piece, context) {
   const {sub, sup} = piece.scripts;
   if (!sub || !sup || !COUNTS.has(piece.text)) return null;
-  const [total, chosen] = [sub, sup].map(subscriptText);
+  const [total, chosen] = [sub, sup].map(scriptText);
   const isCount =
     Number(total) > Number(chosen) ||
     (total === 'n' && /^[kmr\d]$/.test(chosen));

@@ -17,6 +17,8 @@ import {
 } from './pieces';
 import {forDisplay} from './trouble';
 
+const MAX_INNER_INTEGRALS = 20;
+
 const isIntegralSign = (piece) =>
   piece?.kind === 'operator' && piece.text === 'integral';
 
@@ -67,6 +69,7 @@ function findDifferential({pieces, at: from}) {
     }
     if (isIntegralSign(piece)) inner++;
     else if (found && inner-- === 0) return found;
+    if (inner > MAX_INNER_INTEGRALS) throw forDisplay(piece);
   }
   return null;
 }

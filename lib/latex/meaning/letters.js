@@ -25,13 +25,12 @@ function readNamed(letters, piece, cursor) {
   const name = nameWithSubscript(letters, piece);
   const special =
     (scripts?.sub && readIndexed(letters, piece, cursor)) ||
-    (cursor.pieces[cursor.at]?.kind === 'bracket' &&
-      readApplication(name, piece, cursor)) ||
+    readApplication(name, piece, cursor) ||
     (scripts && readPrimed(name, piece, context));
   if (special) return special;
   if (!scripts) return place(build.symbol(name), piece);
   // With a subscript below it, the (3) of x_i^{(3)} is one more index.
-  if (scripts.sub && scripts.sup?.length === 3 && scripts.sup[0].name === '(')
+  if (scripts.sub && scripts.sup?.length === 3 && scripts.sup[2].name === ')')
     throw forDisplay(piece);
   const primed = name.replace(/_|$/, `${"'".repeat(scripts.primes)}$&`);
   const symbol = place(build.symbol(primed), piece);

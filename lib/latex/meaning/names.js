@@ -27,8 +27,8 @@ function spellAll(nodes) {
   return joinLatex(...flatten(nodes).map(spell));
 }
 
-/** One spelling for a subscript, however it was spaced, braced or styled. */
-export function subscriptText(nodes) {
+/** One spelling for a script, however it was spaced, braced or styled. */
+export function scriptText(nodes) {
   if (nodes.length === 1 && nodes[0].type === 'char') return nodes[0].name;
   const text = spellAll(nodes);
   if (text === '') throw forDisplay(nodes[0]);
@@ -40,7 +40,7 @@ export function subscriptText(nodes) {
 
 /** `letters` with the subscript of their piece. */
 export function nameWithSubscript(letters, {scripts}) {
-  return scripts?.sub ? `${letters}_${subscriptText(scripts.sub)}` : letters;
+  return scripts?.sub ? `${letters}_${scriptText(scripts.sub)}` : letters;
 }
 
 const isCapital = (piece) =>
@@ -51,7 +51,7 @@ export function leadingPoints(pieces) {
   const points = [];
   for (const piece of pieces) {
     const {sub, sup, primes = 0} = piece.scripts ?? {};
-    const index = sub ? subscriptText(sub) : '';
+    const index = sub ? scriptText(sub) : '';
     if (!isCapital(piece) || sup || !/^\d*$/.test(index)) break;
     points.push(piece.text + index + "'".repeat(primes));
   }

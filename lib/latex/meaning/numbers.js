@@ -91,11 +91,12 @@ function readExponent(piece, cursor) {
     isPlain(power, 'number') &&
     /^\d{1,3}$/.test(power.text) &&
     !letter.scripts &&
-    (!isSigned || (piece.text.includes('.') && !second.afterBlank));
+    (!isSigned || (/^[1-9]\./.test(piece.text) && !second.afterBlank));
   if (!isExponent) return null;
   cursor.at += isSigned ? 3 : 2;
   const written = `${piece.text}e${isSigned ? second.text : ''}${power.text}`;
-  return placeFrom(build.number(written), piece, cursor);
+  if (Number(power.text) > 300) throw forDisplay(power);
+  return placeFrom(build.number(Number(written)), piece, cursor);
 }
 
 export function readNumber(piece, cursor) {

@@ -9,6 +9,7 @@ import {
   SPACES,
   TEXT_COMMANDS,
   VOCABULARY,
+  WIDE_GAP,
   WRAPPERS,
 } from './vocabulary';
 
@@ -99,6 +100,7 @@ function addOperatorName(row, node) {
 function addOther(row, node) {
   const {name} = node;
   if (SPACES.has(name)) row.gap += SPACES.get(name);
+  else if (name === '&') row.gap = Math.max(row.gap, WIDE_GAP);
   else if (name === '\\mathrm') {
     addInside(row, node, contentOf(node.args[0]), true);
   } else if (name === '\\rm') row.upright = true;
@@ -138,8 +140,8 @@ const holdsTable = (nodes) =>
 function addFence(row, {open, close, left, body, right}) {
   const visible = [open, close].filter((name) => name !== '.' && name !== '');
   const isSystemBrace =
-    visible.length === 1 &&
-    VOCABULARY.get(visible[0])?.text === '{' &&
+    visible.length > 0 &&
+    visible.every((name) => VOCABULARY.get(name)?.text === '{') &&
     holdsTable(body);
   if (!isSystemBrace) addDelimiter(row, 'open', open, left);
   const count = row.pieces.length;

@@ -12,4 +12,4 @@ export {
   startsOperand,
 } from './piece';
 export {isUnitName} from './unit-names';
-export {LINK_WORDS, WIDE_GAP} from './vocabulary';
+export {LINK_WORDS, QUAD, WIDE_GAP} from './vocabulary';

@@ -123,12 +123,14 @@ export const SPACES = new Map([
   ['\\hspace', 18],
   ['\\hskip', 18],
   ['\\hfill', 18],
-  ['&', 18],
+
   ['\\qquad', 36],
 ]);
 
 /** A gap this wide may part two statements. */
 export const WIDE_GAP = 10;
+
+export const QUAD = SPACES.get('\\quad');
 
 export const IGNORED = commandSet(`! negthinspace negmedspace negthickspace
   limits nolimits displaystyle textstyle scriptstyle scriptscriptstyle tiny
