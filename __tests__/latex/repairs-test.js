@@ -30,6 +30,7 @@ test.each([
   raw`\operatorname*{arg\,max}\limits_x`,
   `1${'0'.repeat(200)}`,
   'a) x=1',
+  '<a,b>=n!=6',
 ])('%s is right, and comes through untouched', (latex) => {
   expect(repairFormula(latex)).toEqual({
     latex,
@@ -47,6 +48,17 @@ test.each([
   ['  a +\n\n b ', 'a + b'],
   [raw`\[x+1\]`, 'x+1'],
   ['$$x$$.', 'x.'],
+  [raw`\raise1ex\hbox{$1$}\kern-\nulldelimiterspace/2`, raw`{1}\kern0pt/2`],
+  [raw`a\hskip 1em plus 2pt\scalebox{2}{$b$}`, raw`a\hskip 1em{b}`],
+  [raw`x=\rule{\linewidth}{1pt}`, raw`x=\rule{6em}{1pt}`],
+  [
+    raw`\textcolor[RGB]{0,0,255}x\color{red!50}y`,
+    raw`\textcolor{#0000ff}x\color{red}y`,
+  ],
+  [
+    raw`\begin{cases}x&=&1\end{cases}`,
+    raw`\left\{\begin{array}{lll}x&=&1\end{array}\right.`,
+  ],
   [raw`x=1\quad\quad\quad\quad\\`, 'x=1'],
   [`a${'\\quad'.repeat(300)} b`, raw`a\quad\quad\quad\quad b`],
   [raw`\nicefrac{1}{2}\mbox{ cup}`, raw`\frac{1}{2}\text{ cup}`],
@@ -66,7 +78,7 @@ test.each([
   [raw`\begin{array}1&2\end{array}`, raw`\begin{array}{cc}1&2\end{array}`],
   ["f ' ' ( x )", "f''(x)"],
   ["y^{''}+f'_1^2", "y''+f_1'^2"],
-  [raw`a\hspace{2p t}b\hspace{\fill}c`, raw`a\hspace{2pt}b\quad c`],
+  [raw`a\hspace{2p t}b\hspace{\fill}c`, raw`a\hspace{2pt}b\hspace{1em}c`],
   [raw`\operatorname{t a n} x+\operatorname*{lim}_n`, raw`\tan x+\lim_n`],
   [raw`\big{[}x\big{]}`, raw`\big[x\big]`],
   [raw`\mathrm{E}\limits_x`, raw`\mathop{\mathrm{E}}\limits_x`],
@@ -162,6 +174,8 @@ test.each([
   ['strayPercent', 'a+%b', raw`a+\%b`],
   ['bareFunctionName', 'c o s x + i s i n x', raw`\cos x + i \sin x`],
   ['bareFunctionName', 'x sin(y)+sqrt(2)+lnx', raw`x \sin(y)+\sqrt{2}+\ln x`],
+  ['strayDelimiter', 'a+$b$+c', 'a+b+c'],
+  ['typedRelation', '0<=x <=> x>=0', raw`0\le x \Leftrightarrow x\ge0`],
   ['letterAsTimes', '3x10^{2}', raw`3\times10^{2}`],
   ['typedExponent', '10^-3+e^(x+1)', '10^{-3}+e^{x+1}'],
   ['midAsBar', raw`|a\mid=2`, '|a|=2'],

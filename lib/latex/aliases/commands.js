@@ -1,12 +1,9 @@
-import {wordsOf} from '../syntax';
 import {degrees} from './characters';
 import {CHEMISTRY} from './chemistry';
+import {LAYOUT} from './layout';
 import {PHYSICS} from './physics';
-import {rows} from './rows';
+import {each, rows} from './rows';
 import {SIUNITX} from './siunitx';
-
-const each = (names, latexOf) =>
-  wordsOf(names).map((name) => [`\\${name}`, latexOf(name)]);
 
 const SETS = rows`
   \R \RR \IR \Reals \reals \Real \bbR \mdr \MdR => \mathbb{R}
@@ -106,6 +103,8 @@ const SYMBOLS = rows`
   \weierp => \wp
   \notni => \not\ni
   \ratio => :
+  \defeq => :=
+  \eqdef => \overset{\mathrm{def}}{=}
   \plim => \operatorname*{plim}
   \qed \qedsymbol => \square
   \percent => \%
@@ -134,7 +133,7 @@ const STYLES = rows`
   \nicefrac \sfrac \flatfrac \slfrac => \frac
   \vv \overarrow => \overrightarrow
   \overbar \widebar => \overline
-  \uline => \underline
+  \uline \uwave \uuline => \underline
   \operatornamewithlimits => \operatorname*
 `;
 
@@ -148,10 +147,12 @@ const WITH_ARGUMENTS = rows`
   \cbrt => \sqrt[3]{#}
   \wideparen \overarc \overparen \arc => \overset{\frown}{#}
   \cancelto => \overset{#}{\cancel{#}}
+  \textsuperscript => ^{\mathrm{#}}
+  \textsubscript => _{\mathrm{#}}
   \slashed => \not{#}
   \prescript => {}^{#}_{#}{#}
   \ensuremath \lefteqn \shoveleft \shoveright => {#}
-  \fbox \framebox => \boxed{\text{#}}
+  \fbox => \boxed{\text{#}}
   \eqref => \text{(#)}
   \intertext \shortintertext => &\text{#}\\
   \matrix \bordermatrix => \begin{matrix}#\end{matrix}
@@ -161,41 +162,17 @@ const WITH_ARGUMENTS = rows`
   \displaylines => \begin{gathered}#\end{gathered}
 `;
 
-/** An alias that stands for the command with all its arguments. */
-const whole = (latex) => (call) => {
-  call.at = call.node.end;
-  return latex;
-};
-
-// These place things on a page, and have no work to do in a lone formula.
-const PAGE_LAYOUT = each(
-  `nonumber notag qedhere pause protect boldmath unboldmath displaybreak
-  allowdisplaybreaks noindent centering smallskip medskip bigskip newpage
-  pagebreak linebreak nolinebreak par strut xspace hfil hss vspace vskip noalign
-  tabcolsep arraycolsep raise lower displaylimits`,
-  () => whole(''),
-);
-
-const COMPUTED = Object.entries({
-  '\\hfill': '\\quad',
-  '\\dotfill': '\\ldots',
-  '\\cline': whole('\\hline'),
+const EDITORS = Object.entries({
   '\\placeholder': (call) => {
     call.option();
     return call.raw() || '\\square';
   },
-  '\\multicolumn': (call) => {
-    const columns = Number(/^\d\d?$/.exec(call.raw())) || 1;
-    call.raw();
-    return `#${'&'.repeat(columns - 1)}`;
-  },
-  '\\bbox': (call) => {
-    call.option();
-    return '\\boxed{#}';
-  },
-  '\\require': (call) => {
-    call.raw();
-    return '';
+  '\\unicode': (call) => {
+    const written = call.raw();
+    const code = Number(written.replace(/^[x"]/, '0x'));
+    const isCharacter =
+      Number.isInteger(code) && code > 127 && code <= 0x10ffff;
+    return isCharacter ? String.fromCodePoint(code) : `\\text{${written}}`;
   },
 });
 
@@ -210,9 +187,9 @@ export const COMMAND_ALIASES = new Map([
   ...SYMBOLS,
   ...STYLES,
   ...WITH_ARGUMENTS,
-  ...PAGE_LAYOUT,
-  ...COMPUTED,
-  ...each('toprule midrule bottomrule', () => '\\hline'),
+  ...LAYOUT,
+  ...EDITORS,
+  ...each('dx dy dz dt du ds', (name) => `\\,\\mathrm{d}${name[1]}`),
   ...each('degree textdegree', () => degrees('')),
   ...each('celsius degreeCelsius', () => degrees('\\mathrm{C}')),
   ...each('permil textperthousand', () => '\\text{‰}'),

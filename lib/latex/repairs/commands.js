@@ -1,4 +1,4 @@
-import {rename, replaceNode, replaceRange} from '../syntax';
+import {rename} from '../syntax';
 import {isKnownCommand} from './vocabulary';
 
 const TEXT_ACCENTS = new Map([
@@ -48,33 +48,5 @@ export const gluedCommand = {
         isKnownCommand(name.slice(0, at)),
     );
     return cut && rename(node, `${name.slice(0, cut)} ${name.slice(cut)}`);
-  },
-};
-
-const LENGTH = /^[-+]?(?:\d+\.?\d*|\.\d+)(?:p[tcx]|[cm]m|e[mx]|mu|in|[bs]p)$/;
-const PAGE_LENGTH = /\\(?:fill|stretch|[a-z]*(?:width|skip|sep|indent|space))/;
-
-export const brokenLength = {
-  on: [
-    '\\hspace',
-    '\\kern',
-    '\\mkern',
-    '\\hskip',
-    '\\mskip',
-    '\\raisebox',
-    '\\\\',
-  ],
-  mend({node}) {
-    const argument = node.option ?? node.args[0];
-    if (!argument || LENGTH.test(argument.text)) return null;
-    const {start, end, open, close, text = ''} = argument;
-    const length = text.replace(/[\s=]|true/g, '').replace(',', '.');
-    if (LENGTH.test(length))
-      return replaceRange(start, end, open + length + close);
-    if (node.name === '\\raisebox') return replaceNode(argument, '{0pt}');
-    if (node.option) return replaceNode(argument, '');
-    return PAGE_LENGTH.test(length)
-      ? replaceNode(node, '\\quad')
-      : replaceRange(node.start, start, '');
   },
 };

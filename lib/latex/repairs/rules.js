@@ -6,6 +6,7 @@ import * as copying from './copying';
 import * as fences from './fences';
 import * as repetition from './repetition';
 import * as scripts from './scripts';
+import * as settings from './settings';
 import * as tables from './tables';
 import * as text from './text';
 import * as tidy from './tidy';
@@ -36,8 +37,8 @@ export const RULES = [
   copying.halvedRowBreak,
   copying.loneBackslash,
   repetition.runaway,
-  wrappers.outerDelimiters,
   standardSpelling,
+  wrappers.outerDelimiters,
 
   fences.bracedDelimiter,
   fences.markdownDelimiter,
@@ -63,16 +64,19 @@ export const RULES = [
   copying.numberSign,
   commands.textLetter,
   commands.gluedCommand,
-  commands.brokenLength,
+  settings.brokenLength,
+  settings.colorModel,
   braces.missingArgument,
   braces.bareArgument,
   text.unbracedText,
+  text.onlyMathsInText,
   text.specialInText,
   text.mathsInTextBox,
   text.mathsInOverlap,
 
   wrappers.outerSpacing,
   tables.rowsWithoutTable,
+  tables.wideCases,
   tables.arrayColumns,
   tables.strayRule,
   tables.bracketAfterBreak,
@@ -85,6 +89,7 @@ export const RULES = [
   words.operatorName,
   words.bareFunctionName,
   words.letterAsTimes,
+  words.typedRelation,
   scripts.limitsWithoutOperator,
   fences.midAsBar,
   tidy.spacedTokens,

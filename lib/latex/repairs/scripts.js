@@ -34,7 +34,7 @@ export const doubleScript = {
 /** Primes must touch each other and the superscript that follows them. */
 export const scatteredPrimes = {
   on: ['scripts'],
-  mend({node: {primes, marks, end}}, source) {
+  mend({node: {base, primes, marks, start, end}}, source) {
     if (primes === 0) return null;
     const raised = marks.filter(({name}) => name !== '_');
     if (
@@ -43,7 +43,7 @@ export const scatteredPrimes = {
       return null;
     const ordered = [...marks.filter(({name}) => name === '_'), ...raised];
     return replaceRange(
-      marks[0].start,
+      base?.end ?? start,
       end,
       ordered.map((mark) => textOf(source, mark)).join(''),
     );

@@ -118,6 +118,17 @@ export const arrayColumns = {
   },
 };
 
+/** TeX's `cases` has only two columns. */
+export const wideCases = {
+  on: ['environment'],
+  mend: ({node: {name, begin, body, finish}}) =>
+    name === 'cases' &&
+    tableOf(body).some((cells) => cells.length > 2) && [
+      replaceNode(begin, '\\left\\{\\begin{array}{l}'),
+      replaceNode(finish, '\\end{array}\\right.'),
+    ],
+};
+
 export const braceAcrossCells = {
   code: 'repairs.strayBrace',
   on: ['&'],

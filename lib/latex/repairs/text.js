@@ -23,6 +23,15 @@ export const unbracedText = {
   mend: ({node: {args}}) => !args[0].open && surround(args[0], '{', '}'),
 };
 
+/** `\text{$x$}` is only a long way to write `{x}`. */
+export const onlyMathsInText = {
+  on: ['\\text'],
+  mend({node}) {
+    const match = /^\$([^$]*[^$\\])\$$/.exec(node.args[0].text);
+    return match && replaceNode(node, `{${match[1]}}`);
+  },
+};
+
 const withoutScripts = (row) =>
   row.flatMap((node) =>
     node.type === 'scripts' ? [node.base ?? [], node.marks].flat() : node,

@@ -1,4 +1,4 @@
-// Letters that stand for something else: a function's name, or a times sign.
+// Plain characters that stand for a function or a sign.
 import {commandSet, replaceNode, replaceRange, wordsOf} from '../syntax';
 import {before, closingBracket, isInside, matchAt, textOf} from './sites';
 import {coreOf, isDigit, isLetter, isSign} from './vocabulary';
@@ -94,6 +94,41 @@ export const bareFunctionName = {
       first = end;
     }
     return edits;
+  },
+};
+
+// `!=` is not here, since `n!=6` has a factorial in it.
+const RELATIONS = new Map([
+  ['<=>', '\\Leftrightarrow'],
+  ['<=', '\\le'],
+  ['>=', '\\ge'],
+  ['=>', '\\Rightarrow'],
+  ['->', '\\to'],
+]);
+const TYPED_RELATION = new RegExp([...RELATIONS.keys()].join('|'), 'y');
+
+export const typedRelation = {
+  code: 'repairs.typedRelation',
+  on: ['<', '>'],
+  wholeRow: true,
+  mend({row}, source) {
+    const written = (node) => matchAt(TYPED_RELATION, source, node.start)?.[0];
+    // In `<a,b>=0` and `|n>=0` the > closes a bracket.
+    const hasBrackets =
+      row.some((node) => node.name === '<' && !written(node)) ||
+      row.filter((node) => coreOf(node).name === '|').length % 2 === 1;
+    return (
+      !hasBrackets &&
+      row
+        .filter(written)
+        .map((node) =>
+          replaceRange(
+            node.start,
+            node.start + written(node).length,
+            RELATIONS.get(written(node)),
+          ),
+        )
+    );
   },
 };
 

@@ -1,7 +1,7 @@
 // What surrounds a formula in its source: delimiters, labels and numbers.
 import {replaceNode, replaceRange} from '../syntax';
 import {textOf} from './sites';
-import {SPACES, coreOf, isDigit, isSign, isSpace} from './vocabulary';
+import {SPACES, coreOf, isSign, isSpace} from './vocabulary';
 
 const BRACKETS = new Map([
   ['\\[', '['],
@@ -38,14 +38,18 @@ export const strayDelimiter = {
   code: 'repairs.strayDelimiter',
   on: DELIMITERS,
   wholeRow: true,
-  mend({row}) {
+  mend({row}, source) {
     const marks = delimitersOf(row);
     const [first] = marks;
-    const isPrice = marks.length === 1 && first.name === '$' && isDigit(row[1]);
-    const opensRow = first === coreOf(row[0]) && !isPrice;
-    const endsRow = first === row[row.length - marks.length];
+    const isPrice = (mark) =>
+      mark.name === '$' && /\d/.test(source.charAt(mark.end));
+    const isLeftover =
+      first === coreOf(row[0]) ||
+      first === row[row.length - marks.length] ||
+      (first.name === '$' && marks.length % 2 === 0);
+    const areDropped = isLeftover && !marks.every(isPrice);
     return marks.map((mark) =>
-      replaceNode(mark, opensRow || endsRow ? '' : BRACKETS.get(mark.name)),
+      replaceNode(mark, areDropped ? '' : BRACKETS.get(mark.name)),
     );
   },
 };

@@ -3,15 +3,17 @@ import {characterEnd, closingBrace, commandEnd, spaceEnd} from './tokens';
 // Recognisers put blanks anywhere in a length: `- . 2 5 e m`.
 const UNIT = 'p ?[tcx]|[cm] ?m|e ?[mx]|m ?u|i ?n|[bs] ?p';
 const LENGTH = `[-+ ]{0,4}[\\d.,][\\d., ]{0,20}(?:true ?)?(?:${UNIT})`;
-const BARE_LENGTH = new RegExp(`=?${LENGTH}`, 'y');
+const REGISTER =
+  '[-\\d. ]{0,9}\\\\(?:[a-z]{2,14}(?:skip|width|space|amount)|jot)\\b';
+const BARE_LENGTH = new RegExp(
+  `=?(?:${LENGTH}|${REGISTER})(?: ?(?:plus|minus)${LENGTH}){0,2}`,
+  'y',
+);
 
 const OPTIONS = {
   a: /\[ ?[tbclr] ?\]/y,
   p: /\[[^\]{}]{0,80}\]/y,
-  s: new RegExp(
-    `\\[(?:${LENGTH}|[-\\d. ]{0,9}\\\\(?:\\w{0,12}skip\\w{0,6}|jot)) ?\\]`,
-    'y',
-  ),
+  s: new RegExp(`\\[(?:${LENGTH}|${REGISTER}) ?\\]`, 'y'),
 };
 
 export function missingAt(at) {

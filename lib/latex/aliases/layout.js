@@ -1,0 +1,51 @@
+import {each} from './rows';
+
+/** An alias that stands for the command with all its arguments. */
+const whole = (latex) => (call) => {
+  call.at = call.node.end;
+  return latex;
+};
+
+/** An alias whose options and first arguments only set a size. */
+const afterSettings = (count, template) => (call) => {
+  call.option();
+  call.option();
+  for (let skipped = 0; skipped < count; skipped++) call.raw();
+  return template;
+};
+
+const columnsOf = (call) => Number(/^\d\d?$/.exec(call.raw())) || 1;
+
+// These place things on a page, and have no work to do in a lone formula.
+const IGNORED = each(
+  `nonumber notag qedhere pause protect boldmath unboldmath displaybreak
+  allowdisplaybreaks noindent centering smallskip medskip bigskip newpage
+  pagebreak linebreak nolinebreak par strut xspace hfil hss vspace vskip noalign
+  tabcolsep arraycolsep raise lower displaylimits mathlarger mathsmaller`,
+  () => whole(''),
+);
+
+export const LAYOUT = [
+  ...IGNORED,
+  ...each('toprule midrule bottomrule cline', () => whole('\\hline')),
+  ...Object.entries({
+    '\\hfill': '\\quad',
+    '\\dotfill': '\\ldots',
+    '\\hrulefill': '\\underline{\\qquad}',
+    '\\scalebox': afterSettings(1, '\\text'),
+    '\\resizebox': afterSettings(2, '\\text'),
+    '\\makebox': afterSettings(0, '\\text'),
+    '\\parbox': afterSettings(1, '\\text'),
+    '\\mathmakebox': afterSettings(0, ''),
+    '\\framebox': afterSettings(0, '\\boxed{\\text{#}}'),
+    '\\bbox': afterSettings(0, '\\boxed{#}'),
+    '\\require': afterSettings(1, ''),
+    '\\setlength': afterSettings(2, ''),
+    '\\hdotsfor': (call) => Array(columnsOf(call)).fill('\\cdots').join('&'),
+    '\\multicolumn': (call) => {
+      const columns = columnsOf(call);
+      call.raw();
+      return `#${'&'.repeat(columns - 1)}`;
+    },
+  }),
+];
