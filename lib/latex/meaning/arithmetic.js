@@ -190,6 +190,8 @@ function readSum(cursor) {
 
 /** Reads pieces, at least one, that hold a single value and so no list. */
 export function readValue(pieces, context) {
+  // Most scripts and arguments are a single piece.
+  if (pieces.length === 1) return readFactor({pieces, at: 0, context});
   const hasCommas = pieces.length > 2 && hasKind(pieces, 'separator');
   const cursor = {
     pieces: hasCommas ? joinAtCommas(pieces, context) : pieces,

@@ -1,7 +1,9 @@
-/** Thrown at the piece where reading stops. It never leaves `parseFormula`. */
-export class Trouble extends Error {
+/**
+ * Thrown at the piece where reading stops. It never leaves `parseFormula`, and
+ * is no Error, since a stack trace costs more than the reading does.
+ */
+export class Trouble {
   constructor({start, end}, displayOnly) {
-    super();
     this.range = {start, end};
     this.displayOnly = displayOnly;
   }
