@@ -121,6 +121,13 @@ test.each(['> ', '- '])(
   },
 );
 
+test('emphasis nested thousands deep is read as one span', () => {
+  const stars = '**'.repeat(4000);
+  expect(parseInlines(`${stars}a${stars}`)).toEqual([
+    span('strong', text('a')),
+  ]);
+});
+
 const words = fc
   .array(
     fc.constantFrom(...'ab1 .()[]<>*_~`$\\#-+=|&!•中', '&lt;', '<br>', '1.'),

@@ -83,6 +83,7 @@ describe('a bad part', () => {
   });
 
   test.each([
+    ['unsupported', raw`\begin{alignedat}{999999999}a\end{alignedat}`],
     ['tooLong', 'x+'.repeat(20000)],
     ['tooDeep', raw`\sqrt{`.repeat(1000)],
     ['unsupported', raw`\def\a#1{\a{#1#1}}\a x`],

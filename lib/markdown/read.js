@@ -47,7 +47,10 @@ function inlinesOf({children: tokens}) {
     }
     const [name, edge] = token.type.split('_');
     const type = INLINE_SPANS[name];
-    if (edge === 'open') {
+    if (edge === 'open' && open.some((span) => span.type === type)) {
+      // A span inside one of its own kind adds nothing, and the tree stays shallow.
+      open.push({children});
+    } else if (edge === 'open') {
       const span = {
         type,
         ...(type === 'link' && {href: token.attrGet('href')}),

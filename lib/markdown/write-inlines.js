@@ -31,7 +31,7 @@ function writeSpan({type, children}, place) {
   const {before, after, within} = place;
   const written = writeRow(children, {...place, within: [...within, type]});
   const inner = written.trim();
-  if (!inner || within.includes(type)) {
+  if (!inner) {
     return written;
   }
   const lead = written.slice(0, written.indexOf(inner));
@@ -112,9 +112,15 @@ function joinTexts(nodes) {
   return joined;
 }
 
+/** A span inside one of its own kind is only its contents. */
+const withoutRepeats = (nodes, within) =>
+  nodes.flatMap((node) =>
+    within.includes(node.type) ? withoutRepeats(node.children, within) : node,
+  );
+
 function writeRow(nodes, {within, isOneLine}) {
   let before = '';
-  return joinTexts(nodes)
+  return joinTexts(withoutRepeats(nodes, within))
     .map((node, at, row) => {
       const written = INLINES[node.type](node, {
         within,

@@ -50,9 +50,6 @@ export function noteAtom(gaps, role) {
 export function noteRole({style}, {role, overhang}, {gaps, size}, pen) {
   const at = pen.marks.length;
   if (role === 'space') {
-    if (style.marginRight) {
-      noteSpace(gaps, at, pen.x, pen.x + ems(style.marginRight) * size);
-    }
     return true;
   }
   if (role === 'newline') {

@@ -7,12 +7,6 @@ import {walkTree} from './walk';
 
 const SMALLEST_ALIGNED_SCALE = 0.72;
 
-/** The formula on one line: see walkTree. */
-export function formulaRun(latex, options) {
-  const {tree, errors} = readFormula(latex, options);
-  return {run: walkTree(tree, options), errors};
-}
-
 function shrinkToFit(picture, maxWidth) {
   if (picture.width <= maxWidth) {
     return picture;
@@ -42,8 +36,8 @@ function withBoxes(picture) {
 }
 
 function fullSizePicture(latex, options) {
-  const {run, errors} = formulaRun(latex, options);
-  return {...pictureOfRun(run, options), errors};
+  const {tree, errors} = readFormula(latex, options);
+  return {...pictureOfRun(walkTree(tree, options), options), errors};
 }
 
 /** Rows give up their alignment sooner than become too small to read. */

@@ -10,6 +10,8 @@ const MAX_EXPANDED_LENGTH = 100000;
 
 const DEFINES_MACRO =
   /\\(?:[gex]?def|(?:future)?let|(?:new|renew|provide)command)(?![a-zA-Z])/;
+const ASKS_TOO_MANY_COLUMNS =
+  /\\begin\s*\{align(?:ed)?at\*?\}\s*\{(?!\s*\d\d?\s*\})/;
 const GROWS_UNBOUNDED = /#|\\[ex]def/;
 
 /** KaTeX's depth, height, italic correction, skew and width, from the glyph that we draw. */
@@ -45,6 +47,9 @@ const trustBoxes = (use) => use.command === '\\htmlData' || trustNothing(use);
 
 /** The span that holds the formula's bases, line breaks and tag; null if KaTeX refuses it. */
 export function katexTree(latex, {display, boxes}) {
+  if (ASKS_TOO_MANY_COLUMNS.test(latex)) {
+    return null;
+  }
   try {
     const root = katex.__renderToHTMLTree(latex, {
       displayMode: display,

@@ -11,6 +11,7 @@ import {mendFormula} from './mend';
 
 const MAX_LENGTH = 20000;
 
+const OPENINGS = /[{\\]/g;
 const MAY_HAVE_SLOT = /(?:frac|binom|sqrt|[\]}])\s*\{\s*\}/;
 
 /** Why the formula is past a limit, or null. */
@@ -18,7 +19,9 @@ export function limitPassed(latex) {
   if (latex.length > MAX_LENGTH) {
     return message('typeset.tooLong', {limit: MAX_LENGTH});
   }
-  return latex.length > MAX_DEPTH && parseSyntax(latex).tooDeep
+  const mayBeDeep =
+    latex.length > MAX_DEPTH && latex.match(OPENINGS)?.length > MAX_DEPTH;
+  return mayBeDeep && parseSyntax(latex).tooDeep
     ? message('typeset.tooDeep')
     : null;
 }

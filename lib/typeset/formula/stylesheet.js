@@ -90,8 +90,8 @@ const byClass = (table) =>
 const inheritedByClass = byClass(INHERITED);
 const ownByClass = byClass(OWN);
 
-function combineRules(classList) {
-  const classes = classList.split(' ');
+function combineRules(classes) {
+  const classList = classes.join(' ');
   const inherited = classes
     .map((name) => inheritedByClass.get(name))
     .filter(Boolean);
@@ -107,6 +107,12 @@ function combineRules(classList) {
     after: 0,
     width: 0,
     overhang: null,
+    role: null,
+    figure: null,
+    part: [0, 1],
+    isStack: false,
+    isBlank: false,
+    longer: Object.create(null),
   };
   return Object.assign(
     defaults,
@@ -114,11 +120,22 @@ function combineRules(classList) {
   );
 }
 
-const rememberRule = createMemory(2000);
+// KaTeX has few combinations of classes. Each rule leads to those with one class more.
+const CLASSLESS_RULE = combineRules([]);
 
 /** All that the stylesheet says about a node with these classes. */
-export const ruleFor = (classes) =>
-  rememberRule(classes.join(' '), combineRules);
+export function ruleFor(classes) {
+  let rule = CLASSLESS_RULE;
+  for (let at = 0; at < classes.length; at++) {
+    const {longer} = rule;
+    rule = longer[classes[at]];
+    if (!rule) {
+      rule = combineRules(classes.slice(0, at + 1));
+      longer[classes[at]] = rule;
+    }
+  }
+  return rule;
+}
 
 const rememberLook = createMemory(500);
 

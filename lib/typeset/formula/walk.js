@@ -15,14 +15,15 @@ import {
 } from './stylesheet';
 
 const POOR_BOLD = {bold: true};
-const WHOLE_WIDTH = [0, 1];
 
 const UPRIGHT = {family: 'Main', bold: false, italic: false};
 const INLINE_LOOK = lookOf({...UPRIGHT, align: LEFT});
 const DISPLAY_LOOK = lookOf({...UPRIGHT, align: CENTER});
 
 function walkSymbol({text, italic, style}, {look, size, color, y, gaps}, pen) {
-  for (const char of text) {
+  const chars = text.length === 1 ? text : [...text];
+  for (let at = 0; at < chars.length; at++) {
+    const char = chars[at];
     if (char === '\u200b') {
       continue;
     }
@@ -44,15 +45,16 @@ function walkSymbol({text, italic, style}, {look, size, color, y, gaps}, pen) {
   }
 }
 
+function walkSpace({style}, {gaps, size}, scale, pen) {
+  const {x} = pen;
+  pen.x += ems(style.marginRight) * size * scale;
+  if (gaps && pen.x !== x) {
+    noteSpace(gaps, pen.marks.length, x, pen.x);
+  }
+}
+
 /** A figure with a width is drawn at once; one without waits for its stack's. */
-function placeFigure(
-  figure,
-  node,
-  {size, color, y},
-  pen,
-  width,
-  part = WHOLE_WIDTH,
-) {
+function placeFigure(figure, node, {size, color, y}, pen, width, part) {
   if (color && width === undefined) {
     pen.stretched.push({figure, node, size, color, y, part, inset: pen.inset});
   } else if (color) {
@@ -175,6 +177,10 @@ function walkNode(node, outer, pen) {
   if (rule.isBlank) {
     return;
   }
+  if (rule.role === 'space' && node.children?.length === 0) {
+    walkSpace(node, outer, rule.scale, pen);
+    return;
+  }
   const context = contextInside(node, rule, outer, pen);
   const {marginLeft, paddingLeft, left, marginRight} = node.style;
   pen.x += rule.before * context.size;
@@ -187,7 +193,7 @@ function walkNode(node, outer, pen) {
     walkStack(node, context, pen);
   } else if (rule.figure) {
     const figure = FIGURES[rule.figure];
-    placeFigure(figure, node, context, pen, figure.width?.(node));
+    placeFigure(figure, node, context, pen, figure.width?.(node), rule.part);
   } else {
     walkSpan(node, rule, context, pen);
   }

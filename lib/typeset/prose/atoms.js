@@ -3,14 +3,9 @@ import {addMathAtoms, lineEnd} from './math-atoms';
 import {addTextAtoms, styleOf} from './text-atoms';
 
 const span =
-  (changesTo) =>
+  (changes) =>
   (atoms, {children}, style, context) =>
-    addInlines(
-      atoms,
-      children,
-      styleOf({...style, ...changesTo(style)}),
-      context,
-    );
+    addInlines(atoms, children, styleOf({...style, ...changes}), context);
 
 const INLINES = {
   text: (atoms, {text}, style) => addTextAtoms(atoms, text, style),
@@ -24,10 +19,10 @@ const INLINES = {
     ),
   break: (atoms) => atoms.push(lineEnd(true)),
   math: addMathAtoms,
-  strong: span(() => ({bold: true})),
-  emphasis: span(({italic}) => ({italic: !italic})),
-  strike: span(() => ({isStruck: true})),
-  link: span(() => ({color: LINK})),
+  strong: span({bold: true}),
+  emphasis: span({italic: true}),
+  strike: span({isStruck: true}),
+  link: span({color: LINK}),
 };
 
 function addInlines(atoms, inlines, style, context) {

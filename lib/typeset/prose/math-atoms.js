@@ -1,17 +1,29 @@
-import {formulaRun, typesetFormula} from '../formula';
+import {typesetFormula} from '../formula';
 import {
   breakCost,
   cutAtGaps,
   EASY_BREAK_COST,
   isWritten,
 } from '../formula/gaps';
+import {readFormula} from '../formula/read';
+import {walkTree} from '../formula/walk';
 import {inkEdges} from '../picture/marks';
+import {createMemory} from '../remember';
 import {canBreakBefore} from './text-atoms';
 
 // A formula up to this share of the line stays whole.
 const SHORT_SHARE = 0.4;
 // In ems, above and below a display.
 const DISPLAY_MARGIN = 0.35;
+
+// Prose names the same few symbols again and again.
+const LONGEST_SYMBOL = 24;
+const rememberSymbol = createMemory(100);
+
+function readInline(latex) {
+  const read = () => readFormula(latex, {display: false});
+  return latex.length > LONGEST_SYMBOL ? read() : rememberSymbol(latex, read);
+}
 
 /** Ends a line; unless it is `hard`, only one that has something on it. */
 export const lineEnd = (isHard) => ({
@@ -43,11 +55,8 @@ function partsOf(run, fontSize, lineWidth) {
 /** `left` and `baseline` say where the atom's origin is among its marks. */
 function addInlineMath(atoms, formula, style, {width: lineWidth, errors}) {
   const {size: fontSize, color} = style;
-  const {run, errors: found} = formulaRun(formula.latex, {
-    fontSize,
-    color,
-    display: false,
-  });
+  const {tree, errors: found} = readInline(formula.latex);
+  const run = walkTree(tree, {fontSize, color, display: false});
   errors.push(...found);
   for (const {gap, marks, left, right} of partsOf(run, fontSize, lineWidth)) {
     if (gap) {
