@@ -5,5 +5,4 @@ export {createBudget, unlessRefused} from './budget';
 export {checkEquivalence} from './equivalence';
 export {evaluate, functionOf, plainValue} from './evaluate';
 export {definitionIn, readVariables} from './evaluate/definitions';
-export {expand, simplify, simplifyForm} from './simplify';
-export {nodeCount} from './size';
+export {expand, simplify} from './simplify';

@@ -8,6 +8,7 @@ import {
 } from '../../latex';
 import {unlessRefused} from '../budget';
 import {functionOf} from '../evaluate';
+import * as Form from '../normal';
 import {findEdges} from '../numeric/breaks';
 import {compareReals, compareValues} from './compare';
 import {createRandom, spreadPoints, valuesAround} from './points';
@@ -164,12 +165,7 @@ export function checkEquivalence(left, right, options = {}) {
   const {variable} = findNode(choices[0], isAntiderivative) ?? {};
   const compared = (node) =>
     variable
-      ? {
-          type: 'derivative',
-          variable,
-          order: 1,
-          args: [build.add(node, build.number(0))],
-        }
+      ? Form.toExpression(Form.differentiate(Form.from(node), variable))
       : node;
   return unlessRefused(
     () => compareAtPoints(compared(left), compared(right), options),

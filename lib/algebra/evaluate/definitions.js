@@ -1,4 +1,4 @@
-import {freeSymbols, parseFormula} from '../../latex';
+import {build, freeSymbols, parseFormula} from '../../latex';
 import {Refusal} from '../../work';
 
 // A definition is {expression, parameters}; a variable has no parameters.
@@ -42,6 +42,8 @@ export function readVariables(variables = {}) {
   const read = new Map();
 
   function define(name) {
+    if (Number.isFinite(variables[name]))
+      return {expression: build.number(variables[name])};
     const {ast} = parseFormula(String(variables[name]), {
       variables: valueNames,
     });

@@ -1,6 +1,8 @@
 import {Complex} from '../../numbers';
-import {finish} from '../../work';
+import {Refusal, finish} from '../../work';
 import {createBudget, unlessRefused} from '../budget';
+import * as Form from '../normal';
+import {simplifyForm} from '../simplify';
 import {hasDegreeSign} from './angles';
 import {evaluateNode} from './nodes';
 import {mapValue} from './operations';
@@ -24,7 +26,7 @@ function* prepare(
     angleNames: new Set(),
     angle,
     budget,
-    used: {angle: null},
+    used: {angle: null, tinyValue: false, cancellation: false},
   };
   for (const [name, definition] of needed) {
     scope.values.set(name, yield* evaluateNode(definition, scope));
@@ -33,16 +35,29 @@ function* prepare(
   return {expression, scope};
 }
 
+/** What cancelled to nothing may be zero, as √2² - 2 is, or only tiny, as 1 - cos 10⁻⁹ is. */
+function cancelledValue(computed, expression, {used}) {
+  const simplest =
+    used.angle !== 'deg' &&
+    unlessRefused(() => simplifyForm(Form.from(expression)));
+  if (simplest && Form.isZero(simplest)) return Scalar.ZERO;
+  const value = Scalar.trusted(computed);
+  if (used.tinyValue) throw new Refusal('maths.imprecise');
+  return value;
+}
+
 /**
  * Gives the `value`, a scalar or a matrix of them; the `angle` unit if the value
  * depended on it; and `isAngle` if degree signs make it an angle, in radians.
  */
 export function* evaluate(node, options = {}) {
   const {expression, scope} = yield* prepare(node, [], options);
-  const value = mapValue(
-    yield* evaluateNode(expression, scope),
-    Scalar.trusted,
-  );
+  const computed = yield* evaluateNode(expression, scope);
+  const hasCancelled =
+    Complex.isZero(computed) && (!computed.exact || scope.used.cancellation);
+  const value = hasCancelled
+    ? cancelledValue(computed, expression, scope)
+    : mapValue(computed, Scalar.trusted);
   return {
     value,
     angle: scope.used.angle,
@@ -51,7 +66,7 @@ export function* evaluate(node, options = {}) {
 }
 
 /**
- * An expression as a function of `names`, in radians.
+ * An expression as a function of `names`, in radians. The options are `evaluate`'s.
  * - valueAt takes Numbers or complex numbers, and gives a value or null.
  * - realAt takes Numbers, and gives a Number: NaN where there is no real value.
  * - compile(part, variables) is `compileReal` for a part of `expression`.

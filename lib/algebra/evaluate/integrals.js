@@ -18,7 +18,7 @@ export function* evaluateIntegral(node, outerScope) {
   const value = yield* totalByParts(node, scope, (sampler) =>
     integrate(sampler.at, low, high, {
       breaks,
-      isCostly: outerScope.isInIntegral || !sampler.compiled,
+      isCostly: outerScope.isInIntegral || sampler.isCostly(),
     }),
   );
   return from < to ? value : Scalar.neg(value);

@@ -9,6 +9,8 @@ import * as Scalar from './scalar';
 import {evaluateProduct, evaluateSum} from './series';
 
 const STEPS_PER_NODE = 50;
+const BITS_PER_STEP = 32;
+const TINY = 1e-6;
 
 const CONSTANTS = new Map([
   ['e', Scalar.E],
@@ -76,9 +78,8 @@ export function* evaluateBound(node, scope) {
   if (node.type === 'symbol' && node.name === 'infty') return Infinity;
   if (node.type === 'neg')
     return 0 - (yield* evaluateBound(node.args[0], scope));
-  const value = Scalar.trusted(
-    Operations.scalarOnly(yield* evaluateNode(node, scope)),
-  );
+  const value = Operations.scalarOnly(yield* evaluateNode(node, scope));
+  if (value.error > Scalar.ROUGHEST) Scalar.trusted(value);
   if (value.im !== 0) throw new Refusal('maths.badLimits');
   return Scalar.wholeValueOf(value) ?? value.re;
 }
@@ -146,6 +147,13 @@ function isAtJump({type, name}, args) {
   );
 }
 
+function noteOperand({re, im, exact}, {used, budget}) {
+  if (re !== 0 && Math.abs(re) < TINY) used.tinyValue = true;
+  if (!exact) used.cancellation ||= re === 0 && im === 0;
+  else if (!Rational.isSmall(exact))
+    budget.spend((Rational.bits(exact) / BITS_PER_STEP) ** 2);
+}
+
 /** The value, a scalar or a matrix, of an expression whose names are resolved. */
 export function* evaluateNode(node, scope) {
   if (!node.args) return evaluateLeaf(node, scope);
@@ -155,9 +163,11 @@ export function* evaluateNode(node, scope) {
   const args = [];
   for (let at = 0; at < node.args.length; at++) {
     const arg = node.args[at];
-    args.push(
-      arg.args ? yield* evaluateNode(arg, scope) : evaluateLeaf(arg, scope),
-    );
+    const value = arg.args
+      ? yield* evaluateNode(arg, scope)
+      : evaluateLeaf(arg, scope);
+    if (!Operations.isMatrix(value)) noteOperand(value, scope);
+    args.push(value);
   }
   if (scope.onJump && isAtJump(node, args)) scope.onJump();
   return FROM_CHILDREN[node.type](args, node, scope);

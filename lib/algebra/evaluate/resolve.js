@@ -7,9 +7,7 @@ import {
 } from '../../latex';
 import {Refusal} from '../../work';
 import {createBudget} from '../budget';
-import {differentiate} from '../normal/derivative';
-import {toExpression} from '../normal/to-expression';
-import {toForm} from '../normal/to-form';
+import * as Form from '../normal';
 import {nodeCount} from '../size';
 
 const MOST_NODES = 200000;
@@ -63,8 +61,12 @@ function resolveSymbol(node, bound, state) {
 }
 
 /** A derivative, kept with the function so that its jumps can be seen. */
-function slopeOf(body, variable, order) {
-  const derivative = toExpression(differentiate(toForm(body), variable, order));
+function slopeOf(body, {variable, order}, bound, state) {
+  const derivative = Form.rewrite(
+    body,
+    (form, nameOf) => Form.differentiate(form, nameOf(variable), order),
+    {variables: [variable, ...bound, ...state.needed.keys()]},
+  );
   return {type: 'slope', args: [derivative, body]};
 }
 
@@ -80,7 +82,9 @@ function resolveApplication(node, bound, state) {
     throw new Refusal('maths.needsFunction', {name});
   reachOf(name, state);
   const body = resolve(expression, [...bound, ...parameters], state);
-  const applied = order ? slopeOf(body, parameters[0], order) : body;
+  const applied = order
+    ? slopeOf(body, {variable: parameters[0], order}, bound, state)
+    : body;
   state.budget.spend(nodeCount(applied) * nodeCount(build.list(args)));
   return substitute(
     applied,
@@ -108,7 +112,9 @@ function resolveDerivative(
   }
   if (state.missing.size > 0) return body;
   const point = resolve(build.symbol(variable), bound, state);
-  return substitute(slopeOf(body, variable, order), {[variable]: point});
+  return substitute(slopeOf(body, {variable, order}, bound, state), {
+    [variable]: point,
+  });
 }
 
 // Units aren't converted, so kilometres can't be added to metres.

@@ -1,11 +1,15 @@
 import {Complex} from '../../numbers';
 import {finish} from '../../work';
 import {compileReal} from '../numeric/compile';
-import {nodeCount} from '../size';
+
+import {compileWide} from '../numeric/wide';
 import {evaluateNode, valueOfName} from './nodes';
 import {scalarOnly} from './operations';
 import * as Scalar from './scalar';
 
+const STEPS_PER_SAMPLE = 2;
+const WIDE_COST = 5;
+const COSTLY_STEPS = 500;
 const OUT_OF_DOMAIN = new Set([
   'maths.undefined',
   'maths.overflow',
@@ -25,11 +29,16 @@ export const innerScope = (scope) => ({
 });
 
 /** `compileReal`, with the scope's real values as its constants. */
-export const compileIn = (scope, node, names) =>
-  compileReal(node, names, (name) => {
-    const value = valueOfName(name, scope);
-    return value?.im === 0 ? value.re : undefined;
-  });
+export const compileIn = (scope, node, names, onCost) =>
+  compileReal(
+    node,
+    names,
+    (name) => {
+      const value = valueOfName(name, scope);
+      return value?.im === 0 ? value.re : undefined;
+    },
+    onCost,
+  );
 
 /**
  * The body of a sum or an integral as a function on Numbers. It runs compiled,
@@ -37,9 +46,13 @@ export const compileIn = (scope, node, names) =>
  */
 export function createSampler({variable, args: [body]}, scope, part) {
   const inner = innerScope(scope);
-  const steps = nodeCount(body) + 2;
+  let wide;
+  let steps = STEPS_PER_SAMPLE;
   const sampler = {
-    compiled: compileIn(scope, body, [variable]),
+    compiled: compileIn(scope, body, [variable], (cost) => {
+      steps += cost;
+    }),
+    isCostly: () => !sampler.compiled || steps > COSTLY_STEPS,
     isComplex: false,
     refusal: null,
     carefully(point, otherwise = NaN) {
@@ -54,10 +67,20 @@ export function createSampler({variable, args: [body]}, scope, part) {
         return otherwise;
       }
     },
+    /** For a point where the compiled function overflowed, or had no real value. */
+    again(point, otherwise) {
+      wide ??=
+        sampler.compiled &&
+        compileWide(body, (node) => compileIn(scope, node, [variable]));
+      scope.budget.spend(WIDE_COST * steps);
+      const value = sampler.compiled ? wide(point) : NaN;
+      if (!Number.isFinite(value)) return sampler.carefully(point, otherwise);
+      return part === 're' ? value : 0;
+    },
     at(point) {
       scope.budget.spend(steps);
       const value = sampler.compiled ? sampler.compiled(point) : NaN;
-      if (value - value !== 0) return sampler.carefully(point, value);
+      if (value - value !== 0) return sampler.again(point, value);
       return part === 're' ? value : 0;
     },
   };

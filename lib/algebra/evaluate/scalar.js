@@ -9,7 +9,8 @@ const {EPSILON, MIN_VALUE} = Number;
 
 /** A result that cancels to less than this is zero; a rougher one is unknown. */
 export const NOISE = 1e-9;
-const ROUGHEST = 1e-6;
+/** The largest relative error of a value that is shown. */
+export const ROUGHEST = 1e-6;
 const UNDERFLOW = 1e-290;
 
 export function approximately({re, im}, error = 0) {

@@ -62,8 +62,7 @@ function termsFrom(sampler, from) {
   return (index) => {
     const quick = sampler.at(index);
     // A term also drops to zero when only its denominator has overflowed.
-    previous =
-      quick === 0 && previous !== 0 ? sampler.carefully(index, 0) : quick;
+    previous = quick === 0 && previous !== 0 ? sampler.again(index, 0) : quick;
     if (sampler.refusal?.code === 'maths.undefined') throw sampler.refusal;
     return previous;
   };
@@ -73,10 +72,10 @@ const longSum = (node, scope, from, to) =>
   totalByParts(node, scope, (sampler) => {
     if (scope.angle === 'deg' && usesAngleUnit(node.args[0]))
       sampler.compiled = null;
-    const term = termsFrom(sampler, from);
-    if (to === Infinity) return sumToInfinity(term, from);
+    const terms = {at: termsFrom(sampler, from), isCostly: sampler.isCostly()};
+    if (to === Infinity) return sumToInfinity(terms, from);
     scope.budget.spend(4 * (to - from));
-    return sumRange(term, from, to);
+    return sumRange(terms, from, to);
   });
 
 const withBody = (node, body) => ({

@@ -1,4 +1,4 @@
-import {Rational, functionNamed, primeFactors} from '../../numbers';
+import {Complex, Rational, functionNamed, primeFactors} from '../../numbers';
 import {Refusal} from '../../work';
 import {add, div, mul, neg, productOf, scale, sub, sumOf} from './arithmetic';
 import {expandForm} from './expand';
@@ -61,7 +61,8 @@ function asPower(value) {
   };
 }
 
-const splitPower = (form) =>
+/** Any form as `{base, exponent}`, with the smallest base for a rational. */
+export const splitPower = (form) =>
   (isRational(form) && asPower(form.value)) || {
     base: baseOf(form),
     exponent: exponentOf(form),
@@ -116,8 +117,9 @@ function valueOnRationals(row, values) {
   if (isPlain && Number.isInteger(value)) return integer(value);
   const isPole =
     values.every(({den}) => den === 1) &&
+    row.breaks?.(...numbers) === 0 &&
     !Number.isFinite(value) &&
-    row.breaks?.(...numbers) === 0;
+    !Number.isFinite(row.complex?.(...numbers.map((re) => Complex.of(re))).re);
   if (isPole) throw new Refusal('maths.undefined');
   return null;
 }

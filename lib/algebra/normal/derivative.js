@@ -7,7 +7,7 @@ import {MINUS_ONE, ONE, ZERO, dependsOn, rational, symbol} from './form';
 import {pow} from './power';
 import {isReal} from './signs';
 import {toExpression} from './to-expression';
-import {replace, toForm} from './to-form';
+import {replace, rewrite, toForm} from './to-form';
 
 const HIGHEST_ORDER = 100;
 const LONGEST_KEY = 100000;
@@ -44,13 +44,14 @@ function derivePower(form, variable) {
   return add(byBase, mul(form, call('ln', base), derive(exponent, variable)));
 }
 
-const deriveNode = (node, variable) =>
-  toExpression(derive(toForm(node), variable));
-
 const deriveChildren = (isChosen) => (node, variable) =>
   toForm(
     mapArgs(node, (arg, at) =>
-      isChosen(at) ? deriveNode(arg, variable) : arg,
+      isChosen(at)
+        ? rewrite(arg, (form) => derive(form, variable), {
+            variables: [node.variable],
+          })
+        : arg,
     ),
   );
 
@@ -72,6 +73,18 @@ function deriveIntegral(node, variable) {
   return add(inside, sub(atLimit(to), atLimit(from)));
 }
 
+function deriveDerivative(node, variable) {
+  const [body] = node.args;
+  if (body.type === 'symbol')
+    return (
+      node.variable === variable && toForm({...node, order: node.order + 1})
+    );
+  return derive(
+    differentiate(toForm(body), node.variable ?? variable, node.order),
+    variable,
+  );
+}
+
 const hasFixedLimits = ({args}, variable) =>
   !dependsOn(toForm(build.list(args.slice(1))), variable);
 
@@ -85,6 +98,7 @@ const BY_NODE = {
     hasFixedLimits(node, variable) &&
     deriveChildren((at) => at === 0)(node, variable),
   integral: deriveIntegral,
+  derivative: deriveDerivative,
   apply: (node, variable) =>
     node.args.length === 1 &&
     mul(

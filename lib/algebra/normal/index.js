@@ -1,5 +1,5 @@
 export {add, div, mul, neg, productOf, scale, sub, sumOf} from './arithmetic';
-export {call} from './calls';
+export {call, splitPower} from './calls';
 export {differentiate} from './derivative';
 export {expandForm as expand} from './expand';
 export {
@@ -32,4 +32,4 @@ export {
 export {pow, sqrt} from './power';
 export {approximate, isNeverNegative, isReal} from './signs';
 export {toExpression} from './to-expression';
-export {mapForm as map, replace, toForm as from} from './to-form';
+export {mapForm as map, replace, rewrite, toForm as from} from './to-form';

@@ -103,7 +103,6 @@ export function orderTerms(terms, variable) {
   const [first, second] = ordered;
   const swaps =
     ordered.length === 2 &&
-    first.varies &&
     !second.isImaginary &&
     isNegative(first) &&
     !isNegative(second);

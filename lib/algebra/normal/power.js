@@ -20,7 +20,7 @@ import {
   rawProduct,
 } from './form';
 import {isRadical, multiplyRadicals} from './radicals';
-import {isNeverNegative, isReal} from './signs';
+import {approximate, isNeverNegative, isReal} from './signs';
 
 const POWERS_OF_I = [ONE, I, MINUS_ONE, rawProduct(Rational.MINUS_ONE, [I])];
 
@@ -70,7 +70,7 @@ function powerOfPower({args: [base, inner]}, outer) {
   if (isNeverNegative(base)) return merged(base);
   // √(x²) is |x|.
   if (isEvenPower(inner)) return merged(call('abs', base));
-  return isRational(inner) && isRational(outer) && !isRational(base)
+  return isRational(inner) && isRational(outer) && !(approximate(base) < 0)
     ? merged(base)
     : null;
 }

@@ -52,7 +52,14 @@ function writeTerm(term, style) {
     : [size.num].filter((part) => part > 1 || !part).map(wholeNumber);
   const below =
     decimal || Rational.isInteger(size) ? [] : [wholeNumber(size.den)];
-  orderFactors(factorsOf(term)).forEach((factor) => {
+  const factors = orderFactors(factorsOf(term));
+  // A number's i stands beside its fraction.
+  const isImaginary =
+    factors.at(-1)?.key === 'i' &&
+    factors.slice(0, -1).map(baseOf).every(isRational);
+  const beside =
+    isImaginary && below.length > 0 ? [toExpression(factors.pop())] : [];
+  factors.forEach((factor) => {
     const exponent = exponentOf(factor);
     if (isDivisor(factor))
       below.push(
@@ -66,7 +73,10 @@ function writeTerm(term, style) {
   });
   const written =
     below.length > 0
-      ? build.div(build.mul(...above), build.mul(...below))
+      ? build.mul(
+          build.div(build.mul(...above), build.mul(...below)),
+          ...beside,
+        )
       : build.mul(...above);
   return Rational.isNegative(coefficientOf(term))
     ? build.neg(written)

@@ -1,4 +1,10 @@
-import {mapArgs, printExpression, substitute} from '../../latex';
+import {
+  build,
+  isConstantName,
+  mapArgs,
+  printExpression,
+  substitute,
+} from '../../latex';
 import {Rational} from '../../numbers';
 import {mul, neg, productOf, scale, sumOf} from './arithmetic';
 import {call} from './calls';
@@ -25,23 +31,54 @@ const isNotNumber = ({type, name}) =>
   type === 'tuple' ||
   (type === 'symbol' && (name === 'infty' || name.startsWith('vec:')));
 
+const other = (node, isOpaque) => ({
+  type: 'other',
+  node,
+  isOpaque,
+  key: `{${printExpression(node)}}`,
+});
+
 /** The normal form of an expression. Refuses one that is undefined, such as 1/0. */
 export function toForm(node) {
   if (node.type === 'number') return rational(Rational.fromDecimal(node.text));
   if (node.type === 'symbol' && !isNotNumber(node)) return symbol(node.name);
+  // The i of a sum over i is not the imaginary unit.
+  if (isConstantName(node.variable)) return other(node, false);
   const args = node.args?.map((arg) => toForm(arg)) ?? [];
   const combine = FROM_CHILDREN[node.type];
   const isOpaque = combine
     ? args.some((arg) => arg.isOpaque)
     : isNotNumber(node);
   if (combine && !isOpaque) return combine(args, node);
-  const tidied = mapArgs(node, (_, at) => toExpression(args[at]));
-  return {
-    type: 'other',
-    node: tidied,
+  return other(
+    mapArgs(node, (_, at) => toExpression(args[at])),
     isOpaque,
-    key: `{${printExpression(tidied)}}`,
-  };
+  );
+}
+
+/** Changes an expression as a form, with those of e, i and π among `variables` as plain letters. */
+export function rewrite(node, change, {variables = [], ...style} = {}) {
+  const aliases = variables
+    .filter(isConstantName)
+    .map((name) => [name, `${name}_variable`]);
+  const renamed = (expression, pairs) =>
+    pairs.length === 0
+      ? expression
+      : substitute(
+          expression,
+          Object.fromEntries(
+            pairs.map(([from, to]) => [from, build.symbol(to)]),
+          ),
+        );
+  const nameOf = (name) => new Map(aliases).get(name) ?? name;
+  const changed = toExpression(
+    change(toForm(renamed(node, aliases)), nameOf),
+    style,
+  );
+  return renamed(
+    changed,
+    aliases.map(([name, alias]) => [alias, name]),
+  );
 }
 
 const REBUILDERS = {

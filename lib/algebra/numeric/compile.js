@@ -49,8 +49,8 @@ function apply(real, parts) {
 
 function pow(base, exponent) {
   if (base === Math.E) return apply(Math.exp, [exponent]);
-  if (isConstant(base) || !isConstant(exponent))
-    return apply(realPower, [base, exponent]);
+  if (!isConstant(exponent)) return apply(Math.pow, [base, exponent]);
+  if (isConstant(base)) return realPower(base, exponent);
   if (base === FIRST && exponent === 2) return (x) => x * x;
   if (base === FIRST && exponent === 3) return (x) => x * x * x;
   if (Number.isInteger(exponent)) return (x, y, z) => base(x, y, z) ** exponent;
@@ -100,15 +100,15 @@ const FROM_PARTS = {
   piecewise,
 };
 
-function series({type, variable, args}, partOf) {
-  const [from, to] = args.slice(1).map((bound) => compileNode(bound, partOf));
+function series({type, variable, args}, context) {
+  const [from, to] = args.slice(1).map((bound) => compileNode(bound, context));
   if (!Number.isInteger(from) || !Number.isInteger(to)) return null;
-  const terms = (to - from + 1) * (partOf.terms ?? 1);
+  const terms = Math.max(1, to - from + 1) * context.terms;
   if (terms > MOST_TERMS) return null;
   let index = from;
-  const innerPartOf = (name) =>
-    name === variable ? () => index : partOf(name);
-  const body = compileNode(args[0], Object.assign(innerPartOf, {terms}));
+  const partOf = (name) =>
+    name === variable ? () => index : context.partOf(name);
+  const body = compileNode(args[0], {...context, partOf, terms});
   if (body === null) return null;
   const term = closureOf(body);
   const isSum = type === 'sum';
@@ -121,13 +121,14 @@ function series({type, variable, args}, partOf) {
   };
 }
 
-function compileNode(node, partOf) {
+function compileNode(node, context) {
+  context.cost.steps += context.terms;
   if (node.type === 'number') return node.value;
-  if (node.type === 'symbol') return partOf(node.name) ?? null;
+  if (node.type === 'symbol') return context.partOf(node.name) ?? null;
   if (node.type === 'sum' || node.type === 'product')
-    return series(node, partOf);
+    return series(node, context);
   if (!FROM_PARTS[node.type]) return null;
-  const parts = node.args.map((arg) => compileNode(arg, partOf));
+  const parts = node.args.map((arg) => compileNode(arg, context));
   return parts.includes(null) ? null : FROM_PARTS[node.type](parts, node);
 }
 
@@ -135,13 +136,17 @@ function compileNode(node, partOf) {
  * An expression as a fast function of `names`, in radians, which
  * gives NaN where there is no real value. `constantOf` gives any other name's
  * Number. Null if it needs complex numbers, matrices or a limiting process.
+ * `onCost` is told how many steps one call takes.
  */
-export function compileReal(node, names, constantOf) {
+export function compileReal(node, names, constantOf, onCost) {
   let point = [];
-  const part = compileNode(node, (name) => {
+  const partOf = (name) => {
     const at = names.indexOf(name);
     return at < 0 ? constantOf(name) : (VARIABLES[at] ?? (() => point[at]));
-  });
+  };
+  const cost = {steps: 0};
+  const part = compileNode(node, {partOf, cost, terms: 1});
+  onCost?.(cost.steps);
   if (isConstant(part)) return Object.assign(() => part, {isConstant: true});
   if (!part || names.length <= VARIABLES.length) return part;
   return (...values) => {

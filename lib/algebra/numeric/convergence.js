@@ -62,15 +62,20 @@ export function isShrinking(blocks) {
     : last.swing < (1 - CONVINCING) * second.swing;
 }
 
-/** Whether the blocks level off, or shrink no faster than 1, 1/2, 1/3, … */
+/** Whether each block adds, in the end, the same amount. */
+function levelsOff(totals, {swing}) {
+  const {value, error} = extrapolate(
+    totals.slice(1).map((total, at) => total - totals[at]),
+  );
+  return Math.abs(value) > swing / 2 && error < 1e-5 * swing;
+}
+
+/** Whether the blocks shrink no faster than 1, 1/2, 1/3, … */
 function shrinksTooSlowly(blocks) {
   const [third, second, last] = blocks.slice(-3).map(({swing}) => 1 / swing);
   const growth = (last - second) / last;
   const bend = (last - second) / (second - third) - 1;
-  return (
-    growth < 2e-5 ||
-    (growth * blocks.length > 0.1 && bend * blocks.length < 0.005)
-  );
+  return growth * blocks.length > 0.1 && bend * blocks.length < 0.005;
 }
 
 /** `{value, error, diverges}` for blocks that never became negligible. */
@@ -81,7 +86,10 @@ export function judge(blocks, totals, mass) {
   if (!isShrinking(blocks)) return {...unknown, diverges: true};
   const limit = extrapolate(totals);
   if (limit.error <= CONVINCING * mass) return {...limit, diverges: false};
-  return {...unknown, diverges: shrinksTooSlowly(blocks)};
+  return {
+    ...unknown,
+    diverges: levelsOff(totals, blocks.at(-1)) || shrinksTooSlowly(blocks),
+  };
 }
 
 /** Whether a function that seemed to diverge fades after all, far beyond the blocks. */

@@ -36,6 +36,7 @@ function spansTowards(f, end, reach) {
   let largestArea = Math.abs(farther * reach);
   for (let gap = reach; Math.abs(gap) > closest; gap /= APPROACH) {
     const nearer = f(end + gap / APPROACH);
+    if (Math.abs(nearer) === Infinity) return null;
     const width = Math.abs(gap / APPROACH);
     const isBounded = Math.abs(nearer) <= Math.abs(farther) * 1.001;
     const isSpent =
@@ -51,7 +52,7 @@ function spansTowards(f, end, reach) {
 }
 
 /** Cuts the range into `spans` on which `f` is bounded, and `improper` work for the rest. */
-function plan(f, from, to, breaks) {
+function* plan(f, from, to, breaks) {
   const points = [from, ...breaks, to].filter(Number.isFinite);
   if (points.length === 0) points.push(0);
   const spans = [];
@@ -72,11 +73,12 @@ function plan(f, from, to, breaks) {
     improper.push(towardsInfinity((x) => f(origin + direction * x), distance));
   }
 
-  points.slice(1).forEach((end, at) => {
-    const half = (end - points[at]) / 2;
-    approach(points[at], half);
-    approach(end, -half);
-  });
+  for (let at = 1; at < points.length; at++) {
+    const half = (points[at] - points[at - 1]) / 2;
+    approach(points[at - 1], half);
+    approach(points[at], -half);
+    yield;
+  }
   if (from === -Infinity) leave(points[0], -1);
   if (to === Infinity) leave(points.at(-1), 1);
   return {spans, improper};
@@ -113,7 +115,7 @@ const isOdd = (f, reach) =>
  * Refuses an integral that diverges, or whose value can't be confirmed.
  */
 export function* integrate(f, from, to, {breaks, isCostly}) {
-  const {spans, improper} = plan(f, from, to, breaks);
+  const {spans, improper} = yield* plan(f, from, to, breaks);
   const parts = [];
   for (const work of improper) parts.push(yield* work);
   parts.push(
@@ -124,9 +126,7 @@ export function* integrate(f, from, to, {breaks, isCostly}) {
   const {value, error, mass} = totalOf(parts);
   if (!(error <= 1e-6 * mass) || !Number.isFinite(value))
     throw new Refusal('maths.imprecise');
-  const cancels =
-    from === -to &&
-    Math.abs(value) <= error &&
-    isOdd(f, to === Infinity ? 5 : to);
-  return cancels ? {value: 0, error: 0} : {value, error};
+  if (Math.abs(value) > error + CONFIRMED * mass) return {value, error};
+  const isExactlyZero = from === -to && isOdd(f, to === Infinity ? 5 : to);
+  return {value: 0, error: isExactlyZero ? 0 : error + Math.abs(value)};
 }

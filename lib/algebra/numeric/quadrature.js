@@ -3,6 +3,7 @@
 const SIMPSON_INTERVALS = 1000;
 const TOLERANCE = 1e-12;
 const ROUNDING = 8 * Number.EPSILON;
+const NOISY = 1e-7;
 const MOST_ROUNDS = 40;
 
 // The 15-point Kronrod rule and the 7-point Gauss rule inside it, from the middle out.
@@ -78,6 +79,16 @@ export function totalOf(parts) {
   return total;
 }
 
+/** A panel's halves, unless they only show the rounding in the function itself. */
+function split(f, panel) {
+  const middle = (panel.from + panel.to) / 2;
+  const left = panelOver(f, panel.from, middle);
+  const right = panelOver(f, middle, panel.to);
+  const error = left.error + right.error;
+  const isNoisy = error > 0.9 * panel.error && error < NOISY * panel.mass;
+  return isNoisy ? [{...panel, isNoisy}] : [left, right];
+}
+
 /** Adaptive Gauss–Kronrod over `[from, to]` spans, which never samples their ends. */
 export function* gaussKronrod(f, spans, mostSplits) {
   let panels = [];
@@ -92,20 +103,14 @@ export function* gaussKronrod(f, spans, mostSplits) {
       break;
     const finer = [];
     for (const panel of panels) {
-      if (
-        panel.error * panels.length <= allowed ||
-        panel.error < 2 * ROUNDING * panel.mass
-      ) {
+      if (panel.error * panels.length <= allowed || panel.isNoisy) {
         finer.push(panel);
         continue;
       }
-      const middle = (panel.from + panel.to) / 2;
-      finer.push(
-        panelOver(f, panel.from, middle),
-        panelOver(f, middle, panel.to),
-      );
+      finer.push(...split(f, panel));
       yield;
     }
+    if (finer.length === panels.length) break;
     panels = finer;
     total = totalOf(panels);
   }

@@ -29,8 +29,15 @@ const addFractions = (a, b) =>
         times(a.bottom, b.bottom),
       );
 
-const multiplyFractions = (a, b) =>
-  inLowestTerms(times(a.top, b.top), times(a.bottom, b.bottom));
+// Cancelled crosswise first, since multiplying roots out can hide a common factor.
+function multiplyFractions(a, b) {
+  const left = inLowestTerms(a.top, b.bottom);
+  const right = inLowestTerms(b.top, a.bottom);
+  return inLowestTerms(
+    times(left.top, right.top),
+    times(left.bottom, right.bottom),
+  );
+}
 
 function powerAsFraction(form) {
   const [base, exponent] = form.args;
@@ -101,4 +108,14 @@ export function splitCommonFactor(form) {
     common: formOf([{powers, coefficient: Rational.ONE}]),
     rest: formOf(divideExactly(polynomial, [{powers, coefficient: content}])),
   };
+}
+
+/** An expanded form with each of the `candidates` drawn out as often as it divides. */
+export function drawOut(form, candidates) {
+  if (candidates.length === 0 || form.type !== 'sum') return form;
+  const {polynomials, formOf} = asPolynomials([form, candidates[0]]);
+  const quotient = polynomials[1].length > 1 && divideExactly(...polynomials);
+  return quotient
+    ? Form.mul(candidates[0], drawOut(formOf(quotient), candidates))
+    : drawOut(form, candidates.slice(1));
 }

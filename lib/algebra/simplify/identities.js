@@ -60,6 +60,18 @@ const withoutCosineSquares = replacingSquares({
   cosh: (angle) => add(ONE, squared('sinh', angle)),
 });
 
+const inDoubleAngles = replacingSquares({
+  sin: (angle) => div(sub(ONE, call('cos', mul(TWO, angle))), TWO),
+  cos: (angle) => div(add(ONE, call('cos', mul(TWO, angle))), TWO),
+});
+
+/** 4^x is 2^(2x). */
+const inSmallestBases = everywhere((form) => {
+  if (form.type !== 'power' || !Form.isRational(form.args[0])) return null;
+  const {base, exponent} = Form.splitPower(form.args[0]);
+  return pow(base, mul(exponent, form.args[1]));
+});
+
 const DOUBLE_ANGLES = {
   sin: (half) => mul(TWO, call('sin', half), call('cos', half)),
   cos: (half) => sub(squared('cos', half), squared('sin', half)),
@@ -79,6 +91,7 @@ function joinSineAndCosine(term, angle) {
     );
     return factor ? Form.exponentOf(factor) : Form.ZERO;
   });
+  if (!Form.isInteger(a) || !Form.isInteger(b)) return term;
   const rest = div(term, mul(pow(sine, a), pow(cosine, b)));
   if (Form.equals(a, b))
     return mul(rest, pow(div(call('sin', mul(TWO, angle)), TWO), a));
@@ -94,16 +107,17 @@ function joinSineAndCosine(term, angle) {
 }
 
 /** sin x / cos x is tan x, and 2 sin x cos x is sin 2x. */
-export const joinTrigonometry = everywhere((form) =>
-  Form.factorsOf(form)
+export function joinTrigonometry(form) {
+  const joined = Form.factorsOf(form)
     .map(Form.baseOf)
     .filter(
       (base) =>
-        form.type === 'product' &&
+        form.type !== 'call' &&
         (Form.isCall(base, 'sin') || Form.isCall(base, 'cos')),
     )
-    .reduce((term, {args}) => joinSineAndCosine(term, args[0]), form),
-);
+    .reduce((term, {args}) => joinSineAndCosine(term, args[0]), form);
+  return Form.map(joined, joinTrigonometry);
+}
 
 /** ln a + ln b is ln ab. */
 const joinLogarithms = everywhere((form) => {
@@ -171,6 +185,8 @@ export const IDENTITIES = [
   inSingleAngles,
   (form) => withoutSineSquares(Form.expand(inSingleAngles(form))),
   (form) => withoutCosineSquares(Form.expand(inSingleAngles(form))),
+  inDoubleAngles,
+  inSmallestBases,
   joinLogarithms,
   lowerFactorials,
 ];

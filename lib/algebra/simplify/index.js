@@ -2,8 +2,13 @@ import {findNode, mapArgs} from '../../latex';
 import {Rational} from '../../numbers';
 import {unlessRefused} from '../budget';
 import * as Form from '../normal';
-import {nodeCount} from '../size';
-import {asFraction, rationalised, splitCommonFactor} from './fractions';
+
+import {
+  asFraction,
+  drawOut,
+  rationalised,
+  splitCommonFactor,
+} from './fractions';
 import {IDENTITIES, joinTrigonometry} from './identities';
 
 // Past this, only like terms and like factors are collected.
@@ -33,36 +38,56 @@ const hasDivisor = (form) =>
       );
     });
 
-/** The form as one fraction in lowest terms, with and without its common factors drawn out. */
+/** The sums that stand in a form as factors, or under powers. */
+const bracketsIn = (form) =>
+  Form.termsOf(form)
+    .flatMap(Form.factorsOf)
+    .map(Form.baseOf)
+    .filter(({type}) => type === 'sum');
+
+/** The form as one fraction in lowest terms, with its factors drawn out where that is shorter. */
 function overOneDenominator(form) {
   const {top, bottom} = rationalised(asFraction(form));
-  if (Form.isRational(bottom)) return [Form.div(top, bottom)];
+  if (Form.isRational(bottom)) return Form.div(top, bottom);
   const [above, below] = [top, bottom].map(splitCommonFactor);
   const content = Form.rational(Rational.div(above.content, below.content));
-  return [Form.expand, (part) => part].map((shape) => {
-    const [upper, lower] = [above, below].map(({common, rest}) =>
-      shape(Form.mul(common, rest)),
-    );
-    return Form.mul(content, upper, Form.pow(lower, Form.MINUS_ONE));
-  });
+  const brackets = distinct(bracketsIn(form)).map(
+    (sum) => splitCommonFactor(Form.expand(sum)).rest,
+  );
+  const [upper, lower] = [above, below].map(({common, rest}) =>
+    shortest(
+      distinct([
+        Form.expand(Form.mul(common, rest)),
+        Form.mul(common, drawOut(rest, brackets)),
+      ]),
+    ),
+  );
+  return Form.mul(content, upper, Form.pow(lower, Form.MINUS_ONE));
 }
 
 const rearrangements = (form) => [
   form,
   unlessRefused(() => Form.expand(form)),
-  ...(hasDivisor(form)
-    ? unlessRefused(() => overOneDenominator(form), [])
-    : []),
+  hasDivisor(form) && unlessRefused(() => overOneDenominator(form)),
 ];
+
+// The count of nodes; of two forms with the same, the one with fewer functions is lighter.
+const weightOf = ({type, args = []}) =>
+  args.reduce(
+    (weight, arg) => weight + weightOf(arg),
+    type === 'call' ? 1.01 : 1,
+  );
 
 function shortest(forms) {
   if (forms.length === 1) return forms[0];
-  const sizes = forms.map((form) => nodeCount(Form.toExpression(form)));
+  const sizes = forms.map((form) => weightOf(Form.toExpression(form)));
   return forms[sizes.indexOf(Math.min(...sizes))];
 }
 
-const hasCall = (form) =>
-  form.type === 'call' || Boolean(form.args?.some(hasCall));
+const isAlgebraic = (form) =>
+  form.type !== 'call' &&
+  Form.isRational(Form.exponentOf(form)) &&
+  (form.args ?? []).every(isAlgebraic);
 
 /** Simplifies what stands inside functions, roots and exponents. */
 function simplifyInside(form) {
@@ -81,7 +106,7 @@ function simplifyInside(form) {
 export function simplifyForm(given) {
   if (!given.args || given.key.length > LONGEST_KEY) return given;
   const form = simplifyInside(given);
-  if (!hasCall(form)) return shortest(distinct(rearrangements(form)));
+  if (isAlgebraic(form)) return shortest(distinct(rearrangements(form)));
   const rewritten = IDENTITIES.map((rewrite) =>
     unlessRefused(() => rewrite(form)),
   );
@@ -94,13 +119,16 @@ export function simplifyForm(given) {
 const isDecimal = ({type, text}) => type === 'number' && text.includes('.');
 
 const throughForm = (change) =>
-  function rewrite(node) {
-    if (HOLDERS.has(node.type)) return mapArgs(node, (arg) => rewrite(arg));
-    return Form.toExpression(change(Form.from(node)), {
+  function rewrite(node, variables = []) {
+    if (HOLDERS.has(node.type))
+      return mapArgs(node, (arg) => rewrite(arg, variables));
+    return Form.rewrite(node, change, {
+      variables,
       decimals: findNode(node, isDecimal) !== null,
     });
   };
 
 // On expressions. Decimals stay decimals, and each side or entry is done alone.
+// Name e or i in `variables` where the user has made it one.
 export const simplify = throughForm(simplifyForm);
 export const expand = throughForm((form) => Form.expand(form));

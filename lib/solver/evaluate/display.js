@@ -31,7 +31,7 @@ function isRounded({re, im, error, exact}, decimals) {
 export function display(values, {decimals, unit, isAngle}) {
   const written = (write, ending) =>
     values.map((value) => {
-      const error = Array.isArray(value) ? 0 : value.error;
+      const error = value.im === 0 ? value.error : 0;
       const digits = write(plainValue(value), {decimals, error});
       return ending && value.re && value.im
         ? `(${digits})${ending}`

@@ -2,7 +2,7 @@ import {evaluate, plainValue} from '../../algebra';
 import {build, printExpression, signChoices} from '../../latex';
 import {pickStatement} from '../statements';
 import {display} from './display';
-import {lastWorking} from './working';
+import {lastWorking, unitOf} from './working';
 
 const inDegrees = (node) =>
   build.div(node, {type: 'degrees', args: [build.number(1)]});
@@ -25,7 +25,11 @@ export function* evaluateTask(ast, options) {
   return {
     ...display(
       distinct.map(({shown}) => shown),
-      {decimals: options.decimals, unit: working.unit, isAngle},
+      {
+        decimals: options.decimals,
+        unit: unitOf(working, statement, value),
+        isAngle,
+      },
     ),
     value,
     values: distinct.map((result) => result.value),
