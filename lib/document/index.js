@@ -42,5 +42,5 @@ export {
   reviseItem,
 } from './placement';
 export {readingOrder} from './reading-order';
-export {SHEET} from './sheet';
+export {SHEET, isOnSheet} from './sheet';
 export {snapBox} from './snapping';

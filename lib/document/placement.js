@@ -2,7 +2,7 @@ import {bottomOf, boundsOf, overlaps, overlapsAcross, rightOf} from './boxes';
 import {addItems, findItem, findItems, moveItems} from './edits';
 import {newId} from './ids';
 import {withPayload} from './items';
-import {INDENT, ITEM_GAP, SHEET} from './sheet';
+import {INDENT, ITEM_GAP, SHEET, isOnSheet} from './sheet';
 
 const ROUNDING = 1e-6;
 
@@ -13,8 +13,7 @@ const columnLeft = (item) =>
 
 /** Where the next item goes, below all that is on the sheet. */
 export function endOfSheet({items}) {
-  const sheet = {x: 0, width: SHEET.width};
-  const used = boundsOf(items.filter((item) => overlapsAcross(item, sheet)));
+  const used = boundsOf(items.filter(isOnSheet));
   return Math.max(used ? bottomOf(used) + ITEM_GAP : 0, SHEET.top);
 }
 

@@ -1,4 +1,5 @@
 import {LIST_INDENT} from '../typeset';
+import {overlapsAcross} from './boxes';
 
 /** The paper on the board, in canvas units: as wide as A4, with a centred column. */
 export const SHEET = {
@@ -8,6 +9,9 @@ export const SHEET = {
   top: 48,
   grid: 16,
 };
+
+export const isOnSheet = (item) =>
+  overlapsAcross(item, {x: 0, width: SHEET.width});
 
 /** Room between one item and the next below it. */
 export const ITEM_GAP = 16;

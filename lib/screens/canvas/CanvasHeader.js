@@ -1,0 +1,66 @@
+import FileInput from 'lucide-react-native/icons/file-input';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Redo from 'lucide-react-native/icons/redo-2';
+import Share from 'lucide-react-native/icons/share';
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
+import Undo from 'lucide-react-native/icons/undo-2';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {renameDocument} from '../../document';
+import {Header, IconButton, MenuButton, RenameDialog} from '../../ui';
+
+export function CanvasHeader({canvas, onBack, onImport, onExport}) {
+  const {t} = useTranslation();
+  const {document, edit, undo, redo, canUndo, canRedo} = canvas.session;
+  const [isRenaming, setIsRenaming] = useState(false);
+  const isEmpty = document.items.length === 0;
+  const menu = [
+    {
+      icon: Pencil,
+      label: t('common.rename'),
+      onPress: () => setIsRenaming(true),
+    },
+    {icon: FileInput, label: t('canvas.importLatex'), onPress: onImport},
+    {
+      icon: SquareDashed,
+      label: t('canvas.selectAll'),
+      onPress: canvas.commands.selectAll,
+      disabled: isEmpty,
+    },
+  ];
+  return (
+    <>
+      <Header title={document.title} onBack={onBack}>
+        <IconButton
+          icon={Undo}
+          label={t('common.undo')}
+          onPress={undo}
+          disabled={!canUndo}
+        />
+        <IconButton
+          icon={Redo}
+          label={t('canvas.redo')}
+          onPress={redo}
+          disabled={!canRedo}
+        />
+        <IconButton
+          icon={Share}
+          label={t('canvas.export')}
+          tone="blue"
+          onPress={onExport}
+          disabled={isEmpty}
+        />
+        <MenuButton label={t('common.more')} items={menu} />
+      </Header>
+      {isRenaming && (
+        <RenameDialog
+          title={document.title}
+          onRename={(title) =>
+            edit((current) => renameDocument(current, title))
+          }
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </>
+  );
+}

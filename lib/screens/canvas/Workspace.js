@@ -1,0 +1,138 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useCallback, useMemo, useState} from 'react';
+import {Platform, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {Screen, colors, useGoBack, useIsWide, useLayoutSize} from '../../ui';
+import {ItemEditor} from '../editors';
+import {ExportSheet} from '../export';
+import {openImport, useImportOnPasteOrDrop} from '../import';
+import {Board, useViewport} from './board';
+import {CanvasHeader} from './CanvasHeader';
+import {Controls} from './Controls';
+import {EmptySheet} from './EmptySheet';
+import {ItemMenu} from './ItemMenu';
+import {selectionCommands} from './selection-commands';
+import {useEditing} from './use-editing';
+import {useSelection} from './use-selection';
+import {useShortcuts} from './use-shortcuts';
+
+const styles = StyleSheet.create({
+  row: {flex: 1, flexDirection: 'row'},
+  fill: {flex: 1},
+  // In a browser this also takes what is covered out of Tab's way.
+  covered: Platform.select({web: {visibility: 'hidden'}, default: {}}),
+  beside: {width: 390, borderLeftWidth: 1, borderColor: colors.hairline},
+  over: {position: 'absolute', width: '100%', height: '100%'},
+});
+
+/** An open document: its board, the controls over it, and the editor of one item. */
+export function Workspace({session}) {
+  const {document, edit} = session;
+  const {id: documentId, items} = document;
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const isWide = useIsWide();
+  const [menuAnchor, setMenuAnchor] = useState(null);
+  const [exportScope, setExportScope] = useState(null);
+
+  // The window's size serves until the board is measured, so the first frame is drawn.
+  const windowSize = useWindowDimensions();
+  const [boardSize, onLayout] = useLayoutSize();
+  const {width, height} = boardSize?.width ? boardSize : windowSize;
+  const size = useMemo(() => ({width, height}), [width, height]);
+
+  const viewport = useViewport({
+    items,
+    size,
+    saved: session.viewport,
+    save: session.saveViewport,
+  });
+  const selection = useSelection(items);
+  const editing = useEditing({edit, select: selection.select, viewport});
+  const commands = selectionCommands(session, selection);
+  const canvas = {session, selection, viewport, editing, commands};
+
+  const {target, editorRef, open} = editing;
+  const isCovered = Boolean(target) && !isWide;
+  const isInFront = useIsFocused() && !exportScope && !menuAnchor;
+  useShortcuts(canvas, isInFront && !target);
+  useImportOnPasteOrDrop({documentId, enabled: isInFront && !isCovered});
+
+  const onPress = useCallback(
+    (item, {point, isExtending}) => {
+      const isAdding = isExtending || selection.isPicking;
+      if (item && isAdding) selection.toggle(item.id);
+      else if (item) open(item, point);
+      else if (!isAdding) selection.select([]);
+    },
+    [open, selection],
+  );
+  const {include} = selection;
+  const onMenu = useCallback(
+    (item, anchor) => {
+      include(item.id);
+      setMenuAnchor(anchor);
+    },
+    [include],
+  );
+  const onImport = () => openImport(navigation, {documentId});
+
+  const editor = target && (
+    <ItemEditor
+      key={target.id}
+      ref={editorRef}
+      target={target}
+      onSave={editing.save}
+      onClose={editing.close}
+      style={isWide ? styles.beside : styles.over}
+    />
+  );
+  const header = (
+    <CanvasHeader
+      canvas={canvas}
+      onBack={goBack}
+      onImport={onImport}
+      onExport={() => setExportScope('document')}
+    />
+  );
+
+  return (
+    <Screen header={isWide ? header : <View />}>
+      <View style={styles.row}>
+        <View
+          aria-hidden={isCovered}
+          style={[styles.fill, isCovered && styles.covered]}>
+          {!isWide && header}
+          <View style={styles.fill} onLayout={onLayout}>
+            <Board
+              items={items}
+              selection={selection}
+              viewport={viewport}
+              edit={edit}
+              onPress={onPress}
+              onOpen={open}
+              onMenu={onMenu}
+            />
+            {items.length === 0 && !target && (
+              <EmptySheet onImport={onImport} />
+            )}
+            <Controls canvas={canvas} />
+          </View>
+        </View>
+        {editor}
+      </View>
+      <ItemMenu
+        canvas={canvas}
+        anchor={menuAnchor}
+        onExport={() => setExportScope('selection')}
+        onClose={() => setMenuAnchor(null)}
+      />
+      <ExportSheet
+        document={document}
+        selectedItem={selection.only}
+        scope={exportScope}
+        visible={Boolean(exportScope)}
+        onClose={() => setExportScope(null)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,144 @@
+import {memo, useCallback, useRef} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import {useTranslation} from 'react-i18next';
+import {Platform, StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {boundsOf, inflate, overlaps} from '../../../document';
+import {colors, radius} from '../../../ui';
+import {ItemPictures} from './ItemPictures';
+import {ItemTargets} from './ItemTargets';
+import {CameraLayer, DraggedLayer} from './Layers';
+import {PageBreaks} from './PageBreaks';
+import {SelectionFrame} from './SelectionFrame';
+import {SheetPaper} from './SheetPaper';
+import {SnapGuide} from './SnapGuide';
+import {useBoardInput} from './use-board-input';
+import {useDragging} from './use-dragging';
+import {useDrawnView} from './use-drawn-view';
+import {DRAWN_MARGIN, placedAt, seenBox, toBoard} from './views';
+
+const styles = StyleSheet.create({
+  // A browser would scroll a `hidden` box to whatever takes the focus.
+  board: {flex: 1, overflow: Platform.select({web: 'clip', default: 'hidden'})},
+  scenery: {flex: 1, pointerEvents: 'none'},
+  tint: {
+    position: 'absolute',
+    borderRadius: radius.control,
+    backgroundColor: colors.blue,
+    opacity: 0.12,
+  },
+});
+
+function Tints({items, zoom}) {
+  return items.map((item) => (
+    <View
+      key={item.id}
+      style={[styles.tint, placedAt(inflate(item, 3), zoom)]}
+    />
+  ));
+}
+
+/** The sheet and the items near the view, with the selection above them. */
+export const Board = memo(
+  ({items, selection, viewport, edit, onPress, onOpen, onMenu}) => {
+    const {t} = useTranslation();
+    const {camera, size, extent, reveal} = viewport;
+    const {selected, select, isGroup} = selection;
+    const boardRef = useRef(null);
+
+    const openMenu = useCallback(
+      (item, point = toBoard(camera.read(), item)) =>
+        boardRef.current.measureInWindow((x, y) =>
+          onMenu(item, {x: x + point.x, y: y + point.y}),
+        ),
+      [camera, onMenu],
+    );
+    const focus = useCallback(
+      (item) => {
+        select([item.id]);
+        reveal(item);
+      },
+      [reveal, select],
+    );
+
+    const dragging = useDragging({items, edit, select});
+    const {live, grab, resized} = dragging;
+    const gesture = useBoardInput(boardRef, {
+      camera,
+      size,
+      extent,
+      items,
+      selected,
+      dragging,
+      onPress,
+      onMenu: openMenu,
+    });
+
+    const drawn = useDrawnView(camera, size, viewport.save);
+    const {zoom} = drawn;
+    const area = seenBox(drawn, size, DRAWN_MARGIN);
+    const near = items.filter((item) => overlaps(item, area));
+    const chosen = new Set(selected);
+    const isMoving = grab?.mode === 'move';
+    const settled = near
+      .filter((item) => !(isMoving && chosen.has(item)))
+      .map((item) => (item.id === resized?.id ? resized : item));
+    const framed = boundsOf(selected) ?? grab?.box;
+
+    return (
+      <GestureDetector gesture={gesture}>
+        <View
+          ref={boardRef}
+          testID="board"
+          role="group"
+          aria-label={t('canvas.board')}
+          collapsable={false}
+          style={styles.board}>
+          <CameraLayer camera={camera} drawnZoom={zoom}>
+            <View aria-hidden style={styles.scenery}>
+              <SheetPaper extent={extent} zoom={zoom} area={area} />
+              <ErrorBoundary fallback={null} resetKeys={[items]}>
+                <PageBreaks items={items} zoom={zoom} area={area} />
+              </ErrorBoundary>
+              {isGroup && !isMoving && (
+                <Tints
+                  items={near.filter((item) => chosen.has(item))}
+                  zoom={zoom}
+                />
+              )}
+              <ItemPictures items={settled} zoom={zoom} area={area} />
+              {isMoving && (
+                <DraggedLayer live={live} from={grab.box} zoom={zoom}>
+                  <ItemPictures
+                    items={selected.filter((item) => overlaps(item, grab.area))}
+                    zoom={zoom}
+                    area={grab.area}
+                  />
+                </DraggedLayer>
+              )}
+            </View>
+            <ItemTargets
+              items={items}
+              zoom={zoom}
+              area={area}
+              onOpen={onOpen}
+              onMenu={openMenu}
+              onFocus={focus}
+            />
+          </CameraLayer>
+          {isMoving && <SnapGuide axis="x" camera={camera} live={live} />}
+          {isMoving && <SnapGuide axis="y" camera={camera} live={live} />}
+          {framed && (
+            <SelectionFrame
+              camera={camera}
+              live={live}
+              box={framed}
+              hasHandles={!isGroup && grab?.mode !== 'marquee'}
+            />
+          )}
+        </View>
+      </GestureDetector>
+    );
+  },
+);
+Board.displayName = 'Board';

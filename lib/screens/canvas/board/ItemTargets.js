@@ -1,0 +1,66 @@
+import {memo, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {overlaps, readingOrder} from '../../../document';
+import {itemName} from '../item-names';
+import {placedAt} from './views';
+
+const styles = StyleSheet.create({
+  // The selection's frame shows where the focus is.
+  target: {
+    position: 'absolute',
+    cursor: 'pointer',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});
+
+const Target = memo(({item, zoom, t, onOpen, onMenu, onFocus}) => (
+  <View
+    accessible
+    role="button"
+    testID={`item-${item.kind}`}
+    aria-label={itemName(t, item)}
+    accessibilityActions={[
+      {name: 'activate'},
+      {name: 'longpress', label: t('canvas.itemMenu')},
+    ]}
+    onAccessibilityAction={({nativeEvent}) =>
+      nativeEvent.actionName === 'activate' ? onOpen(item) : onMenu(item)
+    }
+    // Pointers are the board's to handle; these two are for keys.
+    onClick={({nativeEvent}) =>
+      !nativeEvent.detail && !nativeEvent.pointerType && onOpen(item)
+    }
+    onFocus={({target}) =>
+      (target.matches?.(':focus-visible') ?? true) && onFocus(item)
+    }
+    style={[styles.target, placedAt(item, zoom)]}
+  />
+));
+Target.displayName = 'Target';
+
+/**
+ * Unseen buttons over the items, in reading order, for screen readers and Tab.
+ * One more is mounted at each end, so that they can cross any gap.
+ */
+export function ItemTargets({items, zoom, area, onOpen, onMenu, onFocus}) {
+  const {t} = useTranslation();
+  const ordered = useMemo(() => readingOrder(items), [items]);
+  const isNear = ordered.map((item) => overlaps(item, area));
+  return ordered
+    .filter(
+      (_, index) => isNear[index - 1] || isNear[index] || isNear[index + 1],
+    )
+    .map((item) => (
+      <Target
+        key={item.id}
+        item={item}
+        zoom={zoom}
+        t={t}
+        onOpen={onOpen}
+        onMenu={onMenu}
+        onFocus={onFocus}
+      />
+    ));
+}

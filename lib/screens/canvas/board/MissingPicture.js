@@ -1,0 +1,39 @@
+import {StyleSheet, Text, View} from 'react-native';
+import {colors, radius} from '../../../ui';
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.faintInk,
+    borderRadius: radius.control,
+    backgroundColor: colors.control,
+  },
+});
+
+/** Marks the place of a picture that isn't there. It is never exported. */
+export function MissingPicture({icon: Icon, text, size, zoom}) {
+  const frame = {
+    width: size.width * zoom,
+    height: size.height * zoom,
+    paddingHorizontal: 8 * zoom,
+    gap: 4 * zoom,
+  };
+  return (
+    <View style={[styles.frame, frame]}>
+      <Icon size={24 * zoom} color={colors.softInk} strokeWidth={1.5} />
+      {text ? (
+        <Text
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={{fontSize: 13 * zoom, color: colors.softInk}}>
+          {text}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import {pairs} from 'd3-array';
+import {useDeferredValue, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SHEET, isOnSheet} from '../../../document';
+import {paginate} from '../../../export';
+import {colors} from '../../../ui';
+
+const styles = StyleSheet.create({
+  line: {
+    position: 'absolute',
+    height: 1,
+    backgroundColor: colors.blue,
+    opacity: 0.3,
+  },
+});
+
+const NO_ITEMS = [];
+
+function breaksOf(items) {
+  const pages = paginate({items}).filter(({pieces}) =>
+    pieces.some(({item}) => isOnSheet(item)),
+  );
+  return pairs(pages, (page, next) => (page.bottom + next.top) / 2);
+}
+
+/** Faint lines where the PDF's pages part. They are drawn after the items are. */
+export function PageBreaks({items, zoom, area}) {
+  const settledItems = useDeferredValue(items, NO_ITEMS);
+  const breaks = useMemo(() => breaksOf(settledItems), [settledItems]);
+  return breaks
+    .filter((y) => y > area.y && y < area.y + area.height)
+    .map((y) => (
+      <View
+        key={y}
+        style={[styles.line, {top: y * zoom, width: SHEET.width * zoom}]}
+      />
+    ));
+}

@@ -1,0 +1,2 @@
+export {Board} from './Board';
+export {useViewport} from './use-viewport';

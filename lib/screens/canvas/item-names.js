@@ -1,0 +1,25 @@
+import {parseMarkdown, plainText} from '../../markdown';
+import {spokenFormula} from '../../typeset';
+
+const spokenProse = (markdown) => plainText(parseMarkdown(markdown));
+
+const NAMES = {
+  formula: (t, {label, latex, lastResult, number}) => {
+    const result = lastResult && spokenFormula(lastResult.latex);
+    const parts = [label, spokenFormula(latex), result, number];
+    return t('canvas.formulaName', {words: parts.filter(Boolean).join(' ')});
+  },
+  text: (t, {markdown}) => t('canvas.textName', {words: spokenProse(markdown)}),
+  figure: (t, {caption, name}) =>
+    t('canvas.figureName', {words: spokenProse(caption) || name}),
+};
+
+/** What a screen reader says for an item. */
+export function itemName(t, {kind, payload}) {
+  try {
+    return NAMES[kind](t, payload);
+  } catch {
+    // A damaged item must stay within reach, to be deleted.
+    return t('canvas.undrawable');
+  }
+}

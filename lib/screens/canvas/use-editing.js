@@ -1,0 +1,65 @@
+import {useCallback, useRef, useState} from 'react';
+import {
+  addBelow,
+  addInView,
+  createItem,
+  findItem,
+  newId,
+  removeItems,
+  reviseItem,
+} from '../../document';
+import {hasEditor} from '../editors';
+
+/**
+ * Which item's editor is open, as `target`: {id, kind, item, point}. A new
+ * item has no `item` until it is saved; `point` is where the item was tapped.
+ */
+export function useEditing({edit, select, viewport}) {
+  const [target, setTarget] = useState(null);
+  const editorRef = useRef(null);
+
+  // Beside the canvas, another item can be chosen while one is being edited.
+  const switchTo = useCallback(
+    async (next) => {
+      const editor = editorRef.current;
+      if (editor && editor.id !== next.id && !(await editor.mayLeave())) return;
+      select([next.id]);
+      setTarget(hasEditor(next.kind) ? next : null);
+    },
+    [select],
+  );
+
+  const open = useCallback(
+    (item, point) => switchTo({id: item.id, kind: item.kind, item, point}),
+    [switchTo],
+  );
+
+  function withDraft(document, draft) {
+    const {id, kind} = target;
+    if (!draft) return removeItems(document, [id]);
+    return findItem(document, id)
+      ? reviseItem(document, id, draft)
+      : addInView(
+          document,
+          {...createItem(kind, draft), id},
+          viewport.clearBox(),
+        );
+  }
+
+  return {
+    target,
+    editorRef,
+    open,
+    add: (kind) => switchTo({id: newId(), kind}),
+    close: () => setTarget(null),
+    /** No draft removes the item. `derived`, such as an answer, goes below it. */
+    save(draft, derived) {
+      edit((document) => {
+        const saved = withDraft(document, draft);
+        return derived ? addBelow(saved, target.id, derived) : saved;
+      });
+      select([(derived ?? target).id]);
+      setTarget(null);
+    },
+  };
+}

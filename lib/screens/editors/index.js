@@ -1,0 +1,2 @@
+export {hasEditor} from './editors';
+export {ItemEditor} from './ItemEditor';
