@@ -40,6 +40,11 @@ test('what no font has is system text, in whole runs', () => {
   expect(typesetText('面积').marks).toMatchObject([{type: 'text', width: 32}]);
 });
 
+test('a row of underscores is an unbroken line', () => {
+  const [first, second] = typesetText('\\_\\_').marks;
+  expect(second).toMatchObject({type: 'rule', x: first.x + first.width});
+});
+
 test('each level of a list is indented by one step', () => {
   const picture = typesetText('1. x\n   - y', {fontSize: 10});
   expect(

@@ -52,9 +52,11 @@ function packOutline(glyph, weight) {
   );
 }
 
-function packMetrics({advanceWidth, path}) {
+function packMetrics({advanceWidth, path}, weight) {
   const {minX, minY, maxX, maxY} = path.bbox;
-  const box = path.commands.length ? [minX, minY, maxX, maxY] : [0, 0, 0, 0];
+  const box = path.commands.length
+    ? [minX - weight, minY - weight, maxX + weight, maxY + weight]
+    : [0, 0, 0, 0];
   return encode([advanceWidth, ...box].map(Math.round));
 }
 
@@ -68,7 +70,10 @@ function packFont(font, ranges, weight = 0) {
     chars: String.fromCodePoint(...codePoints),
     glyphs: codePoints
       .map((code) => font.glyphForCodePoint(code))
-      .map((glyph) => `${packMetrics(glyph)} ${packOutline(glyph, weight)}`),
+      .map(
+        (glyph) =>
+          `${packMetrics(glyph, weight)} ${packOutline(glyph, weight)}`,
+      ),
   };
 }
 

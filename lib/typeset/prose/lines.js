@@ -1,6 +1,5 @@
 // A line is `{marks, width, ascent, descent, gap}`: its baseline is y = 0, and gap is
 // the room above it. Until the picture is finished, marks of type 'box' locate its formulas.
-import {UNITS_PER_EM} from '../fonts/glyphs';
 import {addGlyph, placeMarks, ruleMark, shiftMarks} from '../picture/marks';
 import {widthOf, wrapAtoms} from './wrap';
 
@@ -9,7 +8,8 @@ const ASCENT = 0.98;
 const DESCENT = 0.42;
 const MATH_CLEARANCE = 0.12;
 const STRIKE_HEIGHT = 0.28;
-const STRIKE_THICKNESS = 0.05;
+const ANSWER_LINE_DEPTH = 0.12;
+const RULE_THICKNESS = 0.05;
 
 const ALIGNMENT_SHARES = {left: 0, center: 0.5, right: 1};
 
@@ -17,13 +17,10 @@ const isSystemText = (atom) => atom?.glyph?.font === null;
 
 const isUnderscore = (atom) => atom?.glyph?.char === '_';
 
-/** Closes the gap to the next underscore, so that a row of them is a line to write on. */
-function underscoreBridge({glyph, width, style}, x) {
-  const [, bottom, , top] = glyph.box.map(
-    (edge) => (edge * style.size) / UNITS_PER_EM,
-  );
-  return ruleMark(x + width / 2, -top, width, top - bottom, style.color);
-}
+/** A row of underscores is a line to write on, and is drawn unbroken. */
+const isAnswerLine = (atoms, at) =>
+  isUnderscore(atoms[at]) &&
+  (isUnderscore(atoms[at - 1]) || isUnderscore(atoms[at + 1]));
 
 function drawMath(line, atom, x) {
   const {marks, formula, width, style} = atom;
@@ -64,6 +61,16 @@ export function drawRow(atoms, fontSize, left = 0) {
     const {size, color, isStruck} = atom.style;
     if (kind === 'math') {
       drawMath(line, atom, x);
+    } else if (isAnswerLine(atoms, at)) {
+      rules.push(
+        ruleMark(
+          x,
+          ANSWER_LINE_DEPTH * size,
+          width,
+          RULE_THICKNESS * size,
+          color,
+        ),
+      );
     } else if (glyph) {
       // Words written from right to left keep their order only within one run.
       const isInRun =
@@ -79,18 +86,9 @@ export function drawRow(atoms, fontSize, left = 0) {
         color,
       );
     }
-    if (isUnderscore(atom) && isUnderscore(atoms[at + 1])) {
-      rules.push(underscoreBridge(atom, x));
-    }
     if (isStruck) {
       rules.push(
-        ruleMark(
-          x,
-          -STRIKE_HEIGHT * size,
-          width,
-          STRIKE_THICKNESS * size,
-          color,
-        ),
+        ruleMark(x, -STRIKE_HEIGHT * size, width, RULE_THICKNESS * size, color),
       );
     }
     x += width;
