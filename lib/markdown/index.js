@@ -3,3 +3,4 @@ export {parseInlines, parseMarkdown, plainText} from './read';
 export {listLabelAt} from './rules/list-items';
 export {writeMarkdown} from './write';
 export {writeInlines} from './write-inlines';
+export {mathAt} from './rules/maths';

@@ -1,5 +1,6 @@
+import {score as importing} from './import';
 import {score as maths} from './maths';
 import {score as meaning} from './meaning';
 
 // Each suite takes the folder of cases and gives rows of figures.
-export const suites = {maths, meaning};
+export const suites = {importing, maths, meaning};

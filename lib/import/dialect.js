@@ -1,0 +1,27 @@
+const WHOLE_FILE =
+  /(?:^|\})[ \t]*\\(?:documentclass|documentstyle|begin ?\{document\})/m;
+const FENCE = /^[ \t]*(?:```|~~~)[\w-]* *$/m;
+
+const TEX_SIGNS =
+  /^[ \t]*%| % |\\(?:item|(?:sub)*section|chapter|(?:re)?newcommand|def|usepackage|emph|noindent|[vh]space|question|part|input|cite|bye)\b|~\\(?:eq)?ref|\\begin\{(?:enumerate|itemize|frame|proof|theorem)/gm;
+const MARKDOWN_SIGNS =
+  /^(?:#{1,6} |[-*>] [^\\\n]|\d{1,3}[.)] |\|.*\|$|```)|\*\*[^\s*]|!\[[^\]\n]{0,200}\]\(|<\/[a-z]+>/gm;
+
+const count = (source, signs) => source.match(signs)?.length ?? 0;
+
+/**
+ * Whether the source is TeX, where % starts a comment and every $ is maths.
+ * Anything else is read as Markdown, which may still hold TeX commands.
+ */
+export function isTex(source) {
+  const fileAt = source.search(WHOLE_FILE);
+  const fenceAt = source.search(FENCE);
+  if (fileAt >= 0) return fenceAt < 0 || fileAt < fenceAt;
+  return (
+    fenceAt < 0 && count(source, TEX_SIGNS) > 4 * count(source, MARKDOWN_SIGNS)
+  );
+}
+
+/** Whether pasted text holds any maths or LaTeX. */
+export const looksLikeLatex = (text) =>
+  /\\[a-zA-Z[(]|\$[^$]+\$|\w ?[=^] ?[\w{(-]|_ ?\{/.test(text);

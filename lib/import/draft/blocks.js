@@ -1,0 +1,206 @@
+import {LIMITS} from '../../document';
+import {repairFormula} from '../../latex';
+import {listLabelAt, writeMarkdown} from '../../markdown';
+import {message} from '../../work';
+import {isLoneSymbol} from './lone-symbol';
+import {inlinesOf, textRun, trimRuns} from './runs';
+import {splitLatex, splitPiece} from './split';
+
+const BLANKS = / {2,}/g;
+
+/** A repaired formula. The same few symbols come up again and again. */
+function repaired(source, job) {
+  let formula = job.formulas.get(source);
+  if (!formula) {
+    const original = job.references.resolve(source).trim();
+    formula = {...repairFormula(original), original};
+    job.formulas.set(source, formula);
+  }
+  return formula;
+}
+
+const distinct = (messages) =>
+  messages.length < 2
+    ? messages
+    : [
+        ...new Map(
+          messages.map((each) => [JSON.stringify(each), each]),
+        ).values(),
+      ];
+
+/** Fills in references, and drops the blanks and empty lines that TeX ignores. */
+function tidyRuns(runs, job) {
+  const tidy = [];
+  let afterBlank = true;
+  for (const run of runs) {
+    const last = tidy[tidy.length - 1];
+    if (run.type === 'text') {
+      const words = job.references.resolve(run.text).replace(BLANKS, ' ');
+      const text = afterBlank ? words.trimStart() : words;
+      if (!text) continue;
+      tidy.push({type: 'text', text, style: run.style, href: run.href});
+      afterBlank = text.endsWith(' ');
+    } else if (run.type === 'math') {
+      tidy.push(run);
+      afterBlank = false;
+    } else if (last && last.type !== 'break') {
+      last.text = last.text.trimEnd();
+      tidy.push(run);
+      afterBlank = true;
+    }
+  }
+  return trimRuns(tidy);
+}
+
+function paragraphNode({label, runs}, inlines) {
+  const paragraph = (content) => ({
+    type: 'paragraph',
+    children: inlines(content),
+  });
+  if (!label) return paragraph(runs);
+  const isListLabel = label === '•' || listLabelAt(`${label} a`) === label;
+  return isListLabel && runs.length > 0
+    ? {type: 'list', items: [{label, blocks: [paragraph(runs)]}]}
+    : paragraph([textRun(`${label} `), ...runs]);
+}
+
+function tableNode({align, header, rows}, inlines, job) {
+  const length = rows.reduce(
+    (most, row) => Math.max(most, row.length),
+    header.length,
+  );
+  job.spend(length * rows.length);
+  const filled = (row) =>
+    Array.from({length}, (_, column) => inlines(row[column] ?? []));
+  return {
+    type: 'table',
+    align: Array.from({length}, (_, column) => align[column] ?? null),
+    header: filled(header),
+    rows: rows.map(filled),
+  };
+}
+
+const NODES = {
+  paragraph: paragraphNode,
+  table: tableNode,
+  heading: ({level, runs}, inlines) => ({
+    type: 'heading',
+    level,
+    children: inlines(
+      runs.map((run) => (run.type === 'break' ? textRun(' ') : run)),
+    ),
+  }),
+  figure: ({runs}, inlines) => paragraphNode({runs}, inlines),
+  codeBlock: ({language = '', text}) => ({type: 'codeBlock', language, text}),
+  rule: () => ({type: 'rule'}),
+};
+
+/** A piece's Markdown, with each formula as its `version`: 'latex' or 'original'. */
+function writePiece(piece, job, version) {
+  const formulas = [];
+  const latexOf = (run) => {
+    const formula = repaired(run.text, job);
+    formulas.push(formula);
+    // In a sentence there is no margin for a number to move to.
+    const keepsNumber = formula.label && version === 'latex';
+    return keepsNumber
+      ? `${formula.latex}\\quad\\text{${formula.label}}`
+      : formula[version];
+  };
+  const inlines = (runs) => inlinesOf(tidyRuns(runs, job), latexOf);
+  const node = NODES[piece.type](piece, inlines, job);
+  const isQuote = piece.quoted && piece.type === 'paragraph';
+  const markdown = writeMarkdown([
+    isQuote ? {type: 'quote', blocks: [node]} : node,
+  ]);
+  return {markdown: markdown.trimEnd(), formulas};
+}
+
+function formulaBlocks(piece, job) {
+  const {latex, original, repairs, doubts, label} = repaired(piece.latex, job);
+  const isTooLong = latex.length > LIMITS.latex;
+  const cut = isTooLong
+    ? [message('importing.formulaSplit', {limit: LIMITS.latex})]
+    : [];
+  const parts = isTooLong ? splitLatex(latex) : [latex || original];
+  return parts.map((part, at) => ({
+    kind: 'formula',
+    latex: part,
+    original: isTooLong ? part : original,
+    number: at === parts.length - 1 ? (label ?? piece.number ?? null) : null,
+    label: at === 0 ? piece.label : null,
+    depth: piece.depth,
+    gap: at === parts.length - 1 ? piece.gap : 0,
+    repairs: piece.repair ? [piece.repair, ...repairs] : repairs,
+    doubts: [...doubts, ...cut],
+  }));
+}
+
+function figureBlocks(piece, job) {
+  const {name, source, label, depth, gap} = piece;
+  const {markdown: caption, formulas} = writePiece(piece, job, 'latex');
+  const changes = changesOf(piece, job, caption, formulas);
+  return [
+    {kind: 'figure', name, caption, source, label, depth, gap, ...changes},
+  ];
+}
+
+function changesOf(piece, job, markdown, formulas) {
+  const repairs = distinct(formulas.flatMap((formula) => formula.repairs));
+  return {
+    original:
+      repairs.length > 0
+        ? writePiece(piece, job, 'original').markdown
+        : markdown,
+    repairs,
+    doubts: distinct(formulas.flatMap((formula) => formula.doubts)),
+  };
+}
+
+/** Copies a text's formulas into blocks after it, and moves its gap past them. */
+function withLiftedFormulas(block, formulas, job) {
+  const lifted = [...new Set(formulas)]
+    .filter(({latex}) => !isLoneSymbol(latex))
+    .flatMap(({original}) =>
+      formulaBlocks(
+        {latex: original, label: null, depth: block.depth, gap: 0},
+        job,
+      ),
+    );
+  const blocks = [{...block, gap: 0}, ...lifted];
+  blocks.at(-1).gap = block.gap;
+  return blocks;
+}
+
+function overlongBlocks(piece, job, liftInline) {
+  const parts = splitPiece(piece);
+  if (parts.length > 0)
+    return parts.flatMap((part) => textBlocks(part, job, liftInline));
+  const [run] = piece.runs;
+  return run.type === 'math'
+    ? formulaBlocks({...piece, latex: run.text}, job)
+    : textBlocks({...piece, label: null, runs: [textRun(run.text)]}, job);
+}
+
+function textBlocks(piece, job, liftInline) {
+  const {markdown, formulas} = writePiece(piece, job, 'latex');
+  if (!markdown) return [];
+  if (markdown.length > LIMITS.markdown)
+    return overlongBlocks(piece, job, liftInline);
+  const block = {
+    kind: 'text',
+    markdown,
+    label: null,
+    opensItem: piece.label !== null,
+    depth: piece.type === 'heading' ? 0 : piece.depth,
+    gap: piece.gap,
+    ...changesOf(piece, job, markdown, formulas),
+  };
+  return liftInline ? withLiftedFormulas(block, formulas, job) : [block];
+}
+
+const BLOCKS = {formula: formulaBlocks, figure: figureBlocks};
+
+/** The finished blocks for one piece of a draft. */
+export const blocksOf = (piece, job, liftInline) =>
+  (BLOCKS[piece.type] ?? textBlocks)(piece, job, liftInline);

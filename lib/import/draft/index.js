@@ -1,0 +1,5 @@
+export {blocksOf} from './blocks';
+export {Draft} from './draft';
+export {STYLE, plainTextOf, scriptLatex, textRun, withStyle} from './runs';
+export {Table} from './table';
+export {isLoneSymbol} from './lone-symbol';

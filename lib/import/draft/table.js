@@ -1,0 +1,62 @@
+import {textRun} from './runs';
+
+const WIDEST_SPAN = 50;
+
+/** Gathers the cells of a TeX or HTML table as they are written to the draft. */
+export class Table {
+  rows = [];
+
+  cells = [];
+
+  /** For each column, the first row that a tall cell above it leaves free. */
+  freeFrom = [];
+
+  columnSpan = 1;
+
+  rowSpan = 1;
+
+  constructor(draft, align = []) {
+    this.draft = draft;
+    this.align = align;
+    this.style = draft.style;
+    draft.endParagraph();
+    draft.startInline();
+  }
+
+  endCell() {
+    const {cells, draft, freeFrom, rows} = this;
+    while (freeFrom[cells.length] > rows.length) cells.push([]);
+    const runs = draft.endInline();
+    const span = Math.max(1, Math.min(this.columnSpan, WIDEST_SPAN));
+    for (let column = 0; column < span; column++) {
+      freeFrom[cells.length] = rows.length + this.rowSpan;
+      cells.push(column === 0 ? runs : []);
+    }
+    this.columnSpan = 1;
+    this.rowSpan = 1;
+    draft.style = this.style;
+    draft.startInline();
+  }
+
+  endRow() {
+    if (this.cells.some((cell) => cell.length > 0)) this.rows.push(this.cells);
+    this.cells = [];
+  }
+
+  close() {
+    const {draft, rows, align} = this;
+    if (this.cells.length > 0 || draft.runs.some((run) => run.text.trim()))
+      this.endCell();
+    this.endRow();
+    draft.endInline();
+    // A table in a cell, or of one column, only stacks lines.
+    if (draft.isInline || rows.every((row) => row.length === 1)) {
+      for (const row of rows) {
+        row.forEach((cell) => draft.append([...cell, textRun(' ')]));
+        draft.lineBreak();
+      }
+    } else {
+      draft.add({type: 'table', align, header: [], rows});
+    }
+  }
+}

@@ -1,0 +1,5 @@
+export {looksLikeLatex} from './dialect';
+export {blockSource, editBlock, keepOriginal} from './edit-block';
+export {FILE_ENDINGS, readFile} from './file';
+export {IMPORT_LIMITS} from './limits';
+export {readSource, readSourceInSteps} from './read-source';

@@ -1,0 +1,201 @@
+import {Parser} from 'htmlparser2';
+import {STYLE, Table, scriptLatex} from '../draft';
+import {checkNesting} from '../limits';
+import {each, rowsFrom} from '../rows';
+import {latexOfMathMl, textOf} from './mathml';
+
+function writeChildren({children}, reader) {
+  for (const child of children) {
+    if (typeof child === 'string')
+      reader.inlineMarkdown(child.replace(/\s+/g, ' '));
+    else writeElement(child, reader);
+  }
+}
+
+function writeBlock(element, reader) {
+  reader.draft.endParagraph();
+  writeChildren(element, reader);
+  reader.draft.endParagraph();
+}
+
+const elementsIn = ({children}, names) =>
+  children
+    .flatMap((child) =>
+      !child.name || names.includes(child.name)
+        ? [child]
+        : elementsIn(child, names),
+    )
+    .filter(({name}) => name);
+
+function writeTable(element, reader) {
+  elementsIn(element, ['caption']).forEach((caption) =>
+    writeBlock(caption, reader),
+  );
+  const table = new Table(reader.draft);
+  for (const row of elementsIn(element, ['tr'])) {
+    for (const cell of elementsIn(row, ['td', 'th'])) {
+      reader.styled(cell.name === 'th' ? STYLE.strong : 0, () =>
+        writeChildren(cell, reader),
+      );
+      table.columnSpan = Number(cell.attributes.colspan) || 1;
+      table.rowSpan = Number(cell.attributes.rowspan) || 1;
+      table.endCell();
+    }
+    table.endRow();
+  }
+  table.close();
+}
+
+function writeList(element, reader) {
+  const first = Number(element.attributes.start) || 1;
+  elementsIn(element, ['li']).forEach((item, at) =>
+    reader.listItem(element.name === 'ol' ? `${first + at}.` : '•', 1, () =>
+      writeChildren(item, reader),
+    ),
+  );
+}
+
+function writeMath(element, {draft}) {
+  const latex = latexOfMathMl(element);
+  if (element.attributes.display === 'block' || element.name === 'formula')
+    draft.formula(latex);
+  else draft.math(latex);
+}
+
+const STYLES = {
+  ...each('b strong', STYLE.strong),
+  ...each('i em var cite', STYLE.emphasis),
+  ...each('s del', STYLE.strike),
+  ...each('code tt kbd', STYLE.code),
+};
+
+// Elements that are read whole.
+const WHOLE = {
+  ...rowsFrom(
+    STYLES,
+    (style) => (element, reader) =>
+      reader.styled(style, () => writeChildren(element, reader)),
+  ),
+  ...each('h1 h2 h3 h4 h5 h6', (element, reader) =>
+    reader.draft.heading(
+      Number(element.name[1]),
+      reader.draft.capture(() => writeChildren(element, reader)),
+    ),
+  ),
+  ...rowsFrom(
+    {sup: '^', sub: '_'},
+    (mark) =>
+      (element, {draft}) =>
+        draft.math(scriptLatex(mark, textOf(element))),
+  ),
+  ...each('math eq formula', writeMath),
+  ...each('ul ol', writeList),
+  ...each('head script style page_number watermark', () => {}),
+  html: writeChildren,
+  table: writeTable,
+  svg: ({source}, {draft}) => draft.figure({source}),
+  pre: (element, {draft}) =>
+    draft.add({type: 'codeBlock', text: textOf(element).trim()}),
+};
+
+// Tags that mean something alone, and so may have Markdown between them.
+const LONE = {
+  ...each(
+    'p div center body section article blockquote figure figcaption details summary text doctag',
+    writeBlock,
+  ),
+  ...each(
+    'span font a u ins mark small big ref li tr td th thead tbody tfoot caption col colgroup',
+    writeChildren,
+  ),
+  br: (element, {draft}) => draft.lineBreak(),
+  hr: (element, {draft}) => draft.add({type: 'rule'}),
+  img({attributes: {src, alt = ''}}, reader) {
+    if (src) reader.image(src, alt);
+  },
+};
+
+const ELEMENTS = {__proto__: null, ...WHOLE, ...LONE};
+
+function writeElement(element, reader) {
+  (ELEMENTS[element.name] ?? writeChildren)(element, reader);
+}
+
+const ATTRIBUTES = `(?:\\s+[\\w:-]+=(?:"[^"<]*"|'[^'<]*'|[\\w%]+))*\\s*/?>`;
+const TAG = new RegExp(`< ?(/?) ?([a-zA-Z][\\w-]*)${ATTRIBUTES}`, 'y');
+// Recognisers leave the < of an inequality unescaped in a cell.
+const NOT_A_TAG = new RegExp(`<(?!!|/?[a-zA-Z][\\w:-]*${ATTRIBUTES})`, 'g');
+
+function parseHtml(html) {
+  const source = html.replace(NOT_A_TAG, '&lt;');
+  const open = [{children: []}];
+  const parser = new Parser(
+    {
+      onopentag(name, attributes) {
+        const element = {
+          name,
+          attributes,
+          children: [],
+          start: parser.startIndex,
+        };
+        open.at(-1).children.push(element);
+        checkNesting(open.push(element));
+      },
+      ontext(text) {
+        const {children} = open.at(-1);
+        children.push(
+          typeof children.at(-1) === 'string' ? children.pop() + text : text,
+        );
+      },
+      onclosetag() {
+        const element = open.pop();
+        element.source = source.slice(element.start, parser.endIndex + 1);
+      },
+    },
+    {recognizeSelfClosing: true},
+  );
+  parser.end(source);
+  return open[0];
+}
+
+const htmlIsland = (html) => ({
+  write: (reader) => writeChildren(parseHtml(html), reader),
+  isBlock: true,
+});
+
+function tag(page, {0: written, 1: slash, 2: tagName, index}) {
+  const name = tagName.toLowerCase();
+  if (!ELEMENTS[name]) return null;
+  const start = index + written.length;
+  const isPartnered = slash || page.findNearby(`</${tagName}>`, start) >= 0;
+  // As in a<b>c.
+  if (
+    name.length === 1 &&
+    (written.startsWith('< ') || (!isPartnered && name !== 'p'))
+  )
+    return null;
+  if (LONE[name])
+    return htmlIsland(slash || written[1] === ' ' ? `<${name}>` : written);
+  if (slash) return {text: ''};
+  const end = page.pairEnd(
+    name.length > 1 ? `<${tagName}` : `<${tagName}>`,
+    `</${tagName}>`,
+    start,
+  );
+  return {end, ...htmlIsland(page.source.slice(index, end))};
+}
+
+function comment(page, {index}) {
+  const close = page.find('-->', index);
+  return close >= 0 && {end: close + '-->'.length, text: ''};
+}
+
+export const HTML_ISLANDS = [
+  {starts: '<', opening: TAG, find: tag},
+  {starts: '<', opening: /<!--/y, find: comment},
+  {
+    starts: '<',
+    opening: /<(?:!doctype|\?xml)[^<>]*>/iy,
+    find: () => ({text: ''}),
+  },
+];

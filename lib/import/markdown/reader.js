@@ -1,0 +1,161 @@
+import {parseInlines, parseMarkdown} from '../../markdown';
+import {finish} from '../../work';
+import {STYLE, textRun} from '../draft';
+import {checkNesting} from '../limits';
+import {each} from '../rows';
+import {readTex} from '../tex';
+import {labelLevel, withLineBreaks} from './lines';
+import {Page} from './page';
+
+const PART_SIZE = 4000;
+const FRONT_MATTER = /^---\n(?=[\w-]+:)((?:.*\n){1,60}?)(?:---|\.\.\.)(?:\n|$)/;
+const FILE_NAME = /^(?:image|img|figure|picture|\S+\.(?:png|jpe?g))?$/i;
+
+const INLINES = {
+  text({text}, reader) {
+    for (const part of reader.page.unmask(text)) {
+      if (part.write) part.write(reader);
+      else if (part) reader.draft.text(part.replace(/[\n\t]/g, ' '));
+    }
+  },
+  ...each('strong emphasis strike', ({type, children}, reader) =>
+    reader.styled(STYLE[type], () => reader.inlines(children)),
+  ),
+  link({href, children}, reader) {
+    reader.draft.href = href.startsWith('#') ? null : href;
+    reader.inlines(children);
+    reader.draft.href = null;
+  },
+  code: ({text}, {draft, page}) =>
+    draft.append([textRun(page.raw(text), STYLE.code)]),
+  math: ({latex}, {draft, page}) => draft.math(page.raw(latex)),
+  image: ({source, alt}, reader) => reader.image(source, reader.page.raw(alt)),
+  break: (node, {draft}) => draft.lineBreak(),
+};
+
+const BLOCKS = {
+  paragraph({children}, reader) {
+    reader.inlines(children);
+    reader.draft.blankLine();
+  },
+  heading({level, children}, reader) {
+    reader.labelStyles = [];
+    reader.draft.heading(level, reader.runsOf(children));
+  },
+  list({items}, reader) {
+    for (const {label, blocks} of items) {
+      reader.listItem(label, labelLevel(label, reader.labelStyles), () =>
+        reader.blocks(blocks),
+      );
+    }
+  },
+  quote({blocks}, reader) {
+    const {quoted} = reader.draft;
+    reader.draft.quoted = true;
+    reader.blocks(blocks);
+    reader.draft.quoted = quoted;
+  },
+  table({align, header, rows}, reader) {
+    const cellsOf = (row) => row.map((cell) => reader.runsOf(cell));
+    reader.draft.add({
+      type: 'table',
+      align,
+      header: cellsOf(header),
+      rows: rows.map(cellsOf),
+    });
+  },
+  codeBlock: ({language, text}, {draft, page}) =>
+    draft.add({
+      type: 'codeBlock',
+      language: page.raw(language),
+      text: page.raw(text),
+    }),
+  mathBlock: ({latex}, {draft, page}) => draft.formula(page.raw(latex)),
+  rule: (node, {draft}) => draft.add({type: 'rule'}),
+};
+
+/** Walks parsed Markdown into the job's draft. Islands write through it too. */
+class Reader {
+  /** The kinds of label that are open in a list that has lost its indents. */
+  labelStyles = [];
+
+  constructor(source, job, nesting) {
+    checkNesting(nesting);
+    this.job = job;
+    this.draft = job.draft;
+    this.page = new Page(source, job);
+    this.nesting = nesting;
+  }
+
+  blocks(nodes) {
+    nodes.forEach((node) => BLOCKS[node.type](node, this));
+  }
+
+  inlines(nodes) {
+    nodes.forEach((node) => INLINES[node.type](node, this));
+  }
+
+  runsOf(nodes) {
+    return this.draft.capture(() => this.inlines(nodes));
+  }
+
+  styled(flag, write) {
+    const {style} = this.draft;
+    this.draft.style |= flag;
+    write();
+    this.draft.style = style;
+  }
+
+  listItem(label, steps, write) {
+    const {draft, labelStyles} = this;
+    draft.endItem();
+    draft.depth += steps;
+    this.labelStyles = [];
+    draft.item(label);
+    write();
+    draft.endItem();
+    this.labelStyles = labelStyles;
+    draft.depth -= steps;
+  }
+
+  image(address, description) {
+    const name = address.startsWith('data:') ? '' : address;
+    const caption = FILE_NAME.test(description)
+      ? []
+      : this.draft.capture(() => this.inlineMarkdown(description));
+    this.draft.figure({name, caption, source: `![](${name})`});
+  }
+
+  tex(source, hasComments = false) {
+    finish(readTex(source, this.job, {hasComments}));
+  }
+
+  markdown(source) {
+    this.job.spend(source.length);
+    finish(readMarkdown(source, this.job, this.nesting + 1));
+  }
+
+  inlineMarkdown(source) {
+    this.job.spend(source.length);
+    const inner = new Reader(source, this.job, this.nesting + 1);
+    for (const {text} of inner.page.maskedParts(source.length))
+      inner.inlines(parseInlines(text));
+  }
+}
+
+export function* readMarkdown(source, job, nesting = 0) {
+  const [frontMatter = '', fields = ''] = FRONT_MATTER.exec(source) ?? [];
+  const body = source.slice(frontMatter.length).replace(/^[ \t]+$/gm, '');
+  const reader = new Reader(body, job, nesting);
+  const title = /^title: *(["']?)(.+)\1$/m.exec(fields)?.[2];
+  if (title) {
+    job.frontMatter.title = job.draft.capture(() =>
+      reader.inlineMarkdown(title),
+    );
+    job.draft.heading(1, job.frontMatter.title);
+  }
+  for (const {text, end} of reader.page.maskedParts(PART_SIZE)) {
+    reader.blocks(parseMarkdown(withLineBreaks(text, reader.page)));
+    yield end / body.length;
+  }
+}

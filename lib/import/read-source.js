@@ -1,0 +1,77 @@
+import {LIMITS} from '../document';
+import {finish, message} from '../work';
+import {isBareFormula} from './bare-maths';
+import {isTex} from './dialect';
+import {blocksOf, isLoneSymbol, plainTextOf} from './draft';
+import {Job} from './job';
+import {checkBlockCount, checkSize} from './limits';
+import {readMarkdown} from './markdown';
+import {normalise} from './normalise';
+import {readTex} from './tex';
+
+const SHORT_SOURCE = 1000;
+const READING_SHARE = 0.4;
+
+function* readDraft(source, job) {
+  if (isBareFormula(source)) {
+    job.draft.formula(source);
+    return;
+  }
+  const steps = isTex(source)
+    ? readTex(source, job)
+    : readMarkdown(source, job);
+  for (const progress of steps) yield progress * READING_SHARE;
+  job.draft.endItem();
+  job.writeFootnotes();
+}
+
+const isLiftable = (run) => run.type === 'math' && !isLoneSymbol(run.text);
+
+const wantsLifting = (source, pieces) =>
+  source.length <= SHORT_SOURCE &&
+  pieces.every((piece) => piece.type !== 'formula') &&
+  pieces.some((piece) => (piece.runs ?? piece.rows?.flat(2))?.some(isLiftable));
+
+function titleOf({frontMatter, draft, references}) {
+  const runs = frontMatter.title?.length
+    ? frontMatter.title
+    : draft.pieces.find((piece) => piece.type === 'heading')?.runs;
+  const words = references
+    .resolve(plainTextOf(runs ?? []))
+    .replace(/\s+/g, ' ');
+  return words.slice(0, LIMITS.title).trim() || null;
+}
+
+function notesOf(job, blocks) {
+  const {notes} = job;
+  const count = blocks.filter((block) => block.kind === 'figure').length;
+  if (count > 0) notes.push(message('importing.figures', {count}));
+  if (blocks.length === 0) notes.push(message('importing.nothingToShow'));
+  else if (job.formulas.size === 0) notes.push(message('importing.noFormulas'));
+  return notes;
+}
+
+/** As `readSource`, yielding its progress. */
+export function* readSourceInSteps(text, options = {}) {
+  checkSize(text.length);
+  const source = normalise(text).trim();
+  const job = new Job(source);
+  yield* readDraft(source, job);
+
+  const {pieces} = job.draft;
+  const liftInline = options.liftInline ?? wantsLifting(source, pieces);
+  const blocks = [];
+  for (let at = 0; at < pieces.length; at++) {
+    blocksOf(pieces[at], job, liftInline).forEach((block) =>
+      blocks.push(block),
+    );
+    checkBlockCount(blocks.length);
+    yield READING_SHARE + ((1 - READING_SHARE) * (at + 1)) / pieces.length;
+  }
+  const notes = source ? notesOf(job, blocks) : [];
+  return {title: titleOf(job), blocks, notes, liftInline};
+}
+
+/** Reads LaTeX, Markdown, a chat reply or bare formulas: see docs/import.md. */
+export const readSource = (text, options) =>
+  finish(readSourceInSteps(text, options));

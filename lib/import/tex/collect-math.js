@@ -1,0 +1,171 @@
+// Gathers one formula's source, with the file's macros expanded and its
+// comments, labels and references taken out, so that it stands alone.
+import {applyMacro, expand} from './expansion';
+import {byCommand, each} from '../rows';
+import {isBlankLine} from './scanner';
+
+const PLAIN_MATH = /[^\\{}$%\n]+/y;
+
+function write(formula, text) {
+  const isGlued = formula.endsInCommand && /^[a-zA-Z]/.test(text);
+  formula.latex += isGlued ? ` ${text}` : text;
+  formula.endsInCommand = false;
+}
+
+/** Gives the row that has just ended its number, and its labels with it. */
+function endRow(formula, {job}) {
+  const {row} = formula;
+  const isEmpty = !formula.latex.slice(row.start).trim();
+  const counts = formula.numbering && !row.tag && !row.isUnnumbered && !isEmpty;
+  const number = counts ? job.counters.step('equation') : row.tag;
+  if (counts) formula.numbers.push(number);
+  if (number) row.keys.forEach((key) => job.references.define(key, number));
+  formula.row = {keys: number ? [] : row.keys, start: formula.latex.length + 2};
+}
+
+function openText(formula, reader, name) {
+  formula.textDepth = Math.min(formula.textDepth, formula.depth + 1);
+  return name;
+}
+
+const mention = ({scanner, job}) => {
+  const key = scanner.name();
+  return job.references.mention(key, key.replace(/[\\_^#$%&{}]/g, '-'));
+};
+
+const dropping =
+  (signature) =>
+  (formula, {scanner}) =>
+    scanner.skip(signature);
+
+// Each row gives the text to keep, if any.
+const IN_MATH = byCommand({
+  ...each(
+    'text textrm textbf textit textsf texttt textnormal emph mbox hbox fbox intertext shortintertext',
+    openText,
+  ),
+  ...each(
+    'xspace qedhere pause noindent centering displaybreak hfill',
+    dropping(''),
+  ),
+  ...each('index vspace', dropping('*{')),
+  ...each('ensuremath alert only uncover onslide visible', dropping('<')),
+  ...each(
+    'ref autoref cref Cref',
+    (formula, reader) => `\\text{${mention(reader)}}`,
+  ),
+  eqref: (formula, reader) => `\\text{(${mention(reader)})}`,
+  ...each('nonumber notag', (formula) => {
+    formula.row.isUnnumbered = true;
+  }),
+  label(formula, {scanner}) {
+    formula.row.keys.push(scanner.name());
+  },
+  tag(formula, {scanner}, name) {
+    formula.row.tag =
+      /^\*? ?\{\$?([^{}$]*)/.exec(scanner.ahead(40))?.[1] ?? '*';
+    return openText(formula, null, name);
+  },
+  '\\': (formula, reader, name) => {
+    const isOutermost = formula.environments === 0 && formula.depth === 0;
+    if (isOutermost && formula.numbering !== 'whole') endRow(formula, reader);
+    return name;
+  },
+  begin(formula, {scanner, job}) {
+    const name = scanner.name();
+    const own = job.environments.get(name);
+    if (own) return applyMacro(scanner, name, own);
+    formula.environments++;
+    return `\\begin{${name}}`;
+  },
+  end(formula, {scanner, job, scopes}) {
+    const name = scanner.name();
+    const own = job.environments.get(name);
+    if (own) return scanner.insert(own.ending, name);
+    if (
+      formula.environments > 0 &&
+      name !== formula.environment &&
+      !name.endsWith('@')
+    ) {
+      formula.environments--;
+    } else if (
+      name === formula.environment ||
+      scopes.some((scope) => scope.name === name)
+    ) {
+      formula.isClosed = name === formula.environment;
+      formula.hasEnded = true;
+      return scanner.insert(`\\end{${name}}`, name);
+    }
+    return name.endsWith('@') ? '' : `\\end{${name}}`;
+  },
+});
+
+function readCommand(formula, reader, written) {
+  const name = expand(reader, written);
+  if (!name) return;
+  const row = IN_MATH.get(name);
+  const text = row ? row(formula, reader, name) : name;
+  if (!text) return;
+  write(formula, text);
+  formula.endsInCommand = text === name && name[1] >= 'A';
+}
+
+function readToken(formula, reader, token) {
+  const {text} = token;
+  if (
+    text === formula.closer &&
+    (text !== '$' || formula.depth < formula.textDepth)
+  ) {
+    formula.isClosed = true;
+    formula.hasEnded = true;
+  } else if (token.type === 'command') {
+    readCommand(formula, reader, text);
+  } else if (token.type === 'comment') {
+    reader.scanner.endComment();
+  } else if (formula.endsAtBlankLine && isBlankLine(token)) {
+    reader.scanner.at = token.start;
+    formula.hasEnded = true;
+  } else {
+    if (text === '{') formula.depth++;
+    else if (text === '}' && --formula.depth < formula.textDepth)
+      formula.textDepth = Infinity;
+    write(formula, text);
+  }
+}
+
+/**
+ * Reads up to `closer`, or the \end of `environment`. `numbering` is 'whole' or
+ * 'rows' for a numbered one. Gives `{latex, numbers, isClosed}`.
+ */
+export function collectMath(
+  reader,
+  {closer, environment, numbering, endsAtBlankLine},
+) {
+  const {scanner} = reader;
+  const formula = {
+    closer,
+    environment,
+    numbering,
+    endsAtBlankLine,
+    latex: '',
+    numbers: [],
+    row: {keys: [], start: 0},
+    depth: 0,
+    textDepth: Infinity,
+    environments: 0,
+    endsInCommand: false,
+    isClosed: false,
+    hasEnded: false,
+  };
+  reader.inMath = true;
+  while (!formula.hasEnded) {
+    const plain = scanner.take(PLAIN_MATH);
+    if (plain) write(formula, plain);
+    const token = scanner.next();
+    if (!token) break;
+    readToken(formula, reader, token);
+  }
+  reader.inMath = false;
+  if (numbering || formula.row.tag) endRow(formula, reader);
+  return formula;
+}

@@ -1,0 +1,181 @@
+import {each, rowsFrom} from '../../rows';
+import {ANSWER_BLANK} from './styles';
+
+// prettier-ignore
+const POINTS = {
+  pt: 1, bp: 1, px: 1, mm: 2.85, cm: 28.45, in: 72.27, em: 10, ex: 4.3, pc: 12,
+  '\\baselineskip': 14, '\\textwidth': 400, '\\linewidth': 400, '\\columnwidth': 400,
+  '\\textheight': 600, '\\fill': 96, '\\stretch': 96,
+};
+const LENGTH = /(-?\d*[.,]?\d*) ?(?:true)?(\\?[a-z]+)/;
+const BARE_LENGTH =
+  / *=? *-?(?:[\d.]+ ?(?:true)?(?:pt|bp|mm|cm|in|em|ex|pc|fill?|\\[a-z]+)?|\\[a-z]+(?:skip|width|amount))(?: (?:plus|minus) ?[\d.]+ ?[a-z]+)*/y;
+// Less than this is typography; more is room for an answer.
+const SMALLEST_GAP = 24;
+export const ANSWER_ROOM = POINTS['\\fill'];
+
+export function pointsOf(length) {
+  const [, amount, unit] = LENGTH.exec(length?.slice(0, 40) ?? '') ?? [];
+  return Number(amount?.replace(',', '.') || 1) * POINTS[unit] || 0;
+}
+
+export function leaveRoom({draft}, length) {
+  const points = pointsOf(length);
+  if (points >= SMALLEST_GAP) draft.gap(points);
+}
+
+// Commands that show nothing, by their arguments.
+const SILENT = {
+  ...each(
+    `noindent indent centering raggedright raggedleft tiny scriptsize footnotesize small
+    normalsize large Large LARGE huge Huge sf sc sffamily scshape rmfamily selectfont boldmath
+    unboldmath nobreak goodbreak allowbreak leavevmode strut null sloppy fussy frenchspacing
+    makeatletter makeatother tableofcontents listoffigures listoftables appendix frontmatter
+    mainmatter backmatter makeindex printindex onehalfspacing doublespacing singlespacing
+    raggedbottom raggedcolumns onecolumn FloatBarrier phantomsection tightlist thepage today
+    arraybackslash endhead endfirsthead endfoot endlastfoot hline hdashline qedhere bye endinput
+    nopagenumbers textwidth linewidth columnwidth fill hss vss vline`,
+    '',
+  ),
+  ...each(
+    'pause nopagebreak nolinebreak allowdisplaybreaks printbibliography toprule midrule bottomrule addlinespace',
+    '[',
+  ),
+  ...each(
+    `pagestyle thispagestyle pagenumbering geometry newgeometry hypersetup graphicspath
+    usetikzlibrary usepgfplotslibrary tcbuselibrary tikzset pgfplotsset psset lstset sisetup tcbset
+    linespread setstretch theoremstyle bibliographystyle selectlanguage hyphenation nocite
+    everymath everydisplay noalign cline hhline extracolsep newlength newboolean newtoggle
+    newbool urlstyle vphantom enlargethispage needspace AtBeginDocument AtEndDocument
+    addbibresource defaultfontfeatures titlegraphic logo`,
+    '{',
+  ),
+  ...each(
+    `color pagecolor rowcolor cellcolor arrayrulecolor index todo fancyhf fancyhead fancyfoot lhead
+    chead rhead lfoot cfoot rfoot setlist captionsetup usetheme usecolortheme usefonttheme
+    useinnertheme useoutertheme AtBeginSection setmainlanguage setotherlanguages`,
+    '[{',
+  ),
+  ...each(
+    'setmainfont setsansfont setmonofont setmathfont setCJKmainfont',
+    '[{[',
+  ),
+  ...each(
+    `setlength addtolength settowidth fontsize markboth extramarks newunicodechar fancypagestyle
+    DeclareUnicodeCharacter PassOptionsToPackage setbeamercolor setbeamerfont newfontfamily`,
+    '{{',
+  ),
+  ...each('definecolor addcontentsline newlist crefname', '{{{'),
+  newcolumntype: '{[{',
+  newtheoremstyle: '{{{{{{{{{',
+  titleformat: '{[{{{{[',
+  titlespacing: '*{{{{',
+  cmidrule: '[({',
+  onslide: '<',
+};
+
+// Environments that only arrange what they hold, by their arguments.
+const WRAPPERS = {
+  ...each(
+    `center flushleft flushright raggedright titlepage landscape samepage sloppypar subequations
+    tiny scriptsize footnotesize small normalsize large Large LARGE huge Huge singlespace
+    doublespace onehalfspace framed shaded fleqn appendices widetext frontmatter coverpages`,
+    '',
+  ),
+  ...each('columns mdframed tcolorbox', '['),
+  ...each('spacing otherlanguage adjustbox', '{'),
+  ...each('column subfigure subtable varwidth', '[{'),
+  ...each('adjustwidth CJK', '{{'),
+  ...each('onlyenv overprint', '<['),
+  minipage: '[[[{',
+  multicols: '{',
+};
+
+function lineBreak(reader) {
+  const {scanner, draft, context} = reader;
+  scanner.take(/\*/y);
+  const length = scanner.take(/ ?\[ *-?[\d.\\][^\]\n]{0,24}[a-z] *\]/y);
+  if (context.table) {
+    context.table.endCell();
+    context.table.endRow();
+  } else {
+    draft.lineBreak();
+    leaveRoom(reader, length);
+  }
+}
+
+function rule({draft}, isWide) {
+  const standsAlone = draft.runs.every((run) => !run.text.trim());
+  if (isWide && standsAlone && !draft.isInline) draft.add({type: 'rule'});
+  else draft.text(ANSWER_BLANK);
+}
+
+export const commands = {
+  ...rowsFrom(
+    SILENT,
+    (signature) =>
+      ({scanner}) =>
+        scanner.skip(signature),
+  ),
+  ...each(
+    'par smallskip medskip bigskip smallbreak medbreak bigbreak newpage clearpage cleardoublepage columnbreak eject',
+    ({draft}) => draft.blankLine(),
+  ),
+  ...each('\\ tabularnewline cr', lineBreak),
+  ...each('newline linebreak break pagebreak', ({scanner, draft}) => {
+    scanner.take(/\[\d\]/y);
+    draft.lineBreak();
+  }),
+  ...each('hspace phantom hphantom', ({scanner, draft}) => {
+    scanner.skip('*{');
+    draft.text(' ');
+  }),
+  ...each(
+    `hskip kern raise lower parindent parskip itemsep baselineskip tabcolsep arraycolsep topmargin
+    oddsidemargin evensidemargin textheight hsize vsize hoffset voffset hangindent leftskip
+    unitlength magnification penalty`,
+    ({scanner, draft}) => {
+      scanner.take(BARE_LENGTH);
+      draft.text(' ');
+    },
+  ),
+  ...each('centerline leftline rightline', (reader) => {
+    reader.draft.endParagraph();
+    reader.read(reader.scanner.argument());
+    reader.draft.endParagraph();
+  }),
+  vspace(reader) {
+    reader.scanner.accept('*');
+    leaveRoom(reader, reader.scanner.name());
+  },
+  vskip: (reader) => leaveRoom(reader, reader.scanner.take(BARE_LENGTH)),
+  vfill: ({draft, context}) => draft.gap(context.list ? ANSWER_ROOM : 0),
+  hrule({scanner, draft}) {
+    scanner.take(/(?: *(?:height|width|depth) ?[\d.]* ?\\?[a-z]+)+/y);
+    if (!draft.isInline) draft.add({type: 'rule'});
+  },
+  ...each('hrulefill dotfill', (reader) => rule(reader, true)),
+  rule(reader) {
+    const {scanner} = reader;
+    scanner.skip('[');
+    const [width] = [scanner.name(), scanner.name()].map(pointsOf);
+    if (width > 0) rule(reader, width > POINTS['\\textwidth'] / 3);
+  },
+};
+
+export function startBlock(reader) {
+  reader.draft.blankLine();
+  reader.within({table: null});
+  reader.atClose(() => reader.draft.endParagraph());
+}
+
+export const environments = {
+  ...rowsFrom(WRAPPERS, (signature) => (reader) => {
+    reader.scanner.skip(signature);
+    startBlock(reader);
+  }),
+  ...each('quote quotation verse displayquote', (reader) => {
+    startBlock(reader);
+    reader.draft.quoted = true;
+  }),
+};

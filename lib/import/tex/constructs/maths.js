@@ -1,0 +1,150 @@
+import {closingBrace} from '../../../latex';
+import {message} from '../../../work';
+import {findBareMaths} from '../../bare-maths';
+import {collectMath} from '../collect-math';
+import {each, rowsFrom} from '../../rows';
+
+const LONGEST_DISPLAY = 20000;
+const BARE_REACH = {before: 60, after: 400};
+
+const INNER = {keepsName: true};
+
+const MATH_ENVIRONMENTS = {
+  ...each('equation dmath', {numbering: 'whole'}),
+  displaymath: {},
+  empheq: {signature: '[{'},
+  multline: {numbering: 'whole', keepsName: true},
+  ...each('align alignat flalign gather eqnarray', {
+    numbering: 'rows',
+    keepsName: true,
+  }),
+  ...each('IEEEeqnarray xalignat', {numbering: 'rows', signature: '[{'}),
+  ...each(
+    `aligned alignedat gathered split multlined array subarray cases dcases rcases
+    matrix pmatrix bmatrix Bmatrix vmatrix Vmatrix smallmatrix CD`,
+    INNER,
+  ),
+};
+
+export const isMathEnvironment = (name) =>
+  Object.hasOwn(MATH_ENVIRONMENTS, name.replace(/[* ]/g, ''));
+
+/** One that is part of a formula, such as a matrix. */
+export const isInnerMathEnvironment = (name) =>
+  MATH_ENVIRONMENTS[name] === INNER;
+
+function numberOf({numbers}) {
+  if (numbers.length === 0) return null;
+  return numbers.length === 1
+    ? `(${numbers[0]})`
+    : `(${numbers[0]}–${numbers.at(-1)})`;
+}
+
+function addDisplay({draft}, formula, latex = formula.latex) {
+  const repair = formula.isClosed ? null : message('importing.closedFormula');
+  if (formula.latex.trim())
+    draft.formula(latex, {number: numberOf(formula), repair});
+}
+
+/** A blank line ends a formula only if its own end isn't coming. */
+function lacksEnd({scanner}, opening, closing) {
+  const rest = scanner.ahead(LONGEST_DISPLAY);
+  const end = rest.indexOf(closing);
+  return end < 0 || rest.slice(0, end).includes(`\n${opening}`);
+}
+
+function readEnvironment({numbering, keepsName, signature = ''}) {
+  return (reader, name) => {
+    const [opening, closing] = [`\\begin{${name}}`, `\\end{${name}}`];
+    reader.scanner.skip(signature);
+    const formula = collectMath(reader, {
+      environment: name,
+      numbering: name.endsWith('*') ? undefined : numbering,
+      endsAtBlankLine: lacksEnd(reader, opening, closing),
+    });
+    addDisplay(
+      reader,
+      formula,
+      keepsName ? opening + formula.latex + closing : formula.latex,
+    );
+  };
+}
+
+export function readDollar(reader) {
+  const {scanner, draft} = reader;
+  const isDisplay = scanner.peek() === '$';
+  if (isDisplay) scanner.at++;
+  const formula = collectMath(reader, {closer: '$', endsAtBlankLine: true});
+  if (isDisplay) {
+    scanner.take(/\$/y);
+    addDisplay(reader, formula);
+  } else if (formula.isClosed) {
+    draft.math(formula.latex);
+  } else {
+    draft.text('$');
+    scanner.insert(formula.latex, '$');
+  }
+}
+
+/** Maths that lacks its dollars, from the command or script mark just read. */
+export function readBareMaths(reader, mark) {
+  const {scanner, draft} = reader;
+  const last = draft.runs.at(-1);
+  const before =
+    last?.type === 'text' ? last.text.slice(-BARE_REACH.before) : '';
+  const [after] = scanner.ahead(BARE_REACH.after).split(/[\n$&%]|\\[\\[(]/, 1);
+  const line = before + mark + withinGroup(after);
+  const range = findBareMaths(line).find(
+    ({start, end}) => start <= before.length && end > before.length,
+  );
+  if (!range) {
+    if (mark.length === 1) draft.text(mark);
+    else draft.math(mark);
+    return;
+  }
+  const written = before.slice(range.start);
+  if (written) last.text = last.text.slice(0, -written.length);
+  scanner.at += Math.max(0, range.end - before.length - mark.length);
+  reader.read(`\\(${line.slice(range.start, range.end)} \\)`);
+}
+
+function withinGroup(text) {
+  const end = closingBrace(`{${text}`, 0);
+  return end < 0 ? text : text.slice(0, end - 1);
+}
+
+/** siunitx and mhchem commands, which are maths wherever they stand. */
+const quantity = (count) => (reader, name) => {
+  reader.scanner.skip('[');
+  const values = Array.from(
+    {length: count},
+    () => `{${reader.scanner.argument()}}`,
+  );
+  reader.read(`\\(${name}${values.join('')}\\)`);
+};
+
+export const commands = {
+  '(': (reader) =>
+    reader.draft.math(
+      collectMath(reader, {closer: '\\)', endsAtBlankLine: true}).latex,
+    ),
+  '[': (reader) =>
+    addDisplay(
+      reader,
+      collectMath(reader, {
+        closer: '\\]',
+        endsAtBlankLine: lacksEnd(reader, '\\[', '\\]'),
+      }),
+    ),
+  ...each(') ]', () => {}),
+  ensuremath: (reader) => reader.read(`\\(${reader.scanner.argument()}\\)`),
+  ...each('si unit num ang ce', quantity(1)),
+  ...each('SI qty qtyproduct numrange', quantity(2)),
+  ...each('SIrange qtyrange', quantity(3)),
+};
+
+export const environments = {
+  ...rowsFrom(MATH_ENVIRONMENTS, readEnvironment),
+  math: (reader) =>
+    reader.draft.math(collectMath(reader, {environment: 'math'}).latex),
+};

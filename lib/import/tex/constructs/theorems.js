@@ -1,0 +1,83 @@
+import {STYLE, textRun, withStyle} from '../../draft';
+import {each} from '../../rows';
+import {startBlock} from './layout';
+
+const SETTING =
+  /^\s*(?:-?[\d.]* ?(?:pt|mm|cm|in|em|ex|\\[a-z]*(?:width|height))|[htbpH!]+|[a-z][a-z /-]+=[^]*)\s*$/;
+
+/** Whether an argument is a length or a list of options, and so not words. */
+export const isSetting = (argument) =>
+  argument !== 'in' && SETTING.test(argument);
+
+const capitalised = (name) =>
+  name.charAt(0).toUpperCase() + name.slice(1).replace('*', '');
+
+/** The arguments that touch \begin{…}, bar settings. */
+function readRemarks(reader) {
+  const {scanner} = reader;
+  const remarks = [scanner.option()];
+  while (scanner.peek() === '{' && /[}\]]/.test(scanner.source[scanner.at - 1]))
+    remarks.push(scanner.argument());
+  return remarks.filter((remark) => remark?.trim() && !isSetting(remark));
+}
+
+/** Starts a labelled block: "Theorem 2 (Rolle)." */
+export function readTheorem(
+  reader,
+  {name, title = capitalised(name), counter},
+) {
+  const {job, draft} = reader;
+  startBlock(reader);
+  if (counter) job.currentNumber = job.counters.step(counter);
+  const remarks = readRemarks(reader).map((remark) =>
+    /^[\d(][\w.()]*$/.test(remark) ? remark : `(${remark})`,
+  );
+  const words = [title, counter && job.currentNumber, ...remarks]
+    .filter(Boolean)
+    .join('{} ');
+  const runs = reader.runsOf(words);
+  const stop = /[.:!?]$/.test(runs.at(-1)?.text ?? '.') ? [] : [textRun('.')];
+  draft.lead(withStyle([...runs, ...stop], STYLE.strong));
+}
+
+export const commands = {
+  newtheorem({scanner, job}) {
+    const isNumbered = !scanner.accept('*');
+    const [name, shared, title, parent] = [
+      scanner.name(),
+      scanner.option(),
+      scanner.name(),
+      scanner.option(),
+    ];
+    if (parent) job.counters.numberWithin(name, parent);
+    job.theorems.set(name, {
+      title,
+      counter: isNumbered ? (shared ?? name) : null,
+    });
+  },
+  declaretheorem({scanner, job}) {
+    const [before, name, after] = [
+      scanner.option(),
+      scanner.name(),
+      scanner.option(),
+    ];
+    const title = /(?:name|title) ?= ?([^,]+)/.exec(before ?? after)?.[1];
+    job.theorems.set(name, {name, title, counter: name});
+  },
+  ...each('qed qedsymbol', ({draft}) => draft.text(' □')),
+};
+
+export const environments = {
+  ...each('abstract solution', (reader, name) => readTheorem(reader, {name})),
+  proof: (reader) =>
+    readTheorem(reader, {
+      title:
+        reader.scanner.option() ??
+        reader.job.macros.get('\\proofname')?.body ??
+        'Proof',
+    }),
+  ...each('block alertblock exampleblock', (reader) => {
+    reader.scanner.skip('<');
+    readTheorem(reader, {title: reader.scanner.name()});
+  }),
+};

@@ -1,0 +1,156 @@
+import {isKnownCommand} from '../../latex';
+import {finish} from '../../work';
+import {checkNesting} from '../limits';
+import {COMMANDS} from './constructs';
+import {readBareMaths, readDollar} from './constructs/maths';
+import {withLigatures, readShorthand} from './constructs/symbols';
+import {readUnknownCommand} from './constructs/unknown';
+import {expand} from './expansion';
+import {isBlankLine, Scanner} from './scanner';
+
+const TOKENS_PER_STEP = 500;
+
+const SPECIALS = {
+  '{': (reader) => reader.open('{'),
+  '}': (reader) => reader.closeGroup(),
+  $: readDollar,
+  '~': ({draft}) => draft.text(' '),
+  '&': ({context, draft}) =>
+    context.table ? context.table.endCell() : draft.text('&'),
+  '^': readBareMaths,
+  _: readBareMaths,
+};
+
+function readCommand(reader, token) {
+  const name = expand(reader, token.text);
+  if (!name) return;
+  const row = COMMANDS.get(name);
+  if (row) row(reader, name);
+  else if (isKnownCommand(name)) readBareMaths(reader, name);
+  else readUnknownCommand(reader, name);
+}
+
+function readComment({scanner, draft, context}, {text, start}) {
+  const isPercentage =
+    /^% ?[a-z,.)]/.test(text) && /\d/.test(scanner.source[start - 1]);
+  if (isPercentage && !context.isPreamble) {
+    draft.text('%');
+    scanner.at = start + 1;
+  } else {
+    scanner.endComment();
+  }
+}
+
+const TOKEN_READERS = {
+  command: readCommand,
+  comment: readComment,
+  space: ({draft}, token) =>
+    token.text.length > 1 && isBlankLine(token)
+      ? draft.blankLine()
+      : draft.text(' '),
+  special: (reader, {text}) =>
+    SPECIALS[text] ? SPECIALS[text](reader, text) : reader.draft.text(text),
+  text(reader, {text}) {
+    const words = text + reader.scanner.take(/(?: +[^\s\\{}$&^_~%]+)*/y);
+    reader.draft.text(
+      withLigatures(readShorthand(words, reader.job), reader.draft.style),
+    );
+  },
+};
+
+/**
+ * Reads TeX's prose into the job's draft. It keeps a stack of the open groups
+ * and environments; what each command does is a row in constructs/.
+ */
+class Reader {
+  scopes = [];
+
+  inMath = false;
+
+  constructor(source, job, {hasComments = true, context = {}, nesting = 0}) {
+    checkNesting(nesting);
+    this.job = job;
+    this.draft = job.draft;
+    this.scanner = new Scanner(source, job.spend, hasComments);
+    /** The innermost list, table and float. */
+    this.context = context;
+    this.nesting = nesting;
+  }
+
+  /** Opens a group ('{') or an environment. Styles and context end with it. */
+  open(name) {
+    const {style, href, quoted} = this.draft;
+    const depth = this.scopes.push({
+      name,
+      style,
+      href,
+      quoted,
+      context: this.context,
+      endings: [],
+    });
+    checkNesting(this.nesting + depth);
+  }
+
+  /** Opens the next argument as a group, to be read in its turn. */
+  openArgument() {
+    const {scanner} = this;
+    if (!scanner.accept('{')) scanner.insert(`${scanner.argument()}}`, '{');
+    this.open('{');
+  }
+
+  /** Runs `ending` when the innermost scope closes. */
+  atClose(ending) {
+    this.scopes.at(-1).endings.unshift(ending);
+  }
+
+  within(context) {
+    this.context = {...this.context, ...context};
+  }
+
+  closeTo(depth) {
+    while (this.scopes.length > depth) {
+      const {style, href, quoted, context, endings} = this.scopes.pop();
+      endings.forEach((ending) => ending());
+      Object.assign(this.draft, {style, href, quoted});
+      this.context = context;
+    }
+  }
+
+  closeGroup() {
+    if (this.scopes.at(-1)?.name === '{') this.closeTo(this.scopes.length - 1);
+  }
+
+  close(name) {
+    const depth = this.scopes.findLastIndex((scope) => scope.name === name);
+    if (depth >= 0) this.closeTo(depth);
+  }
+
+  /** Reads a piece of source at once, such as an argument that was set aside. */
+  read(source) {
+    const {job, scanner, context, nesting, scopes} = this;
+    job.spend(source.length);
+    finish(
+      readTex(source, job, {
+        hasComments: scanner.hasComments,
+        context: {...context, table: null},
+        nesting: nesting + scopes.length + 1,
+      }),
+    );
+  }
+
+  runsOf(source) {
+    return this.draft.capture(() => this.read(source));
+  }
+}
+
+export function* readTex(source, job, options = {}) {
+  const reader = new Reader(source, job, options);
+  const {scanner} = reader;
+  reader.open('source');
+  let count = 0;
+  for (let token = scanner.next(); token; token = scanner.next()) {
+    TOKEN_READERS[token.type](reader, token);
+    if (++count % TOKENS_PER_STEP === 0) yield scanner.progress;
+  }
+  reader.closeTo(0);
+}
