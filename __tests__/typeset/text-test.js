@@ -28,6 +28,7 @@ test.each([
   ['`a`', 'Mono-Regular'],
   ['$a$', 'Math-Italic'],
   ['*ж*', 'Serif-Italic'],
+  ['⁴', 'Serif-Regular'],
   ['≤', 'Main-Regular'],
 ])('%s is set in %s', (markdown, font) => {
   expect(typesetText(markdown).marks[0].font).toBe(font);

@@ -4,7 +4,8 @@ const path = require('node:path');
 const fontkit = require('fontkit');
 // eslint-disable-next-line import-x/extensions -- KaTeX's exports map adds no ending.
 const {default: katexMetrics} = require('katex/src/fontMetricsData.js');
-const {packFont, kerningPairs} = require('./pack');
+const {glyphsOf, kerningPairs, packGlyphs} = require('./pack');
+const {scriptGlyphs} = require('./script-glyphs');
 
 const OUTPUT = path.join(__dirname, '../../lib/typeset/generated');
 
@@ -38,7 +39,9 @@ function mathsFonts() {
     .filter((file) => file.endsWith('.ttf'))
     .map((file) => [
       path.basename(file, '.ttf').replace('KaTeX_', ''),
-      packFont(fontkit.openSync(path.join(folder, file)), MATHS_RANGES),
+      packGlyphs(
+        glyphsOf(fontkit.openSync(path.join(folder, file)), MATHS_RANGES),
+      ),
     ]);
 }
 
@@ -46,10 +49,12 @@ function proseFonts() {
   const folder = folderIn('computer-modern', 'fonts');
   return Object.entries(PROSE_FILES).map(([name, file]) => {
     const font = fontkit.openSync(path.join(folder, file));
+    const own = glyphsOf(font, PROSE_RANGES);
+    const glyphs = new Map([...own, ...scriptGlyphs(own)]);
     return [
       name,
       {
-        ...packFont(font, PROSE_RANGES, PROSE_WEIGHT),
+        ...packGlyphs(glyphs, PROSE_WEIGHT),
         kerning: kerningPairs(font),
       },
     ];

@@ -60,22 +60,27 @@ function packMetrics({advanceWidth, path}, weight) {
   return encode([advanceWidth, ...box].map(Math.round));
 }
 
-function packFont(font, ranges, weight = 0) {
-  const codePoints = font.characterSet.filter(
-    (code) =>
-      font.hasGlyphForCodePoint(code) &&
-      ranges.some(([first, last]) => code >= first && code <= last),
+/** The font's glyphs within these ranges of code points, by character. */
+const glyphsOf = (font, ranges) =>
+  new Map(
+    font.characterSet
+      .filter(
+        (code) =>
+          font.hasGlyphForCodePoint(code) &&
+          ranges.some(([first, last]) => code >= first && code <= last),
+      )
+      .map((code) => [
+        String.fromCodePoint(code),
+        font.glyphForCodePoint(code),
+      ]),
   );
-  return {
-    chars: String.fromCodePoint(...codePoints),
-    glyphs: codePoints
-      .map((code) => font.glyphForCodePoint(code))
-      .map(
-        (glyph) =>
-          `${packMetrics(glyph, weight)} ${packOutline(glyph, weight)}`,
-      ),
-  };
-}
+
+const packGlyphs = (glyphs, weight = 0) => ({
+  chars: [...glyphs.keys()].join(''),
+  glyphs: [...glyphs.values()].map(
+    (glyph) => `${packMetrics(glyph, weight)} ${packOutline(glyph, weight)}`,
+  ),
+});
 
 /** As `{A: {V: -111}}`. */
 function kerningPairs(font) {
@@ -92,4 +97,4 @@ function kerningPairs(font) {
   return Object.fromEntries(KERNED.map((first) => [first, pairsAfter(first)]));
 }
 
-module.exports = {packFont, kerningPairs};
+module.exports = {glyphsOf, kerningPairs, packGlyphs};
