@@ -31,6 +31,7 @@ test.each([
   [raw`\pdv{f}{x}{y}`, raw`\frac{\partial^{2}f}{\partial x\partial y}`],
   [raw`\qty(a+(b))`, raw`\left(a+(b)\right)`],
   [raw`\mqty[1&2]`, raw`\begin{bmatrix}1&2\end{bmatrix}`],
+  [raw`\qtyproduct{2 x 3}{m}`, raw`2\,\mathrm{m}\times 3\,\mathrm{m}`],
   [raw`\qty{240}{dm^2}`, raw`240\,\mathrm{dm^2}`],
   [raw`\SI{9,8}{\metre\per\second\squared}`, raw`9{,}8\,\mathrm{m\,s^{-2}}`],
   [raw`\SI{4.7}{\micro\farad}`, raw`4.7\,\mathrm{\mu F}`],

@@ -30,6 +30,7 @@ test.each([
   raw`\operatorname*{arg\,max}\limits_x`,
   `1${'0'.repeat(200)}`,
   'a) x=1',
+  '|n>=2|m>',
   '<a,b>=n!=6',
 ])('%s is right, and comes through untouched', (latex) => {
   expect(repairFormula(latex)).toEqual({
@@ -48,6 +49,10 @@ test.each([
   ['  a +\n\n b ', 'a + b'],
   [raw`\[x+1\]`, 'x+1'],
   ['$$x$$.', 'x.'],
+  [
+    '\\begin{array}[h!]{l}a\\\nb\\\\c\\end{array}',
+    raw`\begin{array}{l}a\ b\\c\end{array}`,
+  ],
   [raw`\raise1ex\hbox{$1$}\kern-\nulldelimiterspace/2`, raw`{1}\kern0pt/2`],
   [raw`a\hskip 1em plus 2pt\scalebox{2}{$b$}`, raw`a\hskip 1em{b}`],
   [raw`x=\rule{\linewidth}{1pt}`, raw`x=\rule{6em}{1pt}`],
@@ -76,7 +81,7 @@ test.each([
   ],
   [raw`\begin{array}{l}1&2\end{array}`, raw`\begin{array}{ll}1&2\end{array}`],
   [raw`\begin{array}1&2\end{array}`, raw`\begin{array}{cc}1&2\end{array}`],
-  ["f ' ' ( x )", "f''(x)"],
+  ["f ' ' ( x )", "f'' ( x )"],
   ["y^{''}+f'_1^2", "y''+f_1'^2"],
   [raw`a\hspace{2p t}b\hspace{\fill}c`, raw`a\hspace{2pt}b\hspace{1em}c`],
   [raw`\operatorname{t a n} x+\operatorname*{lim}_n`, raw`\tan x+\lim_n`],

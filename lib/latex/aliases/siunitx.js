@@ -103,6 +103,13 @@ const range = fromText(
   (from, to, unit) => `${withUnit(from, unit)}\\text{--}${withUnit(to, unit)}`,
 );
 
+const product = fromText((numbers, unit) =>
+  numbers
+    .split('x')
+    .map((number) => withUnit(number.trim(), unit))
+    .join('\\times '),
+);
+
 export const SIUNITX = Object.entries({
   '\\SI': quantity,
   '\\si': fromText(unitLatex),
@@ -110,6 +117,7 @@ export const SIUNITX = Object.entries({
   '\\ang': fromText(angleLatex),
   '\\SIrange': range,
   '\\qtyrange': range,
+  '\\qtyproduct': product,
   // The units package puts a value where siunitx puts options.
   '\\unit': (call) => {
     const option = call.option();

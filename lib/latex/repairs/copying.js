@@ -70,9 +70,8 @@ export const htmlEntity = {
 
 const HALVED_BREAK = /\\(?:[ \t]*\r?\n|\[[\d.]+[a-z]{2}\])/y;
 
-/** Whether `\ ` cuts a table that has one row into rows of equal length. */
+/** Whether `\ ` cuts a table into rows of equal length. */
 function spacesMakeRows(body) {
-  if (body.some((node) => node.name === '\\\\')) return false;
   const [first, ...others] = body
     .map(({name}) => (name === '&' || name === '\\ ' ? name : ''))
     .join('')
@@ -84,6 +83,8 @@ export const halvedRowBreak = {
   code: 'repairs.halvedRowBreak',
   on: ['environment'],
   mend({node: {body}}, source) {
+    // Copying halves every break, so one whole break clears the table.
+    if (body.some((node) => node.name === '\\\\')) return null;
     const spacesAreBreaks = spacesMakeRows(body);
     return body
       .filter(

@@ -113,10 +113,14 @@ export const typedRelation = {
   wholeRow: true,
   mend({row}, source) {
     const written = (node) => matchAt(TYPED_RELATION, source, node.start)?.[0];
-    // In `<a,b>=0` and `|n>=0` the > closes a bracket.
-    const hasBrackets =
-      row.some((node) => node.name === '<' && !written(node)) ||
-      row.filter((node) => coreOf(node).name === '|').length % 2 === 1;
+    // In `<a,b>=0` and `|n>=2|m>` the > closes a bracket.
+    let bars = 0;
+    const hasBrackets = row.map(coreOf).some((node) => {
+      if (node.name === '|') bars++;
+      return node.name === '<'
+        ? !written(node)
+        : node.name === '>' && bars % 2 === 1;
+    });
     return (
       !hasBrackets &&
       row

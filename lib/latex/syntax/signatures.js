@@ -45,7 +45,7 @@ const COMMANDS = {
 };
 
 const ENVIRONMENTS = {
-  at: 'array darray tabular subarray alignat alignat* alignedat',
+  pt: 'array darray tabular subarray alignat alignat* alignedat',
   a: `aligned gathered matrix* pmatrix* bmatrix* Bmatrix* vmatrix* Vmatrix*
     matrix pmatrix bmatrix`,
 };
