@@ -39,7 +39,8 @@ function kindOfWord(text, outer) {
   const names = (outer.match(LETTERS) ?? []).filter(
     (name) => !FUNCTION_NAME.test(name),
   );
-  const longest = /[=+^]|_\{/.test(text) ? 4 : 2;
+  const longest =
+    /[=+^]|_(?:\{|\w\b)|\w\(\w+\)/.test(text) && !text.includes('(s)') ? 4 : 2;
   if (names.some((name) => name.length > longest)) return 'prose';
   if (SCRIPT.test(outer)) return 'sure';
   const isShortWord =
@@ -85,7 +86,7 @@ function withOperands(words) {
     if (word.kind !== 'short' && !/^\d*[a-zA-Z]{3}[.,]?$/.test(word.text))
       return;
     const besideSign =
-      /[=+]$/.test(words[at - 1]?.text ?? '') ||
+      /[=+]$|\\,$/.test(words[at - 1]?.text ?? '') ||
       /^[=+]$/.test(words[at + 1]?.text ?? '');
     if (besideSign) word.kind = 'possible';
     else if (word.kind === 'short') word.kind = 'prose';
@@ -106,14 +107,14 @@ const RUNS_ON = /(?:\\\\|[=+&([{-]) *\n|\n *(?:[=+&]|\\right|\\begin)/;
 
 /** Whether a whole source is one formula with no delimiters. */
 export function isBareFormula(source) {
-  if (/^[a-z]+$/.test(source)) return true;
+  if (/^(?:[a-z]+|[A-Z]{3})$/.test(source)) return true;
   if (
     /\n *\n|^(?:\(?[a-z\d]\)|\d+\.) +[^\s=+^_-]|^\[\n|^%.*\n|^<[a-z]+[ >]/.test(
       source,
     )
   )
     return false;
-  const words = wordsOf(source);
+  const words = wordsOf(source).filter(({text}) => !/^[、。，；]$/.test(text));
   const onOneLine = words.every((word, at) => {
     const next = words[at + 1];
     if (!next || !source.slice(word.end, next.start).includes('\n'))

@@ -2,7 +2,7 @@ import {LIMITS} from '../document';
 import {finish, message} from '../work';
 import {isBareFormula} from './bare-maths';
 import {isTex} from './dialect';
-import {blocksOf, isLoneSymbol, plainTextOf} from './draft';
+import {blocksOf, firstLineOf, isLoneSymbol, plainTextOf} from './draft';
 import {Job} from './job';
 import {checkBlockCount, checkSize} from './limits';
 import {readMarkdown} from './markdown';
@@ -10,6 +10,8 @@ import {normalise} from './normalise';
 import {readTex} from './tex';
 
 const SHORT_SOURCE = 1000;
+// A heading further down names a part, not the whole.
+const TITLE_REACH = 5;
 const READING_SHARE = 0.4;
 
 function* readDraft(source, job) {
@@ -33,9 +35,12 @@ const wantsLifting = (source, pieces) =>
   pieces.some((piece) => (piece.runs ?? piece.rows?.flat(2))?.some(isLiftable));
 
 function titleOf({frontMatter, draft, references}) {
+  const firstHeading = draft.pieces
+    .slice(0, TITLE_REACH)
+    .find((piece) => piece.type === 'heading');
   const runs = frontMatter.title?.length
-    ? frontMatter.title
-    : draft.pieces.find((piece) => piece.type === 'heading')?.runs;
+    ? firstLineOf(frontMatter.title)
+    : firstHeading?.runs.filter((run) => !run.isLead);
   const words = references
     .resolve(plainTextOf(runs ?? []))
     .replace(/\s+/g, ' ');

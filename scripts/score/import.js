@@ -86,7 +86,7 @@ function lostPhrases({name, text, blocks, shown}) {
     ? text
         .slice(Math.max(0, text.indexOf('\\begin{document}')))
         .replace(
-          /(?<!\\)%.*|\\begin\{comment\}[^]*?\\end\{comment\}|\\(?:todo|index)\b.*/g,
+          /(?<!\\)%.*|\\begin\{comment\}[^]*?\\end\{comment\}|\\todo\b[^}]*|\\index\b.*/g,
           '',
         )
     : text;
@@ -150,7 +150,9 @@ function documentRows(folder) {
 function isOneFormula(latex) {
   const {blocks} = readSource(latex);
   return (
-    blocks.length === 1 && blocks[0].kind === 'formula' && !blocks[0].label
+    blocks.length === 1 &&
+    blocks[0].kind === 'formula' &&
+    blocks[0].label !== '•'
   );
 }
 

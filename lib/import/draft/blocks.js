@@ -52,16 +52,16 @@ function tidyRuns(runs, job) {
   return trimRuns(tidy);
 }
 
-function paragraphNode({label, runs}, inlines) {
-  const paragraph = (content) => ({
-    type: 'paragraph',
-    children: inlines(content),
-  });
-  if (!label) return paragraph(runs);
-  const isListLabel = label === '•' || listLabelAt(`${label} a`) === label;
-  return isListLabel && runs.length > 0
-    ? {type: 'list', items: [{label, blocks: [paragraph(runs)]}]}
-    : paragraph([textRun(`${label} `), ...runs]);
+function paragraphNode({label, innerLabel, runs}, inlines) {
+  if (!label) return {type: 'paragraph', children: inlines(runs)};
+  if (listLabelAt(label) !== label) {
+    return paragraphNode(
+      {runs: [textRun(`${label} ${innerLabel ?? ''} `), ...runs]},
+      inlines,
+    );
+  }
+  const blocks = [paragraphNode({label: innerLabel, runs}, inlines)];
+  return {type: 'list', items: [{label, blocks}]};
 }
 
 function tableNode({align, header, rows}, inlines, job) {

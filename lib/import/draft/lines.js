@@ -1,10 +1,13 @@
 import {isLoneSymbol} from './lone-symbol';
-import {trimRuns} from './runs';
+import {plainTextOf, trimRuns} from './runs';
 
 const LABEL =
-  /^(?:[(（](?:\d{1,3}|[a-zA-H]|[ivx]{2,4})[)）]|(?:\d{1,3}|[a-zA-H]|[ivx]{2,4})\)|\d{1,3}[.．、]|[•①-⑳])(?: +|$|(?=[\u3040-\u9fff]))/;
+  /^(?:[(（](?:\d{1,3}|[a-zA-H]|[ivx]{2,4})[)）]|(?:\d{1,3}|[a-zA-H]|[ivx]{2,4})\)|\d{1,3}[.．、]|[A-H]\.$|§(?= *$)|[•①-⑳])(?: +|$|(?=[\u3040-\u9fff]))/;
 // What may follow a formula on its line: a full stop, a number, its marks.
 const TAIL = /^[\s.,;。，；．]*(\(\d[\d.]*[a-z]?\)|\[\d+(?: [a-z]+\.?)?\])?$/;
+
+const COMMA = /^\s*[,;，；]\s*$/;
+const CHOICE = /^[\s,;]*(\(?[a-hA-H1-9]\)|[A-H]\.)\s*$/;
 
 function splitAtBreaks(runs) {
   const lines = [[]];
@@ -26,13 +29,38 @@ function takeLabel(line) {
 
 /** The maths of a line that holds nothing else, bar a lead such as "Solution." */
 function soleMath(runs) {
-  const at = runs.findIndex((run) => !run.isLead);
-  if (runs[at]?.type !== 'math' || runs.length > at + 2) return null;
-  const after = runs[at + 1];
-  const tail = after?.type !== 'math' && TAIL.exec(after?.text ?? '');
-  return tail
-    ? {lead: runs.slice(0, at), math: runs[at], number: tail[1] ?? null}
-    : null;
+  const at = runs.findIndex((run) => !run.isLead && run.text.trim());
+  if (runs[at]?.type !== 'math') return null;
+  const last = runs.findLastIndex((run) => run.type === 'math');
+  const formulas = runs.slice(at, last + 1);
+  const tail = TAIL.exec(plainTextOf(runs.slice(last + 1)));
+  // Several formulas with commas between them are one statement.
+  if (
+    !tail ||
+    formulas.some((run, index) =>
+      index % 2 ? !COMMA.test(run.text) : run.type !== 'math',
+    )
+  )
+    return null;
+  const latex = formulas
+    .filter((run) => run.type === 'math')
+    .map((run) => run.text.trim())
+    .join(',\\quad ');
+  return {lead: runs.slice(0, at), latex, number: tail[1] ?? null};
+}
+
+/** "(a) $x+1$ (b) $x+2$" is two lines that were set side by side. */
+function splitAtLabels(line) {
+  const isChoices =
+    line.length >= 4 &&
+    line.length % 2 === 0 &&
+    line.every((run, at) =>
+      at % 2 ? run.type === 'math' : CHOICE.test(run.text),
+    );
+  if (!isChoices) return [line];
+  return line.flatMap((run, at) =>
+    at % 2 ? [] : [[{...run, text: CHOICE.exec(run.text)[1]}, line[at + 1]]],
+  );
 }
 
 /**
@@ -40,22 +68,19 @@ function soleMath(runs) {
  * with a label such as (a).
  */
 export function piecesOfParagraph(paragraph) {
-  const lines = splitAtBreaks(paragraph);
+  const lines = splitAtBreaks(paragraph).flatMap(splitAtLabels);
   const pieces = [];
   for (const line of lines) {
     const label = takeLabel(line);
     const runs = label ? trimRuns(line) : line;
     const sole = soleMath(runs);
     const previous = pieces.at(-1);
-    if (
-      sole &&
-      (label || lines.length === 1 || !isLoneSymbol(sole.math.text))
-    ) {
+    if (sole && (label || lines.length === 1 || !isLoneSymbol(sole.latex))) {
       if (sole.lead.length > 0)
         pieces.push({type: 'paragraph', runs: trimRuns(sole.lead)});
       pieces.push({
         type: 'formula',
-        latex: sole.math.text,
+        latex: sole.latex,
         number: sole.number,
         label,
       });

@@ -33,6 +33,11 @@ export function trimRuns(runs) {
 
 export const plainTextOf = (runs) => runs.map((run) => run.text).join('');
 
+export function firstLineOf(runs) {
+  const end = runs.findIndex((run) => run.type === 'break');
+  return end < 0 ? runs : runs.slice(0, end);
+}
+
 function leafOf(run, latexOf) {
   if (run.type === 'break') return {type: 'break'};
   if (run.type === 'math')

@@ -8,6 +8,9 @@ export class Table {
 
   cells = [];
 
+  /** Counts the empty rows too, which are not kept. */
+  rowIndex = 0;
+
   /** For each column, the first row that a tall cell above it leaves free. */
   freeFrom = [];
 
@@ -24,12 +27,12 @@ export class Table {
   }
 
   endCell() {
-    const {cells, draft, freeFrom, rows} = this;
-    while (freeFrom[cells.length] > rows.length) cells.push([]);
+    const {cells, draft, freeFrom, rowIndex} = this;
+    while (freeFrom[cells.length] > rowIndex) cells.push([]);
     const runs = draft.endInline();
     const span = Math.max(1, Math.min(this.columnSpan, WIDEST_SPAN));
     for (let column = 0; column < span; column++) {
-      freeFrom[cells.length] = rows.length + this.rowSpan;
+      freeFrom[cells.length] = rowIndex + this.rowSpan;
       cells.push(column === 0 ? runs : []);
     }
     this.columnSpan = 1;
@@ -41,6 +44,7 @@ export class Table {
   endRow() {
     if (this.cells.some((cell) => cell.length > 0)) this.rows.push(this.cells);
     this.cells = [];
+    this.rowIndex++;
   }
 
   close() {

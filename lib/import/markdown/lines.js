@@ -1,7 +1,7 @@
 const WRAPPED = {shortest: 55, longest: 130};
 const ONLY_AN_ISLAND = /^\s*\ufdd4\d+\ufdd5[.,;]?$/;
-const ENDS_SENTENCE = /[.:!?。：]\W*$/;
-const CARRIES_ON = /^[\s>]*[a-zß-ÿа-я]/;
+const ENDS_SENTENCE = /[.:!?。：\ufdd5][*_)”]{0,3}$/;
+const CARRIES_ON = /^[\s>]*[a-zß-ÿа-я,.;)]/;
 
 function endsOnPurpose(line, next, page) {
   if (!line || !next || line.endsWith('\\')) return false;

@@ -40,7 +40,7 @@ function dollars(page, {index}) {
   const isMaths =
     latex &&
     !/^[\d.,]+[\s)]+(?:$|[a-z]{2})/.test(latex) &&
-    isBareFormula(latex.trim()) &&
+    (latex.trim().startsWith('\\') || isBareFormula(latex.trim())) &&
     !/^\s*[a-z]{2,}\s*$/.test(latex);
   return isMaths ? {end: index + latex.length + 2, write: inline(latex)} : null;
 }
@@ -212,7 +212,7 @@ export const MATHS_ISLANDS = [
 
 /** What looked like bare maths may be only prose with an \ldots in it. */
 export function bareIsland(written) {
-  const latex = written.replaceAll('\r', '\n');
+  const latex = written.replaceAll('\r', '\n').replace(/^\\q?quad\b/, '');
   const isProse =
     !/[=^_+<>≤≥≠]|\\begin/.test(latex) &&
     latex.match(/\\[a-zA-Z]+/g)?.every(isTextCommand);

@@ -58,6 +58,8 @@ const IN_MATH = byCommand({
   ...each('nonumber notag', (formula) => {
     formula.row.isUnnumbered = true;
   }),
+  // In a chat's copy this may be half of a row break; in a .tex file it is a space.
+  '\n': (formula, {scanner}, name) => (scanner.hasComments ? '\\ ' : name),
   label(formula, {scanner}) {
     formula.row.keys.push(scanner.name());
   },

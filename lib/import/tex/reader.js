@@ -10,6 +10,8 @@ import {isBlankLine, Scanner} from './scanner';
 
 const TOKENS_PER_STEP = 500;
 
+const TYPED_LABEL = /^(?:\(?[a-h]\) |§ \$)/;
+
 const SPECIALS = {
   '{': (reader) => reader.open('{'),
   '}': (reader) => reader.closeGroup(),
@@ -41,13 +43,24 @@ function readComment({scanner, draft, context}, {text, start}) {
   }
 }
 
+function readSpace({scanner, draft}, token) {
+  if (isBlankLine(token)) {
+    draft.blankLine();
+    return;
+  }
+  const last = draft.runs.at(-1);
+  const startsItem =
+    token.text.includes('\n') &&
+    TYPED_LABEL.test(scanner.ahead(8)) &&
+    (last?.type === 'math' || /[.:;?]/.test(last?.text.at(-1)));
+  if (startsItem) draft.lineBreak();
+  else draft.text(' ');
+}
+
 const TOKEN_READERS = {
   command: readCommand,
   comment: readComment,
-  space: ({draft}, token) =>
-    token.text.length > 1 && isBlankLine(token)
-      ? draft.blankLine()
-      : draft.text(' '),
+  space: readSpace,
   special: (reader, {text}) =>
     SPECIALS[text] ? SPECIALS[text](reader, text) : reader.draft.text(text),
   text(reader, {text}) {

@@ -100,7 +100,7 @@ export const environments = {
   ...each(
     'solutionorbox solutionorlines solutionordottedlines solutionorgrid',
     (reader) => {
-      readTheorem(reader, {title: 'Solution'});
+      readTheorem(reader, {name: 'solution'});
       reader.atClose(() => reader.draft.gap(ANSWER_ROOM));
     },
   ),

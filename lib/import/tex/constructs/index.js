@@ -72,7 +72,7 @@ export const isTextCommand = (name) => COMMANDS.has(name);
 
 export const isTextOnlyCommand = (name) =>
   name.length > 3 &&
-  name !== '\\end' &&
+  !/^\\(?:end|label)$/.test(name) &&
   COMMANDS.has(name) &&
   (!isKnownCommand(name) || PROSE_STYLES.test(name));
 

@@ -1,4 +1,4 @@
-import {STYLE, textRun, withStyle} from '../../draft';
+import {STYLE, firstLineOf, textRun, withStyle} from '../../draft';
 import {each, rowsFrom} from '../../rows';
 import {startBlock} from './layout';
 
@@ -24,24 +24,28 @@ export const heading = (level, counter) => (reader) => {
   const isNumbered = !scanner.accept('*') && counter && level - 1 <= deepest;
   scanner.skip('<[');
   if (isNumbered) job.currentNumber = job.counters.step(counter);
-  const number = isNumbered ? [textRun(`${job.currentNumber} `)] : [];
+  const number = isNumbered
+    ? [{...textRun(`${job.currentNumber} `), isLead: true}]
+    : [];
   draft.heading(level, [...number, ...reader.runsOf(scanner.argument())]);
 };
 
-function showFrontMatter({job, draft}, field) {
-  const runs = job.frontMatter[field];
-  if (!runs?.length) return;
-  if (field === 'title') draft.heading(1, runs);
-  else draft.add({type: 'paragraph', runs});
+function showFrontMatter(draft, field, runs = []) {
+  const title = field === 'title' ? firstLineOf(runs) : [];
+  draft.heading(1, title);
+  if (runs.length > title.length)
+    draft.add({type: 'paragraph', runs: runs.slice(title.length)});
 }
 
 function frontMatter(reader, name) {
-  const {scanner, job, context} = reader;
+  const {scanner, job, draft, context} = reader;
   const field = name.slice(1);
   scanner.skip('[');
-  job.frontMatter[field] = reader.runsOf(scanner.argument());
+  const runs = reader.runsOf(scanner.argument());
+  if (field !== 'title' || !job.frontMatter.title)
+    job.frontMatter[field] = runs;
   // In a whole file it waits for \maketitle.
-  if (!context.isWholeFile) showFrontMatter(reader, field);
+  if (!context.isWholeFile) showFrontMatter(draft, field, runs);
 }
 
 function load({scanner, job}) {
@@ -82,9 +86,11 @@ export const commands = {
       withStyle(reader.runsOf(reader.scanner.argument()), STYLE.strong),
     );
   }),
-  ...each('maketitle titlepage', (reader) => {
-    if (reader.context.isWholeFile)
-      FRONT_MATTER.forEach((field) => showFrontMatter(reader, field));
+  ...each('maketitle titlepage', ({context, draft, job}) => {
+    if (!context.isWholeFile) return;
+    FRONT_MATTER.forEach((field) =>
+      showFrontMatter(draft, field, job.frontMatter[field]),
+    );
   }),
   and: ({draft}) => draft.lineBreak(),
   frame: ({scanner}) => scanner.skip('<['),

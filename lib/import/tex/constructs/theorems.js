@@ -12,6 +12,41 @@ export const isSetting = (argument) =>
 const capitalised = (name) =>
   name.charAt(0).toUpperCase() + name.slice(1).replace('*', '');
 
+// The words that LaTeX's own blocks get from babel.
+const TITLES = {
+  spanish: {proof: 'Demostración', solution: 'Solución', abstract: 'Resumen'},
+  french: {proof: 'Démonstration', abstract: 'Résumé'},
+  italian: {
+    proof: 'Dimostrazione',
+    solution: 'Soluzione',
+    abstract: 'Sommario',
+  },
+  russian: {
+    proof: 'Доказательство',
+    solution: 'Решение',
+    abstract: 'Аннотация',
+  },
+  ...each('german ngerman', {
+    proof: 'Beweis',
+    solution: 'Lösung',
+    abstract: 'Zusammenfassung',
+  }),
+  ...each('portuguese brazil brazilian', {
+    proof: 'Demonstração',
+    solution: 'Solução',
+    abstract: 'Resumo',
+  }),
+};
+
+function usualTitle(name, {loaded, macros}) {
+  const titles =
+    TITLES[Object.keys(TITLES).find((language) => loaded.has(language))] ?? {};
+  return (
+    macros.get(`\\${name}name`)?.body ??
+    (Object.hasOwn(titles, name) ? titles[name] : capitalised(name))
+  );
+}
+
 /** The arguments that touch \begin{…}, bar settings. */
 function readRemarks(reader) {
   const {scanner} = reader;
@@ -24,7 +59,7 @@ function readRemarks(reader) {
 /** Starts a labelled block: "Theorem 2 (Rolle)." */
 export function readTheorem(
   reader,
-  {name, title = capitalised(name), counter},
+  {name, title = usualTitle(name, reader.job), counter},
 ) {
   const {job, draft} = reader;
   startBlock(reader);
@@ -69,13 +104,8 @@ export const commands = {
 
 export const environments = {
   ...each('abstract solution', (reader, name) => readTheorem(reader, {name})),
-  proof: (reader) =>
-    readTheorem(reader, {
-      title:
-        reader.scanner.option() ??
-        reader.job.macros.get('\\proofname')?.body ??
-        'Proof',
-    }),
+  proof: (reader, name) =>
+    readTheorem(reader, {name, title: reader.scanner.option() ?? undefined}),
   ...each('block alertblock exampleblock', (reader) => {
     reader.scanner.skip('<');
     readTheorem(reader, {title: reader.scanner.name()});
