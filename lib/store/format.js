@@ -60,7 +60,8 @@ export function encodeVersion({sequence, stamp, document}) {
 /** Reads `{format, sequence, stamp, checksum}` from the start of a version. */
 export function decodeHeader(text) {
   const [line] = text.split('\n', 1);
-  return fromJson(`${withoutComma(line)}}`);
+  // A later format may be laid out otherwise.
+  return fromJson(`${withoutComma(line)}}`) ?? fromJson(text);
 }
 
 /** Gives `{sequence, stamp, document}`, or null unless the text is whole. */

@@ -1,4 +1,5 @@
 import {newId, usedFiles} from '../document';
+import {Refusal} from '../work';
 import {imageFolder, imagePath, isPlainName} from './paths';
 
 const ENDINGS = {'image/jpeg': 'jpg', 'image/png': 'png'};
@@ -15,6 +16,7 @@ export function createImages({files, tabs}) {
       isPlainName(name) ? files.uri(imagePath(id, name)) : null,
 
     async add(id, {bytes, mime}) {
+      if (!ENDINGS[mime]) throw new Refusal('store.imageUnreadable');
       const name = `${newId()}.${ENDINGS[mime]}`;
       await files.writeBytes(imagePath(id, name), bytes);
       return name;

@@ -5,9 +5,17 @@ import {viewportPath} from './paths';
 
 const SAVE_MS = 300;
 
-const isViewport = (value) =>
-  value?.canvasZoom > 0 &&
-  [value.canvasOffsetX, value.canvasOffsetY].every(Number.isFinite);
+const encode = ({x, y, zoom}) =>
+  toJson({canvasZoom: zoom, canvasOffsetX: x, canvasOffsetY: y});
+
+function decode(text) {
+  const {
+    canvasZoom: zoom,
+    canvasOffsetX: x,
+    canvasOffsetY: y,
+  } = fromJson(text) ?? {};
+  return [x, y, zoom].every(Number.isFinite) && zoom > 0 ? {x, y, zoom} : null;
+}
 
 /** Where a document was last looked at. It has its own file, so panning never saves the items. */
 export function createViewport(id, {files, tabs}) {
@@ -25,7 +33,7 @@ export function createViewport(id, {files, tabs}) {
     discard();
     await ifPossible(
       tabs.exclusively(id, () =>
-        files.write(viewportPath(id), toJson(viewport)),
+        files.write(viewportPath(id), encode(viewport)),
       ),
     );
   }
@@ -42,8 +50,7 @@ export function createViewport(id, {files, tabs}) {
     },
 
     async load() {
-      const stored = fromJson(await ifPossible(files.read(viewportPath(id))));
-      viewport = isViewport(stored) ? stored : null;
+      viewport = decode(await ifPossible(files.read(viewportPath(id))));
     },
   };
 }
