@@ -136,7 +136,7 @@ test.each([
   [
     'unknownEnvironment',
     raw`\begin{amatrix}{1}a&b\end{amatrix}`,
-    raw`\begin{pmatrix}a&b\end{pmatrix}`,
+    raw`\left(\begin{array}{c|c}a&b\end{array}\right)`,
   ],
   ['unclosedBrace', raw`\frac{1}{x+2`, raw`\frac{1}{x+2}`],
   ['unclosedBrace', raw`\frac{a{b}`, raw`\frac{a}{b}`],

@@ -117,6 +117,9 @@ export const SIUNITX = Object.entries({
   '\\ang': fromText(angleLatex),
   '\\SIrange': range,
   '\\qtyrange': range,
+  '\\numrange': fromText((from, to) =>
+    [from, to].map(numberLatex).join('\\text{--}'),
+  ),
   '\\qtyproduct': product,
   // The units package puts a value where siunitx puts options.
   '\\unit': (call) => {

@@ -49,19 +49,30 @@ export const unopenedEnvironment = {
 const isSetting = (node) =>
   node.type === 'group' && !node.lead && node.body.every(isDigit);
 
+/** Home-made augmented matrices are told the columns left of their bar. */
+function nearestEnvironment(node, settings) {
+  if (/case/i.test(node.name)) return renameEnvironment(node, 'cases');
+  if (!/mat/i.test(node.name)) return renameEnvironment(node, '');
+  const columns = node.name[0] === 'a' && settings[0]?.body[0]?.name;
+  if (!columns) return renameEnvironment(node, 'pmatrix');
+  return [
+    replaceNode(node.begin, `\\left(\\begin{array}{${'c'.repeat(columns)}|c}`),
+    replaceNode(node.finish, '\\end{array}\\right)'),
+  ];
+}
+
 export const unknownEnvironment = {
   code: 'repairs.unknownEnvironment',
   on: ['environment'],
   values: ({node}) => ({name: node.name}),
   mend({node}) {
     if (ENVIRONMENTS.has(node.name)) return null;
-    const kind = /mat/i.test(node.name) ? 'pmatrix' : '';
     const firstContent = node.body.findIndex((inner) => !isSetting(inner));
     const isAllSettings =
       firstContent < 0 || isSeparator(node.body[firstContent]);
     const settings = isAllSettings ? [] : node.body.slice(0, firstContent);
     return [
-      ...renameEnvironment(node, /case/i.test(node.name) ? 'cases' : kind),
+      ...nearestEnvironment(node, settings),
       ...settings.map((setting) => replaceNode(setting, '')),
     ];
   },
