@@ -11,8 +11,11 @@ const statementsOf = (node) =>
  */
 export function pickStatement(ast, {statement: index, definitionOf}) {
   if (ast.type !== 'list') return {statement: ast, definitionOf};
-  const statements = statementsOf(ast);
-  const statement = statements[index];
+  // In x = kπ, k ∈ ℤ only the first is there to be computed.
+  const statements = statementsOf(ast).filter(
+    ({type}, at) => at === 0 || type !== 'in',
+  );
+  const statement = statements[statements.length === 1 ? 0 : index];
   if (!statement) {
     throw new Refusal('maths.needsStatement', {
       statements: statements.map(printExpression),

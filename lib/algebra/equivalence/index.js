@@ -6,7 +6,7 @@ import {
   sameExpression,
   signChoices,
 } from '../../latex';
-import {unlessRefused} from '../budget';
+import {createBudget, unlessRefused} from '../budget';
 import {functionOf} from '../evaluate';
 import * as Form from '../normal';
 import {findEdges} from '../numeric/breaks';
@@ -14,6 +14,7 @@ import {compareReals, compareValues} from './compare';
 import {createRandom, spreadPoints, valuesAround} from './points';
 
 const FEWEST_AGREEMENTS = 3;
+const MOST_STEPS = 3e6;
 
 const EQUAL = {equivalent: true, witness: null};
 const UNEQUAL = {equivalent: false, witness: null};
@@ -45,7 +46,7 @@ function arbitraryFunctions(nodes, random) {
     const isUnknown =
       type === 'derivative' &&
       args[0].type === 'symbol' &&
-      args[0].name !== variable;
+      args[0].name !== (variable ?? 'x');
     if (isUnknown) define(args[0].name, [variable ?? 'x']);
   });
   return definitions;
@@ -87,8 +88,12 @@ function compareAtPoints(left, right, {conditions = [], integers = []}) {
     return integers.includes(names[at]) ? Math.round(value) : value;
   };
 
+  const budget = createBudget(MOST_STEPS);
   const sides = everything.args.map((node) =>
-    functionOf(node, names, {definitionOf: (name) => functions.get(name)}),
+    functionOf(node, names, {
+      budget,
+      definitionOf: (name) => functions.get(name),
+    }),
   );
   const [a, b, ...tests] = sides;
   const base = names.map(() => random(0.5, 2));

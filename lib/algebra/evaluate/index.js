@@ -66,7 +66,8 @@ export function* evaluate(node, options = {}) {
 }
 
 /**
- * An expression as a function of `names`, in radians. The options are `evaluate`'s.
+ * An expression as a function of `names`, in radians. The options are `evaluate`'s;
+ * without a `budget`, each point has one of its own.
  * - valueAt takes Numbers or complex numbers, and gives a value or null.
  * - realAt takes Numbers, and gives a Number: NaN where there is no real value.
  * - compile(part, variables) is `compileReal` for a part of `expression`.
@@ -88,7 +89,11 @@ export function functionOf(node, names, options = {}) {
           : Scalar.approximately(value, value.error),
       );
     });
-    const inner = {...scope, values, budget: createBudget(STEPS_PER_POINT)};
+    const inner = {
+      ...scope,
+      values,
+      budget: options.budget ?? createBudget(STEPS_PER_POINT),
+    };
     return unlessRefused(() => finish(evaluateNode(expression, inner)));
   }
 

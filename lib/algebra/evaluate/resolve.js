@@ -9,9 +9,24 @@ import {Refusal} from '../../work';
 import {createBudget} from '../budget';
 import * as Form from '../normal';
 import {nodeCount} from '../size';
+import {noValue} from './nodes';
 
 const MOST_NODES = 200000;
 const LONGEST_CHAIN = 200;
+
+// Refused before the user is asked for the values of their letters.
+const VALUELESS = new Set([
+  'limit',
+  'tendsTo',
+  'interval',
+  'set',
+  'setBuilder',
+  'union',
+  'intersection',
+  'in',
+  'perpendicular',
+  'parallel',
+]);
 
 const namesIn = (node) => [
   ...(node.type === 'symbol' || node.type === 'apply' ? [node.name] : []),
@@ -22,12 +37,15 @@ const namesIn = (node) => [
   ),
 ];
 
+function refuseCycle(name, path) {
+  if (!path.includes(name)) return;
+  const names = [...path.slice(path.indexOf(name)), name];
+  throw new Refusal('maths.cycle', {names, cycle: names.join(' → ')});
+}
+
 /** Every name that a definition uses, directly or through others. */
 function reachOf(name, state, path = []) {
-  if (path.includes(name)) {
-    const names = [...path.slice(path.indexOf(name)), name];
-    throw new Refusal('maths.cycle', {names, cycle: names.join(' → ')});
-  }
+  refuseCycle(name, path);
   if (path.length > LONGEST_CHAIN) throw new Refusal('maths.tooLong');
   if (!state.reach.has(name)) {
     const {expression, parameters = []} = state.definitionOf(name) ?? {};
@@ -53,7 +71,11 @@ function resolveSymbol(node, bound, state) {
   const reach = reachOf(name, state);
   // With y = x^2, the y in ∫ y dx varies with x.
   if (definition.parameters || bound.some((variable) => reach.has(variable))) {
-    return resolve(definition.expression, bound, state);
+    refuseCycle(name, state.inlined);
+    return resolve(definition.expression, bound, {
+      ...state,
+      inlined: [...state.inlined, name],
+    });
   }
   if (!state.needed.has(name))
     state.needed.set(name, resolve(definition.expression, [], state));
@@ -133,6 +155,7 @@ const RESOLVERS = {
 
 function resolve(node, bound, state) {
   state.budget.spend(1);
+  if (VALUELESS.has(node.type) || node.indexed) throw noValue(node);
   if (RESOLVERS[node.type]) return RESOLVERS[node.type](node, bound, state);
   const resolved = mapArgs(node, (arg, at) =>
     resolve(
@@ -154,6 +177,7 @@ export function resolveNames(node, definitionOf, bound = []) {
   const state = {
     definitionOf,
     reach: new Map(),
+    inlined: [],
     needed: new Map(),
     missing: new Set(),
     budget: createBudget(MOST_NODES),

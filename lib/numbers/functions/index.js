@@ -37,7 +37,6 @@ function completed(row) {
  *   features and the ends of its domain
  * - discrete: it jumps at whole numbers, or takes only those
  * - fades: it comes nearer to zero than a Number can hold, without reaching it
- * - onMatrix: it takes a matrix
  */
 export const FUNCTIONS = [
   ...TRIGONOMETRIC,

@@ -15,7 +15,7 @@ const SIZE = {
 };
 
 export const PARTS = [
-  {name: 'abs', ...SIZE, onMatrix: true},
+  {name: 'abs', ...SIZE},
   {
     name: 're',
     spellings: ['Re'],
@@ -62,4 +62,4 @@ export const MATRIX_FUNCTIONS = [
     breaks: atZero,
   },
   {name: 'norm', ...SIZE},
-].map((row) => ({...row, onMatrix: true}));
+];
