@@ -10,6 +10,7 @@ import {printExpression} from '../../lib/latex';
 import {expressions, read} from './expressions';
 
 test.each([
+  ['\\sqrt{\\ln^4(-1)}', '\\sqrt{\\ln^4(-1)}'],
   ['(x^2-1)/(x-1)', 'x+1'],
   ['\\frac{x^2-y^2}{x+y}', 'x-y'],
   ['\\frac1x+\\frac1y', '\\frac{1}{x}+\\frac{1}{y}'],

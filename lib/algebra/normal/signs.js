@@ -19,8 +19,6 @@ const NEVER_NEGATIVE = new Set([
 ]);
 const CLEAR_OF_ZERO = 1e-9;
 
-export const isReal = (form) => !dependsOn(form, 'i');
-
 const isConstant = (form) =>
   form.args
     ? form.args.every(isConstant)
@@ -34,6 +32,11 @@ export function approximate(form) {
     compileReal(toExpression(form), [], (name) => CONSTANTS.get(name));
   return compiled ? compiled() : NaN;
 }
+
+/** False of what holds i, and of a number such as ln(-1). */
+export const isReal = (form) =>
+  !dependsOn(form, 'i') &&
+  !(form.args && isConstant(form) && Number.isNaN(approximate(form)));
 
 function isPositiveSum(terms) {
   const values = terms.map(approximate);
