@@ -22,6 +22,7 @@ export {
   sameExpression,
   signChoices,
   substitute,
+  writeOutIndexed,
   symbolLatex,
 } from './expression';
 export {parseFormula} from './meaning';

@@ -4,6 +4,7 @@ import {
   isConstantName,
   mapArgs,
   substitute,
+  writeOutIndexed,
 } from '../../latex';
 import {Refusal} from '../../work';
 import {createBudget} from '../budget';
@@ -157,6 +158,8 @@ function resolve(node, bound, state) {
   state.budget.spend(1);
   if (VALUELESS.has(node.type) || node.indexed) throw noValue(node);
   if (RESOLVERS[node.type]) return RESOLVERS[node.type](node, bound, state);
+  const terms = writeOutIndexed(node);
+  if (terms) return resolve(terms, bound, state);
   const resolved = mapArgs(node, (arg, at) =>
     resolve(
       arg,

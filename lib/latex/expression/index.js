@@ -14,3 +14,4 @@ export {
   signChoices,
   substitute,
 } from './walk';
+export {writeOutIndexed} from './indexed';

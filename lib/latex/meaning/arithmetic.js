@@ -49,12 +49,13 @@ function isSuspectBefore(before, number) {
       script?.[0].end === number.start && /^\d$/.test(script[0].name);
     return !number.scripts && (touches(sub) || touches(sup));
   }
-  if (before.kind !== 'letter') return before.kind === 'number';
+  if (before.kind !== 'letter')
+    return before.kind === 'number' || before.text === '%';
   if (number.scripts) return /^x$/i.test(before.text) && number.text === '10';
   return !LEADING_CONSTANTS.has(before.text);
 }
 
-/** Refuses `2\,3`, `2^10`, `x2` and `3x10^2`, where braces, a script or a sign were lost. */
+/** Refuses `2\,3`, `2^32`, `x2` and `3x10^2`, where braces, a script or a sign were lost. */
 export function checkAdjacent(before, piece) {
   // This far apart, they may be two formulas. Recognisers put one quad before brackets.
   if (piece.gap >= (piece.kind === 'bracket' ? 2 * QUAD : QUAD))
@@ -67,6 +68,7 @@ export function checkAdjacent(before, piece) {
 /** Factors side by side, and the unit after them. */
 function readRun(cursor) {
   const {pieces} = cursor;
+  const second = pieces[cursor.at + 1];
   const first = pieces[cursor.at];
   const factors = [readSigned(cursor, readFactor)];
   let last = pieces[cursor.at - 1];
@@ -86,7 +88,7 @@ function readRun(cursor) {
     }
     last = pieces[cursor.at - 1];
   }
-  return {factors, first, last, unit};
+  return {factors, first, second, last, unit};
 }
 
 /** After a factor, ∠ starts a phasor's angle unless points or ∠1, ∠2 follow. */
@@ -123,6 +125,20 @@ function quotientOf(dividend, operator, before, run) {
     before.kind === 'number' &&
     run.factors.length > 1 &&
     (run.factors[0].type === 'number' || run.first.kind === 'fraction');
+  // Set off from a tight slash, the x of 1/2 x is outside the fraction.
+  const [number, ...others] = run.factors;
+  const isSetOff =
+    isDisputed &&
+    operator.text === '/' &&
+    !run.first.afterBlank &&
+    run.first.kind === 'number' &&
+    run.second.afterBlank &&
+    run.second.node.type === 'char';
+  if (isSetOff)
+    return build.mul(
+      place(build.div(dividend, number), dividend, number),
+      ...others,
+    );
   if (isDisputed) throw forDisplay({start: before.start, end: run.last.end});
   const divisor = productOf(run.factors, run.first, run.last);
   return operator.text === 'mod'
@@ -148,10 +164,14 @@ export function readTerm(cursor) {
     const operator = pieces[cursor.at++];
     const before = run.last;
     // a:b:c is a ratio of three parts, not two divisions.
-    if (run.unit || (isRatio && operator.text === ':'))
-      throw forDisplay(operator);
+    if (isRatio && operator.text === ':') throw forDisplay(operator);
     isRatio = operator.text === ':';
+    const {unit} = run;
     run = readRun(cursor);
+    // A quantity keeps its unit when a plain number scales it.
+    if (unit && (run.unit || run.factors.some(({type}) => type !== 'number')))
+      throw forDisplay(operator);
+    run.unit ??= unit;
     if (operator.kind === 'divide') {
       descend(context, operator);
       const dividend = productOf(factors, first, before, sign);

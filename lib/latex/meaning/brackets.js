@@ -1,5 +1,6 @@
 import {build, findNode} from '../expression';
 import {readValue} from './arithmetic';
+import {readEvaluated} from './evaluation-bars';
 import {leadingPoints} from './names';
 import {hasKind, isCommaInDigits, place, splitAt} from './pieces';
 import {applySuperscript, raise} from './powers';
@@ -31,8 +32,20 @@ function holdsList({body, scripts}, context) {
 
 const isInfinite = ({name}) => name === 'infty';
 
+/** In the point (x',y'), a prime marks the image of a coordinate. */
+function asCoordinate(node, context) {
+  const name =
+    node.type === 'derivative' && !node.variable && node.args[0].name;
+  return /^[xyz]$/.test(name) && !context.functions.includes(name)
+    ? place(build.symbol(name + "'".repeat(node.order)), node)
+    : node;
+}
+
 function readTuple(bracket, context) {
-  const tuple = {type: 'tuple', args: readItems(bracket, context)};
+  const args = readItems(bracket, context).map((item) =>
+    asCoordinate(item, context),
+  );
+  const tuple = {type: 'tuple', args};
   const isInterval =
     (bracket.text === '[' && tuple.args.length === 2) ||
     findNode(tuple, isInfinite);
@@ -95,6 +108,8 @@ function readContents(bracket, context) {
 
 export function readBracket(bracket, cursor) {
   const {scripts} = bracket;
+  if (scripts?.sub && /[([]/.test(bracket.text))
+    return readEvaluated(bracket, cursor.context);
   const inner = readContents(bracket, cursor.context);
   inner.start ??= bracket.start;
   inner.end ??= scripts?.start ?? bracket.end;

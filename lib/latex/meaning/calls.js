@@ -59,7 +59,7 @@ function readArgumentFactor(cursor) {
 }
 
 /** The 2x of sin 2x cos x: factors side by side, up to the next function. */
-function readBareArgument(cursor) {
+function readBareArgument(row, cursor) {
   const {pieces} = cursor;
   const first = pieces[cursor.at];
   const factors = [readArgumentFactor(cursor)];
@@ -72,6 +72,13 @@ function readBareArgument(cursor) {
   ) {
     const {at} = cursor;
     const piece = pieces[at];
+    // The angle of cos x(1+x) is complete at the x.
+    if (
+      row.inverse &&
+      piece.kind === 'bracket' &&
+      /^(x|theta)$/.test(factors.at(-1).name)
+    )
+      break;
     checkAdjacent(pieces[at - 1], piece);
     const factor = readArgumentFactor(cursor);
     hasVariable ||= !isConstant(factors.at(-1));
@@ -89,7 +96,7 @@ function readBareArgument(cursor) {
       cursor.at = at;
       break;
     }
-    // Nothing says whether cos x(1+x) ends at the x.
+    // Nothing says whether ln x(1+x) ends at the x.
     if (hasVariable && /bracket|fraction/.test(piece.kind))
       throw forDisplay(piece);
     factors.push(factor);
@@ -138,10 +145,24 @@ function readBracketedArguments(row, cursor) {
     : [readValue(body, cursor.context)];
 }
 
+/** Takes the base of log2(8) or log10(x), as programs spell them. */
+function takeTypedBase({text, node, scripts}, cursor) {
+  const base = cursor.pieces[cursor.at];
+  const isBase =
+    text === 'log' &&
+    node.type === 'char' &&
+    !scripts &&
+    isPlain(base, 'number') &&
+    !base.afterBlank &&
+    enclosesArguments(cursor.pieces[cursor.at + 1]);
+  return isBase ? readFactor(cursor) : null;
+}
+
 export function readFunction(piece, cursor) {
   const {context} = cursor;
   const row = functionSpelled(piece.text);
   const {sub, sup, primes} = piece.scripts ?? {};
+  const typedBase = takeTypedBase(piece, cursor);
   const next = cursor.pieces[cursor.at];
   const hasArgument = startsOperand(next) || next?.kind === 'sign';
   if (!hasArgument || primes > 0 || (sub && row.name !== 'log'))
@@ -155,9 +176,10 @@ export function readFunction(piece, cursor) {
   }
   const args = isBracketed
     ? readBracketedArguments(row, cursor)
-    : [readSigned(cursor, readBareArgument)];
+    : [readSigned(cursor, () => readBareArgument(row, cursor))];
   if (!isBracketed && row.inverse) args[0] = readSlashedAngle(args[0], cursor);
   if (sub) args.push(readScript(sub, context));
+  if (typedBase) args.push(typedBase);
   const [least, most] = row.arity;
   if (args.length < least || args.length > most) {
     throw forDisplay(piece);

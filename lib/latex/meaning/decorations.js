@@ -16,18 +16,19 @@ const LABEL = /^(\d{1,3}(\.\d+)?[a-z]?|[a-h]|[ivx]{2,4}|i|[IVX]{1,4}|(cdot)+)$/;
 const WORD_GAP = 5;
 
 const isLabel = (piece) =>
-  isRoundBracket(piece) &&
-  !piece.scripts &&
-  LABEL.test(
-    piece.body.map(({text, scripts}) => (scripts ? '?' : text)).join(''),
-  );
+  /^[①-⑳]$/.test(piece?.text) ||
+  (isRoundBracket(piece) &&
+    !piece.scripts &&
+    LABEL.test(
+      piece.body.map(({text, scripts}) => (scripts ? '?' : text)).join(''),
+    ));
 
 function isBlank(piece) {
   if (piece.kind === 'bracket') return piece.body.every(isBlank);
   if (piece.kind === 'accent' && piece.text === 'underline') {
     return flatten(contentOf(piece.node.args[0])).every(isBlank);
   }
-  return piece.kind === 'blank';
+  return piece.kind === 'blank' || piece.kind === 'dots';
 }
 
 const isLeader = (piece) => piece?.kind === 'dots' || piece?.kind === 'point';
@@ -37,7 +38,19 @@ function dropEquationNumber(pieces) {
   const last = pieces.at(-1);
   const before = pieces.at(-2);
   if (!before || !isLabel(last)) return;
-  if (isLeader(before) || (last.gap >= WIDE_GAP && endsOperand(before))) {
+  // 0.(3) is a repeating decimal.
+  if (
+    before.kind === 'point' &&
+    last.gap === 0 &&
+    !last.afterBlank &&
+    pieces.at(-3)?.kind === 'number'
+  )
+    return;
+  if (
+    !last.body ||
+    isLeader(before) ||
+    (last.gap >= WIDE_GAP && endsOperand(before))
+  ) {
     pieces.pop();
     while (isLeader(pieces.at(-1))) pieces.pop();
     return;

@@ -71,6 +71,9 @@ export function readLetter(piece, cursor) {
   const derivative = text === 'd' && readSlashedDerivative(cursor);
   if (derivative) return derivative;
   if (scripts) return readScripted(piece, cursor);
+  // m∠A is the measure of the angle.
+  if (text === 'm' && next?.kind === 'angle')
+    return readAngle(cursor.pieces[cursor.at++], cursor);
   // Δx and dx are each one quantity.
   const isChange =
     next?.kind === 'letter' &&

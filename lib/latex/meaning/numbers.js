@@ -1,7 +1,7 @@
 import {build} from '../expression';
 import {contentOf} from '../syntax';
 import {placeFrom} from './arithmetic';
-import {exactDigits, flatten, isPlain, place} from './pieces';
+import {exactDigits, flatten, isPlain, isRoundBracket, place} from './pieces';
 import {raise} from './powers';
 import {forDisplay} from './trouble';
 
@@ -30,13 +30,48 @@ function readMixed(whole, cursor) {
   return placeFrom({type: 'add', mixed: true, args}, whole, cursor);
 }
 
+/** 2 1/2, typed with a blank that its slash doesn't have. */
+function readTypedMixed(piece, cursor) {
+  const [slash, bottom] = cursor.pieces.slice(cursor.at, cursor.at + 2);
+  if (
+    piece.written ||
+    slash.afterBlank ||
+    !isPlain(bottom, 'number') ||
+    bottom.afterBlank
+  )
+    return null;
+  const top = piece.text.slice(piece.blankAt);
+  if (
+    !/^[1-9]\d?$/.test(top) ||
+    bottom.written ||
+    Number(top) >= Number(bottom.text)
+  )
+    return null;
+  cursor.at += 2;
+  const part = build.div(numberAt(top, piece), numberAt(bottom.text, bottom));
+  const args = [
+    numberAt(piece.text.slice(0, piece.blankAt), piece),
+    place(part, piece, bottom),
+  ];
+  return place({type: 'add', mixed: true, args}, piece, bottom);
+}
+
 const markedDigits = (piece, marks) =>
   isPlain(piece, 'accent') && marks.includes(piece.text)
     ? wholeNumberIn(piece.node.args[0])
     : null;
 
-/** The digits under a bar, or from one dotted digit to another. */
+/** The digits under a bar, in brackets, or from one dotted digit to another. */
 function scanPeriod(pieces, from) {
+  const {body, scripts} = isRoundBracket(pieces[from]) ? pieces[from] : {};
+  if (
+    !scripts &&
+    body?.length === 1 &&
+    pieces[from - 1].kind === 'point' &&
+    !body[0].scripts &&
+    /^\d+$/.test(body[0].text)
+  )
+    return {digits: body[0].text, after: from + 1};
   const digits = markedDigits(pieces[from], ['bar', 'dot']);
   if (!digits) return null;
   const middle = isPlain(pieces[from + 1], 'number')
@@ -55,6 +90,8 @@ function readRepeating(piece, cursor) {
   if (!decimals && cursor.pieces[cursor.at].kind !== 'point') return null;
   const period = scanPeriod(cursor.pieces, cursor.at + (decimals ? 0 : 1));
   if (!period) return null;
+  // In 2.(3)(4), the 2. may number an exercise.
+  if (cursor.pieces[period.after]?.kind === 'bracket' && !decimals) return null;
   cursor.at = period.after;
   const top =
     BigInt(whole + decimals + period.digits) - BigInt(whole + decimals);
@@ -111,6 +148,8 @@ export function readNumber(piece, cursor) {
   if (isPlain(next, 'fraction') && !piece.text.includes('.')) {
     return readMixed(number, cursor) ?? number;
   }
+  if (piece.blankAt && next.text === '/')
+    return readTypedMixed(piece, cursor) ?? number;
   if (next.kind === 'accent' || next.kind === 'point') {
     return readRepeating(piece, cursor) ?? number;
   }

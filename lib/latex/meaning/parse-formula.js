@@ -18,6 +18,7 @@ function readFormula(source, options) {
     hasLetterC: false,
     // An asin with no brackets, which may be the a·sin of a recogniser.
     gluedInverse: null,
+    isInEvaluation: false,
     hasUnits: false,
     hasUprightVariables: false,
     hasDecimalCommas: false,

@@ -3,6 +3,7 @@ import {readValue} from './arithmetic';
 import {clausesOf} from './clauses';
 import {withoutListMarker} from './decorations';
 import {flatten, gather, hasKind, isPlain, place, splitAt} from './pieces';
+import {readRemainder} from './remainders';
 import {readClaim, readSetSide} from './sets';
 import {hasBrace, isMatrix} from './tables';
 import {broken, forDisplay} from './trouble';
@@ -97,7 +98,7 @@ function withPointNamed(statement) {
 function readStatement(pieces, context) {
   const [table] = pieces;
   if (pieces.length > 1 || !isPlain(table, 'table') || isMatrix(table)) {
-    return withPointNamed(readChain(pieces, context));
+    return readRemainder(pieces) ?? withPointNamed(readChain(pieces, context));
   }
   const {begin, body, finish} = table.node;
   if (!finish) throw broken(begin);

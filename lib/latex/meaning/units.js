@@ -1,7 +1,15 @@
 import {functionNamed} from '../../numbers';
 import {findNode, freeSymbols, isConstantName} from '../expression';
 import {contentOf} from '../syntax';
-import {endsOperand, flatten, isUnitName, place, startsOperand} from './pieces';
+import {
+  endsOperand,
+  flatten,
+  isPlain,
+  isRoundBracket,
+  isUnitName,
+  place,
+  startsOperand,
+} from './pieces';
 import {isDegreeSign} from './powers';
 import {forDisplay} from './trouble';
 
@@ -151,6 +159,25 @@ function readsAsUnit(cursor, factors, after) {
   );
 }
 
+/** The (cm) or (个) that closes a line of school arithmetic. */
+function scanBracketedUnit({pieces, at, context}) {
+  const bracket = pieces[at];
+  const closesLine =
+    at === pieces.length - 1 &&
+    context.depth === 0 &&
+    isPlain(pieces[at - 1], 'number');
+  if (!closesLine || !isRoundBracket(bracket) || bracket.scripts) return null;
+  const {body} = bracket;
+  const isVariable = ({kind, text}) =>
+    kind === 'letter' &&
+    (context.hasUprightVariables || context.variables.includes(text));
+  const isQuantity = ({kind, text}) =>
+    kind === 'words' && /^[a-z ]+$/i.test(text) && !isUnitName(text);
+  const unit =
+    !body.some(isVariable) && !body.some(isQuantity) && scanUnit(body, 0);
+  return unit?.after === body.length ? {...unit, after: at + 1} : null;
+}
+
 const MAY_START_UNIT = /^(Omega|mu|[kMmCF])$/;
 
 /** Reads the unit after `factors`, if there is one, and gives its LaTeX. */
@@ -160,11 +187,14 @@ export function readUnit(cursor, factors) {
   const isCandidate =
     kind === 'letter'
       ? upright || MAY_START_UNIT.test(text)
-      : kind === 'words' || kind === 'fraction' || kind === 'prescript';
+      : /^(words|fraction|prescript|bracket)$/.test(kind);
   if (!isCandidate) return null;
-  const temperature = scanTemperature(cursor, factors);
-  const unit = temperature ?? scanUnit(pieces, at);
-  if (!unit || !(temperature || readsAsUnit(cursor, factors, unit.after))) {
+  const sureUnit =
+    kind === 'bracket'
+      ? scanBracketedUnit(cursor)
+      : scanTemperature(cursor, factors);
+  const unit = sureUnit ?? scanUnit(pieces, at);
+  if (!unit || !(sureUnit || readsAsUnit(cursor, factors, unit.after))) {
     return null;
   }
   cursor.at = unit.after;

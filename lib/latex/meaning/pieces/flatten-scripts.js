@@ -1,7 +1,18 @@
 import {contentOf} from '../../syntax';
-import {addNode} from './flatten';
+import {addNode, addNodes} from './flatten';
 import {enclose, push} from './row';
+import {afterTypedPower} from './typed';
 import {broken} from '../trouble';
+
+export const STACKED_SCRIPTS = new Map([
+  ['\\underset', 'sub'],
+  ['\\overset', 'sup'],
+]);
+// With limits such as k=1 and n, these letters stand for the signs that they resemble.
+const LETTER_OPERATORS = new Map([
+  ['Sigma', 'sum'],
+  ['Pi', 'product'],
+]);
 
 export function scriptsOf(piece) {
   piece.scripts ??= {sub: null, sup: null, primes: 0, start: piece.end};
@@ -45,6 +56,13 @@ export function addEscapedSubscript(row, node) {
   return fits;
 }
 
+/** \left.F\right|_a^b is another way to write [F]_a^b. */
+function baseOf({base, sub}) {
+  const isEvaluated =
+    sub && base.open === '.' && /^(\||\]|\\r?vert)$/.test(base.close);
+  return isEvaluated ? {...base, open: '[', close: ']'} : base;
+}
+
 export function addScripts(row, node) {
   // The script of a brace is a caption.
   if (node.base?.name === '\\underbrace' || node.base?.name === '\\overbrace') {
@@ -53,7 +71,7 @@ export function addScripts(row, node) {
   }
   const count = row.pieces.length;
   const endBefore = row.last?.end;
-  if (node.base) addNode(row, node.base);
+  if (node.base) addNode(row, baseOf(node));
   const {last} = row;
   const hasBase = last?.end !== endBefore;
   const isTaken =
@@ -71,6 +89,32 @@ export function addScripts(row, node) {
     push(row, 'prescript', '', node);
   }
   attachScripts(row.last, node);
+  const operator = node.sup && LETTER_OPERATORS.get(row.last.text);
+  if (operator && row.last.scripts?.sub?.some(({name}) => name === '='))
+    Object.assign(row.last, {kind: 'operator', text: operator});
+}
+
+/** Adds the scripts at `at`, and gives the index after their exponent. */
+export function addPower(row, nodes, at) {
+  const node = nodes[at];
+  const after = afterTypedPower(nodes, at + 1);
+  if (after === at + 1) addScripts(row, node);
+  else {
+    const {end} = nodes[after - 1];
+    const body = [node.sup, ...nodes.slice(at + 1, after)];
+    addScripts(row, {...node, end, sup: {type: 'group', body, close: '}'}});
+  }
+  return after;
+}
+
+/** Word processors write the limits of a sum with \underset and \overset. */
+export function addStacked(row, node) {
+  const count = row.pieces.length;
+  addNodes(row, contentOf(node.args[1]));
+  const script = contentOf(node.args[0]);
+  if (row.pieces[count]?.kind !== 'operator' || script.length === 0)
+    push(row, 'other', node.name, node);
+  else scriptsOf(row.pieces[count])[STACKED_SCRIPTS.get(node.name)] = script;
 }
 
 function isInfix({kind}) {

@@ -1,8 +1,16 @@
 import {functionSpelled} from '../../../numbers';
 import {contentOf, parseSyntax} from '../../syntax';
-import {addEscapedSubscript, addScripts, scriptsOf} from './flatten-scripts';
+import {
+  STACKED_SCRIPTS,
+  addEscapedSubscript,
+  addPower,
+  addStacked,
+  addScripts,
+  scriptsOf,
+} from './flatten-scripts';
 import {isPlain} from './piece';
 import {createRow, enclose, push} from './row';
+import {typedSign} from './typed';
 import {broken} from '../trouble';
 import {
   IGNORED,
@@ -17,25 +25,19 @@ const INFIX_KINDS = new Map([
   ['\\over', 'fraction'],
   ['\\choose', 'binomial'],
 ]);
-// Signs typed as two characters: the first, and what it makes of a following =.
-const BEFORE_EQUALS = new Map([
-  ['<', '<='],
-  ['>', '>='],
-  [':', '='],
-  ['\\not', '!='],
-]);
 const HAS_WORDS = /[a-z]{2}|[^ -~]/i;
 const WORD_GAP = SPACES.get('~');
 
 function addKnown(row, {kind, text}, node) {
   const {last} = row;
+  const typed =
+    kind !== 'letter' && kind !== 'number' && typedSign(row, text, node);
   if (kind === 'number' && row.gap === 0 && isPlain(last, 'number')) {
+    if (node.lead) last.blankAt = last.text.length;
     last.text += text;
     last.end = node.end;
-  } else if (text === '=' && BEFORE_EQUALS.has(last?.text)) {
-    last.kind = 'relation';
-    last.text = BEFORE_EQUALS.get(last.text);
-    last.end = node.end;
+  } else if (typed) {
+    Object.assign(last, VOCABULARY.get(typed), {end: node.end});
   } else {
     push(row, kind, text, node);
   }
@@ -112,6 +114,7 @@ function addOther(row, node) {
     push(row, 'divide', 'mod', node);
     addNodes(row, contentOf(node.args[0]));
   } else if (TEXT_COMMANDS.has(name)) addText(row, node);
+  else if (STACKED_SCRIPTS.has(name)) addStacked(row, node);
   else if (WRAPPERS.has(name))
     addInside(row, node, contentOf(node.args.at(-1)));
   else if (functionSpelled(name.slice(1))) {
@@ -167,12 +170,13 @@ export function addNode(row, node) {
   else throw broken(node);
 }
 
-function addNodes(row, nodes) {
+export function addNodes(row, nodes) {
   const infixAt = nodes.findIndex(isInfixCommand);
   if (infixAt === -1) {
     for (let at = 0; at < nodes.length; at++) {
       if (nodes[at].name === '\\_' && addEscapedSubscript(row, nodes[at + 1]))
         at++;
+      else if (nodes[at].sup) at = addPower(row, nodes, at) - 1;
       else addNode(row, nodes[at]);
     }
     return;

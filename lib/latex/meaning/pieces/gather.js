@@ -1,7 +1,7 @@
 import {MAX_DEPTH, contentOf} from '../../syntax';
 import {flatten} from './flatten';
 import {joinNumerals} from './numerals';
-import {endsOperand} from './piece';
+import {endsOperand, hasKind, splitAt} from './piece';
 import {joinSpelledWords} from './spelled-words';
 import {broken, forDisplay} from '../trouble';
 
@@ -39,6 +39,39 @@ function closes(piece, open, row) {
   );
 }
 
+/** Brackets the term before the bar of x^2|_0^1. Over a sum, its reach is unclear. */
+function encloseEvaluated(row, bar) {
+  const body = row.splice(
+    row.map(({kind}) => kind).lastIndexOf('relation') + 1,
+  );
+  if (body.length === 0 || hasKind(body.slice(1), 'sign'))
+    throw forDisplay(bar);
+  row.push({
+    ...bar,
+    kind: 'bracket',
+    text: '[',
+    close: '[',
+    body,
+    start: body[0].start,
+    gap: 0,
+  });
+}
+
+/** The row after a brace that opens a system, and so needs no partner. */
+function withoutSystemBrace(open, outer, row) {
+  if (open.text !== '{' || outer.length > 1) throw unpaired(open);
+  const before = outer[0].row;
+  if (row[0]?.kind === 'table')
+    return [...before, {...row[0], isBraced: true}, ...row.slice(1)];
+  const parts = splitAt(row, ({kind}) => kind === 'separator');
+  const isSystem =
+    before.length === 0 &&
+    parts.length > 1 &&
+    parts.every((part) => hasKind(part, 'relation'));
+  if (!isSystem) throw unpaired(open);
+  return row;
+}
+
 /** Makes each pair of brackets one piece, with a `body` and how it `close`s. */
 function pairBrackets(pieces) {
   const outer = [];
@@ -46,6 +79,8 @@ function pairBrackets(pieces) {
   let row = [];
   pieces.forEach((piece) => {
     if (isSuchThat(piece, open, row)) row.push({...piece, kind: 'suchThat'});
+    else if (piece.text === 'abs' && piece.scripts?.sub && open?.text !== 'abs')
+      encloseEvaluated(row, piece);
     else if (closes(piece, open, row)) {
       const fits =
         open?.text === piece.text ||
@@ -68,8 +103,7 @@ function pairBrackets(pieces) {
       row.push(piece);
     }
   });
-  if (open) throw unpaired(open);
-  return row;
+  return open ? withoutSystemBrace(open, outer, row) : row;
 }
 
 /** Joins flat pieces into whole numbers, words and brackets. */

@@ -76,7 +76,7 @@ const isSureMark = (piece) =>
 
 const startsNumeral = (piece, previous) =>
   isNumber(piece) ||
-  (piece.kind === 'point' && !/number|letter|close/.test(previous?.kind));
+  (piece.kind === 'point' && !/number|letter|close|point/.test(previous?.kind));
 
 /** Joins digits across points, braced commas and thin spaces. */
 export const joinNumerals = (pieces) =>

@@ -8,7 +8,7 @@ const LONGEST_SPELLING = Math.max(
   ...FUNCTIONS.flatMap(({spellings}) => spellings.map(({length}) => length)),
 );
 // Any other pair of italic letters is more likely a product.
-const SHORT_NAMES = new Set(['ln', 'lg', 'pi']);
+const SHORT_NAMES = new Set(['ln', 'lg', 'pi', 'of']);
 const OTHER_NAMES = new Map([
   ['lim', {kind: 'operator', text: 'limit'}],
   ['mod', {kind: 'divide', text: 'mod'}],
@@ -25,8 +25,17 @@ function meaningOf(word, before, after) {
   if (word === 'mod' && !endsOperand(before))
     return {kind: 'function', text: word};
   if (OTHER_NAMES.has(word)) return OTHER_NAMES.get(word);
-  const isCalled = functionSpelled(word) && startsArgument(after);
-  return isCalled ? {kind: 'function', text: word} : null;
+  if (word === 'of' && (before?.text === '%' || before?.kind === 'fraction'))
+    return {kind: 'times', text: 'times'};
+  // Calculators and spreadsheets write Sin(x) and SQRT(x).
+  const ignoresCase =
+    word.length > 2 &&
+    after?.kind === 'open' &&
+    !functionSpelled(word) &&
+    /^([A-Z]+|[B-Z][a-z]+|Abs)$/.test(word);
+  const text = ignoresCase ? word.toLowerCase() : word;
+  const isCalled = functionSpelled(text) && startsArgument(after);
+  return isCalled ? {kind: 'function', text} : null;
 }
 
 /** Tells "speed" from "mgh" and "abcde". */
@@ -77,7 +86,9 @@ function addRun(joined, pieces, from, word) {
   }
   const loose = joined.slice(count).filter(isLatin).length;
   const isLink =
-    LINK_WORDS.has(word) && (upright || standsApart(pieces, from, to));
+    loose > 0 &&
+    LINK_WORDS.has(word) &&
+    (upright || standsApart(pieces, from, to));
   if (
     isLink ||
     (loose > 3 && looksLikeWord(word, upright) && !isUnitName(word))

@@ -136,7 +136,7 @@ export const IGNORED = commandSet(`! negthinspace negmedspace negthickspace
   limits nolimits displaystyle textstyle scriptstyle scriptscriptstyle tiny
   small footnotesize scriptsize normalsize large Large LARGE huge Huge bf it sf
   tt color label tag nonumber notag phantom hphantom vphantom mathstrut strut
-  kern mkern mskip hline hdashline allowbreak nobreak relax`);
+  kern mkern mskip hline hdashline allowbreak nobreak relax checkmark $`);
 
 /** Commands that only change how their last argument looks. */
 export const WRAPPERS = commandSet(`mathit mathbf mathsf mathtt mathnormal
