@@ -15,7 +15,9 @@ const COMMANDS = /\\begin ?\{[^{}]*\}|\\[a-zA-Z]+|\\[^]/g;
 const LETTERS = /[a-zA-ZÀ-ÖØ-öø-ɏ]+/g;
 const OTHER_SCRIPT = /[À-ÖØ-öø-ɏ\u0400-\u1fff\u3001-\ud7ff，：；？]|[ά-ώ]{3}/;
 const OTHER_MARKUP =
-  /[\ufdd4`@]|\*\*|:\/\/|^[A-Z]:\\|^[#$]|^\W?[_*]+[a-zA-Z]{2}|[a-zA-Z]{2}[_*]+[.,;:]?$|^\*\w\*|^\W*__|\]\([\w#.]*[./#]/;
+  /[\ufdd4`@]|\*\*|:\/\/|^[C-Z]:\{\{|^[#$]|^\W?[_*]+[a-zA-Z]{2}|[a-zA-Z]{2}[_*]+[.,;:]?$|^\*\w\*|^\W*__|\]\([\w#.]*[./#]/;
+const BOLD_SYMBOL =
+  /^\\text(?:bf|it)\{(?:[a-zA-Z]\}|[^{}]*\}\\(?:text\{|math))/;
 const HAN = /[\u3001-\u9fff，：；？]/;
 const SCRIPT = /\^|_[{\w\\]|^_$/;
 const PLAIN_EQUATION = /^-?[\w(|.][ -~]*?[=<>≤≥≠] ?=? ?-?[\w(|.][ -~]*$/;
@@ -32,6 +34,7 @@ const isMathCommand = (command) =>
 function kindOfWord(text, outer) {
   if (OTHER_MARKUP.test(outer) || OTHER_SCRIPT.test(outer)) return 'prose';
   const commands = text.match(COMMANDS) ?? [];
+  if (BOLD_SYMBOL.test(text)) return 'possible';
   if (text[0] === '\\' && commands.length > 0 && !isMathCommand(commands[0]))
     return 'prose';
   if (commands.some((command) => command.length > 2 && isMathCommand(command)))
@@ -162,6 +165,8 @@ function rangeInSentence(line, stretch) {
     end--;
   const text = line.slice(start, end);
   const unclosed = text.split('(').length - text.split(')').length;
+  // As in \alpha-decay.
+  end -= /-[a-z]{4,}$/.exec(text.slice(-30))?.[0].length ?? 0;
   if (unclosed > 0 && text.startsWith('(')) start++;
   if (unclosed < 0 && text.endsWith(')')) end--;
   return stretch.some(isConvincing) || isPlainEquation(text)

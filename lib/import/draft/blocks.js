@@ -3,10 +3,8 @@ import {repairFormula} from '../../latex';
 import {listLabelAt, writeMarkdown} from '../../markdown';
 import {message} from '../../work';
 import {isLoneSymbol} from './lone-symbol';
-import {inlinesOf, textRun, trimRuns} from './runs';
+import {inlinesOf, textRun, tidyRuns} from './runs';
 import {splitLatex, splitPiece} from './split';
-
-const BLANKS = / {2,}/g;
 
 /** A repaired formula. The same few symbols come up again and again. */
 function repaired(source, job) {
@@ -27,30 +25,6 @@ const distinct = (messages) =>
           messages.map((each) => [JSON.stringify(each), each]),
         ).values(),
       ];
-
-/** Fills in references, and drops the blanks and empty lines that TeX ignores. */
-function tidyRuns(runs, job) {
-  const tidy = [];
-  let afterBlank = true;
-  for (const run of runs) {
-    const last = tidy[tidy.length - 1];
-    if (run.type === 'text') {
-      const words = job.references.resolve(run.text).replace(BLANKS, ' ');
-      const text = afterBlank ? words.trimStart() : words;
-      if (!text) continue;
-      tidy.push({type: 'text', text, style: run.style, href: run.href});
-      afterBlank = text.endsWith(' ');
-    } else if (run.type === 'math') {
-      tidy.push(run);
-      afterBlank = false;
-    } else if (last && last.type !== 'break') {
-      last.text = last.text.trimEnd();
-      tidy.push(run);
-      afterBlank = true;
-    }
-  }
-  return trimRuns(tidy);
-}
 
 function paragraphNode({label, innerLabel, runs}, inlines) {
   if (!label) return {type: 'paragraph', children: inlines(runs)};
@@ -107,7 +81,7 @@ function writePiece(piece, job, version) {
       ? `${formula.latex}\\quad\\text{${formula.label}}`
       : formula[version];
   };
-  const inlines = (runs) => inlinesOf(tidyRuns(runs, job), latexOf);
+  const inlines = (runs) => inlinesOf(tidyRuns(runs, job.references), latexOf);
   const node = NODES[piece.type](piece, inlines, job);
   const isQuote = piece.quoted && piece.type === 'paragraph';
   const markdown = writeMarkdown([

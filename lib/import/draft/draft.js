@@ -1,4 +1,5 @@
 import {checkBlockCount, checkNesting} from '../limits';
+import {joinPieces} from './joins';
 import {piecesOfParagraph} from './lines';
 import {textRun, trimRuns} from './runs';
 
@@ -119,8 +120,6 @@ export class Draft {
   }
 
   item(label) {
-    // marker writes "- 1." for "1."
-    if (this.label === '•' && this.runs.length === 0) this.label = null;
     this.endItem();
     if (this.isInline) this.text(`${label} `);
     else this.label = label;
@@ -163,29 +162,8 @@ export class Draft {
     piece.quoted = this.quoted;
     piece.gap = 0;
     this.label = null;
-    this.joinOuterLabel(piece);
+    if (joinPieces(this.pieces.at(-1), piece)) return;
     checkBlockCount(this.pieces.push(piece));
-  }
-
-  /** An item that opens with a list shares a line with it: "1. (a) Find…" */
-  joinOuterLabel(piece) {
-    const last = this.pieces.at(-1);
-    const isItem = (each) => each?.type === 'paragraph' && each.label;
-    const opensLast =
-      isItem(piece) && isItem(last) && last.depth === piece.depth - 1;
-    if (
-      !opensLast ||
-      last.runs.length > 0 ||
-      piece.runs.length === 0 ||
-      last.gap
-    )
-      return;
-    this.pieces.pop();
-    Object.assign(piece, {
-      innerLabel: piece.label,
-      label: last.label,
-      depth: last.depth,
-    });
   }
 
   addMarks(piece) {

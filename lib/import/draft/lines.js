@@ -1,10 +1,11 @@
 import {isLoneSymbol} from './lone-symbol';
-import {plainTextOf, trimRuns} from './runs';
+import {plainTextOf, textRun, trimRuns} from './runs';
 
 const LABEL =
   /^(?:[(（](?:\d{1,3}|[a-zA-H]|[ivx]{2,4})[)）]|(?:\d{1,3}|[a-zA-H]|[ivx]{2,4})\)|\d{1,3}[.．、]|[A-H]\.$|§(?= *$)|[•①-⑳])(?: +|$|(?=[\u3040-\u9fff]))/;
 // What may follow a formula on its line: a full stop, a number, its marks.
-const TAIL = /^[\s.,;。，；．]*(\(\d[\d.]*[a-z]?\)|\[\d+(?: [a-z]+\.?)?\])?$/;
+export const FORMULA_TAIL =
+  /^[\s.,;。，；．]*(\(\d[\d.]*[a-z]?\)|\[\d+(?: [a-z]+\.?)?\])?$/;
 
 const COMMA = /^\s*[,;，；]\s*$/;
 const CHOICE = /^[\s,;]*(\(?[a-hA-H1-9]\)|[A-H]\.)\s*$/;
@@ -33,7 +34,7 @@ function soleMath(runs) {
   if (runs[at]?.type !== 'math') return null;
   const last = runs.findLastIndex((run) => run.type === 'math');
   const formulas = runs.slice(at, last + 1);
-  const tail = TAIL.exec(plainTextOf(runs.slice(last + 1)));
+  const tail = FORMULA_TAIL.exec(plainTextOf(runs.slice(last + 1)));
   // Several formulas with commas between them are one statement.
   if (
     !tail ||
@@ -51,15 +52,20 @@ function soleMath(runs) {
 
 /** "(a) $x+1$ (b) $x+2$" is two lines that were set side by side. */
 function splitAtLabels(line) {
+  // The first label may have gone to open the list item.
+  const isMathAt = (at) => (line.length - at) % 2 === 1;
   const isChoices =
-    line.length >= 4 &&
-    line.length % 2 === 0 &&
+    line.length > 2 &&
     line.every((run, at) =>
-      at % 2 ? run.type === 'math' : CHOICE.test(run.text),
+      isMathAt(at)
+        ? run.type === 'math'
+        : run.type === 'text' && CHOICE.test(run.text),
     );
   if (!isChoices) return [line];
+  const labelBefore = (at) =>
+    at > 0 ? [textRun(CHOICE.exec(line[at - 1].text)[1])] : [];
   return line.flatMap((run, at) =>
-    at % 2 ? [] : [[{...run, text: CHOICE.exec(run.text)[1]}, line[at + 1]]],
+    isMathAt(at) ? [[...labelBefore(at), {...run, isChoice: true}]] : [],
   );
 }
 
@@ -74,8 +80,9 @@ export function piecesOfParagraph(paragraph) {
     const label = takeLabel(line);
     const runs = label ? trimRuns(line) : line;
     const sole = soleMath(runs);
+    const isWholeItem = label || lines.length === 1 || line[0].isChoice;
     const previous = pieces.at(-1);
-    if (sole && (label || lines.length === 1 || !isLoneSymbol(sole.latex))) {
+    if (sole && (isWholeItem || !isLoneSymbol(sole.latex))) {
       if (sole.lead.length > 0)
         pieces.push({type: 'paragraph', runs: trimRuns(sole.lead)});
       pieces.push({

@@ -6,6 +6,11 @@ export const STYLE = {strong: 1, emphasis: 2, strike: 4, code: 8};
 
 const WRAPPERS = ['strong', 'emphasis', 'strike'];
 
+// Doubled blanks, and an answer line that a recogniser ran on for pages.
+const SURPLUS = /( ) +|([_.]{60})[_.]+/g;
+// Recognisers leave a blank between a formula and its full stop.
+const LOOSE_STOP = /^ (?:[.,](?: |$)|[，。；])/;
+
 export const textRun = (text, style = 0) => ({
   type: 'text',
   text,
@@ -29,6 +34,31 @@ export function trimRuns(runs) {
     kept.at(-1).text = kept.at(-1).text.trimEnd();
   }
   return kept;
+}
+
+/** Fills in references, and drops the blanks and empty lines that TeX ignores. */
+export function tidyRuns(runs, references) {
+  const tidy = [];
+  let afterBlank = true;
+  for (const run of runs) {
+    const last = tidy[tidy.length - 1];
+    if (run.type === 'text') {
+      const words = references.resolve(run.text).replace(SURPLUS, '$1$2');
+      const isLooseStop = last?.type === 'math' && LOOSE_STOP.test(words);
+      const text = afterBlank || isLooseStop ? words.trimStart() : words;
+      if (!text) continue;
+      tidy.push({type: 'text', text, style: run.style, href: run.href});
+      afterBlank = text.endsWith(' ');
+    } else if (run.type === 'math') {
+      tidy.push(run);
+      afterBlank = false;
+    } else if (last && last.type !== 'break') {
+      last.text = last.text.trimEnd();
+      tidy.push(run);
+      afterBlank = true;
+    }
+  }
+  return trimRuns(tidy);
 }
 
 export const plainTextOf = (runs) => runs.map((run) => run.text).join('');

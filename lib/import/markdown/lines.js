@@ -6,8 +6,8 @@ const CARRIES_ON = /^[\s>]*[a-zß-ÿа-я,.;)]/;
 function endsOnPurpose(line, next, page) {
   if (!line || !next || line.endsWith('\\')) return false;
   if (ONLY_AN_ISLAND.test(line) || ONLY_AN_ISLAND.test(next)) return true;
-  if (CARRIES_ON.test(next)) return false;
   const {length} = page.raw(line);
+  if (CARRIES_ON.test(next)) return length < WRAPPED.shortest / 2;
   return (
     length < WRAPPED.shortest ||
     length > WRAPPED.longest ||

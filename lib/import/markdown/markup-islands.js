@@ -49,8 +49,14 @@ function codeSpan(page, {0: marks, index}) {
   // TeX's ``quotes'' open no code.
   if (!code || (marks === '``' && code.includes("''")))
     return {text: marks.replaceAll('`', '\\`')};
+  const end = close + marks.length;
+  const fillsLine = [index - 1, end].every(
+    (at) => (page.source[at] ?? '\n') === '\n',
+  );
+  if (fillsLine && SURE_LATEX.test(code))
+    return {end, write: (reader) => reader.inlineMarkdown(code)};
   return {
-    end: close + marks.length,
+    end,
     write: ({draft}) =>
       draft.append([textRun(code.trim(), draft.style | STYLE.code)]),
   };

@@ -1,5 +1,6 @@
 import {closingBrace} from '../../latex';
 import {mathAt} from '../../markdown';
+import {message} from '../../work';
 import {isBareFormula} from '../bare-maths';
 import {isTextCommand} from '../tex';
 
@@ -23,6 +24,12 @@ export const display = (latex) => (reader) =>
 /** Words outside braces mean that a dollar sign was no delimiter. */
 const isSentence = (text) =>
   SENTENCE.test(text) && SENTENCE.test(text.replace(/\{[^{}]*\}/g, ''));
+
+/** Where a delimiter's backslash is doubled, the formula's may all be. */
+const undoubled = (latex, opener) =>
+  opener.startsWith('\\\\') && !/(?:^|[^\\])\\[a-zA-Z]/.test(latex)
+    ? latex.replaceAll('\\\\', '\\')
+    : latex;
 
 function dollars(page, {index}) {
   const {source} = page;
@@ -62,7 +69,7 @@ const displayUntil =
         (!reopens &&
           !isSentence(page.source.slice(end, Math.min(close, end + 400)))))
     ) {
-      const latex = page.source.slice(start, close);
+      const latex = undoubled(page.source.slice(start, close), opener);
       const isEscapedBracket =
         /^(?:\d+(?:[,–-] ?\d+)*|[a-zA-Z]{3,}[\w ,.]*)$/.test(latex) &&
         opener === '\\[' &&
@@ -85,7 +92,7 @@ const inlineUntil =
     if (close < 0) return opener.endsWith('(') ? {text: ''} : null;
     return {
       end: close + closer.length,
-      write: inline(page.source.slice(start, close)),
+      write: inline(undoubled(page.source.slice(start, close), opener)),
     };
   };
 
@@ -136,23 +143,23 @@ function eatenInline(page, {1: inner, index}) {
 }
 
 /** Wikipedia's pages copy each formula twice: symbol by symbol, then as TeX. */
-function dropSpelledOut(draft, latex) {
+function spelledOutStart(source, end, latex) {
   let unspelled = latex.replace(
-    /\\(?:displaystyle|frac|sqrt|left|right|math[a-z]+)/g,
+    /\\(?:[dt]?frac|sqrt|left|right|math[a-z]+)/g,
     '',
   );
-  for (
-    let last = draft.runs.at(-1);
-    last && last.type !== 'math';
-    last = draft.runs.at(-1)
-  ) {
-    const text = last.text.trimEnd();
-    const symbol = text.slice(text.lastIndexOf(' ') + 1);
-    if (!unspelled.includes(symbol) && !/^[^ -~]$/u.test(symbol)) return;
+  let start = end;
+  const before = source.slice(Math.max(0, end - 30 * latex.length), end);
+  for (const word of (before.match(/\S+\s*/g) ?? []).reverse()) {
+    const symbol = word.trim();
+    const isSpelled = /^[a-z]{2,}$/.test(symbol)
+      ? new RegExp(`\\b${symbol}(?![a-z])`).test(unspelled)
+      : unspelled.includes(symbol);
+    if (!isSpelled && !/^[^ -~]$/u.test(symbol)) break;
     unspelled = unspelled.replace(symbol, '');
-    last.text = text.slice(0, text.length - symbol.length);
-    if (!last.text) draft.runs.pop();
+    start -= word.length;
   }
+  return start;
 }
 
 function wikipedia(page, {0: opener, index}) {
@@ -161,13 +168,8 @@ function wikipedia(page, {0: opener, index}) {
   page.job.spend(close < 0 ? near.length : 0);
   if (close < 0 || /[}a-z]/.test(page.source[index - 1] ?? '')) return null;
   const latex = near.slice(opener.length, close);
-  return {
-    end: index + close + 1,
-    write(reader) {
-      dropSpelledOut(reader.draft, latex);
-      inline(latex)(reader);
-    },
-  };
+  const start = spelledOutStart(page.source, index, latex);
+  return {start, end: index + close + 1, write: inline(latex)};
 }
 
 export const MATHS_ISLANDS = [
@@ -218,3 +220,13 @@ export function bareIsland(written) {
     latex.match(/\\[a-zA-Z]+/g)?.every(isTextCommand);
   return isProse ? (reader) => reader.tex(latex) : inline(latex);
 }
+
+/** A dash before a bare formula may be its sign or a bullet, so the user is asked. */
+export const dashedIsland =
+  (latex, isBullet) =>
+  ({draft}) =>
+    draft.formula(latex, {
+      doubt: message(
+        isBullet ? 'importing.dashAsBullet' : 'importing.dashAsMinus',
+      ),
+    });

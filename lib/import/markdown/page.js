@@ -4,7 +4,7 @@
 import {findBareMaths, isBareFormula} from '../bare-maths';
 import {HTML_ISLANDS} from './html';
 import {MARKUP_ISLANDS} from './markup-islands';
-import {MATHS_ISLANDS, bareIsland} from './maths-islands';
+import {MATHS_ISLANDS, bareIsland, dashedIsland} from './maths-islands';
 import {TEX_ISLANDS} from './tex-islands';
 
 /**
@@ -35,6 +35,7 @@ const PLACEHOLDER = /\ufdd4(\d+)\ufdd5/;
 const MAY_HOLD_MATHS = /[\\^_=<>≤≥≠]/;
 const LINE_MARKS =
   /^(?:\s*(?:>|#{1,6} |[-*+•] |\(?(?:\d{1,3}|[a-zA-Z]|[ivx]{2,4})[.)] +(?![=+^])))*/;
+const SPACED_TOKENS = / \{ /;
 const UNDERLINE = /^ *\n[-=]{3}/;
 
 export class Page {
@@ -128,6 +129,26 @@ export class Page {
     return masked + rest.slice(copied);
   }
 
+  maskDashedFormula(line, isInList) {
+    if (SPACED_TOKENS.test(line))
+      return this.placeholder(bareIsland(line), line);
+    const bullet = isInList ? '- ' : '';
+    const latex = line.slice(bullet.length);
+    return bullet + this.placeholder(dashedIsland(latex, isInList), latex);
+  }
+
+  maskLines(text) {
+    const isDashed = (line) => line?.startsWith('- ');
+    const mask = (line, at, lines) =>
+      isDashed(line) && MAY_HOLD_MATHS.test(line) && isBareFormula(line)
+        ? this.maskDashedFormula(
+            line,
+            isDashed(lines[at - 1]) || isDashed(lines[at + 1]),
+          )
+        : this.maskBareMaths(line);
+    return text.split('\n').map(mask).join('\n');
+  }
+
   /** Yields the masked source in stretches of about `size` that can be parsed apart. */
   *maskedParts(size) {
     const {source} = this;
@@ -141,9 +162,9 @@ export class Page {
         start = ANY_START.exec(source)?.index ?? source.length;
       }
       if (start >= partEnd) {
-        const lines = (masked + source.slice(copied, partEnd)).split('\n');
+        const text = this.maskLines(masked + source.slice(copied, partEnd));
         yield {
-          text: lines.map((line) => this.maskBareMaths(line)).join('\n'),
+          text,
           end: partEnd,
         };
         [masked, copied, at] = ['', partEnd, partEnd];
@@ -153,7 +174,7 @@ export class Page {
       at = island?.end ?? start + (source[start] === '\\' ? 2 : 1);
       if (!island) continue;
       masked +=
-        source.slice(copied, start) +
+        source.slice(copied, island.start ?? start) +
         (island.text ??
           this.placeholder(island.write, source.slice(start, at)));
       // A rule under a formula must not make it a heading.

@@ -9,13 +9,17 @@ import {Page} from './page';
 
 const PART_SIZE = 4000;
 const FRONT_MATTER = /^---\n(?=[\w-]+:)((?:.*\n){1,60}?)(?:---|\.\.\.)(?:\n|$)/;
+const SOFT_BREAK = /([a-z]-)\n|[\n\t]/g;
 const FILE_NAME = /^(?:image|img|figure|picture|\S+\.(?:png|jpe?g))?$/i;
 
 const INLINES = {
   text({text}, reader) {
     for (const part of reader.page.unmask(text)) {
       if (part.write) part.write(reader);
-      else if (part) reader.draft.text(part.replace(/[\n\t]/g, ' '));
+      else if (part)
+        reader.draft.text(
+          part.replace(SOFT_BREAK, (found, hyphenated) => hyphenated ?? ' '),
+        );
     }
   },
   ...each('strong emphasis strike', ({type, children}, reader) =>

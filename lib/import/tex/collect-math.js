@@ -1,5 +1,7 @@
 // Gathers one formula's source, with the file's macros expanded and its
 // comments, labels and references taken out, so that it stands alone.
+import {commands as DEFINITIONS} from './constructs/definitions';
+import {readShorthand} from './constructs/symbols';
 import {applyMacro, expand} from './expansion';
 import {byCommand, each} from '../rows';
 import {isBlankLine} from './scanner';
@@ -53,6 +55,11 @@ const IN_MATH = byCommand({
   ...each(
     'ref autoref cref Cref',
     (formula, reader) => `\\text{${mention(reader)}}`,
+  ),
+  // Notes written for MathJax define their macros inside a formula.
+  ...each(
+    'newcommand renewcommand providecommand def gdef let DeclareMathOperator',
+    (formula, reader, name) => DEFINITIONS[name.slice(1)](reader, name),
   ),
   eqref: (formula, reader) => `\\text{(${mention(reader)})}`,
   ...each('nonumber notag', (formula) => {
@@ -162,7 +169,9 @@ export function collectMath(
   reader.inMath = true;
   while (!formula.hasEnded) {
     const plain = scanner.take(PLAIN_MATH);
-    if (plain) write(formula, plain);
+    const isProse = formula.depth >= formula.textDepth;
+    if (plain)
+      write(formula, isProse ? readShorthand(plain, reader.job) : plain);
     const token = scanner.next();
     if (!token) break;
     readToken(formula, reader, token);

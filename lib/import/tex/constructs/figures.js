@@ -1,10 +1,22 @@
+import {closingBrace} from '../../../latex';
 import {STYLE, withStyle} from '../../draft';
 import {each} from '../../rows';
 import {startBlock} from './layout';
 
-export function readDrawing({scanner, draft}, name) {
+// In a drawing that we exported, such a node holds one of the document's items.
+const ITEM_NODE = /\\node ?\[item\b[^\]]{0,200}\] at \([^()]*\) ?(?=\{)/;
+
+export function readDrawing(reader, name) {
   const ending = `\\end{${name}}`;
-  draft.figure({source: `\\begin{${name}}${scanner.until(ending)}${ending}`});
+  const [start, ...nodes] = reader.scanner.until(ending).split(ITEM_NODE);
+  const rests = nodes.map((node) => {
+    const end = closingBrace(node, 0) + 1;
+    reader.read(`${node.slice(0, end)}\\par`);
+    return node.slice(end + ';'.length);
+  });
+  reader.draft.figure({
+    source: `\\begin{${name}}${start}${rests.join('')}${ending}`,
+  });
 }
 
 function picture({scanner, draft}, command) {

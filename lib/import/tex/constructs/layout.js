@@ -9,7 +9,7 @@ const POINTS = {
 };
 const LENGTH = /(-?\d*[.,]?\d*) ?(?:true)?(\\?[a-z]+)/;
 const BARE_LENGTH =
-  / *=? *-?(?:[\d.]+ ?(?:true)?(?:pt|bp|mm|cm|in|em|ex|pc|fill?|\\[a-z]+)?|\\[a-z]+(?:skip|width|amount))(?: (?:plus|minus) ?[\d.]+ ?[a-z]+)*/y;
+  / *=? *-?(?:[\d.]+ ?(?:true)?(?:pt|bp|mm|cm|in|em|ex|pc|fill?|\\[a-z]+)?|\\[a-z]+(?:skip|width|amount|sep|indent))(?: (?:plus|minus) ?[\d.]+ ?[a-z]+)*/y;
 // Less than this is typography; more is room for an answer.
 const SMALLEST_GAP = 24;
 export const ANSWER_ROOM = POINTS['\\fill'];
@@ -51,7 +51,7 @@ const SILENT = {
     '{',
   ),
   ...each(
-    `color pagecolor rowcolor cellcolor arrayrulecolor index todo fancyhf fancyhead fancyfoot lhead
+    `column color pagecolor rowcolor cellcolor arrayrulecolor index todo fancyhf fancyhead fancyfoot lhead
     chead rhead lfoot cfoot rfoot setlist captionsetup usetheme usecolortheme usefonttheme
     useinnertheme useoutertheme AtBeginSection setmainlanguage setotherlanguages`,
     '[{',
@@ -82,7 +82,7 @@ const WRAPPERS = {
     doublespace onehalfspace framed shaded fleqn appendices widetext frontmatter coverpages`,
     '',
   ),
-  ...each('columns mdframed tcolorbox', '['),
+  columns: '[',
   ...each('spacing otherlanguage adjustbox', '{'),
   ...each('column subfigure subtable varwidth', '[{'),
   ...each('adjustwidth CJK', '{{'),

@@ -4,11 +4,11 @@ import {each} from '../../rows';
 
 // A list's format is its first label: '(a)' goes on as (b), (c).
 const FORMATS = ['1.', '(a)', 'i.', 'A.'];
-const LONGEST_LABEL = 6;
+const SHORT_LABEL = /^(?![A-Z]?[a-z]{3,}$)[^:]{1,6}$/;
 const BULLET_SIGN = /^(?:[-–—*•·]|\\(?:bullet|circ|cdot|ast|diamond))$/;
 
 function labelFrom(format, value) {
-  const found = /^(.*?)\b([1aAiI])\b(\W*)$/.exec(format);
+  const found = /^(.*?)(1|\b[aAiI])(\W*)$/.exec(format);
   return found ? found[1] + NUMERALS[found[2]](value) + found[3] : format;
 }
 
@@ -93,13 +93,10 @@ function item(reader) {
   const runs = reader.runsOf(written);
   const label = plainTextOf(runs);
   draft.endItem();
+  const isShort =
+    SHORT_LABEL.test(label) && runs.every((run) => run.type === 'text');
   if (BULLET_SIGN.test(label)) draft.item('•');
-  else if (
-    label &&
-    label.length <= LONGEST_LABEL &&
-    !/[\\^_:]|[a-z]{4}/.test(label)
-  )
-    draft.item(label);
+  else if (isShort) draft.item(label);
   else draft.lead(withStyle(runs, STYLE.strong));
 }
 

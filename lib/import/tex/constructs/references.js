@@ -52,8 +52,9 @@ export const commands = {
   footnotetext(reader) {
     const {job} = reader;
     const marked = job.footnotes.at(-1);
-    const footnote = marked?.runs.length === 0 ? marked : job.addFootnote();
-    footnote.runs = footnoteRuns(reader);
+    const runs = footnoteRuns(reader);
+    if (marked?.runs.length === 0) marked.runs = runs;
+    else job.footnotes.push({mark: '', runs});
   },
   ...each('url nolinkurl', (reader) => reader.draft.text(address(reader))),
   href(reader) {

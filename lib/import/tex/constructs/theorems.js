@@ -106,6 +106,12 @@ export const environments = {
   ...each('abstract solution', (reader, name) => readTheorem(reader, {name})),
   proof: (reader, name) =>
     readTheorem(reader, {name, title: reader.scanner.option() ?? undefined}),
+  ...each('tcolorbox mdframed', (reader) => {
+    const title = /\b(?:frame)?title ?= ?(\{.*?\}(?=\s*,|$)|[^,]*)/.exec(
+      reader.scanner.option(),
+    )?.[1];
+    readTheorem(reader, {title: title ?? ''});
+  }),
   ...each('block alertblock exampleblock', (reader) => {
     reader.scanner.skip('<');
     readTheorem(reader, {title: reader.scanner.name()});
