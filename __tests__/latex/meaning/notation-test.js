@@ -55,6 +55,7 @@ const READINGS = {
     [raw`\underset{k=1}{\overset{3}{\sum}}k`, '(sum:k k 1 3)'],
   ],
   names: [
+    [raw`M _ { \frac { y _ { 0 } } { 2 } }`, raw`M_\frac{y_0}{2}`],
     ['v_{out}=2v _ { 1 }', '(= v_out (mul 2 v_1))'],
     [raw`a\_{n}^2`, '(pow a_n 2)'],
     [raw`\bar{x}+\dot{x}+x^*`, '(add bar:x dot:x star:x)'],

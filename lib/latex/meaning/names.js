@@ -10,8 +10,9 @@ function spell({kind, text, node, scripts}) {
   if (kind === 'letter') written = symbolLatex(text);
   else if (!SPELLED_OUT.has(kind) && node.type) {
     written = printSyntax(node)
-      .replace(/\\left|\\right(?![a-z])|\s+(?![a-z])/gi, '')
-      .trim();
+      .replace(/\\(left|right)(?![a-z])/gi, '')
+      .replace(/(\\[a-z]+\s)\s*(?=[a-z])|\s+/gi, '$1')
+      .replace(/([_^])\{(\w)\}/g, '$1$2');
   }
   if (!scripts) return written;
   const {sub, sup, primes} = scripts;
