@@ -81,6 +81,7 @@ export function Workspace({session}) {
       key={target.id}
       ref={editorRef}
       target={target}
+      session={session}
       onSave={editing.save}
       onClose={editing.close}
       style={isWide ? styles.beside : styles.over}

@@ -24,7 +24,7 @@ const draftOf = (item, blank) =>
   );
 
 /** The frame of every editor. It holds the draft, and never drops one without asking. */
-export function ItemEditor({target, onSave, onClose, style, ref}) {
+export function ItemEditor({target, session, onSave, onClose, style, ref}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsWide();
@@ -74,6 +74,7 @@ export function ItemEditor({target, onSave, onClose, style, ref}) {
       <Body
         draft={draft}
         target={target}
+        session={session}
         error={error}
         onChange={(fields) => setDraft((last) => ({...last, ...fields}))}
         onSave={save}

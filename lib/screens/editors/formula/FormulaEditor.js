@@ -1,4 +1,4 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useDeferredValue, useMemo} from 'react';
@@ -18,6 +18,7 @@ import {
   toast,
   toastError,
 } from '../../../ui';
+import {ActionBar} from './ActionBar';
 
 const FORMULA_SIZE = 28;
 
@@ -36,11 +37,30 @@ const styles = StyleSheet.create({
   input: {minHeight: 88, maxHeight: 160},
 });
 
-export function FormulaEditor({draft, error, onChange, onSave}) {
+export function FormulaEditor({
+  draft,
+  target,
+  session,
+  error,
+  onChange,
+  onSave,
+}) {
   const {t} = useTranslation();
   const {clipboard} = usePlatform();
   const latex = useDeferredValue(draft.latex);
   const [problem] = useMemo(() => typesetFormula(latex).errors, [latex]);
+  const formula = {
+    latex: draft.latex,
+    draft,
+    selection: null,
+    document: session.document,
+    edit: session.edit,
+    item: target.item,
+    itemId: target.id,
+    navigation: useNavigation(),
+    change: onChange,
+    save: onSave,
+  };
 
   const copy = () =>
     clipboard
@@ -95,6 +115,10 @@ export function FormulaEditor({draft, error, onChange, onSave}) {
               onPress={copy}
             />
           }
+        />
+        <ActionBar
+          formula={formula}
+          disabled={Boolean(error) || !draft.latex.trim()}
         />
       </View>
     </>
