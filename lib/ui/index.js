@@ -17,7 +17,7 @@ export {Progress} from './feedback/Progress';
 export {Card} from './layout/Card';
 export {Header} from './layout/Header';
 export {Paper} from './layout/Paper';
-export {Screen} from './layout/Screen';
+export {Screen, TAB_EDGES} from './layout/Screen';
 export {useIsWide, useLayoutSize} from './layout/sizes';
 export {confirmDiscard, useGoBack, useLeaveGuard} from './navigation';
 export {Dialog} from './overlays/Dialog';

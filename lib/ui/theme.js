@@ -42,6 +42,10 @@ export const shadows = {
 /** The smallest side of anything that can be tapped. */
 export const TARGET = 44;
 
+const fontFamily = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, system-ui, sans-serif',
+});
+
 const monospace = Platform.select({
   ios: 'Menlo',
   android: 'monospace',
@@ -49,11 +53,11 @@ const monospace = Platform.select({
 });
 
 export const textStyles = {
-  title: {fontSize: 21, lineHeight: 28, fontWeight: '600'},
-  heading: {fontSize: 17, lineHeight: 24, fontWeight: '600'},
-  strong: {fontSize: 15, lineHeight: 20, fontWeight: '600'},
-  body: {fontSize: 15, lineHeight: 21},
-  caption: {fontSize: 13, lineHeight: 18},
-  small: {fontSize: 12, lineHeight: 16},
+  title: {fontFamily, fontSize: 21, lineHeight: 28, fontWeight: '600'},
+  heading: {fontFamily, fontSize: 17, lineHeight: 24, fontWeight: '600'},
+  strong: {fontFamily, fontSize: 15, lineHeight: 20, fontWeight: '600'},
+  body: {fontFamily, fontSize: 15, lineHeight: 21},
+  caption: {fontFamily, fontSize: 13, lineHeight: 18},
+  small: {fontFamily, fontSize: 12, lineHeight: 16},
   mono: {fontSize: 13, lineHeight: 20, fontFamily: monospace},
 };

@@ -21,6 +21,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: TARGET,
     padding: space.md,
+    fontFamily: textStyles.body.fontFamily,
     fontSize: 16,
     color: colors.ink,
     // The box around the input shows its focus.

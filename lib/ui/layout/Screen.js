@@ -15,7 +15,9 @@ const styles = StyleSheet.create({
   footerContent: {paddingHorizontal: space.lg, paddingVertical: space.md},
 });
 
-const ALL_EDGES = ['top', 'bottom', 'left', 'right'];
+/** The tab bar takes the bottom inset of the screens that it belongs to. */
+export const TAB_EDGES = ['top', 'left', 'right'];
+const ALL_EDGES = [...TAB_EDGES, 'bottom'];
 
 export function Screen({header, footer, edges = ALL_EDGES, style, children}) {
   const insets = useSafeAreaInsets();

@@ -1,0 +1,3 @@
+import Page from '../../pages/_app';
+
+export default Page;

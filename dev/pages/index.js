@@ -1,0 +1,3 @@
+import BrowserApp from '../../pages';
+
+export default BrowserApp;

@@ -1,0 +1,50 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useTranslation} from 'react-i18next';
+import {ErrorBoundary, colors} from '../ui';
+import {linking, screens} from './routes';
+import {Tabs} from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+const theme = {
+  ...DefaultTheme,
+  colors: {
+    primary: colors.blueText,
+    background: colors.board,
+    card: colors.paper,
+    text: colors.ink,
+    border: colors.hairline,
+    notification: colors.red,
+  },
+};
+
+const withErrorBoundary = ({children}) => (
+  <ErrorBoundary>{children}</ErrorBoundary>
+);
+
+export function Navigator() {
+  const {t} = useTranslation();
+  const browserTitle = (options) =>
+    [options?.title, t('common.appName')].filter(Boolean).join(' · ');
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{formatter: browserTitle}}>
+      <Stack.Navigator
+        screenLayout={withErrorBoundary}
+        screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {screens.map(({name, title, getComponent}) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={getComponent}
+            options={{title: title && t(title)}}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,28 @@
+import {StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {ServicesProvider} from '../services';
+import {PromptHost, colors} from '../ui';
+import {LanguageProvider} from './LanguageProvider';
+import {Navigator} from './Navigator';
+
+const styles = StyleSheet.create({
+  app: {flex: 1, backgroundColor: colors.board},
+});
+
+/** The whole app, on the platform that an entry hands it. */
+export function Quadrille({platform}) {
+  return (
+    <GestureHandlerRootView style={styles.app}>
+      <StatusBar barStyle="dark-content" />
+      <SafeAreaProvider>
+        <ServicesProvider platform={platform}>
+          <LanguageProvider>
+            <Navigator />
+            <PromptHost />
+          </LanguageProvider>
+        </ServicesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

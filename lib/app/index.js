@@ -1,0 +1,1 @@
+export {Quadrille} from './Quadrille';

@@ -1,0 +1,26 @@
+import Files from 'lucide-react-native/icons/files';
+import {getDocuments} from '../screens';
+
+export const tabs = [
+  {
+    name: 'Documents',
+    path: '',
+    title: 'documents.title',
+    icon: Files,
+    getComponent: getDocuments,
+  },
+];
+
+/** The screens that open above the tabs. */
+export const screens = [];
+
+const pathsOf = (routes) =>
+  Object.fromEntries(routes.map(({name, path}) => [name, path]));
+
+export const linking = {
+  prefixes: [],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {Tabs: {screens: pathsOf(tabs)}, ...pathsOf(screens)},
+  },
+};

@@ -1,0 +1,2 @@
+// The navigator calls these, so that a screen’s code runs only once it is opened.
+export const getDocuments = () => require('./documents').Documents;
