@@ -1,6 +1,7 @@
 import * as Form from './normal';
+import * as Polynomial from './polynomial';
 
-export {Form};
+export {Form, Polynomial};
 export {createBudget, unlessRefused} from './budget';
 export {checkEquivalence} from './equivalence';
 export {evaluate, functionOf, plainValue} from './evaluate';

@@ -1,0 +1,21 @@
+export {
+  ONE,
+  add,
+  content,
+  degree,
+  derivative,
+  divide,
+  gcd,
+  isZero,
+  leading,
+  monic,
+  mul,
+  of,
+  pow,
+  primitive,
+  scale,
+  sub,
+  valueAt,
+} from './arithmetic';
+export {factor, squareFree} from './factor';
+export {coefficientsIn, fromCoefficients, fromForm, toForm} from './forms';
