@@ -6,7 +6,7 @@ import {
 } from '../../lib/document';
 
 /** An item of exactly this size, named by its id. */
-export const block = (id, x, y, width = 100, height = 80) => ({
+export const block = (id, x, y, width = 100, height = 72) => ({
   ...createItem('figure', {}, {x, y, width, height}),
   id,
 });

@@ -47,7 +47,7 @@ describe('a new item in view', () => {
 
   test('lands on the board when the column is out of view', () => {
     const {items} = addInView(column(48), fresh, {...view, x: 2000, y: 900});
-    expect(items[1]).toMatchObject({x: 2016, y: 916});
+    expect(items[1]).toMatchObject({x: 2024, y: 924});
   });
 
   test('never covers another', () => {

@@ -36,12 +36,12 @@ export function Navigator() {
         screenLayout={withErrorBoundary}
         screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        {screens.map(({name, title, getComponent}) => (
+        {screens.map(({name, title, getComponent, options}) => (
           <Stack.Screen
             key={name}
             name={name}
             getComponent={getComponent}
-            options={{title: title && t(title)}}
+            options={{title: title && t(title), ...options}}
           />
         ))}
       </Stack.Navigator>

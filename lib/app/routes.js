@@ -1,5 +1,5 @@
 import Files from 'lucide-react-native/icons/files';
-import {getDocuments} from '../screens';
+import {getCanvas, getDocuments} from '../screens';
 
 export const tabs = [
   {
@@ -12,7 +12,15 @@ export const tabs = [
 ];
 
 /** The screens that open above the tabs. */
-export const screens = [];
+export const screens = [
+  {
+    name: 'Canvas',
+    path: 'documents/:documentId',
+    getComponent: getCanvas,
+    // A swipe from the edge pans the board.
+    options: {gestureEnabled: false},
+  },
+];
 
 const pathsOf = (routes) =>
   Object.fromEntries(routes.map(({name, path}) => [name, path]));

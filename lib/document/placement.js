@@ -44,11 +44,11 @@ function makeRoom(document, box, source) {
   return moveItems(document, pushed, {x: 0, y: distance});
 }
 
-/** The first y, from the box's own downwards, at which it touches no item. */
-function firstFreeTop(items, box) {
-  let {y} = box;
-  for (const item of topDown(items)) {
-    if (item.y >= y + box.height + ITEM_GAP) break;
+/** The first y, from `top` downwards, at which this height clears a sorted lane. */
+function firstFreeTop(lane, top, height) {
+  let y = top;
+  for (const item of lane) {
+    if (item.y >= y + height + ITEM_GAP) break;
     y = Math.max(y, bottomOf(item) + ITEM_GAP);
   }
   return y;
@@ -57,32 +57,34 @@ function firstFreeTop(items, box) {
 export const addAtEnd = (document, item) =>
   addItems(document, [{...item, x: columnLeft(item), y: endOfSheet(document)}]);
 
+/** Where across the view a new item goes, and the items that it must clear there. */
+function laneInView(items, item, view) {
+  const inColumn = columnLeft(item);
+  const showsColumn = inColumn >= view.x && inColumn < rightOf(view) - INDENT;
+  const x = showsColumn ? inColumn : view.x + ITEM_GAP;
+  const column = {x: SHEET.columnX, width: SHEET.columnWidth};
+  const isInLane = (other) =>
+    overlapsAcross(other, {x, width: item.width}) ||
+    (showsColumn && overlapsAcross(other, column));
+  return {x, lane: topDown(items.filter(isInLane))};
+}
+
 /**
  * Adds an item on free space in `view`: after what is there or else in a gap,
  * and in the column if that shows. A full view has room made in its middle.
  */
 export function addInView(document, item, view) {
-  const inColumn = columnLeft(item);
-  const showsColumn = inColumn >= view.x && inColumn < rightOf(view) - INDENT;
-  const x = showsColumn ? inColumn : view.x + ITEM_GAP;
+  const {x, lane} = laneInView(document.items, item, view);
+  const addAt = (y) => addItems(document, [{...item, x, y}]);
   const top = Math.max(view.y + ITEM_GAP, SHEET.top);
-  const lane = document.items.filter(
-    (other) =>
-      overlapsAcross(other, {...item, x}) ||
-      (showsColumn &&
-        overlapsAcross(other, {x: SHEET.columnX, width: SHEET.columnWidth})),
-  );
-  const seen = topDown(lane.filter((other) => overlaps(other, view)));
+  const inFirstGap = firstFreeTop(lane, top, item.height);
+  const seen = lane.filter((other) => overlaps(other, view));
+  if (seen.length === 0) return addAt(inFirstGap);
 
-  const afterSeen = seen.length > 0 ? bottomOf(boundsOf(seen)) + ITEM_GAP : top;
-  const tops = [afterSeen, top].map((y) => firstFreeTop(lane, {...item, y}));
-  const isEnd = lane.every((other) => other.y < afterSeen);
-  const y = isEnd
-    ? tops[0]
-    : tops.find((free) => free + item.height <= bottomOf(view));
-  if (y !== undefined || seen.length === 0) {
-    return addItems(document, [{...item, x, y: y ?? tops[0]}]);
-  }
+  const afterSeen = firstFreeTop(lane, bottomOf(boundsOf(seen)), item.height);
+  const fits = (y) => y + item.height <= bottomOf(view);
+  if (fits(afterSeen) || seen.at(-1) === lane.at(-1)) return addAt(afterSeen);
+  if (fits(inFirstGap)) return addAt(inFirstGap);
 
   const middle = view.y + view.height / 2;
   const source = seen.findLast((other) => other.y <= middle) ?? seen[0];

@@ -14,7 +14,7 @@ export const isOnSheet = (item) =>
   overlapsAcross(item, {x: 0, width: SHEET.width});
 
 /** Room between one item and the next below it. */
-export const ITEM_GAP = 16;
+export const ITEM_GAP = 24;
 
 export const PROSE_SIZE = 16;
 

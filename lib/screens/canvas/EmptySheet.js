@@ -17,6 +17,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   words: {maxWidth: 320, gap: space.sm, pointerEvents: 'none'},
+  art: {marginBottom: space.md},
   centred: {textAlign: 'center'},
 });
 
@@ -25,7 +26,7 @@ export function EmptySheet({onImport}) {
   return (
     <View style={styles.cover}>
       <View style={styles.words}>
-        <View aria-hidden>
+        <View aria-hidden style={styles.art}>
           <Formula latex={'x=\\frac{}{}'} size={28} align="center" />
         </View>
         <Label variant="heading" style={styles.centred}>

@@ -1,4 +1,4 @@
-import {Platform, StyleSheet, View} from 'react-native';
+import {PixelRatio, Platform, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 const styles = StyleSheet.create({
@@ -12,11 +12,22 @@ const styles = StyleSheet.create({
   sliding: Platform.select({web: {willChange: 'transform'}, default: {}}),
 });
 
+// A layer that rests between pixels is blurred.
+function onPixel(length, density) {
+  'worklet';
+
+  return Math.round(length * density) / density;
+}
+
 /** Shows children, laid out at `drawnZoom`, as the camera sees them. */
 export function CameraLayer({camera, drawnZoom, children}) {
   const {x, y, zoom} = camera;
+  const density = PixelRatio.get();
   const panned = useAnimatedStyle(() => ({
-    transform: [{translateX: x.get()}, {translateY: y.get()}],
+    transform: [
+      {translateX: onPixel(x.get(), density)},
+      {translateY: onPixel(y.get(), density)},
+    ],
   }));
   const zoomed = useAnimatedStyle(() => ({transform: [{scale: zoom.get()}]}));
   // React undoes `drawnZoom` itself, in the commit that applies it, so nothing jumps.

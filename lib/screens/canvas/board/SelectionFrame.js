@@ -10,7 +10,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     borderWidth: 1,
     borderColor: colors.blue,
-    pointerEvents: 'box-none',
+    pointerEvents: 'none',
   },
   handle: {
     position: 'absolute',
@@ -22,6 +22,7 @@ const styles = StyleSheet.create({
     borderColor: colors.blue,
     backgroundColor: colors.paper,
     cursor: 'pointer',
+    pointerEvents: 'auto',
   },
 });
 
