@@ -5,3 +5,4 @@ export {writePdf} from './pdf';
 export {drawBoard, PNG_SCALES, pngSize, writeBoardSvg} from './png';
 export {writeTex} from './tex';
 export {packTex} from './tex/archive';
+export {scriptName, writeMatlab} from './matlab';

@@ -1,1 +1,3 @@
 export {runTask, taskWork} from './run-task';
+export {lastWorking} from './evaluate/working';
+export {pickStatement, statementsIn} from './statements';

@@ -5,16 +5,17 @@ import {Refusal} from '../work';
 const statementsOf = (node) =>
   node.type === 'list' ? node.args.flatMap(statementsOf) : [node];
 
+/** In x = kπ, k ∈ ℤ only the first is there to be computed. */
+export const statementsIn = (ast) =>
+  statementsOf(ast).filter(({type}, at) => at === 0 || type !== 'in');
+
 /**
  * The statement that the user picked, by its index. In its `definitionOf`, what
  * the other statements define, as in a=2, b=3a, comes before the variable table.
  */
 export function pickStatement(ast, {statement: index, definitionOf}) {
   if (ast.type !== 'list') return {statement: ast, definitionOf};
-  // In x = kπ, k ∈ ℤ only the first is there to be computed.
-  const statements = statementsOf(ast).filter(
-    ({type}, at) => at === 0 || type !== 'in',
-  );
+  const statements = statementsIn(ast);
   const statement = statements[statements.length === 1 ? 0 : index];
   if (!statement) {
     throw new Refusal('maths.needsStatement', {

@@ -119,10 +119,3 @@ export const escapeText = (text, preamble) =>
       .replace(LIGATURE, '$1{}'),
     preamble,
   );
-
-/** Text that TeX skips, whatever line ends it holds. */
-export const asComment = (text) =>
-  text
-    .split(/\r\n|[\n\r]/)
-    .map((line) => `% ${line.replace(/\p{C}/gu, ' ')}`.trimEnd())
-    .join('\n');

@@ -1,6 +1,6 @@
 import {itemPicture} from '../../document';
 import {parseMarkdown} from '../../markdown';
-import {asComment} from './characters';
+import {asComment} from '../comment';
 
 function formulaBlocks({payload: {latex, lastResult, label, number}}) {
   const block = {

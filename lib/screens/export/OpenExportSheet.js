@@ -1,9 +1,9 @@
-import {useCallback, useMemo, useRef, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {fileName, paginate, pngSize} from '../../export';
-import {usePlatform, useStore, useWork} from '../../services';
+import {paginate, pngSize} from '../../export';
+import {usePlatform, useSettings, useStore, useWork} from '../../services';
 import {Notice, Sheet, space, toastError} from '../../ui';
 import {BoardPreview} from './BoardPreview';
 import {ExportChoices} from './ExportChoices';
@@ -43,9 +43,13 @@ export function OpenExportSheet({
     () => (only ? {...whole, items: [only]} : whole),
     [whole, only],
   );
-  const readImage = useCallback(
-    (name) => store.readImage(whole.id, name),
-    [store, whole.id],
+  const [{angleUnit}] = useSettings();
+  const inputs = useMemo(
+    () => ({
+      angle: angleUnit,
+      readImage: (name) => store.readImage(whole.id, name),
+    }),
+    [angleUnit, store, whole.id],
   );
   const pages = useMemo(
     () => paginate(document, {page: choices.page}),
@@ -53,8 +57,7 @@ export function OpenExportSheet({
   );
 
   const format = FORMATS[choices.format];
-  const {ending, mime} = format.fileType(document);
-  const name = fileName(document.title, ending);
+  const {name, mime} = format.file(document);
   const isEmpty = document.items.length === 0;
   const isPdf = !isEmpty && choices.format === 'pdf';
   const png =
@@ -64,7 +67,7 @@ export function OpenExportSheet({
 
   async function write() {
     const bytes = await work.run((control) =>
-      format.write(document, {...choices, ...control, readImage}, platform),
+      format.write(document, {...choices, ...control, ...inputs}, platform),
     );
     if (!bytes) return;
     written.current = {name, mime, bytes};
@@ -113,7 +116,7 @@ export function OpenExportSheet({
           <SourcePreview
             document={document}
             source={format.source}
-            readImage={readImage}
+            inputs={inputs}
           />
         )}
         <ExportChoices

@@ -15,17 +15,17 @@ const MOST_CHARACTERS = 6000;
 const opening = (text) =>
   text.length > MOST_CHARACTERS ? `${text.slice(0, MOST_CHARACTERS)}…` : text;
 
-export function SourcePreview({document, source, readImage}) {
+export function SourcePreview({document, source, inputs}) {
   const {t} = useTranslation();
   const {run} = useWork();
   const [text, setText] = useState();
 
   useEffect(() => {
-    run(({signal}) => source(document, {readImage, signal})).then(
+    run(({signal}) => source(document, {...inputs, signal})).then(
       (written) => written && setText(opening(written)),
       (error) => setText(errorText(t, error)),
     );
-  }, [run, source, document, readImage, t]);
+  }, [run, source, document, inputs, t]);
 
   return (
     <PreviewFrame>

@@ -1,6 +1,11 @@
+import {strToU8} from 'fflate';
+
 import {usedFiles} from '../../document';
 import {
+  fileName,
   packTex,
+  scriptName,
+  writeMatlab,
   pngSize,
   writeBoardSvg,
   writeHtmlPages,
@@ -10,13 +15,16 @@ import {
 import {BoardCapture} from './BoardCapture';
 
 /**
- * `fileType(document)` is the file's ending and MIME type, and `write` gives its
+ * `file(document)` is the file's name and MIME type, and `write` gives its
  * bytes. A format that is text has a `source`, which the sheet previews.
  */
 export const FORMATS = {
   pdf: {
     label: 'PDF',
-    fileType: () => ({ending: 'pdf', mime: 'application/pdf'}),
+    file: (document) => ({
+      name: fileName(document.title, 'pdf'),
+      mime: 'application/pdf',
+    }),
     write: (document, options, platform) =>
       platform.makePdf({
         page: options.page,
@@ -28,10 +36,10 @@ export const FORMATS = {
 
   tex: {
     label: 'LaTeX',
-    fileType: (document) =>
+    file: (document) =>
       usedFiles(document).length > 0
-        ? {ending: 'zip', mime: 'application/zip'}
-        : {ending: 'tex', mime: 'text/x-tex'},
+        ? {name: fileName(document.title, 'zip'), mime: 'application/zip'}
+        : {name: fileName(document.title, 'tex'), mime: 'text/x-tex'},
     source: async (document, options) =>
       (await writeTex(document, options)).text,
     write: async (document, options) =>
@@ -40,7 +48,10 @@ export const FORMATS = {
 
   png: {
     label: 'PNG',
-    fileType: () => ({ending: 'png', mime: 'image/png'}),
+    file: (document) => ({
+      name: fileName(document.title, 'png'),
+      mime: 'image/png',
+    }),
     write(document, options, platform) {
       const {width, height} = pngSize(document, options.scale);
       return platform.capturePng({
@@ -52,5 +63,16 @@ export const FORMATS = {
         ),
       });
     },
+  },
+
+  matlab: {
+    label: 'MATLAB',
+    file: (document) => ({
+      name: scriptName(document.title),
+      mime: 'text/x-matlab',
+    }),
+    source: writeMatlab,
+    write: async (document, options) =>
+      strToU8(await writeMatlab(document, options)),
   },
 };
