@@ -34,7 +34,7 @@ const isMathCommand = (command) =>
 function kindOfWord(text, outer) {
   if (OTHER_MARKUP.test(outer) || OTHER_SCRIPT.test(outer)) return 'prose';
   const commands = text.match(COMMANDS) ?? [];
-  if (BOLD_SYMBOL.test(text)) return 'possible';
+  if (BOLD_SYMBOL.test(text)) return 'sure';
   if (text[0] === '\\' && commands.length > 0 && !isMathCommand(commands[0]))
     return 'prose';
   if (commands.some((command) => command.length > 2 && isMathCommand(command)))

@@ -115,21 +115,19 @@ function documentRows(folder) {
       const {blocks} = readSource(text, {liftInline: false});
       return {name, text, blocks, shown: shownIn(blocks)};
     });
-  const faultRow = (title, faultOf) =>
+  const faultRow = (title, faultOf, among = documents) =>
     row(
       title,
-      documents.length,
-      documents.filter(faultOf).map((each) => `${each.name}: ${faultOf(each)}`),
+      among.length,
+      among.filter(faultOf).map((each) => `${each.name}: ${faultOf(each)}`),
     );
   const formulas = documents.flatMap(({shown}) => shown.formulas);
   return [
     faultRow(
       'Documents with an item for each display formula',
       ({name, blocks}) =>
-        Math.max(
-          0,
-          (counts[name]?.displayFormulas ?? 0) - countOf(blocks, 'formula'),
-        ),
+        Math.max(0, counts[name].displayFormulas - countOf(blocks, 'formula')),
+      documents.filter(({name}) => counts[name]),
     ),
     faultRow('Documents that keep their prose', (document) =>
       lostPhrases(document).join(' | '),

@@ -106,7 +106,7 @@ function formulaBlocks(piece, job) {
     depth: piece.depth,
     gap: at === parts.length - 1 ? piece.gap : 0,
     repairs: piece.repair ? [piece.repair, ...repairs] : repairs,
-    doubts: [...doubts, ...cut],
+    doubts: doubts.concat(piece.doubt ?? [], cut),
   }));
 }
 

@@ -157,7 +157,7 @@ export class Draft {
   place(piece) {
     if (piece.label && this.label) this.place({type: 'paragraph', runs: []});
     if (this.marks) this.addMarks(piece);
-    piece.depth = this.depth + (piece.label ? 1 : 0);
+    piece.depth = this.depth + (piece.label && !piece.continuesList ? 1 : 0);
     piece.label ??= this.label;
     piece.quoted = this.quoted;
     piece.gap = 0;

@@ -90,6 +90,7 @@ export function piecesOfParagraph(paragraph) {
         latex: sole.latex,
         number: sole.number,
         label,
+        continuesList: lines[0][0].isChoice,
       });
     } else if (!label && previous?.type === 'paragraph') {
       previous.runs.push({...runs[0], type: 'break', text: ' ', style: 0});

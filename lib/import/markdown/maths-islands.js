@@ -2,7 +2,7 @@ import {closingBrace} from '../../latex';
 import {mathAt} from '../../markdown';
 import {message} from '../../work';
 import {isBareFormula} from '../bare-maths';
-import {isTextCommand} from '../tex';
+import {expandMath, isTextCommand} from '../tex';
 
 const HAS_LATEX = /\\[a-zA-Z]|[\^_]|=/;
 const LOOSE_DOLLARS = /\$((?:\\[^]|[^\\$\n]){1,2000})\$(?!\d)/y;
@@ -11,15 +11,19 @@ const SENTENCE =
 const EATEN_DISPLAY = /^[ \t]*(?:# )?\[(?: *\n| .*\\[a-zA-Z].* \]$)/m;
 const LONGEST_WIKIPEDIA = 4000;
 
-const inline = (latex) => (reader) =>
-  /[\\$]/.test(latex)
-    ? reader.tex(`\\(${latex.trim()} \\)`)
-    : reader.draft.math(latex);
+const QUOTE_MARKS = /\n[ \t]*(?:> ?)+/g;
 
-export const display = (latex) => (reader) =>
-  reader.tex(
-    `\\[${latex.replace(/\n[ \t]*(?:> ?)+(?=\n|\s*$|[^=\d])/g, '\n')} \\]`,
-  );
+const inline =
+  (latex) =>
+  ({draft, job}) =>
+    draft.math(expandMath(latex, job));
+
+export const display =
+  (latex) =>
+  ({draft, job}) =>
+    draft.formula(
+      expandMath(draft.quoted ? latex.replace(QUOTE_MARKS, '\n') : latex, job),
+    );
 
 /** Words outside braces mean that a dollar sign was no delimiter. */
 const isSentence = (text) =>

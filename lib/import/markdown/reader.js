@@ -113,13 +113,14 @@ class Reader {
   listItem(label, steps, write) {
     const {draft, labelStyles} = this;
     draft.endItem();
+    const {depth} = draft;
     draft.depth += steps;
     this.labelStyles = [];
     draft.item(label);
     write();
     draft.endItem();
     this.labelStyles = labelStyles;
-    draft.depth -= steps;
+    draft.depth = depth;
   }
 
   image(address, description) {

@@ -8,8 +8,10 @@ import {isBlankLine} from './scanner';
 
 const PLAIN_MATH = /[^\\{}$%\n]+/y;
 
+const LETTER = /[a-zA-Z]/;
+
 function write(formula, text) {
-  const isGlued = formula.endsInCommand && /^[a-zA-Z]/.test(text);
+  const isGlued = formula.endsInCommand && LETTER.test(text[0]);
   formula.latex += isGlued ? ` ${text}` : text;
   formula.endsInCommand = false;
 }
@@ -116,7 +118,7 @@ function readCommand(formula, reader, written) {
   const text = row ? row(formula, reader, name) : name;
   if (!text) return;
   write(formula, text);
-  formula.endsInCommand = text === name && name[1] >= 'A';
+  formula.endsInCommand = text === name && LETTER.test(name[1]);
 }
 
 function readToken(formula, reader, token) {

@@ -1,6 +1,7 @@
 import {isKnownCommand} from '../../latex';
 import {finish} from '../../work';
 import {checkNesting} from '../limits';
+import {collectMath} from './collect-math';
 import {COMMANDS} from './constructs';
 import {readBareMaths, readDollar} from './constructs/maths';
 import {withLigatures, readShorthand} from './constructs/symbols';
@@ -155,6 +156,12 @@ class Reader {
     return this.draft.capture(() => this.read(source));
   }
 }
+
+/** A formula's LaTeX, made to stand alone. */
+export const expandMath = (latex, job) =>
+  latex.includes('\\')
+    ? collectMath(new Reader(latex, job, {hasComments: false}), {}).latex
+    : latex;
 
 export function* readTex(source, job, options = {}) {
   const reader = new Reader(source, job, options);

@@ -27,11 +27,11 @@ function formatIn(options, reader) {
 export function openList(reader, list) {
   const {draft} = reader;
   draft.endItem();
-  draft.depth++;
+  const outerDepth = draft.depth++;
   reader.within({list, table: null});
   reader.atClose(() => {
     draft.endItem();
-    draft.depth--;
+    draft.depth = outerDepth;
   });
 }
 

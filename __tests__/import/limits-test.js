@@ -1,0 +1,102 @@
+import fc from 'fast-check';
+import {LIMITS} from '../../lib/document';
+import {
+  IMPORT_LIMITS,
+  blockSource,
+  readSource,
+  readSourceInSteps,
+} from '../../lib/import';
+import {COMMANDS} from '../../lib/import/tex/constructs';
+import {Refusal} from '../../lib/work';
+import {texFile} from './outline';
+
+test.each([
+  ['importing.tooLarge', 'a'.repeat(IMPORT_LIMITS.bytes + 1)],
+  [
+    'importing.tooManyBlocks',
+    texFile('a\n\n'.repeat(IMPORT_LIMITS.blocks + 1)),
+  ],
+  ['importing.tooDeep', texFile('{'.repeat(1000))],
+  ['importing.tooDeep', `Deep ${'<ul><li>'.repeat(1000)}`],
+  [
+    'importing.endlessMacro',
+    texFile('\\ping', '\\def\\ping{\\pong\\pong}\\def\\pong{\\ping}'),
+  ],
+])('refuses with %s', (code, source) => {
+  expect(() => readSource(source)).toThrow(code);
+});
+
+test.each([
+  ['text', 'many words '.repeat(5000), ''],
+  ['formula', Array.from({length: 5000}, (_, term) => term).join('+'), '$$'],
+])('an overlong %s is split, and the rest follows', (_, content, fence) => {
+  const sources = readSource(
+    `${fence}${content}${fence}\n\nThe end`,
+  ).blocks.map(blockSource);
+  expect(sources.pop()).toBe('The end');
+  expect(Math.max(...sources.map(({length}) => length))).toBeLessThanOrEqual(
+    fence ? LIMITS.latex : LIMITS.markdown,
+  );
+  expect(sources.join('').replaceAll(' ', '')).toBe(
+    content.replaceAll(' ', ''),
+  );
+});
+
+test.each([texFile, String])('progress rises to 1 in small steps', (wrap) => {
+  const steps = [
+    ...readSourceInSteps(wrap('Some words.\n\n$$x=1$$\n\n'.repeat(2500))),
+  ];
+  const rises = steps.map((step, at) => step - (steps[at - 1] ?? 0));
+  expect(Math.min(...rises)).toBeGreaterThanOrEqual(0);
+  expect(Math.max(...rises)).toBeLessThan(0.05);
+  expect(steps.at(-1)).toBe(1);
+});
+
+const ENVIRONMENTS =
+  'enumerate tabular align* pmatrix figure parts proof verbatim tikzpicture algorithmic document odd constructor'.split(
+    ' ',
+  );
+const MARKUP =
+  '$$ \\[ \\] \\( \\) \\\\ ``` ** #1 {a} [1] x=1 word constructor 1. (a) <table> <td> </table> <math> <sup> <b> ![](a) [^a] --- |-|-| 解 😀'.split(
+    ' ',
+  );
+
+const fragment = fc.oneof(
+  fc.constantFrom(...'{}[]$&%#^_~\\|<>-*` \n', '\n\n'),
+  fc.constantFrom(...MARKUP),
+  fc.constantFrom(...COMMANDS.keys()),
+  fc.constantFrom(
+    ...ENVIRONMENTS.flatMap((name) => [`\\begin{${name}}`, `\\end{${name}}`]),
+  ),
+);
+
+function blocksUnlessRefused(source) {
+  try {
+    return readSource(source).blocks;
+  } catch (error) {
+    if (error instanceof Refusal) return [];
+    throw error;
+  }
+}
+
+test.each([texFile, String])(
+  'any jumble gives sound blocks or a refusal',
+  (wrap) => {
+    const isSound = (block) =>
+      block.depth >= 0 &&
+      block.gap >= 0 &&
+      !/[\ufdd0-\ufdef]|undefined|\[native/.test(
+        blockSource(block) + block.label,
+      );
+    fc.assert(
+      fc.property(fc.array(fragment, {maxLength: 40, size: 'max'}), (parts) => {
+        expect(
+          blocksUnlessRefused(wrap(parts.join(''))).filter(
+            (block) => !isSound(block),
+          ),
+        ).toEqual([]);
+      }),
+      {seed: 3, numRuns: 2000},
+    );
+  },
+);

@@ -1,0 +1,56 @@
+import {outline, texFile} from './outline';
+
+const tex = String.raw;
+
+test.each([
+  ['45% of $ n_1*n_2*k $ , for $5', ['45% of $n_1*n_2*k$, for \\$5']],
+  [
+    '1. Pick\na) $x=1$\nb) Two\n2. Next',
+    ['> 1. Pick', '>> a) ⟦x=1⟧', '>> b) Two', '> 2. Next'],
+  ],
+  ['- 1. First', ['> 1. First']],
+  ['A. $1$ B. $2$', ['> A. ⟦1⟧', '> B. ⟦2⟧']],
+  ['So\n$x=1$\nholds', ['So', '⟦x=1⟧', 'holds']],
+  ['$$a=1$$ (3)\n\n$$b=2$$.', ['⟦a=1⟧ (3)', '⟦b=2⟧']],
+  ['$$a=1$$\n---', ['⟦a=1⟧', '***']],
+  ['$$a\n> b$$', ['⟦a > b⟧']],
+  [
+    '\\section*{Part}\n1. A \\textbf{bold} 5% rise',
+    ['## Part', '> 1. A **bold** 5% rise'],
+  ],
+  [
+    `Here:\n\`\`\`latex\n${texFile('\\[x=1\\] % no')}\n\`\`\`\nEnjoy!`,
+    ['Here:', '⟦x=1⟧', 'Enjoy!'],
+  ],
+  ['```math\nx=1\n```\n```js\nlet $a$\n```', ['⟦x=1⟧', '```js\nlet $a$\n```']],
+  [
+    'Take ( x^2 ) (twice):\n\n[\ny\n====\n\n2\n]',
+    ['Take $x^2$ (twice):', '⟦y = 2⟧'],
+  ],
+  [tex`Use \\(\\pi\\) as in \[1\].`, [tex`Use $\pi$ as in [1].`]],
+  [
+    tex`Thus E = m c 2 {\displaystyle E=mc^{2}} holds`,
+    ['Thus $E=mc^{2}$ holds'],
+  ],
+  [
+    '---\ntitle: "Limits"\ntags: a\n---\n> [!note] See [[Sums|this]]\n> $$\n> x=1\n> $$',
+    ['# Limits', '> **Note.** See this', '⟦x=1⟧'],
+  ],
+  [
+    '# A\n$$\\newcommand{\\e}{\\pi}$$\n\nLet $\\e$ be',
+    ['# A', 'Let $\\pi$ be'],
+  ],
+  ['![](a.jpg)\n\nFigure 1: A ramp', ['▣a.jpg|Figure 1: A ramp']],
+  ['Yes[^a].\n\n[^a]: Or no.', ['Yes¹.', '***', '¹ Or no.']],
+  [
+    '<table><tr><td rowspan=2>A</td><td>$a<b$</td></tr><tr><td>C</td></tr></table>',
+    ['|  |  |\n| --- | --- |\n| A | $a<b$ |\n|  | C |'],
+  ],
+  ['<math><mfrac><mi>a</mi><mn>2</mn></mfrac></math>', [tex`⟦\frac{a}{2}⟧`]],
+  [
+    '<|ref|>text<|/ref|><|det|>[[1, 2]]<|/det|><center>Hello</center>',
+    ['Hello'],
+  ],
+])('reads %j', (source, expected) => {
+  expect(outline(source)).toEqual(expected);
+});

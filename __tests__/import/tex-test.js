@@ -1,0 +1,129 @@
+import {readSource} from '../../lib/import';
+import {outline, texFile} from './outline';
+
+const tex = String.raw;
+
+test.each([
+  [
+    tex`a \[x=1\] b $$y=2$$ c \(z\) $w$`,
+    ['a', '⟦x=1⟧', 'b', '⟦y=2⟧', 'c $z$ $w$'],
+  ],
+  ['one % $x=1$\ntwo%\nthree\n\nfour', ['one twothree', 'four']],
+  ['About 50% of them', ['About 50% of them']],
+  ['It costs $5 now.\n\nLet $x$ be.', [tex`It costs \$5 now.`, 'Let $x$ be.']],
+  [tex`\textbf{a} {\em b} \texttt{c--d}`, ['**a** *b* `c--d`']],
+  [tex`caf\'e na\"{\i}ve Stra\ss e 1--2`, ['café naïve Straße 1–2']],
+  [tex`one\\[2mm]two`, ['one\\\ntwo']],
+  [tex`\section{A}\subsection{B}\section*{C}`, ['## 1 A', '### 1.1 B', '## C']],
+  [tex`So \frac{a}{b} + 1 grows.`, [tex`So $\frac{a}{b} + 1$ grows.`]],
+  [
+    tex`By \eqref{e}, \ref{gone}.\begin{equation}a=b\label{e}\end{equation}`,
+    ['By (1), gone.', '⟦a=b⟧ (1)'],
+  ],
+  [
+    tex`\begin{gather}a\\b\nonumber\\c\end{gather}`,
+    [tex`⟦\begin{gathered}a\\b\\c\end{gathered}⟧ (1–2)`],
+  ],
+  [tex`Yes\footnote{Or no.} \cite{k}`, ['Yes¹ [k]', '***', '¹ Or no.']],
+  [
+    tex`\begin{enumerate}\setcounter{enumi}{2}\item A\begin{enumerate}\item $x=1$\end{enumerate}\end{enumerate}`,
+    ['> 3. A', '>> (a) ⟦x=1⟧'],
+  ],
+  [
+    tex`\begin{enumerate}\item\begin{enumerate}\item A\item B\end{enumerate}\end{enumerate}`,
+    ['> 1. (a) A', '>> (b) B'],
+  ],
+  [
+    tex`\begin{enumerate}[label=\roman*)]\item A\item B\item[(z)] C\end{enumerate}`,
+    ['> i) A', '> ii) B', '> (z) C'],
+  ],
+  [
+    tex`Solve:\\ (a) $x=1$ \quad (b) $x=2$`,
+    ['Solve:', '> (a) ⟦x=1⟧', '> (b) ⟦x=2⟧'],
+  ],
+  [
+    tex`\numpoints\ marks\begin{questions}\question Do\begin{parts}\part[2] $1+1$\begin{solution}$2$\end{solution}\end{parts}\end{questions}`,
+    ['2 marks', '> 1. Do', '>> (a) ⟦1+1⟧ [2]', '>> **Solution.**', '>> ⟦2⟧'],
+  ],
+  [
+    tex`\begin{tabular}{|l|r|}\hline\multicolumn{2}{c}{A}\\ & \\$x$&1\end{tabular}`,
+    ['|  |  |\n| :-- | --: |\n| A |  |\n| $x$ | 1 |'],
+  ],
+  [
+    tex`\begin{multicols}{2}\begin{minipage}[t]{3cm}A\end{minipage}\end{multicols}`,
+    ['A'],
+  ],
+  [
+    tex`\begin{satz}[Rolle] Wahr. \end{satz} \mystery{kept}`,
+    ['**Satz (Rolle).** Wahr.', 'kept'],
+  ],
+  [tex`\begin{frame}[t]{Aim}\pause\only<2>{Go}\end{frame}`, ['### Aim', 'Go']],
+  [
+    tex`\begin{figure}[h]\includegraphics[width=3cm]{a.png}\caption{Of $f$}\end{figure}`,
+    ['▣a.png|Of $f$'],
+  ],
+  [
+    tex`\begin{tikzpicture}\node{$A$};\node[item] at (0,0) {$x=1$};\end{tikzpicture}`,
+    ['⟦x=1⟧', '▣|'],
+  ],
+  [
+    tex`\verb|$a%| \begin{comment}no\end{comment}\iffalse no\else yes\fi`,
+    ['`$a%` yes'],
+  ],
+])('the body %s', (body, expected) => {
+  expect(outline(texFile(body))).toEqual(expected);
+});
+
+test.each([
+  [tex`\newcommand{\p}[2][2]{#2^#1}`, tex`\[\p{x}+\p[3]y\]`, '⟦x^2+y^3⟧'],
+  [tex`\def\half#1{\pi#1}`, tex`\[\half r\]`, tex`⟦\pi r⟧`],
+  [
+    tex`\def\be{\begin{equation}}\def\ee{\end{equation}}`,
+    tex`\be a=b\ee`,
+    '⟦a=b⟧ (1)',
+  ],
+  [tex`\newenvironment{eq}{\[}{\]}`, tex`\begin{eq}a=b\end{eq}`, '⟦a=b⟧'],
+  [
+    tex`\DeclareMathOperator{\rk}{rk}`,
+    tex`\[\rk A\]`,
+    tex`⟦\operatorname{rk} A⟧`,
+  ],
+  [
+    tex`\let\old\vec\renewcommand{\vec}[1]{\old{#1}_0}`,
+    tex`\[\vec v\]`,
+    tex`⟦\vec{v}_0⟧`,
+  ],
+  [tex`\providecommand{\frac}{no}`, tex`\[\frac{a}{b}\]`, tex`⟦\frac{a}{b}⟧`],
+  [tex`\newif\ifkey\keytrue`, tex`\ifkey yes\else no\fi`, 'yes'],
+  [
+    tex`\newtheorem{lem}{Lemma}`,
+    tex`\begin{lem}So.\end{lem}`,
+    '**Lemma 1.** So.',
+  ],
+  [
+    '\\usepackage[ngerman]{babel}',
+    tex`\begin{proof}f"ur $\text{gr"o"ser}$\end{proof}`,
+    tex`**Beweis.** für $\text{größer}$`,
+  ],
+  [tex`\title{Sums}\odd{setting}`, tex`\maketitle`, '# Sums'],
+])('the preamble %s', (preamble, body, expected) => {
+  expect(outline(texFile(body, preamble))).toEqual([expected]);
+});
+
+test('keeps the title, room for an answer, and what was missing', () => {
+  const {title, blocks, notes} = readSource(
+    texFile(tex`Why?\vspace{1in}\input{more}`, tex`\title{Sums\\Week 1}`),
+  );
+  expect(title).toBe('Sums');
+  expect(blocks).toMatchObject([{markdown: 'Why?', gap: 72}]);
+  expect(notes).toContainEqual({
+    code: 'importing.missingFiles',
+    values: {names: 'more'},
+  });
+});
+
+test('reads both of two documents in one file', () => {
+  expect(
+    outline(`${texFile('One')}\n${texFile('Two', tex`\odd{setting}`)}`),
+  ).toEqual(['One', 'Two']);
+});
