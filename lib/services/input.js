@@ -26,7 +26,7 @@ export const useWheel = (viewRef, handler) =>
 export const useContextMenu = (viewRef, handler) =>
   useInput('contextMenu', handler, {viewRef});
 
-/** Hears `{key, command, shift, alt, inField}`. Return true to consume the key. */
+/** Hears `{key, command, shift, alt, inField, inDialog}`. Return true to consume the key. */
 export const useKeys = (handler, enabled) =>
   useInput('key', handler, {enabled});
 

@@ -38,6 +38,7 @@ function describeKey(event) {
     command: (event.ctrlKey || event.metaKey) && !isTyping,
     shift: event.shiftKey,
     alt: event.altKey && !isTyping,
+    inDialog: document.querySelector('[aria-modal]') !== null,
     inField: isField(event.target),
   };
 }

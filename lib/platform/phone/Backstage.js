@@ -32,6 +32,7 @@ export function Backstage() {
     <View
       key={scene.key}
       ref={viewRef}
+      testID="backstage"
       aria-hidden
       collapsable={false}
       style={[styles.stage, scene.size]}

@@ -1,0 +1,12 @@
+// The entry of debug builds: the place to hand the app a stand-in.
+import 'expo';
+import {AppRegistry} from 'react-native';
+import app from '../app.json';
+import {Quadrille} from '../lib/app';
+import {phonePlatform} from '../lib/platform/phone';
+
+function DevApp() {
+  return <Quadrille platform={phonePlatform} />;
+}
+
+AppRegistry.registerComponent(app.name, () => DevApp);

@@ -1,0 +1,7 @@
+// Expo's runtime adds the TextDecoder and structuredClone that Hermes lacks.
+import 'expo';
+import {AppRegistry} from 'react-native';
+import {App} from './App';
+import app from './app.json';
+
+AppRegistry.registerComponent(app.name, () => App);
