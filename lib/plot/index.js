@@ -1,0 +1,2 @@
+export {evenSteps, sampleGrid} from './grid';
+export {encodePng} from './png';
