@@ -108,6 +108,7 @@ export function Workspace({session}) {
               items={items}
               selection={selection}
               viewport={viewport}
+              isEditing={Boolean(target)}
               edit={edit}
               onPress={onPress}
               onOpen={open}

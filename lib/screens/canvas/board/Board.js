@@ -29,6 +29,9 @@ const styles = StyleSheet.create({
   },
 });
 
+// A browser follows a tap with a click, on whatever the tap has just opened.
+const preventClick = (event) => event.cancelable && event.preventDefault();
+
 function Tints({items, zoom}) {
   return items.map((item) => (
     <View
@@ -40,7 +43,7 @@ function Tints({items, zoom}) {
 
 /** The sheet and the items near the view, with the selection above them. */
 export const Board = memo(
-  ({items, selection, viewport, edit, onPress, onOpen, onMenu}) => {
+  ({items, selection, viewport, isEditing, edit, onPress, onOpen, onMenu}) => {
     const {t} = useTranslation();
     const {camera, size, extent, reveal} = viewport;
     const {selected, select, isGroup} = selection;
@@ -93,6 +96,7 @@ export const Board = memo(
           role="group"
           aria-label={t('canvas.board')}
           collapsable={false}
+          onTouchEnd={preventClick}
           style={styles.board}>
           <CameraLayer camera={camera} drawnZoom={zoom}>
             <View aria-hidden style={styles.scenery}>
@@ -118,6 +122,8 @@ export const Board = memo(
               )}
             </View>
             <ItemTargets
+              current={selection.only}
+              isEditing={isEditing}
               items={items}
               zoom={zoom}
               area={area}

@@ -1,4 +1,4 @@
-import {memo, useMemo} from 'react';
+import {memo, useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {overlaps, readingOrder} from '../../../document';
@@ -15,39 +15,62 @@ const styles = StyleSheet.create({
   },
 });
 
-const Target = memo(({item, zoom, t, onOpen, onMenu, onFocus}) => (
-  <View
-    accessible
-    role="button"
-    testID={`item-${item.kind}`}
-    aria-label={itemName(t, item)}
-    accessibilityActions={[
-      {name: 'activate'},
-      {name: 'longpress', label: t('canvas.itemMenu')},
-    ]}
-    onAccessibilityAction={({nativeEvent}) =>
-      nativeEvent.actionName === 'activate' ? onOpen(item) : onMenu(item)
-    }
-    // Pointers are the board's to handle; these two are for keys.
-    onClick={({nativeEvent}) =>
-      !nativeEvent.detail && !nativeEvent.pointerType && onOpen(item)
-    }
-    onFocus={({target}) =>
-      (target.matches?.(':focus-visible') ?? true) && onFocus(item)
-    }
-    style={[styles.target, placedAt(item, zoom)]}
-  />
-));
+const Target = memo(({item, zoom, hasFocus, t, onOpen, onMenu, onFocus}) => {
+  const ref = useRef(null);
+  useEffect(() => {
+    if (hasFocus) ref.current.focus({preventScroll: true});
+  }, [hasFocus]);
+
+  // Pointers are the board's to handle; these two are for keys.
+  const openByKey = ({nativeEvent: {detail, pointerType}}) => {
+    if (!detail && !pointerType) onOpen(item);
+  };
+  const focusByKey = ({target}) => {
+    if (!hasFocus && (target.matches?.(':focus-visible') ?? true))
+      onFocus(item);
+  };
+
+  return (
+    <View
+      ref={ref}
+      accessible
+      role="button"
+      testID={`item-${item.kind}`}
+      aria-label={itemName(t, item)}
+      accessibilityActions={[
+        {name: 'activate'},
+        {name: 'longpress', label: t('canvas.itemMenu')},
+      ]}
+      onAccessibilityAction={({nativeEvent}) =>
+        nativeEvent.actionName === 'activate' ? onOpen(item) : onMenu(item)
+      }
+      onClick={openByKey}
+      onFocus={focusByKey}
+      style={[styles.target, placedAt(item, zoom)]}
+    />
+  );
+});
 Target.displayName = 'Target';
 
 /**
  * Unseen buttons over the items, in reading order, for screen readers and Tab.
  * One more is mounted at each end, so that they can cross any gap.
  */
-export function ItemTargets({items, zoom, area, onOpen, onMenu, onFocus}) {
+export function ItemTargets({
+  items,
+  current,
+  isEditing,
+  zoom,
+  area,
+  onOpen,
+  onMenu,
+  onFocus,
+}) {
   const {t} = useTranslation();
   const ordered = useMemo(() => readingOrder(items), [items]);
-  const isNear = ordered.map((item) => overlaps(item, area));
+  const isNear = ordered.map(
+    (item) => item === current || overlaps(item, area),
+  );
   return ordered
     .filter(
       (_, index) => isNear[index - 1] || isNear[index] || isNear[index + 1],
@@ -57,6 +80,7 @@ export function ItemTargets({items, zoom, area, onOpen, onMenu, onFocus}) {
         key={item.id}
         item={item}
         zoom={zoom}
+        hasFocus={item === current && !isEditing}
         t={t}
         onOpen={onOpen}
         onMenu={onMenu}

@@ -13,7 +13,7 @@ export const CORNERS = [
 
 // How far, in pixels, a press may miss.
 const REACH = {
-  finger: {item: 14, handle: 24},
+  finger: {item: 16, handle: 24},
   mouse: {item: 4, handle: 10},
 };
 // A text that covers this much of the board's width leaves no board to pan by.

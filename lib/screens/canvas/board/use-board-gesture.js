@@ -65,7 +65,7 @@ export function useBoardGesture({camera, live, size, extent, actions}) {
           view: camera.read(),
           pointer: pointerType === PointerType.MOUSE ? 'mouse' : 'finger',
           // In a browser, Enter and Space arrive as presses of no pointer.
-          isPlain: pointerType !== PointerType.KEY,
+          isPlain: pointerType !== PointerType.KEY && !pinch.get(),
         });
         scheduleOnRN(findGrab, press.get());
       })
