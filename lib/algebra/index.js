@@ -9,3 +9,19 @@ export {definitionIn, readVariables} from './evaluate/definitions';
 export {expand, simplify} from './simplify';
 export {hasDegreeSign} from './evaluate/angles';
 export {resolveNames} from './evaluate/resolve';
+export {antiderivative, changeBetween} from './integration';
+export {
+  commonUnit,
+  distribute,
+  partsOf,
+  rewriteParts,
+} from './integration/forms';
+export {eitherRoot} from './integration/rational/coefficients';
+export {
+  isTypicallyNegative,
+  sampled,
+  typicalValue,
+} from './integration/samples';
+export {simplifyForm} from './simplify';
+export {asFraction} from './simplify/fractions';
+export {realFactors} from './integration/rational/real-factors';

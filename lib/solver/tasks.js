@@ -1,3 +1,4 @@
+import {derivativeTask, integralTask, odeTask} from './calculus';
 import {evaluateTask} from './evaluate';
 
 /**
@@ -7,4 +8,7 @@ import {evaluateTask} from './evaluate';
  */
 export const TASKS = {
   evaluate: evaluateTask,
+  derivative: derivativeTask,
+  integral: integralTask,
+  ode: odeTask,
 };

@@ -3,6 +3,7 @@ import path from 'node:path';
 import {repairFormula} from '../../../lib/latex';
 import {runTask} from '../../../lib/solver';
 import {readJsonLines} from '../../cases';
+import {derivative, integral, ode} from './calculus';
 import {evaluate} from './evaluate';
 import {respell} from './respell';
 
@@ -10,6 +11,9 @@ import {respell} from './respell';
 // which says 'right', 'wrong' or 'none' (no answer). Its cases are in TASK.jsonl.
 const CHECKERS = {
   evaluate,
+  derivative,
+  integral,
+  ode,
 };
 
 const SPELLINGS = {

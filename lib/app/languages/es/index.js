@@ -1,3 +1,4 @@
+export {default as calculus} from './calculus.json';
 export {default as canvas} from './canvas.json';
 export {default as common} from './common.json';
 export {default as documents} from './documents.json';

@@ -1,0 +1,50 @@
+import {Rational} from '../../../numbers';
+import * as Form from '../../normal';
+import {
+  asFraction,
+  rationalised,
+  splitCommonFactor,
+} from '../../simplify/fractions';
+import {rewriteParts} from '../forms';
+
+// Arithmetic on constants that may hold surds and letters. Each result is in
+// lowest terms, so that a zero is seen to be one.
+
+export function reduced(form) {
+  if (!form.args) return form;
+  const {top, bottom} = rationalised(asFraction(form));
+  return Form.div(top, bottom);
+}
+
+const operation = (onRationals, onForms) => (a, b) =>
+  a.type === 'rational' && b.type === 'rational'
+    ? Form.rational(onRationals(a.value, b.value))
+    : reduced(onForms(a, b));
+
+export const plus = operation(Rational.add, Form.add);
+export const minus = operation(Rational.sub, Form.sub);
+export const times = operation(Rational.mul, Form.mul);
+export const over = operation(Rational.div, Form.div);
+
+export const withoutBars = (form) =>
+  rewriteParts(
+    form,
+    (part) => Form.isCall(part, 'abs') && withoutBars(part.args[0]),
+  );
+
+/** A square root of either sign, for formulas in which both serve: that of 4a² is 2a. */
+export function eitherRoot(form) {
+  if (Form.isRational(form)) return Form.sqrt(form);
+  const [above, below] = Object.values(asFraction(form)).map((part) => {
+    const {content, common, rest} = splitCommonFactor(part);
+    const signed = Form.scale(rest, Rational.of(Rational.sign(content)));
+    return Form.mul(
+      Form.sqrt(Form.rational(Rational.abs(content))),
+      Form.sqrt(Form.mul(common, signed)),
+    );
+  });
+  return withoutBars(Form.div(above, below));
+}
+
+export const discriminantOf = ([c, b, a]) =>
+  minus(times(b, b), times(Form.integer(4), times(a, c)));

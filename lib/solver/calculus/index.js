@@ -1,0 +1,4 @@
+export {calculusChoices} from './choices';
+export {derivativeTask} from './derivative';
+export {integralTask} from './integral';
+export {odeTask} from './ode';
