@@ -27,6 +27,8 @@ test.each([
     tex`It is a \sqrt{2} + 1, or so\ldots`,
     [tex`It is a $\sqrt{2} + 1$, or so…`],
   ],
+  ['x+1\n2 × 3 = 6', ['⟦x+1⟧', tex`⟦2 \times 3 = 6⟧`]],
+  [tex`Area = \pi r^2`, [tex`⟦Area = \pi r^2⟧`]],
   ['已知x^2=1，求值', ['已知$x^2=1$，求值']],
   [
     'Newton says\n\\textbf{F} = m\\textbf{a}',

@@ -8,6 +8,8 @@ test.each([
     '1. Pick\na) $x=1$\nb) Two\n2. Next',
     ['> 1. Pick', '>> a) ⟦x=1⟧', '>> b) Two', '> 2. Next'],
   ],
+  ['- A\n| b |\n|---|\n| c |', ['> - A', '| b |\n| --- |\n| c |']],
+  ['##Notes##  \nSo', ['## Notes', 'So']],
   ['- 1. First', ['> 1. First']],
   ['A. $1$ B. $2$', ['> A. ⟦1⟧', '> B. ⟦2⟧']],
   ['So\n$x=1$\nholds', ['So', '⟦x=1⟧', 'holds']],

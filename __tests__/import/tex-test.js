@@ -9,6 +9,9 @@ test.each([
     ['a', '⟦x=1⟧', 'b', '⟦y=2⟧', 'c $z$ $w$'],
   ],
   ['one % $x=1$\ntwo%\nthree\n\nfour', ['one twothree', 'four']],
+  ['Add $5%$ more', [tex`Add $5\%$ more`]],
+  ['$$a\n\n+b$$ so $c$', ['⟦a +b⟧', 'so $c$']],
+  [tex`\begin{equation*}y=1\end{align} Then`, ['⟦y=1⟧', 'Then']],
   ['About 50% of them', ['About 50% of them']],
   ['It costs $5 now.\n\nLet $x$ be.', [tex`It costs \$5 now.`, 'Let $x$ be.']],
   [tex`\textbf{a} {\em b} \texttt{c--d}`, ['**a** *b* `c--d`']],
@@ -120,6 +123,13 @@ test('keeps the title, room for an answer, and what was missing', () => {
     code: 'importing.missingFiles',
     values: {names: 'more'},
   });
+});
+
+test('a fragment keeps the words after a spaced per cent sign', () => {
+  expect(outline('\\section*{A}\nIt is 5 % a year. % check')).toEqual([
+    '## A',
+    'It is 5 % a year.',
+  ]);
 });
 
 test('reads both of two documents in one file', () => {

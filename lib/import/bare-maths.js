@@ -15,12 +15,14 @@ const COMMANDS = /\\begin ?\{[^{}]*\}|\\[a-zA-Z]+|\\[^]/g;
 const LETTERS = /[a-zA-ZÀ-ÖØ-öø-ɏ]+/g;
 const OTHER_SCRIPT = /[À-ÖØ-öø-ɏ\u0400-\u1fff\u3001-\ud7ff，：；？]|[ά-ώ]{3}/;
 const OTHER_MARKUP =
-  /[\ufdd4`@]|\*\*|:\/\/|^[C-Z]:\{\{|^[#$]|^\W?[_*]+[a-zA-Z]{2}|[a-zA-Z]{2}[_*]+[.,;:]?$|^\*\w\*|^\W*__|\]\([\w#.]*[./#]/;
+  /[\ufdd4`@]|\*\*|:\/\/|^[#$]|^\W?[_*]+[a-zA-Z]{2}|[a-zA-Z]{2}[_*]+[.,;:]?$|^\*\w\*|^\W*__|\]\([\w#.]*[./#]/;
 const BOLD_SYMBOL =
   /^\\text(?:bf|it)\{(?:[a-zA-Z]\}|[^{}]*\}\\(?:text\{|math))/;
 const HAN = /[\u3001-\u9fff，：；？]/;
 const SCRIPT = /\^|_[{\w\\]|^_$/;
-const PLAIN_EQUATION = /^-?[\w(|.][ -~]*?[=<>≤≥≠] ?=? ?-?[\w(|.][ -~]*$/;
+const TYPED_SIGNS = /^[ -~×÷−·±²³°√π≤≥≠]+$/;
+const RELATION = /^[-−]?[\w(|.√π].*?[=<>≤≥≠] ?=? ?[-−±]?[\w(|.√π]/;
+const SUM = /^-?[\w(].*\+ ?[\w(]|[a-z)] - [\w(]/;
 // Text from a PDF has lost its scripts: a2 + b2 = c2 would compute wrongly.
 const FLATTENED_SCRIPTS = /[a-zA-Z]\d[^]*[a-zA-Z]\d/;
 const LONGEST_PLAIN = 200;
@@ -34,6 +36,8 @@ const isMathCommand = (command) =>
 function kindOfWord(text, outer) {
   if (OTHER_MARKUP.test(outer) || OTHER_SCRIPT.test(outer)) return 'prose';
   const commands = text.match(COMMANDS) ?? [];
+  const isPath = /^[A-Z]:\\/.test(text) && !isKnownCommand(commands[0] ?? '');
+  if (isPath) return 'prose';
   if (BOLD_SYMBOL.test(text)) return 'sure';
   if (text[0] === '\\' && commands.length > 0 && !isMathCommand(commands[0]))
     return 'prose';
@@ -83,26 +87,44 @@ function wordsOf(line) {
   return withOperands(words);
 }
 
-/** Beside a sign, a few letters are a product: E = mgh, ax + by. */
+const isSure = (word) => word.kind === 'sure';
+const isProse = (word) => word.kind === 'prose';
+
+const SIGN = /^(?:[=+]|\\times|\\cdot)$/;
+
+/**
+ * Beside a sign, a few letters are a product (E = mgh), and amid LaTeX even a
+ * word is a name (Area = \pi r^2).
+ */
 function withOperands(words) {
+  const hasLatex = words.some(isSure);
   words.forEach((word, at) => {
-    if (word.kind !== 'short' && !/^\d*[a-zA-Z]{3}[.,]?$/.test(word.text))
-      return;
-    const besideSign =
-      /[=+]$|\\,$/.test(words[at - 1]?.text ?? '') ||
-      /^[=+]$/.test(words[at + 1]?.text ?? '');
-    if (besideSign) word.kind = 'possible';
-    else if (word.kind === 'short') word.kind = 'prose';
+    if (word.kind !== 'short' && !isProse(word)) return;
+    const [before = {text: ''}, after = {text: ''}] = [
+      words[at - 1],
+      words[at + 1],
+    ];
+    const isProduct =
+      word.kind === 'short' || /^\d*[a-zA-Z]{3}[.,]?$/.test(word.text);
+    const isName =
+      hasLatex &&
+      /^[a-zA-Z]+$/.test(word.text) &&
+      !isProse(before) &&
+      !isProse(after);
+    const isBesideSign =
+      SIGN.test(before.text) ||
+      /[=+]$|\\,$/.test(before.text) ||
+      SIGN.test(after.text);
+    word.kind = (isProduct || isName) && isBesideSign ? 'possible' : 'prose';
   });
   return words;
 }
 
-const isSure = (word) => word.kind === 'sure';
-const isProse = (word) => word.kind === 'prose';
-
-const isPlainEquation = (text) =>
+/** Whether text with no LaTeX in it is typed maths of this `shape`. */
+const isTyped = (shape, text) =>
   text.length < LONGEST_PLAIN &&
-  PLAIN_EQUATION.test(text) &&
+  TYPED_SIGNS.test(text) &&
+  shape.test(text) &&
   !FLATTENED_SCRIPTS.test(text);
 
 /** Whether the next line carries on the formula that this one began. */
@@ -167,9 +189,10 @@ function rangeInSentence(line, stretch) {
   const unclosed = text.split('(').length - text.split(')').length;
   // As in \alpha-decay.
   end -= /-[a-z]{4,}$/.exec(text.slice(-30))?.[0].length ?? 0;
+  if (text.startsWith('\\$')) start += 2;
   if (unclosed > 0 && text.startsWith('(')) start++;
   if (unclosed < 0 && text.endsWith(')')) end--;
-  return stretch.some(isConvincing) || isPlainEquation(text)
+  return stretch.some(isConvincing) || isTyped(RELATION, text)
     ? [{start, end}]
     : [];
 }
@@ -177,7 +200,10 @@ function rangeInSentence(line, stretch) {
 /** The ranges of a line that are maths. */
 export function findBareMaths(line) {
   const words = wordsOf(line);
-  if (words.some(isConvincing) && !words.some(isProse)) {
+  if (
+    (words.some(isConvincing) || isTyped(SUM, line)) &&
+    !words.some(isProse)
+  ) {
     return [{start: words[0].start, end: words.at(-1).end}];
   }
   const stretches = [[]];

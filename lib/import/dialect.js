@@ -3,7 +3,7 @@ const WHOLE_FILE =
 const FENCE = /^[ \t]*(?:```|~~~)[\w-]* *$/m;
 
 const TEX_SIGNS =
-  /^[ \t]*%| % |\\(?:item|(?:sub)*section|chapter|(?:re)?newcommand|def|usepackage|emph|noindent|[vh]space|question|part|input|cite|bye)\b|~\\(?:eq)?ref|\\begin\{(?:enumerate|itemize|frame|proof|theorem)/gm;
+  /^[ \t]*%|\D % |\\(?:item|(?:sub)*section|chapter|usepackage|emph|noindent|[vh]space|question|part|input|cite|bye)\b|~\\(?:eq)?ref|\\begin\{(?:enumerate|itemize|frame|proof|theorem)/gm;
 const MARKDOWN_SIGNS =
   /^(?:#{1,6} |[-*>] [^\\\n]|\d{1,3}[.)] |\|.*\|$|```)|\*\*[^\s*]|!\[[^\]\n]{0,200}\]\(|<\/[a-z]+>/gm;
 

@@ -99,7 +99,8 @@ export class Draft {
   /** A blank line, which doesn't part a run-in heading from its words. */
   blankLine() {
     const waits = this.runs.every((run) => run.isLead || !run.text.trim());
-    if (!waits) this.endParagraph();
+    if (waits) this.runs = this.runs.filter((run) => run.isLead);
+    else this.endParagraph();
   }
 
   endParagraph() {

@@ -7,7 +7,7 @@ const LABEL =
 export const FORMULA_TAIL =
   /^[\s.,;。，；．]*(\(\d[\d.]*[a-z]?\)|\[\d+(?: [a-z]+\.?)?\])?$/;
 
-const COMMA = /^\s*[,;，；]\s*$/;
+const SEPARATOR = /^\s*[,;，；]?\s*$/;
 const CHOICE = /^[\s,;]*(\(?[a-hA-H1-9]\)|[A-H]\.)\s*$/;
 
 function splitAtBreaks(runs) {
@@ -35,18 +35,20 @@ function soleMath(runs) {
   const last = runs.findLastIndex((run) => run.type === 'math');
   const formulas = runs.slice(at, last + 1);
   const tail = FORMULA_TAIL.exec(plainTextOf(runs.slice(last + 1)));
-  // Several formulas with commas between them are one statement.
+  // Several formulas side by side are one statement.
   if (
     !tail ||
     formulas.some((run, index) =>
-      index % 2 ? !COMMA.test(run.text) : run.type !== 'math',
+      index % 2 ? !SEPARATOR.test(run.text) : run.type !== 'math',
     )
   )
     return null;
+  const separator = (run) => (run.text.trim() ? ',\\quad ' : '\\quad ');
   const latex = formulas
-    .filter((run) => run.type === 'math')
-    .map((run) => run.text.trim())
-    .join(',\\quad ');
+    .map((run) => (run.type === 'math' ? run.text.trim() : separator(run)))
+    .join('');
+  // marker sets whole paragraphs as $\text{…}$ $\text{…}$.
+  if (formulas.length > 1 && latex.startsWith('\\text')) return null;
   return {lead: runs.slice(0, at), latex, number: tail[1] ?? null};
 }
 

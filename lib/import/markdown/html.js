@@ -174,6 +174,10 @@ function tag(page, {0: written, 1: slash, 2: tagName, index}) {
     (written.startsWith('< ') || (!isPartnered && name !== 'p'))
   )
     return null;
+  // KaTeX's pages have each formula a second time, as glyphs.
+  if (written.includes('aria-hidden="true"') && isPartnered) {
+    return {end: page.pairEnd(`<${tagName}`, `</${tagName}>`, start), text: ''};
+  }
   if (LONE[name])
     return htmlIsland(slash || written[1] === ' ' ? `<${name}>` : written);
   if (slash) return {text: ''};

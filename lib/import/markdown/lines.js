@@ -1,6 +1,8 @@
 const WRAPPED = {shortest: 55, longest: 130};
 const ONLY_AN_ISLAND = /^\s*\ufdd4\d+\ufdd5[.,;]?$/;
 const ENDS_SENTENCE = /[.:!?。：\ufdd5][*_)”]{0,3}$/;
+// A table straight under a list item would be read as more of its words.
+const TABLE_RULE = /^\| ?:?--/;
 const CARRIES_ON = /^[\s>]*[a-zß-ÿа-я,.;)]/;
 
 function endsOnPurpose(line, next, page) {
@@ -22,9 +24,10 @@ function endsOnPurpose(line, next, page) {
 export const withLineBreaks = (text, page) =>
   text
     .split('\n')
-    .map((line, at, lines) =>
-      endsOnPurpose(line, lines[at + 1], page) ? `${line}  ` : line,
-    )
+    .map((line, at, lines) => {
+      if (line && TABLE_RULE.test(lines[at + 2] ?? '')) return `${line}\n`;
+      return endsOnPurpose(line, lines[at + 1], page) ? `${line}  ` : line;
+    })
     .join('\n');
 
 function numeralOf(counter, previous) {

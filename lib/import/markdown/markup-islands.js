@@ -171,7 +171,7 @@ export const MARKUP_ISLANDS = [
   {starts: '%', opening: /%%[^%]+%%/y, find: dropped},
   {
     starts: '=',
-    opening: /^(={2,5}) ([^=\n]+) \1$/my,
+    opening: /^(={2,5}) ([^=\n]+) \1 *$/my,
     find: (page, [, marks, words]) => ({
       text: `${'#'.repeat(marks.length)} ${words}`,
     }),
@@ -194,7 +194,7 @@ export const MARKUP_ISLANDS = [
   // A heading that lacks its blank
   {
     starts: '#',
-    opening: /^(#{2,6})([A-Z][^#\n$\\]*)#*$/my,
+    opening: /^(#{2,6})([A-Z][^#\n$\\]{0,200})(?:#+ *)?$/my,
     find: (page, [, marks, words]) => ({text: `${marks} ${words}`}),
   },
 ];

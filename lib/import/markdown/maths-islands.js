@@ -1,14 +1,16 @@
 import {closingBrace} from '../../latex';
 import {mathAt} from '../../markdown';
-import {message} from '../../work';
+
 import {isBareFormula} from '../bare-maths';
-import {expandMath, isTextCommand} from '../tex';
+import {expandMath} from '../tex';
+import {hasSpacedTokens} from './bare-islands';
 
 const HAS_LATEX = /\\[a-zA-Z]|[\^_]|=/;
 const LOOSE_DOLLARS = /\$((?:\\[^]|[^\\$\n]){1,2000})\$(?!\d)/y;
 const SENTENCE =
   /(?:^|\s)[a-zA-Z]{2,},? [a-z]{2,},? [a-z]{2,}|[.?!] [A-Z][a-z]+ /;
-const EATEN_DISPLAY = /^[ \t]*(?:# )?\[(?: *\n| .*\\[a-zA-Z].* \]$)/m;
+const EATEN_DISPLAY =
+  /^[ \t]*(?:# )?\[(?: *\n|(?!.* \{ ) [^\\\n]*\\[a-zA-Z].* \]$)/m;
 const LONGEST_WIKIPEDIA = 4000;
 
 const QUOTE_MARKS = /\n[ \t]*(?:> ?)+/g;
@@ -143,7 +145,8 @@ function eatenInline(page, {1: inner, index}) {
     !isBareFormula(inner.trim())
   )
     return null;
-  return {write: inline(inner)};
+  const areItsBrackets = !page.lostBackslashes && page.isInBareFormula(index);
+  return areItsBrackets ? null : {write: inline(inner)};
 }
 
 /** Wikipedia's pages copy each formula twice: symbol by symbol, then as TeX. */
@@ -206,6 +209,7 @@ export const MATHS_ISLANDS = [
     opening: /(?<=^[ \t]{0,12}|: )\[ (.{1,1000}) \][.,]? *$/my,
     find: (page, [, latex]) =>
       HAS_LATEX.test(latex) &&
+      !hasSpacedTokens(latex) &&
       isBareFormula(latex) && {write: display(latex), isBlock: true},
   },
   {
@@ -215,22 +219,3 @@ export const MATHS_ISLANDS = [
   },
   {starts: '{', opening: /\{\\(?:display|text)style /y, find: wikipedia},
 ];
-
-/** What looked like bare maths may be only prose with an \ldots in it. */
-export function bareIsland(written) {
-  const latex = written.replaceAll('\r', '\n').replace(/^\\q?quad\b/, '');
-  const isProse =
-    !/[=^_+<>≤≥≠]|\\begin/.test(latex) &&
-    latex.match(/\\[a-zA-Z]+/g)?.every(isTextCommand);
-  return isProse ? (reader) => reader.tex(latex) : inline(latex);
-}
-
-/** A dash before a bare formula may be its sign or a bullet, so the user is asked. */
-export const dashedIsland =
-  (latex, isBullet) =>
-  ({draft}) =>
-    draft.formula(latex, {
-      doubt: message(
-        isBullet ? 'importing.dashAsBullet' : 'importing.dashAsMinus',
-      ),
-    });

@@ -1,10 +1,10 @@
 // Maths, TeX, HTML and recognisers' markers are islands in the Markdown. Each is
 // swapped for a placeholder before the Markdown is parsed, so that its stars,
 // bars and backslashes mean nothing, and is written when the walk comes to it.
-import {findBareMaths, isBareFormula} from '../bare-maths';
+import {isFormulaLine, maskBareMaths} from './bare-islands';
 import {HTML_ISLANDS} from './html';
 import {MARKUP_ISLANDS} from './markup-islands';
-import {MATHS_ISLANDS, bareIsland, dashedIsland} from './maths-islands';
+import {MATHS_ISLANDS} from './maths-islands';
 import {TEX_ISLANDS} from './tex-islands';
 
 /**
@@ -32,10 +32,6 @@ const ANY_START = new RegExp(
 );
 
 const PLACEHOLDER = /\ufdd4(\d+)\ufdd5/;
-const MAY_HOLD_MATHS = /[\\^_=<>≤≥≠]/;
-const LINE_MARKS =
-  /^(?:\s*(?:>|#{1,6} |[-*+•] |\(?(?:\d{1,3}|[a-zA-Z]|[ivx]{2,4})[.)] +(?![=+^])))*/;
-const SPACED_TOKENS = / \{ /;
 const UNDERLINE = /^ *\n[-=]{3}/;
 
 export class Page {
@@ -91,7 +87,7 @@ export class Page {
       const lineEnd = this.find('\n', at);
       const end = lineEnd < 0 ? source.length : lineEnd;
       const text = source.slice(source.lastIndexOf('\n', at) + 1, end);
-      this.line = {end, isFormula: isBareFormula(text.replace(LINE_MARKS, ''))};
+      this.line = {end, isFormula: isFormulaLine(text)};
     }
     return this.line.isFormula;
   }
@@ -110,45 +106,6 @@ export class Page {
     return null;
   }
 
-  maskBareMaths(line) {
-    if (!MAY_HOLD_MATHS.test(line)) return line;
-    if (line.startsWith('| '))
-      return line
-        .split('|')
-        .map((cell) => this.maskBareMaths(cell))
-        .join('|');
-    let [masked] = LINE_MARKS.exec(line);
-    const rest = line.slice(masked.length);
-    let copied = 0;
-    for (const {start, end} of findBareMaths(rest)) {
-      const latex = rest.slice(start, end);
-      masked +=
-        rest.slice(copied, start) + this.placeholder(bareIsland(latex), latex);
-      copied = end;
-    }
-    return masked + rest.slice(copied);
-  }
-
-  maskDashedFormula(line, isInList) {
-    if (SPACED_TOKENS.test(line))
-      return this.placeholder(bareIsland(line), line);
-    const bullet = isInList ? '- ' : '';
-    const latex = line.slice(bullet.length);
-    return bullet + this.placeholder(dashedIsland(latex, isInList), latex);
-  }
-
-  maskLines(text) {
-    const isDashed = (line) => line?.startsWith('- ');
-    const mask = (line, at, lines) =>
-      isDashed(line) && MAY_HOLD_MATHS.test(line) && isBareFormula(line)
-        ? this.maskDashedFormula(
-            line,
-            isDashed(lines[at - 1]) || isDashed(lines[at + 1]),
-          )
-        : this.maskBareMaths(line);
-    return text.split('\n').map(mask).join('\n');
-  }
-
   /** Yields the masked source in stretches of about `size` that can be parsed apart. */
   *maskedParts(size) {
     const {source} = this;
@@ -162,7 +119,10 @@ export class Page {
         start = ANY_START.exec(source)?.index ?? source.length;
       }
       if (start >= partEnd) {
-        const text = this.maskLines(masked + source.slice(copied, partEnd));
+        const text = maskBareMaths(
+          masked + source.slice(copied, partEnd),
+          this,
+        );
         yield {
           text,
           end: partEnd,

@@ -8,7 +8,8 @@ import {labelLevel, withLineBreaks} from './lines';
 import {Page} from './page';
 
 const PART_SIZE = 4000;
-const FRONT_MATTER = /^---\n(?=[\w-]+:)((?:.*\n){1,60}?)(?:---|\.\.\.)(?:\n|$)/;
+const FRONT_MATTER =
+  /^--- *\n(?=[\w-]+:)((?:.*\n){1,60}?)(?:---|\.\.\.) *(?:\n|$)/;
 const SOFT_BREAK = /([a-z]-)\n|[\n\t]/g;
 const FILE_NAME = /^(?:image|img|figure|picture|\S+\.(?:png|jpe?g))?$/i;
 
@@ -152,7 +153,7 @@ export function* readMarkdown(source, job, nesting = 0) {
   const [frontMatter = '', fields = ''] = FRONT_MATTER.exec(source) ?? [];
   const body = source.slice(frontMatter.length).replace(/^[ \t]+$/gm, '');
   const reader = new Reader(body, job, nesting);
-  const title = /^title: *(["']?)(.+)\1$/m.exec(fields)?.[2];
+  const title = /^title: *(["']?)(.+?)\1 *$/m.exec(fields)?.[2];
   if (title) {
     job.frontMatter.title = job.draft.capture(() =>
       reader.inlineMarkdown(title),

@@ -93,21 +93,22 @@ const IN_MATH = byCommand({
     const name = scanner.name();
     const own = job.environments.get(name);
     if (own) return scanner.insert(own.ending, name);
+    const isInner = formula.environments > 0 && name !== formula.environment;
+    const isOpenOutside = scopes.some((scope) => scope.name === name);
+    if (name.endsWith('@') && !isOpenOutside) return '';
     if (
-      formula.environments > 0 &&
-      name !== formula.environment &&
-      !name.endsWith('@')
+      isInner ? name !== 'document' : !isOpenOutside && !formula.environment
     ) {
-      formula.environments--;
-    } else if (
-      name === formula.environment ||
-      scopes.some((scope) => scope.name === name)
-    ) {
-      formula.isClosed = name === formula.environment;
-      formula.hasEnded = true;
-      return scanner.insert(`\\end{${name}}`, name);
+      formula.environments -= Number(isInner);
+      return `\\end{${name}}`;
     }
-    return name.endsWith('@') ? '' : `\\end{${name}}`;
+    // The reader closes the scope, also where the \end has the wrong name.
+    formula.isClosed = name === formula.environment;
+    formula.hasEnded = true;
+    return scanner.insert(
+      `\\end{${isOpenOutside ? name : formula.environment}}`,
+      name,
+    );
   },
 });
 
@@ -121,6 +122,16 @@ function readCommand(formula, reader, written) {
   formula.endsInCommand = text === name && LETTER.test(name[1]);
 }
 
+/** In $5%$ the sign can't be a comment, which would take the closer with it. */
+function readComment(formula, scanner, {text, start}) {
+  if (/\d/.test(scanner.source[start - 1]) && text.includes(formula.closer)) {
+    write(formula, '\\%');
+    scanner.at = start + 1;
+  } else {
+    scanner.endComment();
+  }
+}
+
 function readToken(formula, reader, token) {
   const {text} = token;
   if (
@@ -132,7 +143,7 @@ function readToken(formula, reader, token) {
   } else if (token.type === 'command') {
     readCommand(formula, reader, text);
   } else if (token.type === 'comment') {
-    reader.scanner.endComment();
+    readComment(formula, reader.scanner, token);
   } else if (formula.endsAtBlankLine && isBlankLine(token)) {
     reader.scanner.at = token.start;
     formula.hasEnded = true;

@@ -21,7 +21,11 @@ const SPECIALS = {
   '&': ({context, draft}) =>
     context.table ? context.table.endCell() : draft.text('&'),
   '^': readBareMaths,
-  _: readBareMaths,
+  _(reader, mark) {
+    const answerLine = reader.scanner.take(/_+/y);
+    if (answerLine) reader.draft.text(mark + answerLine);
+    else readBareMaths(reader, mark);
+  },
 };
 
 function readCommand(reader, token) {
@@ -34,8 +38,11 @@ function readCommand(reader, token) {
 }
 
 function readComment({scanner, draft, context}, {text, start}) {
+  // Only a whole file is sure to have been through LaTeX, where "5 % of" is a comment.
+  const number = context.isWholeFile ? /\d$/ : /\d ?$/;
   const isPercentage =
-    /^% ?[a-z,.)]/.test(text) && /\d/.test(scanner.source[start - 1]);
+    /^% ?[a-z,.)]/.test(text) &&
+    number.test(scanner.source.slice(Math.max(0, start - 2), start));
   if (isPercentage && !context.isPreamble) {
     draft.text('%');
     scanner.at = start + 1;

@@ -70,11 +70,19 @@ function readEnvironment({numbering, keepsName, signature = ''}) {
   };
 }
 
+function closesSoon(scanner) {
+  const [latex] = /^[^$]*(?=\$\$)/.exec(scanner.ahead(LONGEST_DISPLAY)) ?? [];
+  return latex !== undefined && !/\n\n\s*[A-Za-z]{2,}[ ,:\n]/.test(latex);
+}
+
 export function readDollar(reader) {
   const {scanner, draft} = reader;
   const isDisplay = scanner.peek() === '$';
   if (isDisplay) scanner.at++;
-  const formula = collectMath(reader, {closer: '$', endsAtBlankLine: true});
+  const formula = collectMath(reader, {
+    closer: '$',
+    endsAtBlankLine: !(isDisplay && closesSoon(scanner)),
+  });
   if (isDisplay) {
     scanner.take(/\$/y);
     addDisplay(reader, formula);
@@ -92,7 +100,7 @@ export function readBareMaths(reader, mark) {
   const last = draft.runs.at(-1);
   const before =
     last?.type === 'text' ? last.text.slice(-BARE_REACH.before) : '';
-  const [after] = scanner.ahead(BARE_REACH.after).split(/[\n$&%]|\\[\\[(]/, 1);
+  const [after] = scanner.ahead(BARE_REACH.after).split(/[\n$&%]|\\[\\[( ]/, 1);
   const line = before + mark + withinGroup(after);
   const range = findBareMaths(line).find(
     ({start, end}) => start <= before.length && end > before.length,
