@@ -7,7 +7,8 @@ export function ServicesProvider({platform, children}) {
   const [services] = useState(() => ({platform, store: createStore(platform)}));
   const {store} = services;
   const settings = useObserved(store.settings);
-  const {Backstage, watchForeground} = platform;
+  const isSavingStuck = useObserved(store.saveProblem) !== null;
+  const {Backstage, input, watchForeground} = platform;
 
   useEffect(() => {
     store.load();
@@ -20,6 +21,12 @@ export function ServicesProvider({platform, children}) {
         isInFront ? store.resume() : store.leave(),
       ),
     [watchForeground, store],
+  );
+
+  // The browser asks before it closes a page whose edits could not be stored.
+  useEffect(
+    () => (isSavingStuck ? input.listen('unload', () => true) : undefined),
+    [input, isSavingStuck],
   );
 
   return (

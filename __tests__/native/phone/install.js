@@ -19,6 +19,9 @@ Object.entries({
 );
 
 jest.mock('react-native-view-shot', () => jest.requireActual('./outputs'));
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  default: jest.requireActual('./Modal').Modal,
+}));
 
 beforeEach(() =>
   [disk, choices, outputs, system].forEach((part) => part.reset()),
