@@ -1,2 +1,4 @@
 export {evenSteps, sampleGrid} from './grid';
 export {encodePng} from './png';
+export {createSurface} from './scenes/scene';
+export {surfaceExpressions} from './surfaces';

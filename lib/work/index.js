@@ -1,2 +1,2 @@
-export {finish, runInSlices, isCancelled} from './runner';
+export {finish, partOf, runInSlices, isCancelled} from './runner';
 export {Refusal, message} from './message';

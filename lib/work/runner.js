@@ -35,3 +35,13 @@ export async function runInSlices(work, {signal, onProgress} = {}) {
   work.return();
   throw new Refusal(CANCELLED);
 }
+
+/** Work as one part of larger work, whose progress it takes from `from` to `to`. */
+export function* partOf(work, from, to) {
+  let step = work.next();
+  while (!step.done) {
+    yield from + (step.value ?? 0) * (to - from);
+    step = work.next();
+  }
+  return step.value;
+}
