@@ -2,14 +2,11 @@ import {
   bringToFront,
   copyDocument,
   moveItems,
-  record,
-  redo,
   removeItems,
   renameDocument,
   sendToBack,
-  startHistory,
-  undo,
 } from '../../lib/document';
+import {record, redo, startHistory, undo} from '../../lib/work';
 import {block, documentOf, idsOf} from './fixtures';
 
 const start = documentOf(

@@ -22,7 +22,6 @@ export {
   removeItems,
   sendToBack,
 } from './edits';
-export {record, redo, startHistory, undo} from './history';
 export {newId} from './ids';
 export {
   createItem,

@@ -1,6 +1,11 @@
 export {isKnownCommand, repairFormula} from './repairs';
 export {
   MAX_DEPTH,
+  applyEdits,
+  cellsOf,
+  commandSet,
+  isEmptyGroup,
+  isOperandSlot,
   childrenOf,
   closingBrace,
   contentOf,
@@ -12,6 +17,7 @@ export {
   walkSyntax,
 } from './syntax';
 export {
+  GREEK_LETTERS,
   build,
   findNode,
   freeSymbols,

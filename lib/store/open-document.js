@@ -1,5 +1,5 @@
-import {newId, record, redo, startHistory, undo} from '../document';
-import {Refusal, message} from '../work';
+import {newId} from '../document';
+import {Refusal, message, record, redo, startHistory, undo} from '../work';
 import {createAlarm} from './alarm';
 import {createDraft} from './draft';
 import {ifPossible, reasonFor} from './failure';

@@ -1,5 +1,6 @@
 export {glyphOutline} from './fonts/outlines';
 export {typesetFormula} from './formula';
+export {formulaPage} from './formula/page';
 export {spokenFormula} from './formula/spoken';
 export {markBounds, placeMarks} from './picture/marks';
 export {svgShapes} from './picture/svg-shapes';

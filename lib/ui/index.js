@@ -18,7 +18,21 @@ export {Card} from './layout/Card';
 export {Header} from './layout/Header';
 export {Paper} from './layout/Paper';
 export {Screen, TAB_EDGES} from './layout/Screen';
-export {useIsWide, useLayoutSize} from './layout/sizes';
+export {useIsSideways, useIsWide, useLayoutSize} from './layout/sizes';
+export {MathField} from './maths/field/MathField';
+export {KeyGrid} from './maths/keyboard/KeyGrid';
+export {
+  KEYS,
+  digitKey,
+  functionKey,
+  inverseKey,
+  templateKey,
+} from './maths/keyboard/keys';
+export {MathKeyboard} from './maths/keyboard/MathKeyboard';
+export {LatexLine} from './maths/LatexLine';
+export {MathInput} from './maths/MathInput';
+export {MathSheet} from './maths/MathSheet';
+export {useEditorState, useMathEditor} from './maths/use-math-editor';
 export {confirmDiscard, useGoBack, useLeaveGuard} from './navigation';
 export {Dialog} from './overlays/Dialog';
 export {Menu} from './overlays/Menu';
@@ -31,3 +45,4 @@ export {Formula} from './pictures/Formula';
 export {Marks, PictureView} from './pictures/PictureView';
 export {Prose} from './pictures/Prose';
 export {TARGET, colors, radius, shadows, space, textStyles} from './theme';
+export {useSettled} from './use-settled';

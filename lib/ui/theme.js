@@ -35,6 +35,7 @@ export const radius = {control: 3, sheet: 12};
 
 export const shadows = {
   control: '0 2px 4px rgba(0, 0, 0, 0.25)',
+  key: '0 1px 2px rgba(0, 0, 0, 0.3)',
   card: '0 1px 2px rgba(0, 0, 0, 0.16)',
   overlay: '0 6px 24px rgba(0, 0, 0, 0.24)',
 };

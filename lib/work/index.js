@@ -1,2 +1,3 @@
 export {finish, partOf, runInSlices, isCancelled} from './runner';
 export {Refusal, message} from './message';
+export {record, redo, startHistory, undo} from './history';

@@ -6,6 +6,7 @@ const fontkit = require('fontkit');
 const {default: katexMetrics} = require('katex/src/fontMetricsData.js');
 const {glyphsOf, kerningPairs, packGlyphs} = require('./pack');
 const {scriptGlyphs} = require('./script-glyphs');
+const {inlinedStylesheet} = require('./stylesheet');
 
 const OUTPUT = path.join(__dirname, '../../lib/typeset/generated');
 
@@ -73,4 +74,8 @@ writeFileSync(
   path.join(OUTPUT, 'fonts.js'),
   exportOf('FONTS', [...mathsFonts(), ...proseFonts()]) +
     exportOf('KATEX_METRICS', textMetrics),
+);
+writeFileSync(
+  path.join(OUTPUT, 'stylesheet.js'),
+  `export const KATEX_STYLESHEET = ${JSON.stringify(inlinedStylesheet(folderIn('katex', 'dist')))};\n`,
 );

@@ -1,7 +1,7 @@
 import * as build from './build';
 
 export {build};
-export {COMMAND_LETTERS, symbolLatex} from './names';
+export {COMMAND_LETTERS, GREEK_LETTERS, symbolLatex} from './names';
 export {printExpression} from './print';
 export {join as joinLatex, script} from './print-parts';
 export {

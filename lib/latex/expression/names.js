@@ -1,6 +1,6 @@
 // A name is its marks, its letters, its primes and its subscript: vec:v'_1.
 
-const GREEK_LETTERS = new Set(
+export const GREEK_LETTERS = new Set(
   `alpha beta gamma delta epsilon varepsilon zeta eta theta vartheta iota kappa
   lambda mu nu xi pi varpi rho varrho sigma varsigma tau upsilon phi varphi chi
   psi omega Gamma Delta Theta Lambda Xi Pi Sigma Upsilon Phi Psi Omega`.split(

@@ -22,3 +22,4 @@ export {
   surround,
 } from './edits';
 export {mathsInText} from './text-maths';
+export {cellsOf, isEmptyGroup, isOperandSlot} from './slots';

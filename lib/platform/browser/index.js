@@ -3,6 +3,7 @@ import {capturePng, makePdf, share} from './exporting';
 import {files} from './files';
 import {input} from './input';
 import {journal, preferences} from './local-storage';
+import {PageView} from './PageView';
 import {pickImage, pickTextFile} from './pickers';
 import {tabs} from './tabs';
 
@@ -22,4 +23,5 @@ export const browserPlatform = {
   sharesByDownload: true,
   makePdf,
   capturePng,
+  PageView,
 };

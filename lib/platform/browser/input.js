@@ -6,6 +6,11 @@ const PIXELS_PER_UNIT = [1, 16, 400];
 const isField = (element) =>
   element.matches?.('input, textarea, [contenteditable]') ?? false;
 
+const placeOf = ({target}) => ({
+  inDialog: document.querySelector('[aria-modal]') !== null,
+  inField: isField(target),
+});
+
 function pointIn(view, event) {
   const {left, top} = view.getBoundingClientRect();
   return {x: event.clientX - left, y: event.clientY - top};
@@ -38,14 +43,13 @@ function describeKey(event) {
     command: (event.ctrlKey || event.metaKey) && !isTyping,
     shift: event.shiftKey,
     alt: event.altKey && !isTyping,
-    inDialog: document.querySelector('[aria-modal]') !== null,
-    inField: isField(event.target),
+    ...placeOf(event),
   };
 }
 
 const describePaste = (event) => ({
   text: event.clipboardData.getData('text/plain'),
-  inField: isField(event.target),
+  ...placeOf(event),
 });
 
 function describeDrop({dataTransfer}) {

@@ -10,6 +10,7 @@ import {
 } from './device';
 import {makePdf, share} from './exporting';
 import {files} from './files';
+import {PageView} from './PageView';
 import {pickImage, pickTextFile} from './pickers';
 
 export const phonePlatform = {
@@ -29,5 +30,6 @@ export const phonePlatform = {
   sharesByDownload: false,
   makePdf,
   capturePng,
+  PageView,
   Backstage,
 };

@@ -7,14 +7,15 @@ import {walkTree} from './walk';
 
 const SMALLEST_ALIGNED_SCALE = 0.72;
 
-function shrinkToFit(picture, maxWidth) {
+function shrinkToFit(picture, maxWidth, minScale = 0) {
   if (picture.width <= maxWidth) {
     return picture;
   }
-  const scale = maxWidth / picture.width;
+  const width = Math.max(maxWidth, minScale * picture.width);
+  const scale = width / picture.width;
   return {
     ...picture,
-    width: maxWidth,
+    width,
     height: picture.height * scale,
     baseline: picture.baseline * scale,
     marks: placeMarks(picture.marks, {scale}),
@@ -24,9 +25,9 @@ function shrinkToFit(picture, maxWidth) {
 function withBoxes(picture) {
   const boxes = picture.marks
     .filter(({type}) => type === 'box')
-    .map(({range, x, y, width, height}) => {
+    .map(({range, x, y, width, height, ascent, size}) => {
       const [start, end] = range.split(':').map(Number);
-      return {start, end, x, y, width, height};
+      return {start, end, x, y, width, height, ascent, size};
     });
   return {
     ...picture,
@@ -58,8 +59,9 @@ function narrowestPicture(latex, options) {
 }
 
 /**
- * A picture of any LaTeX, broken and then shrunk to `maxWidth`. What can't be typeset
- * shows in red and is listed in `errors`. With `boxes`, it says where each atom of the source is.
+ * A picture of any LaTeX, broken and then shrunk to `maxWidth`, as far as `minScale`.
+ * What can't be typeset shows in red and is listed in `errors`.
+ * With `boxes`, it says where each atom of the source is.
  */
 export function typesetFormula(latex, options = {}) {
   const {fontSize = 18, display = true, color = INK, boxes = false} = options;
@@ -67,6 +69,7 @@ export function typesetFormula(latex, options = {}) {
   const picture = shrinkToFit(
     narrowestPicture(latex, {fontSize, display, color, boxes, maxWidth}),
     maxWidth,
+    options.minScale,
   );
   return boxes ? withBoxes(picture) : picture;
 }

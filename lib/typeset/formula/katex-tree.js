@@ -45,21 +45,29 @@ function trustNothing({command}) {
 
 const trustBoxes = (use) => use.command === '\\htmlData' || trustNothing(use);
 
-/** The span that holds the formula's bases, line breaks and tag; null if KaTeX refuses it. */
-export function katexTree(latex, {display, boxes}) {
+/** What one of KaTeX's renderers makes of the formula; null if it refuses it. */
+function rendered(render, latex, {display, boxes}) {
   if (ASKS_TOO_MANY_COLUMNS.test(latex)) {
     return null;
   }
   try {
-    const root = katex.__renderToHTMLTree(latex, {
+    return render(latex, {
       displayMode: display,
       strict: false,
       maxSize: MAX_LENGTH_IN_EMS,
       maxExpand: expansionLimit(latex),
       trust: boxes ? trustBoxes : trustNothing,
     });
-    return (display ? root.children[0] : root).children[0];
   } catch {
     return null;
   }
 }
+
+/** The span that holds the formula's bases, line breaks and tag, or null. */
+export function katexTree(latex, options) {
+  const root = rendered(katex.__renderToHTMLTree, latex, options);
+  return root && (options.display ? root.children[0] : root).children[0];
+}
+
+export const katexMarkup = (latex) =>
+  rendered(katex.renderToString, latex, {display: true});

@@ -1,6 +1,6 @@
 // Prints a syntax tree as LaTeX that KaTeX takes. Each node is tried by itself, with x for
 // its contents, so a bad part turns red and everything around and inside it is still typeset.
-import {contentOf, printSyntax} from '../../latex';
+import {cellsOf, contentOf, isOperandSlot, printSyntax} from '../../latex';
 import {createMemory} from '../remember';
 import {
   CLOSERS,
@@ -119,7 +119,10 @@ function printFence({left, body, right}, job) {
   const opening = isAccepted(`${open} x\\right.`)
     ? open
     : `\\left.${fault(open, job)}`;
-  const inside = printRow(body, job, 'fence');
+  const inside =
+    job.boxes && body.length === 0
+      ? boxed(EMPTY_SLOT, {start: left.end, end: right.start}, job)
+      : printRow(body, job, 'fence');
   const closing = isAccepted(`\\left.x${close}`)
     ? close
     : `${fault(close, job)}\\right.`;
@@ -137,7 +140,19 @@ function widestRow(body) {
   return 'x&'.repeat(most);
 }
 
-function printEnvironment({begin, option, args, body, finish}, job) {
+/** A table's nodes, and one for each empty cell. Aligned working leaves cells empty on purpose. */
+function withCellSlots(table) {
+  const latex = /matrix|cases/.test(table.name) ? EMPTY_SLOT : '{}';
+  const slots = cellsOf(table)
+    .flat()
+    .filter(({nodes}) => nodes.length === 0)
+    .map(({start, end}) => ({type: 'slot', start, end, latex}));
+  return [...slots, ...table.body].sort((a, b) => a.start - b.start);
+}
+
+function printEnvironment(table, job) {
+  const {begin, option, args, finish} = table;
+  const body = job.boxes ? withCellSlots(table) : table.body;
   const open = [begin, option, ...args].map(sourceOf).join('');
   const close = sourceOf(finish);
   if (isAccepted(`${open} ${widestRow(body)}x${close}`)) {
@@ -163,6 +178,7 @@ const PRINTERS = {
       printMarks(node, job)
     );
   },
+  slot: ({latex}) => latex,
   fence: printFence,
   environment: printEnvironment,
 };
@@ -199,13 +215,15 @@ function isInPlace({name}, {holder, previous, hasInfix}) {
 function printRow(nodes, job, holder) {
   const place = {holder, previous: null, hasInfix: false};
   const atoms = [];
-  for (const node of nodes) {
+  for (let at = 0; at < nodes.length; at++) {
+    const node = nodes[at];
     const {name, start, end} = node;
     const head = LIMIT_CONTROLS.has(node.base?.name) ? node.base : node;
     const fits = isInPlace(head, place);
     if (fits === undefined) {
+      const isSlot = job.boxes && isOperandSlot(node, nodes[at + 1]);
       atoms.push({
-        latex: printNode(node, job),
+        latex: isSlot ? EMPTY_SLOT : printNode(node, job),
         start,
         end,
         isBoxed: !SWITCHES.has(name) && !ROW_ENDS.has(name),

@@ -148,9 +148,17 @@ function walkSpan(node, rule, context, pen) {
   if (range) {
     // KaTeX gives a node's height in the ems of its parent.
     const em = size / rule.scale;
-    const y = context.y - node.height * em;
-    const height = (node.height + node.depth) * em;
-    marks.push({type: 'box', range, x: left, y, width: pen.x - left, height});
+    const ascent = node.height * em;
+    marks.push({
+      type: 'box',
+      range,
+      x: left,
+      y: context.y - ascent,
+      width: pen.x - left,
+      height: ascent + node.depth * em,
+      ascent,
+      size,
+    });
   }
 }
 

@@ -9,6 +9,7 @@ const SCALED_FIELDS = {
   glyph: ['size'],
   text: ['size', 'width'],
   path: ['scale'],
+  box: ['width', 'height', 'ascent', 'size'],
 };
 const BOX_FIELDS = ['width', 'height'];
 

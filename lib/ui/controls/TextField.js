@@ -31,18 +31,16 @@ const styles = StyleSheet.create({
   latex: {...textStyles.mono, fontSize: 14, verticalAlign: 'top'},
 });
 
-export function TextField({
+/** The label, box and error around any input. */
+export function FieldFrame({
   label,
   hideLabel,
   error,
+  isFocused,
   trailing,
   style,
-  inputStyle,
-  onFocus,
-  onBlur,
-  ...inputProps
+  children,
 }) {
-  const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, style]}>
       {!hideLabel && (
@@ -56,23 +54,7 @@ export function TextField({
           isFocused && styles.focused,
           error && styles.invalid,
         ]}>
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          placeholderTextColor={colors.faintInk}
-          cursorColor={colors.red}
-          disableFullscreenUI
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          style={[styles.input, inputStyle]}
-          {...inputProps}
-        />
+        {children}
         {trailing}
       </View>
       {Boolean(error) && (
@@ -84,17 +66,57 @@ export function TextField({
   );
 }
 
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  trailing,
+  style,
+  inputStyle,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <FieldFrame {...{label, hideLabel, error, isFocused, trailing, style}}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={colors.faintInk}
+        cursorColor={colors.red}
+        disableFullscreenUI
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, inputStyle]}
+        {...inputProps}
+      />
+    </FieldFrame>
+  );
+}
+
+/** The props of a TextInput that takes LaTeX. */
+export const LATEX_INPUT = {
+  multiline: true,
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+  spellCheck: false,
+  smartInsertDelete: false,
+  // The only iOS keyboard that leaves quotes and dashes as they were typed.
+  keyboardType: Platform.select({ios: 'ascii-capable'}),
+};
+
 export function LatexField({inputStyle, ...fieldProps}) {
   return (
     <TextField
-      multiline
-      autoCapitalize="none"
-      autoComplete="off"
-      autoCorrect={false}
-      spellCheck={false}
-      smartInsertDelete={false}
-      // The only iOS keyboard that leaves quotes and dashes as they were typed.
-      keyboardType={Platform.select({ios: 'ascii-capable'})}
+      {...LATEX_INPUT}
       inputStyle={[styles.latex, inputStyle]}
       {...fieldProps}
     />

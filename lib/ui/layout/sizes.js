@@ -2,8 +2,19 @@ import {useCallback, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 
 const WIDE_FROM = 900;
+const LOW_BELOW = 500;
 
-export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM;
+/** A large phone on its side has the width for a panel, but not the height. */
+export function useIsWide() {
+  const {width, height} = useWindowDimensions();
+  return width >= WIDE_FROM && height >= LOW_BELOW;
+}
+
+/** A phone on its side, where a keyboard goes beside its field. */
+export function useIsSideways() {
+  const {width, height} = useWindowDimensions();
+  return height < LOW_BELOW && width > height;
+}
 
 /** A view's size (null until it has one), and the `onLayout` that finds it. */
 export function useLayoutSize() {

@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
 export function Sheet({
   visible,
   title,
+  action,
   footer,
   scroll = true,
   onClose,
@@ -79,6 +80,7 @@ export function Sheet({
             style={styles.title}>
             {title}
           </Label>
+          {action}
           <IconButton
             icon={X}
             label={t('common.close')}

@@ -1,40 +1,21 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
-import Copy from 'lucide-react-native/icons/copy';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useDeferredValue, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {useKeys, usePlatform} from '../../../services';
-import {typesetFormula} from '../../../typeset';
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {selectedRange} from '../../../editor';
 import {
-  Chip,
-  Formula,
-  IconButton,
-  Label,
-  LatexField,
-  Paper,
-  colors,
+  LatexLine,
+  MathKeyboard,
   space,
-  toast,
-  toastError,
+  useEditorState,
+  useIsSideways,
+  useMathEditor,
 } from '../../../ui';
 import {ActionBar} from './ActionBar';
-
-const FORMULA_SIZE = 28;
+import {FormulaPaper} from './FormulaPaper';
 
 const styles = StyleSheet.create({
-  paper: {flex: 1},
-  preview: {flexGrow: 1, justifyContent: 'center', padding: space.xl},
-  hint: {textAlign: 'center'},
-  problem: {
-    position: 'absolute',
-    left: space.md,
-    right: space.md,
-    bottom: space.md,
-    alignItems: 'flex-start',
-  },
-  source: {padding: space.md, borderTopWidth: 1, borderColor: colors.hairline},
-  input: {minHeight: 88, maxHeight: 160},
+  fill: {flex: 1},
+  row: {flex: 1, flexDirection: 'row'},
+  actions: {margin: space.sm, marginBottom: space.xs},
 });
 
 export function FormulaEditor({
@@ -45,14 +26,12 @@ export function FormulaEditor({
   onChange,
   onSave,
 }) {
-  const {t} = useTranslation();
-  const {clipboard} = usePlatform();
-  const latex = useDeferredValue(draft.latex);
-  const [problem] = useMemo(() => typesetFormula(latex).errors, [latex]);
+  const isSideways = useIsSideways();
+  const editor = useMathEditor(draft.latex, (latex) => onChange({latex}));
   const formula = {
     latex: draft.latex,
     draft,
-    selection: null,
+    selection: selectedRange(useEditorState(editor)),
     document: session.document,
     edit: session.edit,
     item: target.item,
@@ -61,66 +40,25 @@ export function FormulaEditor({
     change: onChange,
     save: onSave,
   };
-
-  const copy = () =>
-    clipboard
-      .write(draft.latex)
-      .then(() => toast(t('formula.copied')), toastError);
-
-  useKeys(({key, shift, inField, inDialog}) => {
-    const isDone = inField && !inDialog && key === 'Enter' && !shift;
-    if (isDone) onSave();
-    return isDone;
-  }, useIsFocused());
+  const save = () => onSave();
 
   return (
-    <>
-      <Paper style={styles.paper}>
-        <ScrollView
-          contentContainerStyle={styles.preview}
-          keyboardShouldPersistTaps="handled">
-          {latex.trim() ? (
-            <Formula latex={latex} size={FORMULA_SIZE} />
-          ) : (
-            <Label tone="soft" style={styles.hint}>
-              {t('formula.hint')}
-            </Label>
-          )}
-        </ScrollView>
-        {problem && (
-          <View role="status" style={styles.problem}>
-            <Chip
-              tone="red"
-              icon={TriangleAlert}
-              label={t(problem.code, problem.values)}
-            />
-          </View>
-        )}
-      </Paper>
-      <View style={styles.source}>
-        <LatexField
-          label={t('formula.latex')}
-          placeholder="x^2-5x+6=0"
-          value={draft.latex}
-          onChangeText={(text) => onChange({latex: text})}
+    <View style={isSideways ? styles.row : styles.fill}>
+      <View style={styles.fill}>
+        <FormulaPaper
+          editor={editor}
+          latex={draft.latex}
           error={error}
-          autoFocus
-          inputStyle={styles.input}
-          trailing={
-            <IconButton
-              icon={Copy}
-              label={t('formula.copy')}
-              tone="soft"
-              disabled={!draft.latex}
-              onPress={copy}
-            />
-          }
+          onSubmit={save}
         />
+        <LatexLine editor={editor} onSubmit={save} />
         <ActionBar
           formula={formula}
           disabled={Boolean(error) || !draft.latex.trim()}
+          style={styles.actions}
         />
       </View>
-    </>
+      <MathKeyboard editor={editor} style={isSideways && styles.fill} />
+    </View>
   );
 }

@@ -2,12 +2,12 @@ const UNDO_STEPS = 50;
 
 export const startHistory = (present) => ({past: [], present, future: []});
 
-/** Makes `document` the present, as one step. An edit that changed nothing is no step. */
-export function record(history, document) {
-  if (document === history.present) return history;
+/** Makes `value` the present, as one step. An edit that changed nothing is no step. */
+export function record(history, value) {
+  if (value === history.present) return history;
   return {
     past: [...history.past, history.present].slice(-UNDO_STEPS),
-    present: document,
+    present: value,
     future: [],
   };
 }

@@ -1,0 +1,98 @@
+// A state is `{latex, root, anchor, caret}`. An edit replaces one range of the
+// source and reads it again, so all the rest stays exactly as it was written.
+import {applyEdits, isEmptyGroup} from '../latex';
+import {outlineOf} from './outline';
+import {
+  endOf,
+  isBlank,
+  isSlot,
+  offsetOf,
+  placeAt,
+  placesIn,
+  rangeOf,
+} from './places';
+
+export const moveTo = ({latex, root}, caret, anchor = caret) => ({
+  latex,
+  root,
+  anchor,
+  caret,
+});
+
+/** A formula with the caret at an offset of its source, or else at its end. */
+export function stateOf(latex, offset) {
+  const root = outlineOf(latex);
+  const caret = offset === undefined ? endOf(root) : placeAt(root, offset);
+  return moveTo({latex, root}, caret);
+}
+
+/** Joins pieces of LaTeX so that no letter runs into a command. */
+export const joined = (...pieces) =>
+  applyEdits(
+    '',
+    pieces.map((text) => ({start: 0, end: 0, text})),
+  );
+
+const hasScripts = (atom) => atom?.node.type === 'scripts';
+
+const separatesScripts = (atoms, index) =>
+  isEmptyGroup(atoms[index]?.node) &&
+  hasScripts(atoms[index - 1]) &&
+  atoms[index + 1]?.kind === 'scripts';
+
+/** Takes in the empty braces that only stood in for what is now written. */
+function withStandIns({row, from, to}, isFilling) {
+  const {atoms} = row;
+  const takesNext =
+    (isFilling && isBlank(atoms[to])) || separatesScripts(atoms, to);
+  return {
+    row,
+    from: from - Number(isFilling && isBlank(atoms[from - 1])),
+    to: to + Number(takesNext),
+  };
+}
+
+/** TeX refuses two exponents in a row. */
+function separatorFor({row, from, to}, text) {
+  if (row.atoms[to]?.kind !== 'scripts') return '';
+  const last = text ? outlineOf(text).atoms.at(-1) : row.atoms[from - 1];
+  return hasScripts(last) ? '{}' : '';
+}
+
+/** The source on either side of a span. An argument without braces gets them. */
+function sidesOf(latex, span) {
+  const {row} = span;
+  const {start, end} = rangeOf(span);
+  return row.isBare
+    ? [
+        `${latex.slice(0, row.start)}{${latex.slice(row.start, start)}`,
+        `${latex.slice(end, row.end)}}${latex.slice(row.end)}`,
+      ]
+    : [latex.slice(0, start), latex.slice(end)];
+}
+
+/** Replaces a span with `head` and `tail`, and leaves the caret between them. */
+export function replace(state, span, head, tail = '') {
+  const text = joined(head, tail);
+  const whole = withStandIns(span, text !== '');
+  const [left, right] = sidesOf(state.latex, whole);
+  return stateOf(
+    joined(left, text, separatorFor(whole, text), right),
+    joined(left, head).length,
+  );
+}
+
+/** Replaces a span, and leaves the caret in the first empty slot of the text, or after it. */
+export function fill(state, span, text) {
+  const next = replace(state, span, text);
+  const {row, index} = next.caret;
+  const start = offsetOf(next.caret) - text.length;
+  for (const atom of row.atoms.slice(0, index)) {
+    if (atom.end <= start) continue;
+    const slot = [{row, index: atom.index}]
+      .concat(atom.rows.flatMap((inner) => placesIn(inner)))
+      .find((place) => isSlot(place) && offsetOf(place) >= start);
+    if (slot) return moveTo(next, slot);
+  }
+  return next;
+}

@@ -1,0 +1,78 @@
+import {bisectRight, cumsum} from 'd3-array';
+import {useEffect, useLayoutEffect, useMemo, useState} from 'react';
+import {Platform, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {useLayoutSize} from '../../layout/sizes';
+import {space} from '../../theme';
+import {KEY_GAP, Key} from './Key';
+import {createKeyTouches} from './key-touches';
+
+const SHORT_SCREEN = 700;
+const ROW_HEIGHTS = {short: 40, tall: 54};
+const UNMEASURED = {width: 320, height: 270};
+
+const styles = StyleSheet.create({
+  grid: {flexGrow: 1, flexShrink: 1, margin: space.sm - KEY_GAP / 2},
+  row: {flex: 1, flexDirection: 'row'},
+});
+
+// A click on a key leaves the focus in the field.
+const KEEPS_FOCUS = Platform.select({
+  web: {onMouseDown: (event) => event.preventDefault()},
+});
+
+const edgesOf = (row) => cumsum(row, ({span = 1}) => span);
+const idOf = ({name, word, text, label}) => name ?? word ?? text ?? label;
+
+function keyAt(rows, {width, height}, {x, y}) {
+  const row = rows[Math.floor((y / height) * rows.length)] ?? [];
+  const edges = edgesOf(row);
+  return row[bisectRight(edges, (x / width) * edges[row.length - 1])];
+}
+
+/** Rows of keys, as keys.js describes them. `onPress` gets the key. */
+export function KeyGrid({rows, onPress, style}) {
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  const height = rows.length * ROW_HEIGHTS[isShort ? 'short' : 'tall'];
+  const [measured, onLayout] = useLayoutSize();
+  const size = measured ?? UNMEASURED;
+  const [pressed, setPressed] = useState([]);
+  const [touches] = useState(() => createKeyTouches(setPressed));
+  useLayoutEffect(() =>
+    touches.follow({onPress, keyAt: (point) => keyAt(rows, size, point)}),
+  );
+  useEffect(() => touches.liftAll, [touches]);
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .onTouchesDown(touches.land)
+        .onTouchesUp(touches.lift)
+        .onFinalize(touches.liftAll),
+    [touches],
+  );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        onLayout={onLayout}
+        {...KEEPS_FOCUS}
+        style={[styles.grid, {height}, style]}>
+        {rows.map((row) => (
+          <View key={idOf(row[0])} style={styles.row}>
+            {row.map((key) => (
+              <Key
+                key={idOf(key)}
+                spec={key}
+                width={size.width / row.length}
+                height={size.height / rows.length}
+                isPressed={pressed.includes(key)}
+                onPress={onPress}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
