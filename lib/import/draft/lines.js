@@ -49,7 +49,11 @@ function soleMath(runs) {
     .join('');
   // marker sets whole paragraphs as $\text{…}$ $\text{…}$.
   if (formulas.length > 1 && latex.startsWith('\\text')) return null;
-  return {lead: runs.slice(0, at), latex, number: tail[1] ?? null};
+  return {
+    lead: runs.slice(0, at),
+    latex: latex.replace(/^\\displaystyle\b *(?=.)/, ''),
+    number: tail[1] ?? null,
+  };
 }
 
 /** "(a) $x+1$ (b) $x+2$" is two lines that were set side by side. */

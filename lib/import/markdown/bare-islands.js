@@ -14,7 +14,8 @@ export const isFormulaLine = (line) =>
   isBareFormula(line.replace(LINE_MARKS, ''));
 
 /** What looked like maths may be only prose with an \ldots in it. */
-function maskFormula(written, page) {
+function maskFormula(masked, page) {
+  const written = page.raw(masked);
   const latex = written.replaceAll('\r', '\n').replace(/^\\q?quad\b/, '');
   const isProse =
     !/[=^_+<>≤≥≠]|\\begin| - /.test(latex) &&
@@ -48,7 +49,7 @@ function maskLine(line, page) {
 function maskDashedFormula(line, isBullet, page) {
   if (hasSpacedTokens(line)) return maskFormula(line, page);
   const bullet = isBullet ? '- ' : '';
-  const latex = line.slice(bullet.length);
+  const latex = page.raw(line.slice(bullet.length));
   const doubt = message(
     isBullet ? 'importing.dashAsBullet' : 'importing.dashAsMinus',
   );

@@ -94,7 +94,8 @@ const IN_MATH = byCommand({
     const own = job.environments.get(name);
     if (own) return scanner.insert(own.ending, name);
     const isInner = formula.environments > 0 && name !== formula.environment;
-    const isOpenOutside = scopes.some((scope) => scope.name === name);
+    const isOpenOutside =
+      name === 'document' || scopes.some((scope) => scope.name === name);
     if (name.endsWith('@') && !isOpenOutside) return '';
     if (
       isInner ? name !== 'document' : !isOpenOutside && !formula.environment

@@ -52,6 +52,13 @@ export class Scanner {
     this.origin = origin;
   }
 
+  /** Gives a function that comes back to this place. */
+  bookmark() {
+    const {source, at, origin} = this;
+    const suspended = [...this.suspended];
+    return () => Object.assign(this, {source, at, origin, suspended});
+  }
+
   /** The next character, or undefined at the end. */
   peek() {
     while (this.at >= this.source.length && this.suspended.length > 0) {

@@ -79,6 +79,7 @@ export function readDollar(reader) {
   const {scanner, draft} = reader;
   const isDisplay = scanner.peek() === '$';
   if (isDisplay) scanner.at++;
+  const goBack = scanner.bookmark();
   const formula = collectMath(reader, {
     closer: '$',
     endsAtBlankLine: !(isDisplay && closesSoon(scanner)),
@@ -90,7 +91,8 @@ export function readDollar(reader) {
     draft.math(formula.latex);
   } else {
     draft.text('$');
-    scanner.insert(formula.latex, '$');
+    reader.job.spend(formula.latex.length);
+    goBack();
   }
 }
 
