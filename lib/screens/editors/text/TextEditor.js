@@ -23,6 +23,8 @@ const styles = StyleSheet.create({
   },
   source: {
     flex: 1,
+    // With little room above the keyboard, the preview gives way first.
+    minHeight: 128,
     maxHeight: 320,
     padding: space.md,
     gap: space.md,
