@@ -6,7 +6,7 @@ export {createBudget, unlessRefused} from './budget';
 export {checkEquivalence} from './equivalence';
 export {evaluate, functionOf, plainValue} from './evaluate';
 export {definitionIn, readVariables} from './evaluate/definitions';
-export {expand, simplify} from './simplify';
+export {expand, simplify, simplifyForm} from './simplify';
 export {hasDegreeSign} from './evaluate/angles';
 export {resolveNames} from './evaluate/resolve';
 export {antiderivative, changeBetween} from './integration';
@@ -22,6 +22,17 @@ export {
   sampled,
   typicalValue,
 } from './integration/samples';
-export {simplifyForm} from './simplify';
 export {asFraction} from './simplify/fractions';
 export {realFactors} from './integration/rational/real-factors';
+export {solveEquation} from './equations';
+export {scalarOf} from './evaluate/forms';
+export {
+  eigenvaluesOf,
+  exactValue,
+  holdsMatrix,
+  isMatrix,
+  mapValue,
+  solveLinear,
+} from './matrices';
+export {factorForm} from './polynomial/factor-form';
+export {divideForms} from './polynomial/long-division';

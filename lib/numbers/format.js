@@ -1,4 +1,4 @@
-const DEFAULT_DECIMALS = 6;
+export const DEFAULT_DECIMALS = 6;
 const DOUBLE_DIGITS = 15;
 const SMALLEST_PLAIN_EXPONENT = -4;
 

@@ -2,3 +2,4 @@ export {runTask, taskWork} from './run-task';
 export {lastWorking} from './evaluate/working';
 export {pickStatement, statementsIn} from './statements';
 export {calculusChoices} from './calculus';
+export {unknownsOf} from './algebraic';

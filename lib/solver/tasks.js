@@ -1,4 +1,11 @@
 import {derivativeTask, integralTask, odeTask} from './calculus';
+import {
+  divideTask,
+  factorTask,
+  matrixTask,
+  solveTask,
+  systemTask,
+} from './algebraic';
 import {evaluateTask} from './evaluate';
 
 /**
@@ -11,4 +18,9 @@ export const TASKS = {
   derivative: derivativeTask,
   integral: integralTask,
   ode: odeTask,
+  solve: solveTask,
+  factor: factorTask,
+  divide: divideTask,
+  system: systemTask,
+  matrix: matrixTask,
 };

@@ -14,6 +14,11 @@ const STEPS_PER_POINT = 2e6;
 
 const nothingDefined = () => undefined;
 
+function asScalar(value) {
+  if (typeof value === 'number') return scalarAt(value);
+  return value.exact ? value : Scalar.approximately(value, value.error);
+}
+
 /** Resolves an expression's names, and evaluates the variables that it uses. */
 function* prepare(
   node,
@@ -69,6 +74,7 @@ export function* evaluate(node, options = {}) {
  * An expression as a function of `names`, in radians. The options are `evaluate`'s;
  * without a `budget`, each point has one of its own.
  * - valueAt takes Numbers or complex numbers, and gives a value or null.
+ * - valueOrRefusalAt throws the reason in place of giving null.
  * - realAt takes Numbers, and gives a Number: NaN where there is no real value.
  * - compile(part, variables) is `compileReal` for a part of `expression`.
  */
@@ -79,23 +85,20 @@ export function functionOf(node, names, options = {}) {
   const compile = (part, variables = names) =>
     compileIn(scope, part, variables);
 
-  function valueAt(...point) {
+  function valueOrRefusalAt(...point) {
     const values = new Map(scope.values);
     point.forEach((value, at) => {
-      values.set(
-        names[at],
-        typeof value === 'number'
-          ? scalarAt(value)
-          : Scalar.approximately(value, value.error),
-      );
+      values.set(names[at], asScalar(value));
     });
     const inner = {
       ...scope,
       values,
       budget: options.budget ?? createBudget(STEPS_PER_POINT),
     };
-    return unlessRefused(() => finish(evaluateNode(expression, inner)));
+    return finish(evaluateNode(expression, inner));
   }
+
+  const valueAt = (...point) => unlessRefused(() => valueOrRefusalAt(...point));
 
   function carefulRealAt(...point) {
     const value = valueAt(...point);
@@ -106,6 +109,7 @@ export function functionOf(node, names, options = {}) {
     expression,
     compile,
     valueAt,
+    valueOrRefusalAt,
     realAt: compile(expression) ?? carefulRealAt,
   };
 }

@@ -166,3 +166,7 @@ export const findEdges = (node, compile) =>
   gaugesOf(node, compile, mayChangeLaw).flatMap((gauge) =>
     breaksOnGrid(gauge, WHOLE_LINE),
   );
+
+/** The points of the whole line, as far as a grid shows them, where a function changes sign or is least in size. */
+export const lowPointsOf = (gauge) =>
+  breaksOnGrid(gauge, gridOver(-Infinity, Infinity, GRID_SIZES.at(-1)));

@@ -54,21 +54,27 @@ export function pow(polynomial, exponent) {
     : mul(polynomial, mul(half, half));
 }
 
-export function divide(dividend, divisor) {
+/** Long division of lists of coefficients from any `field`, such as the rationals. */
+export function longDivision(dividend, divisor, field) {
   const rest = [...dividend];
   const top = degree(divisor);
   const quotient = [];
   for (let shift = dividend.length - divisor.length; shift >= 0; shift--) {
-    const factor = Rational.div(rest[shift + top], divisor[top]);
+    const factor = field.div(rest[shift + top], divisor[top]);
     quotient.push(factor);
-    for (let at = 0; at < top && !Rational.isZero(factor); at++) {
-      rest[shift + at] = Rational.sub(
+    for (let at = 0; at < top; at++) {
+      rest[shift + at] = field.sub(
         rest[shift + at],
-        Rational.mul(factor, divisor[at]),
+        field.mul(factor, divisor[at]),
       );
     }
   }
-  return {quotient: quotient.reverse(), remainder: of(rest.slice(0, top))};
+  return {quotient: quotient.reverse(), remainder: rest.slice(0, top)};
+}
+
+export function divide(dividend, divisor) {
+  const {quotient, remainder} = longDivision(dividend, divisor, Rational);
+  return {quotient, remainder: of(remainder)};
 }
 
 export const derivative = (polynomial) =>

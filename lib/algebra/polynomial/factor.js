@@ -17,6 +17,7 @@ import {
   primitive,
   scale,
   sub,
+  valueAt,
 } from './arithmetic';
 import {factorModulo, modulo} from './modular';
 import {recombine} from './recombine';
@@ -25,6 +26,9 @@ const MOST_STEPS = 4e7;
 const STEPS_PER_PART = 100;
 // Products of residues stay small integers, and most inputs need no lifting.
 const FIRST_PRIME = 32003;
+const MOST_PRIMES = 4;
+const FEW_IMAGES = 12;
+const TRIAL_POINT = Rational.of(3);
 
 /** The whole number nearest to zero that is congruent to `whole`. */
 export function centred(whole, modulus) {
@@ -50,12 +54,42 @@ function staysSquareFree(polynomial, field) {
   return image.length === polynomial.length && field.isSquareFree(image);
 }
 
-function fieldFor(polynomial, budget) {
-  for (let prime = FIRST_PRIME; ; prime += 2) {
+/** The factors modulo a prime. Many of them make many choices to try, so then a few primes are compared. */
+function* fewestImages(polynomial, budget) {
+  let best = null;
+  for (let prime = FIRST_PRIME, tries = 0; tries < MOST_PRIMES; prime += 2) {
     const field =
       primeFactors(prime)[0].prime === prime && modulo(prime, budget);
-    if (field && staysSquareFree(polynomial, field)) return field;
+    if (!field || !staysSquareFree(polynomial, field)) continue;
+    const images = factorModulo(field.from(polynomial), field);
+    if (!best || images.length < best.images.length) best = {field, images};
+    if (images.length <= FEW_IMAGES) break;
+    tries++;
+    yield;
   }
+  return best;
+}
+
+/** Two coefficients of a product rule out nearly every wrong choice of parts. */
+function mayDivide(whole, chosen, modulus, rootSumBits) {
+  const scaled = (value) =>
+    centred(Rational.mul(leading(whole), value), modulus);
+  const rootSum = scaled(
+    chosen.reduce((sum, part) => Rational.add(sum, part.at(-2)), Rational.ZERO),
+  );
+  if (Rational.bits(rootSum) > rootSumBits) return false;
+  const constant = scaled(
+    chosen.reduce(
+      (product, part) => centred(Rational.mul(product, part[0]), modulus),
+      Rational.ONE,
+    ),
+  );
+  return (
+    !Rational.isZero(constant) &&
+    Rational.isZero(
+      centred(Rational.mul(leading(whole), whole[0]), Rational.abs(constant)),
+    )
+  );
 }
 
 /** Hensel's lifting, until the modulus passes Mignotte's bound on a factor's coefficients. */
@@ -116,26 +150,25 @@ function splitQuadratic(polynomial) {
 function* irreducibleFactors(polynomial, budget) {
   if (degree(polynomial) === 1) return [polynomial];
   if (degree(polynomial) === 2) return splitQuadratic(polynomial);
-  const field = fieldFor(polynomial, budget);
-  const images = factorModulo(field.from(polynomial), field);
+  const {field, images} = yield* fewestImages(polynomial, budget);
   if (images.length === 1) return [polynomial];
   const {parts, modulus} = yield* lift(polynomial, images, field);
+  const rootSumBits = bits(polynomial) + Math.log2(2 * polynomial.length);
 
   return yield* recombine(polynomial, parts, (whole, chosen) => {
     budget.spend(STEPS_PER_PART * chosen.length);
-    // The constant terms alone rule out nearly every wrong choice.
-    const constant = chosen.reduce(
-      (product, part) => centred(Rational.mul(product, part[0]), modulus),
-      leading(whole),
-    );
-    const mayDivide =
-      !Rational.isZero(constant) &&
-      Rational.isZero(
-        centred(Rational.mul(leading(whole), whole[0]), Rational.abs(constant)),
-      );
-    if (!mayDivide) return null;
+    if (!mayDivide(whole, chosen, modulus, rootSumBits)) return null;
     const candidate = primitive(productWithin(leading(whole), chosen, modulus));
     budget.spend(costOf(whole, candidate));
+    // Dividing by a wrong candidate makes huge fractions, so one value is tried first.
+    const atPoint = valueAt(candidate, TRIAL_POINT);
+    if (
+      !Rational.isZero(atPoint) &&
+      !Rational.isZero(
+        centred(valueAt(whole, TRIAL_POINT), Rational.abs(atPoint)),
+      )
+    )
+      return null;
     const {quotient, remainder} = divide(whole, candidate);
     return isZero(remainder) ? {factor: candidate, rest: quotient} : null;
   });

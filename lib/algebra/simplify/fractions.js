@@ -119,3 +119,21 @@ export function drawOut(form, candidates) {
     ? Form.mul(candidates[0], drawOut(formOf(quotient), candidates))
     : drawOut(form, candidates.slice(1));
 }
+
+export const hasDivisor = (form) =>
+  Form.termsOf(form)
+    .flatMap(Form.factorsOf)
+    .some((factor) => {
+      const base = Form.baseOf(factor);
+      return (
+        Form.leadsWithMinus(Form.exponentOf(factor)) ||
+        (base.type === 'sum' && hasDivisor(base))
+      );
+    });
+
+/** A form as one expanded fraction in lowest terms, its denominator rational where it can be. */
+export function asOneFraction(form) {
+  if (!hasDivisor(form)) return Form.expand(form);
+  const {top, bottom} = rationalised(asFraction(form));
+  return Form.div(top, bottom);
+}

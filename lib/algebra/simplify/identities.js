@@ -8,7 +8,7 @@ const {ONE, TWO, add, call, div, mul, pow, sub} = Form;
 const MOST_FACTORIAL_STEPS = 8;
 
 /** Applies `rewrite`, which gives a form or nothing, from the leaves up. */
-function everywhere(rewrite) {
+export function everywhere(rewrite) {
   const walk = (form) => {
     const inner = Form.map(form, walk);
     return rewrite(inner) || inner;
@@ -19,7 +19,7 @@ function everywhere(rewrite) {
 // Each function as sine^a cosine^b.
 const QUOTIENTS = {tan: [1, -1], cot: [-1, 1], sec: [0, -1], csc: [-1, 0]};
 
-const inSinesAndCosines = everywhere(({type, name, args}) => {
+export const inSinesAndCosines = everywhere(({type, name, args}) => {
   const powers = type === 'call' && QUOTIENTS[name.replace(/h$/, '')];
   if (!powers) return null;
   const ending = name.endsWith('h') ? 'h' : '';
@@ -50,12 +50,12 @@ const replacingSquares = (squares) =>
     return mul(pairs, pow(base, Form.integer(count % 2)));
   });
 
-const withoutSineSquares = replacingSquares({
+export const withoutSineSquares = replacingSquares({
   sin: (angle) => sub(ONE, squared('cos', angle)),
   sinh: (angle) => sub(squared('cosh', angle), ONE),
 });
 
-const withoutCosineSquares = replacingSquares({
+export const withoutCosineSquares = replacingSquares({
   cos: (angle) => sub(ONE, squared('sin', angle)),
   cosh: (angle) => add(ONE, squared('sinh', angle)),
 });

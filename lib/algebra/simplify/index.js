@@ -6,6 +6,7 @@ import * as Form from '../normal';
 import {
   asFraction,
   drawOut,
+  hasDivisor,
   rationalised,
   splitCommonFactor,
 } from './fractions';
@@ -26,17 +27,6 @@ const HOLDERS = new Set([
 const distinct = (forms) => [
   ...new Map(forms.filter(Boolean).map((form) => [form.key, form])).values(),
 ];
-
-const hasDivisor = (form) =>
-  Form.termsOf(form)
-    .flatMap(Form.factorsOf)
-    .some((factor) => {
-      const base = Form.baseOf(factor);
-      return (
-        Form.leadsWithMinus(Form.exponentOf(factor)) ||
-        (base.type === 'sum' && hasDivisor(base))
-      );
-    });
 
 /** The sums that stand in a form as factors, or under powers. */
 const bracketsIn = (form) =>

@@ -58,7 +58,7 @@ export function contentOf(polynomial) {
     : size;
 }
 
-const primitive = (polynomial) =>
+export const primitive = (polynomial) =>
   scale(polynomial, Rational.inverse(contentOf(polynomial)));
 
 /** The quotient, or null if there is a remainder. */
@@ -142,3 +142,7 @@ function gcdFrom(unknown, a, b, budget) {
 
 /** The greatest common divisor of two polynomials that aren't zero. */
 export const gcd = (a, b) => gcdFrom(0, a, b, createBudget(MOST_STEPS));
+
+/** The greatest factor that is free of the first unknown. */
+export const factorFreeOfFirst = (polynomial) =>
+  factorFreeOf(polynomial, 0, createBudget(MOST_STEPS));

@@ -4,6 +4,7 @@ import {repairFormula} from '../../../lib/latex';
 import {runTask} from '../../../lib/solver';
 import {readJsonLines} from '../../cases';
 import {derivative, integral, ode} from './calculus';
+import {divide, factor, matrix, solve, system} from './algebraic';
 import {evaluate} from './evaluate';
 import {respell} from './respell';
 
@@ -14,6 +15,11 @@ const CHECKERS = {
   derivative,
   integral,
   ode,
+  solve,
+  factor,
+  divide,
+  system,
+  matrix,
 };
 
 const SPELLINGS = {

@@ -9,5 +9,6 @@ export {default as keys} from './keys.json';
 export {default as latex} from './latex.json';
 export {default as maths} from './maths.json';
 export {default as repairs} from './repairs.json';
+export {default as solving} from './solving.json';
 export {default as store} from './store.json';
 export {default as typeset} from './typeset.json';

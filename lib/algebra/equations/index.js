@@ -1,0 +1,187 @@
+import {build, findNode, freeSymbols, isConstantName} from '../../latex';
+import {Refusal} from '../../work';
+import {checkEquivalence} from '../equivalence';
+import {lettersOf} from '../evaluate/forms';
+import {scalarAt} from '../evaluate/sampler';
+import * as Form from '../normal';
+import {simplifyForm} from '../simplify';
+import {asFraction, hasDivisor} from '../simplify/fractions';
+import {candidatesOf} from './candidates';
+import {checkerOf} from './check';
+import {checkedFamilies, isFamily} from './families';
+import {edgesIn, solutionsAround} from './intervals';
+import {polynomialRoots} from './polynomial-roots';
+import {approximateRoot, distinct, mayBeReal, plainest} from './roots';
+import {searchRoots} from './search';
+
+const IDENTITY = {roots: [], intervals: [{}]};
+
+const notSolved = () => new Refusal('solving.notSolved');
+
+const ARITHMETIC = new Set(['add', 'neg', 'mul', 'div']);
+
+// Past this, as in (1 + r)³⁶⁰ = 2, only real roots are sought.
+const HIGHEST_POWER = 100;
+
+const isModestCount = (form) =>
+  Form.isInteger(form) && Math.abs(Form.approximate(form)) <= HIGHEST_POWER;
+
+/** Whether xⁿ = a has a second root depends on n. */
+const hasOpenPower = (gap, name) =>
+  findNode(
+    gap,
+    ({type, args}) =>
+      type === 'pow' &&
+      freeSymbols(args[0]).includes(name) &&
+      lettersOf(Form.from(args[1])).some((letter) => letter !== name),
+  ) !== null;
+
+function isRationalIn(node, name) {
+  if (!node.args) return true;
+  if (ARITHMETIC.has(node.type))
+    return node.args.every((arg) => isRationalIn(arg, name));
+  if (node.type === 'pow' && isModestCount(Form.from(node.args[1])))
+    return isRationalIn(node.args[0], name);
+  return !freeSymbols(node).includes(name);
+}
+
+/** A polynomial over a polynomial: roots have multiplicities, and may be complex. Null if the unknown cancels. */
+function* solveAlgebraic({form, name, budget, holds, isComplex}) {
+  const top = hasDivisor(form) ? asFraction(form).top : form;
+  const roots = yield* polynomialRoots(top, name, budget);
+  return roots.length > 0
+    ? {
+        roots: roots.filter(
+          (root) => (isComplex || mayBeReal(root)) && holds(root),
+        ),
+      }
+    : null;
+}
+
+/** For an equation that holds along some stretch, as |x| = x does. */
+function* solveInIntervals(candidates, problem) {
+  const {gap, name, holds} = problem;
+  const edges = edgesIn(gap, name);
+  const points = [...candidates];
+  for (const edge of edges) {
+    points.push(
+      ...((edge && (yield* candidatesOf(Form.from(edge), problem))) ?? [null]),
+    );
+  }
+  if (points.every((point) => point?.value)) {
+    return solutionsAround(distinct(points), holds, (point) =>
+      holds(approximateRoot(scalarAt(point))),
+    );
+  }
+  if (!checkEquivalence(...problem.sides).equivalent) throw notSolved();
+  return IDENTITY;
+}
+
+function* solveByMethods(problem) {
+  const candidates = yield* candidatesOf(problem.form, problem);
+  if (!candidates) return null;
+  if (problem.findings.hasIntervals)
+    return yield* solveInIntervals(candidates, problem);
+  const {gap, name, holds} = problem;
+  const repeating = candidates.filter(isFamily);
+  const families =
+    repeating.length > 0 ? checkedFamilies(repeating, gap, name, holds) : [];
+  if (!families) return null;
+  const isInFamily = ({form}) =>
+    form &&
+    families.some((family) =>
+      Form.isInteger(Form.div(Form.sub(form, family.form), family.period)),
+    );
+  const lone = distinct(
+    candidates.filter((root) => !isFamily(root) && !isInFamily(root)),
+  );
+  return {roots: [...lone.filter(holds), ...families]};
+}
+
+function* solveBySearch({gap, form, name, sides, check}) {
+  if (checkEquivalence(...sides).equivalent) return IDENTITY;
+  const roots = yield* searchRoots(gap, form, name, check);
+  if (roots.length === 0) throw notSolved();
+  return {roots, isComplete: false};
+}
+
+function* solveReal(problem) {
+  const {form, name, hasLetters} = problem;
+  const solution =
+    (yield* solveByMethods(problem)) ??
+    (hasLetters ? null : yield* solveBySearch(problem));
+  // That there is no root at the values tried for the other letters proves nothing.
+  if (
+    !solution ||
+    (hasLetters && solution.roots.length === 0 && !solution.intervals?.length)
+  )
+    throw notSolved();
+  const tidied = (root) => {
+    const plain = root.period ? root : plainest(root, form, name);
+    return {
+      ...plain,
+      form: plain.form && simplifyForm(plain.form),
+      multiplicity: 1,
+    };
+  };
+  return {...solution, roots: solution.roots.map(tidied)};
+}
+
+/**
+ * Solves left = right for `name`, checking each root in the equation as written.
+ * Gives `roots`, of which a family has a `period`, and `intervals`; `isComplex` if
+ * complex roots were sought; `isComplete` unless there may be more; and
+ * `isConditional` if a root needs certain values of the other letters.
+ */
+export function* solveEquation(sides, name, {domain, budget}) {
+  const gap = build.sub(...sides);
+  const form = Form.from(gap);
+  if (form.isOpaque) throw notSolved();
+  const names = freeSymbols(gap);
+  const hasLetters = names.some(
+    (letter) => letter !== name && !isConstantName(letter),
+  );
+  const isAlgebraic = !hasLetters && isRationalIn(gap, name);
+  const wantsComplex = domain
+    ? domain === 'complex'
+    : names.includes('i') || edgesIn(gap, name).length === 0;
+  const isComplex = isAlgebraic && wantsComplex;
+  if (!isAlgebraic && !Form.isReal(form)) throw notSolved();
+
+  const findings = {
+    isComplete: !(hasLetters && hasOpenPower(gap, name)),
+    isConditional: false,
+    hasIntervals: false,
+  };
+  const check = checkerOf(gap, name, isAlgebraic);
+  function holds(root) {
+    const verdict = check(root);
+    if (verdict === 'unsure')
+      throw hasLetters ? notSolved() : new Refusal('maths.imprecise');
+    findings.isConditional ||= verdict === 'sometimes';
+    return verdict === 'holds' || verdict === 'sometimes';
+  }
+  const problem = {
+    sides,
+    gap,
+    form,
+    name,
+    hasLetters,
+    isComplex,
+    check,
+    holds,
+    budget,
+    findings,
+    depth: 0,
+  };
+  const solution =
+    (isAlgebraic && (yield* solveAlgebraic(problem))) ||
+    (yield* solveReal(problem));
+  return {
+    intervals: [],
+    isComplex,
+    isComplete: findings.isComplete,
+    isConditional: findings.isConditional,
+    ...solution,
+  };
+}

@@ -1,0 +1,198 @@
+import {Refusal} from '../../work';
+
+// A matrix is an array of rows. Its entries belong to a `field`, which gives
+// ZERO, ONE, whole, neg, add, sub, mul, div, pow, call, wholeValueOf, sizeOf and,
+// if its members can hold letters, hasLetters.
+
+const LARGEST_SQUARE = 20;
+
+const shapeOf = (matrix) => `${matrix.length}×${matrix[0].length}`;
+const mismatch = (a, b) =>
+  new Refusal('maths.dimension', {left: shapeOf(a), right: shapeOf(b)});
+
+export const isVector = (matrix) =>
+  matrix.length === 1 || matrix[0].length === 1;
+export const mapEntries = (matrix, change) =>
+  matrix.map((row, down) =>
+    row.map((entry, across) => change(entry, down, across)),
+  );
+export const transpose = (matrix) =>
+  matrix[0].map((_, across) => matrix.map((row) => row[across]));
+
+export function square(matrix) {
+  if (matrix.length !== matrix[0].length) {
+    throw new Refusal('maths.dimension_square', {shape: shapeOf(matrix)});
+  }
+  return matrix;
+}
+
+const identityLike = (matrix, field) =>
+  mapEntries(square(matrix), (_, down, across) =>
+    down === across ? field.ONE : field.ZERO,
+  );
+
+export function add(a, b, field) {
+  if (shapeOf(a) !== shapeOf(b)) throw mismatch(a, b);
+  return mapEntries(a, (entry, down, across) =>
+    field.add(entry, b[down][across]),
+  );
+}
+
+const sumOfProducts = (left, right, field) =>
+  left.reduce(
+    (sum, entry, at) => field.add(sum, field.mul(entry, right[at])),
+    field.ZERO,
+  );
+
+export function mul(a, b, field) {
+  if (a[0].length !== b.length) throw mismatch(a, b);
+  const columns = transpose(b);
+  return a.map((row) =>
+    columns.map((column) => sumOfProducts(row, column, field)),
+  );
+}
+
+export function dot(a, b, field) {
+  if (a.flat().length !== b.flat().length) throw mismatch(a, b);
+  return sumOfProducts(a.flat(), b.flat(), field);
+}
+
+export function cross(a, b, field) {
+  const left = a.flat();
+  const right = b.flat();
+  if (left.length !== 3 || right.length !== 3)
+    throw new Refusal('maths.dimension_cross');
+  const term = (first, second) => field.mul(left[first % 3], right[second % 3]);
+  return mapEntries(a, (_, down, across) => {
+    const axis = down + across;
+    return field.sub(term(axis + 1, axis + 2), term(axis + 2, axis + 1));
+  });
+}
+
+function pivotRowOf(rows, from, column, field) {
+  let best = -1;
+  let bestSize = 0;
+  for (let at = from; at < rows.length; at++) {
+    const size = field.sizeOf(rows[at][column]);
+    if (size > bestSize) {
+      best = at;
+      bestSize = size;
+    }
+  }
+  return best;
+}
+
+/** Takes from `row` the multiple of `pivotRow` that clears its entry in `column`. */
+function clear(row, pivotRow, column, field) {
+  const factor = row[column];
+  row[column] = field.ZERO;
+  for (let at = column + 1; at < row.length; at++) {
+    if (pivotRow[at] !== field.ZERO)
+      row[at] = field.sub(row[at], field.mul(factor, pivotRow[at]));
+  }
+}
+
+function toEchelon(matrix, width, field) {
+  if (Math.min(matrix.length, width) > LARGEST_SQUARE)
+    throw new Refusal('maths.tooLong');
+  const rows = matrix.map((row) => [...row]);
+  let pivotProduct = field.ONE;
+  const pivots = [];
+  for (let column = 0; column < width; column++) {
+    const top = pivots.length;
+    const best = pivotRowOf(rows, top, column, field);
+    if (best < 0) continue;
+    const pivot = rows[best][column];
+    const pivotRow = rows[best].map((entry, at) =>
+      at > column ? field.div(entry, pivot) : field.ZERO,
+    );
+    pivotRow[column] = field.ONE;
+    pivotProduct = field.mul(
+      pivotProduct,
+      best === top ? pivot : field.neg(pivot),
+    );
+    rows[best] = rows[top];
+    rows[top] = pivotRow;
+    rows.slice(top + 1).forEach((row) => clear(row, pivotRow, column, field));
+    pivots.push(column);
+  }
+  return {rows, pivots, pivotProduct};
+}
+
+/**
+ * Gaussian elimination with partial pivoting, over the first `width` columns.
+ * Gives the reduced rows, the column of each pivot, and the pivots' signed product.
+ */
+export function eliminate(matrix, width, field) {
+  const echelon = toEchelon(matrix, width, field);
+  const {rows, pivots} = echelon;
+  for (let top = pivots.length - 1; top > 0; top--) {
+    rows
+      .slice(0, top)
+      .forEach((row) => clear(row, rows[top], pivots[top], field));
+  }
+  return echelon;
+}
+
+export const rank = (matrix, field) =>
+  field.whole(toEchelon(matrix, matrix[0].length, field).pivots.length);
+
+export function det(matrix, field) {
+  // Fractions of letters swell, and the characteristic polynomial needs none.
+  if (field.hasLetters && matrix.flat().some(field.hasLetters)) {
+    return characteristic(
+      mapEntries(matrix, (entry) => field.neg(entry)),
+      field,
+    )[0];
+  }
+  const {pivots, pivotProduct} = toEchelon(
+    square(matrix),
+    matrix.length,
+    field,
+  );
+  return pivots.length === matrix.length ? pivotProduct : field.ZERO;
+}
+
+export function inverse(matrix, field) {
+  const size = matrix.length;
+  const augmented = identityLike(matrix, field).map((row, at) => [
+    ...matrix[at],
+    ...row,
+  ]);
+  const {rows, pivots} = eliminate(augmented, size, field);
+  if (pivots.length < size) throw new Refusal('maths.singular');
+  return rows.map((row) => row.slice(size));
+}
+
+export function pow(matrix, exponent, field) {
+  if (exponent < 0) return pow(inverse(matrix, field), -exponent, field);
+  if (exponent === 0) return identityLike(matrix, field);
+  if (exponent === 1) return square(matrix);
+  const half = pow(matrix, Math.floor(exponent / 2), field);
+  const even = mul(half, half, field);
+  return exponent % 2 === 0 ? even : mul(even, matrix, field);
+}
+
+export const trace = (matrix, field) =>
+  square(matrix).reduce((sum, row, at) => field.add(sum, row[at]), field.ZERO);
+
+export function norm(vector, field) {
+  // A matrix has several norms, and the bars don't say which.
+  if (!isVector(vector)) throw new Refusal('maths.dimension_vector');
+  const sizes = vector.flat().map((entry) => field.call('abs', entry));
+  return field.call('sqrt', sumOfProducts(sizes, sizes, field));
+}
+
+/** The coefficients of det(λI - A), lowest first, by Faddeev and LeVerrier's method. */
+export function characteristic(matrix, field) {
+  const coefficients = [field.ONE];
+  let product = mapEntries(square(matrix), () => field.ZERO);
+  for (let step = 1; step <= matrix.length; step++) {
+    const shifted = mapEntries(product, (entry, down, across) =>
+      down === across ? field.add(entry, coefficients[0]) : entry,
+    );
+    product = step === 1 ? matrix : mul(matrix, shifted, field);
+    coefficients.unshift(field.div(trace(product, field), field.whole(-step)));
+  }
+  return coefficients;
+}

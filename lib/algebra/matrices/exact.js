@@ -1,0 +1,73 @@
+import {findNode, matrixRows} from '../../latex';
+import {Rational} from '../../numbers';
+import {hasLetters, vanishes} from '../evaluate/forms';
+import {noValue} from '../evaluate/nodes';
+import * as Form from '../normal';
+import {asOneFraction} from '../simplify/fractions';
+import {mapValue, operationsOver, scalarOnly} from './operations';
+
+const STEPS_PER_CHARACTER = 500;
+
+/** Forms as a field, each result one fraction in lowest terms. */
+export function exactField(budget) {
+  const operation = (onRationals, onForms) => (a, b) => {
+    if (a.type !== 'rational' || b.type !== 'rational') {
+      budget.spend(STEPS_PER_CHARACTER * (a.key.length + b.key.length));
+      return asOneFraction(onForms(a, b));
+    }
+    const result = Form.rational(onRationals(a.value, b.value));
+    if (!Rational.isSmall(result.value)) budget.spend(result.key.length ** 2);
+    return result;
+  };
+  return {
+    ZERO: Form.ZERO,
+    ONE: Form.ONE,
+    whole: Form.integer,
+    neg: Form.neg,
+    add: operation(Rational.add, Form.add),
+    sub: operation(Rational.sub, Form.sub),
+    mul: operation(Rational.mul, Form.mul),
+    div: operation(Rational.div, Form.div),
+    pow: Form.pow,
+    call: Form.call,
+    hasLetters,
+    wholeValueOf: (form) => (Form.isInteger(form) ? form.value.num : null),
+    // Any number makes a better pivot than a formula, and a short formula than a long one.
+    sizeOf(form) {
+      if (vanishes(form)) return 0;
+      return Form.isRational(form)
+        ? 1 + Math.abs(Form.approximate(form))
+        : 1 / form.key.length;
+    },
+  };
+}
+
+export const holdsMatrix = (node) =>
+  findNode(node, ({type}) => type === 'matrix' || type === 'tuple') !== null;
+
+const FROM_CHILDREN = {
+  add: (args, node, {add}) => args.reduce(add),
+  neg: (args) => mapValue(args[0], Form.neg),
+  mul: (args, {sign}, {mul}) => args.reduce((a, b) => mul(a, b, sign)),
+  div: (args, node, {div}) => div(...args),
+  pow: (args, node, {pow}) => pow(...args),
+  call: (args, {name}, {call}) => call(name, args),
+  matrix: (args, {rows, columns}) =>
+    matrixRows({rows, columns, args: args.map(scalarOnly)}),
+  tuple: (args) => [args.map(scalarOnly)],
+};
+
+/** An expression as a form, or as rows of forms, with its matrix operations worked out. */
+export function exactValue(expression, budget) {
+  const operations = operationsOver(exactField(budget));
+  function valueOf(node) {
+    if (node.args && holdsMatrix(node)) {
+      if (!FROM_CHILDREN[node.type]) throw noValue(node);
+      return FROM_CHILDREN[node.type](node.args.map(valueOf), node, operations);
+    }
+    const form = Form.from(node);
+    if (form.isOpaque) throw noValue(node);
+    return form;
+  }
+  return valueOf(expression);
+}

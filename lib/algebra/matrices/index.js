@@ -1,0 +1,96 @@
+import {Refusal} from '../../work';
+import {polynomialRoots} from '../equations/polynomial-roots';
+import {hasLetters, vanishes} from '../evaluate/forms';
+import * as Form from '../normal';
+import * as Polynomial from '../polynomial';
+import {simplifyForm} from '../simplify';
+import {asFraction} from '../simplify/fractions';
+import {characteristic, eliminate} from './arithmetic';
+import {exactField} from './exact';
+
+export {exactValue, holdsMatrix} from './exact';
+export {isMatrix, mapValue} from './operations';
+
+const EIGENVALUE = Form.symbol('text:eigenvalue');
+
+/** The distinct eigenvalues of rows of forms, as roots. */
+export function* eigenvaluesOf(matrix, budget) {
+  const coefficients = characteristic(matrix, exactField(budget)).map(
+    simplifyForm,
+  );
+  const roots = yield* polynomialRoots(
+    Polynomial.fromCoefficients(coefficients, EIGENVALUE),
+    EIGENVALUE.name,
+    budget,
+  );
+  const count = roots?.reduce(
+    (total, {multiplicity}) => total + multiplicity,
+    0,
+  );
+  if (count !== matrix.length)
+    throw new Refusal('solving.notSolved_eigenvalues');
+  return roots;
+}
+
+/** The coefficients of form = 0, and last its right side. */
+function rowOf(form, unknowns) {
+  const row = new Array(unknowns.length + 1).fill(Form.ZERO);
+  for (const term of Form.termsOf(Form.expand(form))) {
+    const factors = Form.factorsOf(term);
+    const unknown = factors.find(({key}) => unknowns.includes(key));
+    const others = factors.filter((factor) => factor !== unknown);
+    if (
+      others.some((factor) =>
+        unknowns.some((name) => Form.dependsOn(factor, name)),
+      )
+    ) {
+      throw new Refusal('solving.notLinear');
+    }
+    const size = Form.rational(Form.coefficientOf(term));
+    const coefficient = others.length > 0 ? Form.mul(size, ...others) : size;
+    const column = unknown ? unknowns.indexOf(unknown.key) : unknowns.length;
+    const entry = unknown ? coefficient : Form.neg(coefficient);
+    row[column] =
+      row[column] === Form.ZERO ? entry : Form.add(row[column], entry);
+  }
+  return row;
+}
+
+/**
+ * Solves the linear equations form = 0. Gives the `rank` and, if there are solutions,
+ * `values` for the unknowns that aren't free, and a `divisor` that they need not to be zero.
+ */
+export function solveLinear(forms, unknowns, budget) {
+  const {rows, pivots, pivotProduct} = eliminate(
+    forms.map((form) => rowOf(form, unknowns)),
+    unknowns.length,
+    exactField(budget),
+  );
+  const rank = pivots.length;
+  const contradictions = rows
+    .slice(rank)
+    .map((row) => row.at(-1))
+    .filter((side) => !vanishes(side));
+
+  const divisor = hasLetters(pivotProduct)
+    ? simplifyForm(asFraction(pivotProduct).top)
+    : Form.ONE;
+  if (contradictions.length > 0) {
+    if (hasLetters(divisor) || contradictions.every(hasLetters))
+      throw new Refusal('solving.notSolved_letters');
+    return {rank, values: null};
+  }
+  const values = pivots.map((column, at) => {
+    const free = unknowns.flatMap((name, other) =>
+      pivots.includes(other)
+        ? []
+        : [Form.mul(rows[at][other], Form.symbol(name))],
+    );
+    const side = simplifyForm(rows[at].at(-1));
+    return {
+      name: unknowns[column],
+      form: free.length > 0 ? Form.sub(side, Form.sumOf(free)) : side,
+    };
+  });
+  return {rank, values, divisor: hasLetters(divisor) ? divisor : null};
+}

@@ -1,0 +1,90 @@
+import {
+  Form,
+  definitionIn,
+  exactValue,
+  factorForm,
+  isMatrix,
+} from '../../algebra';
+import {build, sameExpression} from '../../latex';
+import {Rational} from '../../numbers';
+import {Refusal, message} from '../../work';
+import {pickStatement} from '../statements';
+import {isEquation, sidesOf} from './equations';
+import {plainLetters} from './letters';
+import {writerFor} from './writing';
+
+/** What to factor, and the formula that its factors make: y = … keeps its name, and P = Q becomes (…)(…) = 0. */
+function subjectOf(statement) {
+  if (statement.type !== 'relation')
+    return {
+      subject: statement,
+      answer: (factored) =>
+        sameExpression(statement, factored)
+          ? factored
+          : build.equation(statement, factored),
+    };
+  const sides = isEquation(statement) ? sidesOf(statement) : statement.args;
+  if (definitionIn(statement))
+    return {
+      subject: sides[1],
+      answer: (factored) => build.equation(sides[0], factored),
+    };
+  if (sides.length > 2) throw new Refusal('solving.notEquation_chain');
+  return {
+    subject: build.sub(...sides),
+    answer: (factored) =>
+      build.relation(statement.operators, [factored, build.number(0)]),
+  };
+}
+
+const constantTerm = ({form}) =>
+  Form.approximate(Form.termsOf(form).find(Form.isRational) ?? Form.ZERO);
+
+const readingOrder = (a, b) =>
+  Number(a.form.type === 'sum') - Number(b.form.type === 'sum') ||
+  a.degree - b.degree ||
+  Math.abs(constantTerm(a)) - Math.abs(constantTerm(b)) ||
+  constantTerm(a) - constantTerm(b);
+
+// A form would multiply the constant back in, so the product is built as an expression.
+function productOf(constant, factors) {
+  const side = (whole, sign) =>
+    build.mul(
+      ...(Rational.isOne(whole) ? [] : [build.number(Rational.toText(whole))]),
+      ...factors
+        .filter(({multiplicity}) => Math.sign(multiplicity) === sign)
+        .map(({form, multiplicity}) =>
+          Form.toExpression(Form.pow(form, Form.integer(sign * multiplicity))),
+        ),
+    );
+  const top = side(Rational.abs(Rational.numerator(constant)), 1);
+  const bottom = side(Rational.denominator(constant), -1);
+  const size = bottom.value === 1 ? top : build.div(top, bottom);
+  return Rational.isNegative(constant) ? build.neg(size) : size;
+}
+
+export function* factorTask(ast, options) {
+  const letters = plainLetters(options);
+  const {subject, answer} = subjectOf(
+    letters.hide(pickStatement(ast, options).statement),
+  );
+  const form = exactValue(subject, options.budget);
+  if (isMatrix(form)) throw new Refusal('maths.dimension_number');
+  const {constant, factors} = yield* factorForm(form, options.budget);
+  const factored = productOf(constant, factors.sort(readingOrder));
+  const {print} = writerFor(subject, options, letters);
+  const isIrreducible =
+    factors.length === 1 &&
+    factors[0].multiplicity === 1 &&
+    Rational.isOne(constant);
+  return {
+    latex: print(answer(factored)),
+    expression: print(factored),
+    factors: factors.map(({degree, multiplicity, ...factor}) => ({
+      latex: print(Form.toExpression(factor.form)),
+      degree,
+      multiplicity,
+    })),
+    notes: isIrreducible ? [message('solving.irreducible')] : [],
+  };
+}

@@ -1,0 +1,6 @@
+export {divideTask} from './divide';
+export {factorTask} from './factor';
+export {unknownsOf} from './letters';
+export {matrixTask} from './matrix';
+export {solveTask} from './solve';
+export {systemTask} from './system';

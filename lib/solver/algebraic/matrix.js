@@ -1,0 +1,115 @@
+import {
+  Form,
+  eigenvaluesOf,
+  exactValue,
+  holdsMatrix,
+  isMatrix,
+  mapValue,
+  scalarOf,
+  simplifyForm,
+} from '../../algebra';
+import {build, findNode, mapArgs} from '../../latex';
+import {Complex} from '../../numbers';
+import {Refusal} from '../../work';
+import {lastWorking} from '../evaluate/working';
+import {pickStatement} from '../statements';
+import {plainLetters, runOnLetters} from './letters';
+import {rootList} from './root-list';
+import {writerFor} from './writing';
+
+const calling = (name, ...alike) => ({
+  isWritten: (node) =>
+    node.type === 'call' && [name, ...alike].includes(node.name),
+  of: (node) => build.call(name, node),
+});
+
+const OPERATIONS = {
+  det: calling('det', 'abs'),
+  rank: calling('rank'),
+  transpose: calling('transpose'),
+  trace: calling('trace'),
+  norm: calling('norm', 'abs'),
+  inverse: {
+    isWritten: (node) =>
+      calling('inverse').isWritten(node) ||
+      (node.type === 'pow' &&
+        Form.equals(Form.from(node.args[1]), Form.MINUS_ONE)),
+    of: (node) => build.pow(node, build.number(-1)),
+  },
+};
+
+/** Puts in the matrices that letters stand for. */
+function withMatrices(node, definitionOf, path = []) {
+  if (node.type !== 'symbol')
+    return mapArgs(node, (arg) => withMatrices(arg, definitionOf, path));
+  const names = [...path, node.name];
+  if (path.includes(node.name))
+    throw new Refusal('maths.cycle', {names, cycle: names.join(' → ')});
+  const definition = definitionOf(node.name);
+  const value =
+    definition && withMatrices(definition.expression, definitionOf, names);
+  return value && holdsMatrix(value) ? value : node;
+}
+
+/** Beside a square matrix, as in A - λI, I is the identity. */
+function withIdentity(expression) {
+  const size = findNode(
+    expression,
+    ({type, rows, columns}) => type === 'matrix' && rows === columns,
+  )?.rows;
+  const axis = Array.from({length: size}, (_, at) => at);
+  function replace(node) {
+    if (node.type === 'matrix') return node;
+    if (node.type !== 'symbol' || node.name !== 'I')
+      return mapArgs(node, replace);
+    return build.matrix(
+      axis.map((down) =>
+        axis.map((across) => build.number(Number(down === across))),
+      ),
+    );
+  }
+  return size ? replace(expression) : expression;
+}
+
+function* eigenvalues(matrix, writer, budget) {
+  if (!isMatrix(matrix)) throw new Refusal('solving.notMatrix');
+  const roots = yield* eigenvaluesOf(matrix, budget);
+  const repeated = ({value, multiplicity}) =>
+    new Array(multiplicity).fill(Complex.toPair(value));
+  return {
+    latex: rootList('\\lambda', roots, writer),
+    value: roots.every(({value}) => value) ? roots.flatMap(repeated) : null,
+    notes: [],
+  };
+}
+
+export function* matrixTask(ast, options) {
+  const {statement, definitionOf} = pickStatement(ast, options);
+  const working = lastWorking(statement);
+  const expression = withIdentity(withMatrices(working, definitionOf));
+  if (!holdsMatrix(expression)) throw new Refusal('solving.notMatrix');
+  const operation = OPERATIONS[options.operation];
+  const applied =
+    operation && !operation.isWritten(working) ? operation.of : (node) => node;
+  const letters = plainLetters({definitionOf}, runOnLetters(expression));
+  const writer = writerFor(expression, options, letters);
+  const exact = exactValue(letters.hide(applied(expression)), options.budget);
+  if (options.operation === 'eigenvalues')
+    return yield* eigenvalues(exact, writer, options.budget);
+
+  const result = mapValue(exact, simplifyForm);
+  const values = mapValue(result, scalarOf);
+  const subject = applied(
+    statement.type === 'relation' ? statement.args[0] : working,
+  );
+  const answer = isMatrix(result)
+    ? `=${writer.print(build.matrix(mapValue(result, writer.expression)))}`
+    : writer.equals({form: result, value: values});
+  return {
+    latex: writer.print(subject) + answer,
+    value: [values].flat(2).includes(null)
+      ? null
+      : mapValue(values, Complex.toPair),
+    notes: [],
+  };
+}

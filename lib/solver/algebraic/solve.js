@@ -1,0 +1,144 @@
+import {
+  Form,
+  definitionIn,
+  exactValue,
+  holdsMatrix,
+  isMatrix,
+  resolveNames,
+  solveEquation,
+} from '../../algebra';
+import {
+  build,
+  findNode,
+  freeSymbols,
+  signChoices,
+  symbolLatex,
+} from '../../latex';
+import {functionNamed} from '../../numbers';
+import {Refusal, message} from '../../work';
+import {pickStatement} from '../statements';
+import {sidesOf} from './equations';
+import {plainLetters, unknownIn, unknownsOf} from './letters';
+import {
+  coverLine,
+  decimalsFor,
+  describeRoot,
+  familyLatex,
+  intervalList,
+  rootList,
+} from './root-list';
+import {listed, writerFor} from './writing';
+
+const COUNTERS = ['k', 'n', 'm', 'k_1'];
+
+const usesFunction = ({type}) =>
+  type === 'apply' || type === 'derivative' || type === 'limit';
+const usesAngle = ({type, name}) =>
+  type === 'call' && Boolean(functionNamed(name).angle);
+
+/** Of y = x² - 4 = 0 the last two sides, and of a new function f(x) = x² - 4 its zeros. */
+function twoSides(statement, definitionOf) {
+  const sides = sidesOf(statement);
+  const defined = definitionIn(statement);
+  if (sides.length === 3 && defined) return sides.slice(1);
+  if (sides.length > 2) throw new Refusal('solving.notEquation_chain');
+  const isNewFunction =
+    defined?.parameters &&
+    !definitionOf(defined.name) &&
+    unknownsOf(sides[1]).length > 0;
+  return isNewFunction ? [sides[1], build.number(0)] : sides;
+}
+
+/** A side with the user's functions, derivatives and determinants worked out. */
+function writtenOut(side, definitionOf, budget) {
+  const plain = findNode(side, usesFunction)
+    ? resolveNames(side, definitionOf, unknownsOf(side)).expression
+    : side;
+  if (!holdsMatrix(plain)) return plain;
+  const value = exactValue(plain, budget);
+  if (isMatrix(value)) throw new Refusal('maths.dimension_number');
+  return Form.toExpression(value);
+}
+
+function equationIn(ast, options) {
+  const {statement, definitionOf} = pickStatement(ast, options);
+  const sides = twoSides(statement, definitionOf).map((side) =>
+    writtenOut(side, definitionOf, options.budget),
+  );
+  const choices = signChoices(build.equation(...sides));
+  return choices.length === 1
+    ? choices[0]
+    : build.equation(
+        build.mul(...choices.map(({args}) => build.sub(...args))),
+        build.number(0),
+      );
+}
+
+const isEmpty = ({roots, intervals}) => roots.length + intervals.length === 0;
+
+const NOTES = {
+  'solving.noSolution': (solution) => isEmpty(solution) && solution.isComplex,
+  'solving.noRealSolution': (solution) =>
+    isEmpty(solution) && !solution.isComplex,
+  'solving.identity': ({intervals}) => coverLine(intervals),
+  'solving.maybeMore': ({isComplete, intervals}) =>
+    !isComplete && !coverLine(intervals),
+  'solving.conditional': ({isConditional}) => isConditional,
+  'solving.alone': (_, ast) => ast.type === 'list',
+  'solving.radians': (_, ast, {angle}) =>
+    angle === 'deg' && findNode(ast, usesAngle) !== null,
+};
+
+export function* solveTask(ast, options) {
+  const equation = equationIn(ast, options);
+  const unknown = unknownIn(equation, options);
+  const others = unknownsOf(equation).filter((letter) => letter !== unknown);
+  // Among other letters, as in V = iR, i is one more of them.
+  const letters = plainLetters(
+    options,
+    others.length > 0 ? [unknown, 'i'] : [unknown],
+  );
+  const solution = yield* solveEquation(
+    letters.hide(equation).args,
+    letters.nameOf(unknown),
+    options,
+  );
+
+  const writer = writerFor(
+    equation,
+    {decimals: decimalsFor(solution.roots, options.decimals)},
+    letters,
+  );
+  const name = symbolLatex(unknown);
+  const counter = COUNTERS.find(
+    (letter) => !freeSymbols(equation).includes(letter),
+  );
+  const lone = solution.roots.filter(({period}) => !period);
+  const families = solution.roots
+    .filter(({period}) => period)
+    .map((family) => ({
+      ...describeRoot(family, writer),
+      latex: familyLatex(family, counter, writer),
+    }));
+  const parts = [
+    rootList(name, lone, writer),
+    ...families.map(({latex}) => `${name}=${latex}`),
+    families.length > 0 && `${counter}\\in\\mathbb{Z}`,
+    intervalList(name, solution.intervals, writer),
+  ];
+  return {
+    latex: listed(parts.filter(Boolean)) || `${name}\\in\\varnothing`,
+    ...(solution.intervals.length > 0
+      ? {all: coverLine(solution.intervals)}
+      : {
+          roots: [
+            ...lone.map((root) => describeRoot(root, writer)),
+            ...families,
+          ],
+        }),
+    isComplete: solution.isComplete,
+    notes: Object.keys(NOTES)
+      .filter((code) => NOTES[code](solution, ast, options))
+      .map((code) => message(code)),
+  };
+}

@@ -1,0 +1,109 @@
+import {exactValue, scalarOf, solveLinear} from '../../algebra';
+import {build, symbolLatex} from '../../latex';
+import {Complex} from '../../numbers';
+import {Refusal, message} from '../../work';
+import {statementsIn} from '../statements';
+import {isEquation, sidesOf} from './equations';
+import {
+  isUsualUnknown,
+  likeliestFirst,
+  plainLetters,
+  runOnLetters,
+  unknownsOf,
+} from './letters';
+import {listed, writerFor} from './writing';
+
+const LARGEST = 10;
+const MOST_ON_A_LINE = 4;
+
+/** Each equation as what must be zero. A chain a = b = c is two of them. */
+const gapsIn = (ast) =>
+  statementsIn(ast).flatMap((statement) => {
+    if (!isEquation(statement) || ast.joiner)
+      throw new Refusal('solving.notEquation_system');
+    const sides = sidesOf(statement);
+    return sides.slice(1).map((side, at) => build.sub(sides[at], side));
+  });
+
+/** In ax + by = c, x - y = 1 these are x and y.  */
+function likelyUnknowns(ast, count) {
+  const letters = unknownsOf(ast);
+  const usual = letters.filter(isUsualUnknown);
+  if (usual.length >= count) return usual;
+  return likeliestFirst([...letters, ...runOnLetters(ast)]);
+}
+
+function noUniqueSolution(rank, solutions, latex) {
+  const reason = message(
+    solutions === 'none'
+      ? 'solving.noUniqueSolution_none'
+      : 'solving.noUniqueSolution_infinite',
+    {rank},
+  );
+  return {
+    status: 'no-unique-solution',
+    rank,
+    solutions,
+    latex,
+    message: reason,
+    notes: [reason],
+  };
+}
+
+const together = (lines) =>
+  lines.length <= MOST_ON_A_LINE
+    ? listed(lines)
+    : `\\begin{cases}${lines.join('\\\\ ')}\\end{cases}`;
+
+export function* systemTask(ast, options) {
+  const gaps = gapsIn(ast);
+  // A list under `variables` names the unknowns; a table there gives values.
+  const chosen = Array.isArray(options.variables)
+    ? options.variables
+    : options.unknowns;
+  const unknowns = chosen ?? likelyUnknowns(ast, gaps.length);
+  const letters = plainLetters(options, unknowns);
+  const forms = gaps.flatMap((gap) =>
+    [exactValue(letters.hide(gap), options.budget)].flat(2),
+  );
+  if (unknowns.length === 0) throw new Refusal('solving.noUnknown');
+  if (Math.max(unknowns.length, forms.length) > LARGEST)
+    throw new Refusal('solving.tooLarge', {largest: LARGEST});
+  yield;
+  const names = unknowns.map(letters.nameOf);
+  const {rank, values, divisor} = solveLinear(forms, names, options.budget);
+  if (!values) {
+    const written = unknowns.map(symbolLatex).join(',');
+    return noUniqueSolution(
+      rank,
+      'none',
+      `${unknowns.length > 1 ? `(${written})` : written}\\in\\varnothing`,
+    );
+  }
+
+  const writer = writerFor(ast, options, letters);
+  const solved = values.map(({name, form}) => ({
+    name: unknowns[names.indexOf(name)],
+    form,
+    value: scalarOf(form),
+  }));
+  const free = unknowns.filter(
+    (unknown) => !solved.some(({name}) => name === unknown),
+  );
+  const latex = together([
+    ...solved.map((entry) => symbolLatex(entry.name) + writer.equals(entry)),
+    ...free.map((name) => `${symbolLatex(name)}\\in\\mathbb{R}`),
+    ...(divisor ? [`${writer.latex(divisor)}\\ne 0`] : []),
+  ]);
+  if (free.length > 0) return noUniqueSolution(rank, 'many', latex);
+  return {
+    latex,
+    rank,
+    solution: solved.map(({name, form, value}) => ({
+      name,
+      latex: writer.latex(form),
+      value: value && Complex.toPair(value),
+    })),
+    notes: [],
+  };
+}
