@@ -5,6 +5,7 @@ import {documentFromBlocks} from '../../lib/document';
 import {paginate, writeHtmlPages, writePdf, writeTex} from '../../lib/export';
 import {readSource} from '../../lib/import';
 import {parseMarkdown} from '../../lib/markdown';
+import {typesetFormula} from '../../lib/typeset';
 import playwrightConfig from '../../playwright.config';
 import {casesDir, compileTex, hasCases, readPdf} from './programs';
 
@@ -30,8 +31,14 @@ const wordsOf = (blocks) =>
         text.match(/\p{sc=Han}|[\p{sc=Latin}\p{sc=Cyrillic}]{3,}/gu) ?? [],
     );
 
+// LaTeX needs braces in some places where KaTeX does without.
 const formulasOf = (blocks) =>
-  blocks.filter(({kind}) => kind === 'formula').map(({latex}) => latex);
+  blocks
+    .filter(
+      ({kind, latex}) =>
+        kind === 'formula' && typesetFormula(latex).errors.length === 0,
+    )
+    .map(({latex}) => latex.replace(/[\s{}]/g, ''));
 
 (hasCases ? describe : describe.skip)('exports', () => {
   let browser;

@@ -173,6 +173,10 @@ const READINGS = {
       '(= y (piecewise x (> x 0) 0))',
     ],
     [
+      raw`\begin{cases}-x&x<0\\x&x>0\end{cases}`,
+      '(piecewise (neg x) (< x 0) x (> x 0))',
+    ],
+    [
       raw`\left(\begin{array}{l}{{1}}&{{2}}\\3&4\end{array}\right)^T`,
       '(transpose (matrix:2 1 2 3 4))',
     ],

@@ -91,13 +91,16 @@ export function provideCharacters(text, preamble) {
   new Set(visible.match(/[^\n\t -~]/gu)).forEach((char) =>
     provideCharacter(char, preamble),
   );
-  if (preamble.usesXelatex) return visible;
-  return visible.replace(CYRILLIC_RUN, (run) => {
-    preamble.definitions.add(
-      '\\DeclareTextFontCommand{\\textcyrillic}{\\fontencoding{T2A}\\selectfont}',
-    );
-    return `\\textcyrillic{${run}}`;
-  });
+  return visible;
+}
+
+/** pdflatex has Cyrillic in an encoding of its own. */
+export function withCyrillicFont(latex, preamble) {
+  if (preamble.usesXelatex || !IN_T2A.test(latex)) return latex;
+  preamble.definitions.add(
+    '\\DeclareTextFontCommand{\\textcyrillic}{\\fontencoding{T2A}\\selectfont}',
+  );
+  return `\\textcyrillic{${latex}}`;
 }
 
 const NAMED_SPECIALS = {
@@ -118,4 +121,4 @@ export const escapeText = (text, preamble) =>
       .replace(/[\\^~`{}$&#%_]/g, (char) => NAMED_SPECIALS[char] ?? `\\${char}`)
       .replace(LIGATURE, '$1{}'),
     preamble,
-  );
+  ).replace(CYRILLIC_RUN, (run) => withCyrillicFont(run, preamble));

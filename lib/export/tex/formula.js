@@ -1,6 +1,6 @@
 import {parseSyntax, standardLatex} from '../../latex';
 import {typesetFormula} from '../../typeset';
-import {escapeText, provideCharacters} from './characters';
+import {escapeText, provideCharacters, withCyrillicFont} from './characters';
 import {hasOnlyExportableCommands, provideCommands} from './commands';
 import {isRowBreak, printPortable} from './portable';
 
@@ -26,7 +26,10 @@ const asVisibleSource = (latex, preamble) =>
 export function writeInlineFormula({latex, display = false}, preamble) {
   const maths = writeMaths(latex, {display}, preamble);
   if (maths === null) return asVisibleSource(latex, preamble);
-  return maths && `$${display ? '\\displaystyle ' : ''}${maths}$`;
+  return (
+    maths &&
+    withCyrillicFont(`$${display ? '\\displaystyle ' : ''}${maths}$`, preamble)
+  );
 }
 
 function writeTag(number, preamble) {
@@ -38,5 +41,6 @@ export function writeDisplayFormula({latex, number}, preamble) {
   const maths = writeMaths(latex, {display: true}, preamble);
   if (maths === null)
     return asVisibleSource(`${latex} ${number ?? ''}`.trim(), preamble);
-  return `\\[\n  ${maths || '{}'}${number ? ` ${writeTag(number, preamble)}` : ''}\n\\]`;
+  const tag = number ? ` ${writeTag(number, preamble)}` : '';
+  return withCyrillicFont(`\\[\n  ${maths || '{}'}${tag}\n\\]`, preamble);
 }

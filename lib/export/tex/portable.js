@@ -36,6 +36,8 @@ const INNER_ENVIRONMENTS = {
 };
 
 const IN_MATHTOOLS = /^(d?r?cases|.?matrix\*)$/;
+const ONE_SYMBOL =
+  /^([a-z\d*+=-]|\\(prime|infty|circ|ast|times|top|dagger|(var)?(alpha|beta|gamma|delta|epsilon|theta|lambda|mu|nu|pi|rho|sigma|tau|phi|omega)))$/i;
 const MATRIX_COLUMNS = 10;
 const TAKES_DELIMITER = /^\\(left|right|middle|[bB]igg?[lrm]?)$/;
 const TAKES_BARE_LENGTH = /^\\(kern|mkern|hskip|mskip)$/;
@@ -58,7 +60,9 @@ const printChildren = (node, preamble) =>
 function printArgument(node, preamble) {
   const text = printPortable([node], preamble);
   const isWhole =
-    node.type === 'group' || node.type === 'text' || /^ ?[a-z\d]$/i.test(text);
+    node.type === 'group' ||
+    node.type === 'text' ||
+    ONE_SYMBOL.test(text.trim());
   return isWhole ? text : `{${text.trim()}}`;
 }
 
@@ -66,7 +70,9 @@ function printCommand(node, preamble) {
   const {name, star, option, args} = node;
   if (TAKES_DELIMITER.test(name)) return printAsWritten(node);
   if (TAKES_BARE_LENGTH.test(name)) {
-    return `${/mu\s*$/.test(args[0].text) ? '\\mkern' : '\\kern'}${args[0].text} `;
+    const isInMu = /mu\s*$/.test(args[0].text);
+    const kern = isInMu ? '\\mkern' : '\\kern';
+    return `${isInMu === name.startsWith('\\m') ? name : kern}${args[0].text}`;
   }
   if (IN_MATHS[name])
     return `${IN_MATHS[name]} ${printChildren(node, preamble)}`;
@@ -95,7 +101,7 @@ function printEnvironment(node, preamble) {
   const columns = max(tableOf(node.body), (row) => row.length);
   const body = printPortable(node.body, preamble).replace(/^ ?\[/, '{}[');
   const wrap = (environment, args) =>
-    `\\begin{${environment}}${args}${body} \\end{${environment}}`;
+    `\\begin{${environment}}${args}${body}${node.finish.lead && ' '}\\end{${environment}}`;
 
   if (name.endsWith('cases') && columns > 2) {
     return `\\left\\{${wrap('array', `{${'l'.repeat(columns)}}`)}\\right.`;
@@ -121,7 +127,7 @@ const PRINTERS = {
   char: ({name}) => (name > '~' ? `\\text{${name}}` : name),
   command: printCommand,
   group: (node, preamble) =>
-    node.open + printChildren(node, preamble) + node.close,
+    node.open + printChildren(node, preamble) + (node.tail && ' ') + node.close,
   scripts: printChildren,
   mark: ({name, arg}, preamble) =>
     name + (arg ? printArgument(arg, preamble) : ''),

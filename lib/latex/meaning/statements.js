@@ -1,4 +1,5 @@
 import {build} from '../expression';
+import {tableOf} from '../syntax';
 import {readValue} from './arithmetic';
 import {clausesOf} from './clauses';
 import {withoutListMarker} from './decorations';
@@ -95,9 +96,24 @@ function withPointNamed(statement) {
   );
 }
 
+/** A value beside its condition, where a system would have two parts of one equation. */
+function isCase(cells) {
+  const [value, condition] = cells.map((cell) => flatten(cell));
+  return (
+    value.length > 0 &&
+    condition?.length > 0 &&
+    !hasKind(value, 'relation') &&
+    !isOperator(value.at(-1)) &&
+    !isOperator(condition[0])
+  );
+}
+
+const isValue = (table) =>
+  isMatrix(table) || (hasBrace(table) && tableOf(table.node.body).some(isCase));
+
 function readStatement(pieces, context) {
   const [table] = pieces;
-  if (pieces.length > 1 || !isPlain(table, 'table') || isMatrix(table)) {
+  if (pieces.length > 1 || !isPlain(table, 'table') || isValue(table)) {
     return readRemainder(pieces) ?? withPointNamed(readChain(pieces, context));
   }
   const {begin, body, finish} = table.node;
