@@ -136,6 +136,16 @@ test('there is no wall where F stops being defined', () => {
   ).toEqual([]);
 });
 
+test.each([
+  'z=\\sqrt{1-x^2-y^2}',
+  'z=-\\sqrt{1-x^2-y^2}',
+  '\\sqrt{1-y^2-z^2}=x',
+])('the dome %s reaches to within a cell of its rim', (latex) => {
+  const area = areaOf(meshOf(implicit(latex, 1.27, 63)));
+  expect(area / (2 * PI)).toBeGreaterThan(0.96);
+  expect(area / (2 * PI)).toBeLessThan(1);
+});
+
 test('a parametric surface reaches the edge of its domain', () => {
   const disc = parametric(['u', 'v', '0\\sqrt{1-u^2-v^2}'], [-2, 2, -2, 2]);
   expect(areaOf(meshOf(disc))).toBeCloseTo(PI, 1);

@@ -1,4 +1,20 @@
 export {evenSteps, sampleGrid} from './grid';
 export {encodePng} from './png';
-export {createSurface} from './scenes/scene';
-export {surfaceExpressions} from './surfaces';
+export {buildParts} from './scenes/build';
+export {FIRST_CAMERA, turnCamera, zoomCamera} from './scenes/camera';
+export {SAMPLE_IDS, copySample} from './scenes/samples';
+export {
+  PHOTO,
+  SNAPSHOT_SIZE,
+  SURFACE_COLORS,
+  createSurface,
+} from './scenes/scene';
+export {
+  COORDINATES,
+  MOST_SURFACES,
+  RESOLUTIONS,
+  extentOf,
+  surfaceExpressions,
+  variablesUsedBy,
+} from './surfaces';
+export {TEXTURES, paintTexture} from './textures';

@@ -1,5 +1,6 @@
 import {figure} from './figure';
 import {formula} from './formula';
+import {graph3d} from './graph3d';
 import {text} from './text';
 
 /**
@@ -13,4 +14,4 @@ import {text} from './text';
  * - `hit(item, point, slop)`, if only part of its box can be touched.
  * - `files(payload)`, if it shows files from the document's folder.
  */
-export const KINDS = {figure, formula, text};
+export const KINDS = {figure, formula, graph3d, text};

@@ -22,6 +22,7 @@ function blockExtremes({values, strides}, points) {
   function measure(x, y, z) {
     let low = Infinity;
     let high = -Infinity;
+    let total = 0;
     for (let k = z.first; k <= z.last; k++) {
       for (let j = y.first; j <= y.last; j++) {
         const row = j * alongY + k * alongZ;
@@ -30,11 +31,14 @@ function blockExtremes({values, strides}, points) {
           const value = values[at];
           if (value < low) low = value;
           if (value > high) high = value;
+          total += value;
         }
       }
     }
-    lows.push(low);
-    highs.push(high);
+    // At the edge of a domain, values lie beyond those of the grid's points.
+    const isAtEdge = Number.isNaN(total) && low <= high;
+    lows.push(isAtEdge ? NaN : low);
+    highs.push(isAtEdge ? NaN : high);
   }
   const [xSpans, ySpans, zSpans] = spans;
   zSpans.forEach((z) =>

@@ -15,8 +15,8 @@ const STARTS = {
 export const PHOTO = 'photo';
 
 export const SURFACE_COLORS = [
-  '#247ba0',
   '#70c1b3',
+  '#247ba0',
   '#ff1654',
   '#f2b134',
   '#7a5fb5',
@@ -35,3 +35,6 @@ export const createSurface = (kind, fields) => ({
 
 /** What decides a surface's mesh, as its looks don't. */
 export const shapeOf = ({color, textureId, photo, ...shape}) => shape;
+
+/** In pixels: 300 to the inch at the size at which a graph is first placed. */
+export const SNAPSHOT_SIZE = {width: 1248, height: 936};

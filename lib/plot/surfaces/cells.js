@@ -1,5 +1,5 @@
 import {cubeCases} from './cube-cases';
-import {jumpsBetween, mayJump} from './jumps';
+import {mayJump, zeroBetween} from './jumps';
 
 const EDGE_SLOTS = 24;
 const NO_VERTEX = -1;
@@ -26,8 +26,8 @@ export function createCells(fn, {x: xs, y: ys, z: zs}, capacity) {
   let vertexCount = 0;
   let indexCount = 0;
 
-  const isBroken = (x, y, z, dx, dy, dz, start, end) =>
-    jumpsBetween((t) => realAt(x + t * dx, y + t * dy, z + t * dz), start, end);
+  const along = (x, y, z, dx, dy, dz) => (share) =>
+    realAt(x + share * dx, y + share * dy, z + share * dz);
 
   function addVertex(edge, cellI, cellJ, cellK, rows) {
     const axis = edge % 3;
@@ -37,16 +37,17 @@ export function createCells(fn, {x: xs, y: ys, z: zs}, capacity) {
     const k = cellK + (corner >> 2);
     const start = rows[corner >> 1][i];
     const end = rows[(corner >> 1) + axis][axis === 0 ? i + 1 : i];
-    const share = start / (start - end);
-    if (!(share >= 0)) return NO_VERTEX;
     const x = xs[i];
     const y = ys[j];
     const z = zs[k];
     const dx = axis === 0 ? xs[i + 1] - x : 0;
     const dy = axis === 1 ? ys[j + 1] - y : 0;
     const dz = axis === 2 ? zs[k + 1] - z : 0;
-    if (isChecked && isBroken(x, y, z, dx, dy, dz, start, end))
-      return NO_VERTEX;
+    let share = start / (start - end);
+    if (isChecked || !(share >= 0)) {
+      share = zeroBetween(along(x, y, z, dx, dy, dz), start, end);
+      if (share === null) return NO_VERTEX;
+    }
     positions.push(x + share * dx, y + share * dy, z + share * dz);
     return ++vertexCount;
   }

@@ -59,11 +59,24 @@ export function jumpsBetween(valueAt, start, end) {
   return true;
 }
 
-/** How far from 0 towards 1 `isDefinedAt` stays true. */
-export function definedUntil(isDefinedAt) {
+/** How far from 0 towards 1 `holdsAt` stays true. */
+export function holdsUntil(holdsAt) {
   let reached = 0;
   for (let step = 1; step <= HALVINGS; step++) {
-    if (isDefinedAt(reached + 2 ** -step)) reached += 2 ** -step;
+    if (holdsAt(reached + 2 ** -step)) reached += 2 ** -step;
   }
   return reached;
+}
+
+/** Where a change of sign, or of being defined, passes through zero; else null. */
+export function zeroBetween(valueAt, start, end) {
+  if (Number.isNaN(start) && !Number.isNaN(end)) {
+    const back = zeroBetween((share) => valueAt(1 - share), end, start);
+    return back === null ? null : 1 - back;
+  }
+  if (!Number.isNaN(end))
+    return jumpsBetween(valueAt, start, end) ? null : start / (start - end);
+  const before = holdsUntil((share) => valueAt(share) * start > 0);
+  const step = Math.abs(valueAt(before + 2 ** -HALVINGS) - valueAt(before));
+  return step < SHRUNK * Math.abs(start) ? before : null;
 }

@@ -34,24 +34,30 @@ function signsOf(row, from, to) {
   return signs;
 }
 
+/** The same, with undefined values counted as negative instead of positive. */
+function otherSignsOf(row, from, to) {
+  let signs = 0;
+  for (let i = to; i >= from; i--) signs += row[i] >= 0 ? signs : signs + 1;
+  return signs;
+}
+
 function createMarcher(rowAt, {add}, resolution) {
   const buffers = Array.from(
     {length: SIDE * SIDE},
     () => new Float64Array(resolution + 1),
   );
   const rows = [...buffers];
-  const signs = buffers.map(() => 0);
+  const [signs, otherSigns] = [[], []];
 
-  /** The cells between the row at `last` and the three before and below it. */
-  function marchRow(last, from, to, j, k) {
-    const a = signs[last - SIDE - 1];
-    const b = signs[last - SIDE];
-    const c = signs[last - 1];
-    const d = signs[last];
+  /** The `wanted` cells between the row at `last` and the three before and below it. */
+  function marchRow(bits, last, wanted, from, j, k) {
+    const a = bits[last - SIDE - 1];
+    const b = bits[last - SIDE];
+    const c = bits[last - 1];
+    const d = bits[last];
     const some = a | b | c | d;
     const all = a & b & c & d;
-    let crossed =
-      (some | (some >> 1)) & ~(all & (all >> 1)) & ((1 << (to - from)) - 1);
+    let crossed = (some | (some >> 1)) & ~(all & (all >> 1)) & wanted;
     if (crossed === 0) return;
     const along = [
       rows[last - SIDE - 1],
@@ -68,7 +74,19 @@ function createMarcher(rowAt, {add}, resolution) {
     }
   }
 
+  // Where the surface runs into the edge of F's domain, either side of it may be
+  // the one that is cut short. Cells there are tried both ways.
+  function marchDomainEdge(last, wanted, from, j, k) {
+    const gaps = [0, 1, SIDE, SIDE + 1].reduce(
+      (found, back) => found | (signs[last - back] ^ otherSigns[last - back]),
+      0,
+    );
+    marchRow(otherSigns, last, wanted & (gaps | (gaps >> 1)), from, j, k);
+  }
+
   return ({from, to}, firstJ, firstK) => {
+    const cells = (1 << (to - from)) - 1;
+    let hasGaps = false;
     const lastJ = Math.min(firstJ + BLOCK, resolution);
     const lastK = Math.min(firstK + BLOCK, resolution);
     for (let k = firstK; k <= lastK; k++) {
@@ -77,7 +95,11 @@ function createMarcher(rowAt, {add}, resolution) {
         const row = rowAt(buffers[at], from, to + 1, j, k);
         rows[at] = row;
         signs[at] = signsOf(row, from, to);
-        if (j > firstJ && k > firstK) marchRow(at, from, to, j - 1, k - 1);
+        hasGaps ||= row.includes(NaN, from);
+        otherSigns[at] = hasGaps ? otherSignsOf(row, from, to) : signs[at];
+        if (j === firstJ || k === firstK) continue;
+        marchRow(signs, at, cells, from, j - 1, k - 1);
+        if (hasGaps) marchDomainEdge(at, cells, from, j - 1, k - 1);
       }
     }
   };

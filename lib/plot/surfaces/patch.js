@@ -1,4 +1,4 @@
-import {definedUntil, jumpsBetween, mayJump} from './jumps';
+import {holdsUntil, jumpsBetween, mayJump} from './jumps';
 
 // Beyond this a coordinate is a pole that rounding has made finite.
 const FARTHEST = 1e15;
@@ -23,7 +23,7 @@ function* reachDomainEdge({functions, coordinates, us, vs}, places) {
       functions.map(({realAt}) =>
         realAt(...places.between(neighbour, at, share)),
       );
-    const share = definedUntil((tried) => pointAt(tried).every(isNear));
+    const share = holdsUntil((tried) => pointAt(tried).every(isNear));
     pointAt(share).forEach((value, axis) => {
       coordinates[axis][at] = value;
     });

@@ -1,0 +1,32 @@
+import {FIRST_CAMERA, SNAPSHOT_SIZE} from '../../plot';
+
+const FIRST_WIDTH = 400;
+const SMALLEST_WIDTH = 64;
+
+/** Surfaces, shown by a snapshot that was made with `snapshotVariables`. */
+export const graph3d = {
+  defaults: {
+    title: '',
+    camera: FIRST_CAMERA,
+    showAxes: true,
+    snapshotUri: null,
+    snapshotVariables: null,
+  },
+  sizing: 'scale',
+
+  draw({snapshotUri: name}, size) {
+    const width = Math.max(size.width ?? FIRST_WIDTH, SMALLEST_WIDTH);
+    const height = (width * SNAPSHOT_SIZE.height) / SNAPSHOT_SIZE.width;
+    const picture = {width, height, baseline: height, errors: []};
+    return name
+      ? {...picture, marks: [{type: 'image', name, x: 0, y: 0, width, height}]}
+      : {...picture, marks: [], placeholder: {width, height}};
+  },
+
+  resize: (item) => item.payload,
+
+  files: ({snapshotUri, surfaces}) =>
+    [snapshotUri, ...surfaces.map(({photo}) => photo?.localUri)].filter(
+      Boolean,
+    ),
+};

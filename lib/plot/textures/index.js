@@ -1,0 +1,2 @@
+export {paintTexture} from './paint';
+export {TEXTURES} from './patterns';
