@@ -1,5 +1,6 @@
+import Calculator from 'lucide-react-native/icons/calculator';
 import Files from 'lucide-react-native/icons/files';
-import {getCanvas, getDocuments} from '../screens';
+import {getCalculator, getCanvas, getDocuments} from '../screens';
 
 export const tabs = [
   {
@@ -8,6 +9,13 @@ export const tabs = [
     title: 'documents.title',
     icon: Files,
     getComponent: getDocuments,
+  },
+  {
+    name: 'Calculator',
+    path: 'calculator',
+    title: 'calculator.title',
+    icon: Calculator,
+    getComponent: getCalculator,
   },
 ];
 

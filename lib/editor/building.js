@@ -1,3 +1,4 @@
+import {outlineOf} from './outline';
 import {
   after,
   atomAfter,
@@ -11,6 +12,8 @@ import {
 } from './places';
 import {bracketDepth, endsTerm, reach} from './signs';
 import {fill, joined, moveTo} from './state';
+
+const ONE_OPERAND = /^(?:[\d.]+|\\[a-zA-Z]+|.)$/;
 
 /** Inserts LaTeX whose empty arguments are slots. The selection goes where it has a `#`. */
 export function insert(state, template) {
@@ -29,6 +32,29 @@ export function insertAround(state, template) {
 }
 
 const bracketed = (latex) => `\\left(${latex}\\right)`;
+
+function followsOperand(state) {
+  const {row, from} = spanOf(state);
+  const previous = row.atoms[from - 1];
+  return (
+    Boolean(previous) && !endsTerm(previous) && bracketDepth(previous) <= 0
+  );
+}
+
+/** Inserts what starts with a digit, so that it doesn't run into a number before it. */
+export const insertFactor = (state, latex) =>
+  fill(
+    state,
+    spanOf(state),
+    followsOperand(state) ? joined('\\times', latex) : latex,
+  );
+
+/** Inserts a whole value, in brackets if what is around it could split it. */
+export function insertValue(state, latex) {
+  const isWhole =
+    ONE_OPERAND.test(latex) || outlineOf(latex).atoms.length === 1;
+  return insertFactor(state, isWhole ? latex : bracketed(latex));
+}
 
 function scriptRow(atom, mark) {
   const role = mark === '^' ? 'above' : 'below';
@@ -52,7 +78,7 @@ export function openScript(state, mark) {
 function scriptSelection(state, script) {
   const span = spanOf(state);
   const base = sourceOf(state, span);
-  const isWhole = /^(?:[\d.]+|\\[a-zA-Z]+|.)$/.test(base);
+  const isWhole = ONE_OPERAND.test(base);
   return fill(state, span, (isWhole ? base : bracketed(base)) + script);
 }
 
@@ -63,7 +89,7 @@ export function raise(state, exponent) {
   const {row, index} = state.caret;
   const to = index + Number(row.atoms[index]?.kind === 'scripts');
   const base = row.atoms[to - 1];
-  if (!base || endsTerm(base) || bracketDepth(base) > 0) {
+  if (!followsOperand(state)) {
     return insert(state, bracketed('') + script);
   }
   const taken = scriptRow(base, '^') ? 2 : Number(base.kind === 'fraction');

@@ -1,6 +1,12 @@
 import {repairFormula} from '../latex';
 import {record, redo, startHistory, undo} from '../work';
-import {insert, insertAround, raise} from './building';
+import {
+  insert,
+  insertAround,
+  insertFactor,
+  insertValue,
+  raise,
+} from './building';
 import {erase} from './deleting';
 import {
   extendAlong,
@@ -28,6 +34,8 @@ const COMMANDS = {
   enter,
   insert,
   insertAround,
+  insertFactor,
+  insertValue,
   raise,
   addRow,
   addColumn,

@@ -58,9 +58,8 @@ function addCommand(row, node) {
       node,
       node.name === '\\sqrt' ? 'root' : 'command',
     );
-    [node.option, ...node.args].forEach((argument) =>
-      addArgument(atom, argument, 'inside'),
-    );
+    addArgument(atom, node.option, 'index');
+    node.args.forEach((argument) => addArgument(atom, argument, 'inside'));
   }
 }
 

@@ -9,7 +9,7 @@ import {
   offsetOf,
   placeAt,
   placesIn,
-  rangeOf,
+  rowsAround,
 } from './places';
 
 export const moveTo = ({latex, root}, caret, anchor = caret) => ({
@@ -59,10 +59,12 @@ function separatorFor({row, from, to}, text) {
   return hasScripts(last) ? '{}' : '';
 }
 
+const endsIndexEarly = ({row}, text) =>
+  text.includes(']') && rowsAround(row).some(({role}) => role === 'index');
+
 /** The source on either side of a span. An argument without braces gets them. */
-function sidesOf(latex, span) {
-  const {row} = span;
-  const {start, end} = rangeOf(span);
+function sidesOf(latex, {row, from, to}) {
+  const [start, end] = [from, to].map((index) => offsetOf({row, index}));
   return row.isBare
     ? [
         `${latex.slice(0, row.start)}{${latex.slice(row.start, start)}`,
@@ -74,6 +76,7 @@ function sidesOf(latex, span) {
 /** Replaces a span with `head` and `tail`, and leaves the caret between them. */
 export function replace(state, span, head, tail = '') {
   const text = joined(head, tail);
+  if (endsIndexEarly(span, text)) return moveTo(state, state.caret);
   const whole = withStandIns(span, text !== '');
   const [left, right] = sidesOf(state.latex, whole);
   return stateOf(

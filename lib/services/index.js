@@ -1,4 +1,5 @@
 export {ServicesProvider} from './ServicesProvider';
+export {useCalculatorRecord} from './calculator';
 export {usePlatform, useStore} from './context';
 export {useDocument, useDocumentList, useSaveState} from './documents';
 export {useImageUri, useImageUris} from './images';

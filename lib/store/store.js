@@ -1,4 +1,5 @@
 import {copyDocument, renameDocument} from '../document';
+import {createCalculator} from './calculator';
 import {createDesk} from './desk';
 import {ifPossible, refuseAs} from './failure';
 import {createImages} from './images';
@@ -16,6 +17,7 @@ import {createSettings} from './settings';
 export function createStore(storage) {
   const {files, tabs} = storage;
   const settings = createSettings(storage);
+  const calculator = createCalculator(storage);
   const list = createList(storage);
   const images = createImages(storage);
   const journal = createJournal(storage);
@@ -52,7 +54,7 @@ export function createStore(storage) {
   const takeIn = (id) =>
     Promise.all(
       id === null
-        ? [load(), flush()]
+        ? [load(), calculator.refresh(), flush()]
         : [list.reread(id), desk.find(id)?.flush()],
     );
 
@@ -85,6 +87,7 @@ export function createStore(storage) {
       files.remove(DOCUMENTS),
       journal.erase(),
       settings.erase(),
+      calculator.erase(),
     ]);
     tabs.announce(null);
   }
@@ -92,6 +95,7 @@ export function createStore(storage) {
   return {
     settings: settings.state,
     list: list.state,
+    calculator,
     saveProblem,
     changeSettings: settings.change,
     load,

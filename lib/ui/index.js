@@ -21,13 +21,7 @@ export {Screen, TAB_EDGES} from './layout/Screen';
 export {useIsSideways, useIsWide, useLayoutSize} from './layout/sizes';
 export {MathField} from './maths/field/MathField';
 export {KeyGrid} from './maths/keyboard/KeyGrid';
-export {
-  KEYS,
-  digitKey,
-  functionKey,
-  inverseKey,
-  templateKey,
-} from './maths/keyboard/keys';
+export {KEYS, digitKey, functionKey, inverseKey} from './maths/keyboard/keys';
 export {MathKeyboard} from './maths/keyboard/MathKeyboard';
 export {LatexLine} from './maths/LatexLine';
 export {MathInput} from './maths/MathInput';

@@ -15,6 +15,8 @@ export function cellsOf({begin, option, args, body}) {
     const row = rows.at(-1);
     if (node.name === '\\\\') rows.push([cellAt(node.end)]);
     else if (node.name === '&') row.push(cellAt(node.end));
+    else if (node.name === '\\hline' && row.at(-1).nodes.length === 0)
+      row[row.length - 1] = cellAt(node.end);
     else {
       const cell = row.at(-1);
       if (cell.nodes.length === 0) cell.start = node.start;

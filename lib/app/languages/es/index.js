@@ -1,3 +1,4 @@
+export {default as calculator} from './calculator.json';
 export {default as calculus} from './calculus.json';
 export {default as canvas} from './canvas.json';
 export {default as common} from './common.json';

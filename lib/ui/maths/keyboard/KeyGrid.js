@@ -46,6 +46,7 @@ export function KeyGrid({rows, onPress, style}) {
     () =>
       Gesture.Pan()
         .runOnJS(true)
+        .withTestId('keys')
         .onTouchesDown(touches.land)
         .onTouchesUp(touches.lift)
         .onFinalize(touches.liftAll),
@@ -67,7 +68,7 @@ export function KeyGrid({rows, onPress, style}) {
                 width={size.width / row.length}
                 height={size.height / rows.length}
                 isPressed={pressed.includes(key)}
-                onPress={onPress}
+                onPress={touches.activate}
               />
             ))}
           </View>

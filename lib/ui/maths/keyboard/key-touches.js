@@ -30,6 +30,7 @@ export function createKeyTouches(showPressed) {
     follow(latest) {
       grid = latest;
     },
+    activate: (key) => grid.onPress(key),
     land({changedTouches}) {
       for (const {id, x, y} of changedTouches) {
         const key = grid.keyAt({x, y});
