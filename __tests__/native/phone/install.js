@@ -3,7 +3,13 @@ import {NativeModules} from 'react-native';
 import {ReactNativeFs, disk} from './disk';
 import {HtmlToPdf, RNShare, outputs} from './outputs';
 import {ImagePicker, RNDocumentPicker, choices} from './pickers';
-import {RNCAsyncStorage, RNCClipboard, RNCNetInfo, system} from './system';
+import {
+  RNCAsyncStorage,
+  RNCClipboard,
+  RNCNetInfo,
+  RNCWebViewModule,
+  system,
+} from './system';
 
 Object.entries({
   HtmlToPdf,
@@ -11,6 +17,7 @@ Object.entries({
   RNCAsyncStorage,
   RNCClipboard,
   RNCNetInfo,
+  RNCWebViewModule,
   RNDocumentPicker,
   RNShare,
   ReactNativeFs,

@@ -43,3 +43,5 @@ export const RNCNetInfo = {
     details: null,
   }),
 };
+
+export const RNCWebViewModule = {shouldStartLoadWithLockIdentifier() {}};
