@@ -1,6 +1,6 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import Files from 'lucide-react-native/icons/files';
-import {getCalculator, getCanvas, getDocuments} from '../screens';
+import {getCalculator, getCanvas, getDocuments, getImport} from '../screens';
 
 export const tabs = [
   {
@@ -27,6 +27,12 @@ export const screens = [
     getComponent: getCanvas,
     // A swipe from the edge pans the board.
     options: {gestureEnabled: false},
+  },
+  {
+    name: 'Import',
+    path: 'import',
+    title: 'importScreen.title',
+    getComponent: getImport,
   },
 ];
 

@@ -2,3 +2,4 @@
 export const getDocuments = () => require('./documents').Documents;
 export const getCanvas = () => require('./canvas').Canvas;
 export const getCalculator = () => require('./calculator').Calculator;
+export const getImport = () => require('./import').Import;

@@ -40,3 +40,4 @@ export {Marks, PictureView} from './pictures/PictureView';
 export {Prose} from './pictures/Prose';
 export {TARGET, colors, radius, shadows, space, textStyles} from './theme';
 export {useSettled} from './use-settled';
+export {TallPicture} from './pictures/TallPicture';

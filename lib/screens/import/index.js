@@ -1,1 +1,2 @@
+export {Import} from './Import';
 export {openImport, useImportOnPasteOrDrop} from './open-import';

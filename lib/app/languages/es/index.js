@@ -7,6 +7,7 @@ export {default as exporting} from './exporting.json';
 export {default as formula} from './formula.json';
 export {default as importing} from './importing.json';
 export {default as keys} from './keys.json';
+export {default as importScreen} from './importScreen.json';
 export {default as latex} from './latex.json';
 export {default as maths} from './maths.json';
 export {default as repairs} from './repairs.json';

@@ -1,0 +1,65 @@
+import Image from 'lucide-react-native/icons/image';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {blockSource} from '../../import';
+import {parseMarkdown, plainText} from '../../markdown';
+import {spokenFormula} from '../../typeset';
+import {Icon, Label, TallPicture, colors, radius, space} from '../../ui';
+import {blockPicture} from './preview';
+
+const DEEPEST_INDENT = 3;
+
+const styles = StyleSheet.create({
+  block: {gap: space.sm},
+  figure: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.md,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.teal,
+    borderRadius: radius.control,
+  },
+  figureName: {flex: 1},
+});
+
+const spokenBlock = (block) =>
+  block.kind === 'formula'
+    ? spokenFormula(block.latex)
+    : plainText(parseMarkdown(blockSource(block)));
+
+function indentOf({depth, label, opensItem}) {
+  const steps = label || opensItem ? depth - 1 : depth;
+  return space.lg * Math.min(Math.max(steps, 0), DEEPEST_INDENT);
+}
+
+export function BlockPicture({block, width}) {
+  const {t} = useTranslation();
+  const indent = indentOf(block);
+  const picture = useMemo(
+    () => blockPicture(block, width - indent),
+    [block, width, indent],
+  );
+  const spoken = useMemo(() => spokenBlock(block), [block]);
+  return (
+    <View style={[styles.block, {marginLeft: indent}]}>
+      {block.kind === 'figure' && (
+        <View style={styles.figure}>
+          <Icon icon={Image} tone="soft" size={20} />
+          <Label
+            variant="caption"
+            tone="soft"
+            numberOfLines={1}
+            style={styles.figureName}>
+            {block.name || t('importScreen.drawing')}
+          </Label>
+        </View>
+      )}
+      {picture.marks.length > 0 && (
+        <TallPicture picture={picture} label={spoken} />
+      )}
+    </View>
+  );
+}
