@@ -4,9 +4,12 @@ import {AppRegistry} from 'react-native';
 import app from '../app.json';
 import {Quadrille} from '../lib/app';
 import {phonePlatform} from '../lib/platform/phone';
+import {SampleHintService} from './SampleHintService';
+
+const online = new SampleHintService(app.online, phonePlatform.connectivity);
 
 function DevApp() {
-  return <Quadrille platform={phonePlatform} />;
+  return <Quadrille platform={phonePlatform} online={online} />;
 }
 
 AppRegistry.registerComponent(app.name, () => DevApp);

@@ -5,6 +5,8 @@ async function loadApp() {
     import('../lib/app'),
     import('../lib/platform/browser'),
   ]);
+  // Without it the app still runs, but needs the network to start again.
+  navigator.serviceWorker?.register('/service-worker.js').catch(() => {});
   return function LoadedApp() {
     return <Quadrille platform={browserPlatform} />;
   };

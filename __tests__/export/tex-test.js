@@ -4,7 +4,7 @@ import {documentOf, formula, text} from './documents';
 const texOf = async (...blocks) => (await writeTex(documentOf(...blocks))).text;
 
 test.each([
-  [text('## Part **A**'), '\\subsection*{Part \\textbf{A}}'],
+  [text('## Part **A**'), '\\section*{Part \\textbf{A}}'],
   [text('15% of $x^2$ & more'), '15\\% of $x^2$ \\& more'],
   [formula('\\frac{a}{b}'), '\\[\n  \\frac{a}{b}\n\\]'],
   [formula('x=1', {number: '(3)'}), 'x=1 \\tag{3}'],

@@ -10,13 +10,13 @@ const styles = StyleSheet.create({
   app: {flex: 1, backgroundColor: colors.board},
 });
 
-/** The whole app, on the platform that an entry hands it. */
-export function Quadrille({platform}) {
+/** The whole app, on the platform that an entry hands it. `online` replaces the real OnlineService. */
+export function Quadrille({platform, online}) {
   return (
     <GestureHandlerRootView style={styles.app}>
       <StatusBar barStyle="dark-content" />
       <SafeAreaProvider>
-        <ServicesProvider platform={platform}>
+        <ServicesProvider platform={platform} online={online}>
           <LanguageProvider>
             <Navigator />
             <PromptHost />

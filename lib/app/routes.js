@@ -1,6 +1,13 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import Files from 'lucide-react-native/icons/files';
-import {getCalculator, getCanvas, getDocuments, getImport} from '../screens';
+import {
+  getCalculator,
+  getCanvas,
+  getDocuments,
+  getImport,
+  getLicences,
+  getSettings,
+} from '../screens';
 
 export const tabs = [
   {
@@ -34,6 +41,8 @@ export const screens = [
     title: 'importScreen.title',
     getComponent: getImport,
   },
+  {name: 'Settings', path: 'settings', getComponent: getSettings},
+  {name: 'Licences', path: 'licences', getComponent: getLicences},
 ];
 
 const pathsOf = (routes) =>

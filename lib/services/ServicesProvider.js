@@ -1,10 +1,16 @@
 import {useEffect, useState} from 'react';
+import app from '../../app.json';
 import {createStore} from '../store';
 import {ServicesContext, useObserved} from './context';
+import {OnlineService} from './OnlineService';
 
 /** Hands the platform and the store to the screens, once Settings are read. */
-export function ServicesProvider({platform, children}) {
-  const [services] = useState(() => ({platform, store: createStore(platform)}));
+export function ServicesProvider({platform, online, children}) {
+  const [services] = useState(() => ({
+    platform,
+    store: createStore(platform),
+    online: online ?? new OnlineService(app.online, platform.connectivity),
+  }));
   const {store} = services;
   const settings = useObserved(store.settings);
   const isSavingStuck = useObserved(store.saveProblem) !== null;

@@ -1,6 +1,7 @@
 export {ServicesProvider} from './ServicesProvider';
 export {useCalculatorRecord} from './calculator';
-export {usePlatform, useStore} from './context';
+export {OnlineService} from './OnlineService';
+export {useOnlineService, usePlatform, useStore} from './context';
 export {useDocument, useDocumentList, useSaveState} from './documents';
 export {useImageUri, useImageUris} from './images';
 export {

@@ -1,2 +1,3 @@
 export {createStore} from './store';
 export {observable} from './observable';
+export {DECIMAL_PLACES} from './settings';

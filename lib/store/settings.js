@@ -1,8 +1,11 @@
+import {range} from 'd3-array';
 import {ifPossible, refuseAs} from './failure';
 import {fromJson, toJson} from './json';
 import {observable} from './observable';
 
 const KEY = 'settings';
+
+export const DECIMAL_PLACES = range(2, 16);
 
 const FIELDS = [
   {
@@ -13,7 +16,7 @@ const FIELDS = [
   {
     name: 'decimals',
     initial: 6,
-    allows: (count) => Number.isInteger(count) && count >= 2 && count <= 15,
+    allows: (count) => DECIMAL_PLACES.includes(count),
   },
   // Null follows the device's language.
   {

@@ -4,7 +4,8 @@ import {writeInlines} from './inlines';
 import {centimetres, environment} from './layout';
 import {writeTable} from './table';
 
-const HEADINGS = ['section', 'subsection', 'subsubsection'];
+// The first level is the title's, and a section where it comes again.
+const HEADINGS = ['section', 'section', 'subsection', 'subsubsection'];
 
 // LaTeX nests lists and quotes no deeper.
 const DEEPEST_LIST = 4;

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -9,6 +10,7 @@ import {
   Button,
   EmptyState,
   Header,
+  IconButton,
   Progress,
   RenameDialog,
   Screen,
@@ -54,7 +56,15 @@ export function Documents({navigation}) {
   return (
     <Screen
       edges={TAB_EDGES}
-      header={<Header large title={t('documents.title')} />}>
+      header={
+        <Header large title={t('documents.title')}>
+          <IconButton
+            icon={Settings}
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </Header>
+      }>
       {status === 'loading' && (
         <Progress label={t('documents.loading')} style={styles.loading} />
       )}

@@ -1,0 +1,32 @@
+import {button, createDocument, expect, test} from './helpers';
+
+const choice = (page, name) => page.getByRole('radio', {name, exact: true});
+
+test('settings survive a restart, and deleting all data leaves a fresh install', async ({
+  page,
+}) => {
+  await createDocument(page);
+  await button(page, 'Back').click();
+  await button(page, 'Settings').click();
+  await choice(page, 'Degrees').click();
+  await choice(page, 'Español').click();
+  await expect(choice(page, 'Grados')).toBeChecked();
+
+  await page.reload();
+  await expect(choice(page, 'Grados')).toBeChecked();
+  await button(page, 'Eliminar todos los datos').click();
+  await button(page, 'Eliminar').click();
+  await expect(page.getByText('No documents yet')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByText('No documents yet')).toBeVisible();
+  await button(page, 'Settings').click();
+  await expect(choice(page, 'Radians')).toBeChecked();
+});
+
+test('the licences of what is bundled can be read', async ({page}) => {
+  await page.goto('/settings');
+  await button(page, 'Licences').click();
+  await button(page, '@babel/runtime').click();
+  await expect(page.getByText('Permission is hereby granted')).toBeVisible();
+});

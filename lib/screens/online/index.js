@@ -1,0 +1,2 @@
+export {HintSheet} from './HintSheet';
+export {SearchSheet} from './SearchSheet';

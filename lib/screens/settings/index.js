@@ -1,0 +1,2 @@
+export {Licences} from './Licences';
+export {Settings} from './Settings';
