@@ -23,7 +23,6 @@ export {
   typicalValue,
 } from './integration/samples';
 export {asFraction} from './simplify/fractions';
-export {realFactors} from './integration/rational/real-factors';
 export {solveEquation} from './equations';
 export {scalarOf} from './evaluate/forms';
 export {
@@ -36,3 +35,4 @@ export {
 } from './matrices';
 export {factorForm} from './polynomial/factor-form';
 export {divideForms} from './polynomial/long-division';
+export {finestFactors} from './integration/rational/real-factors';

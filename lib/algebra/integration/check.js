@@ -1,9 +1,10 @@
 import {build, substitute} from '../../latex';
+import {functionNamed} from '../../numbers';
 import {checkEquivalence} from '../equivalence';
 import * as Form from '../normal';
 import {findBreaks} from '../numeric/breaks';
 import {X, derivativeOf, partsOf, slopeOf, varies} from './forms';
-import {compileWith} from './samples';
+import {compileWith, sampled} from './samples';
 
 const POINTS = [0.17, 0.59, 0.93, 1.37, 2.21, 3.83, 5.47, 11.3].flatMap((x) => [
   x,
@@ -12,7 +13,8 @@ const POINTS = [0.17, 0.59, 0.93, 1.37, 2.21, 3.83, 5.47, 11.3].flatMap((x) => [
 const FAR_POINTS = [-1013.7, -61.9, 59.3, 997.1];
 const FEWEST_POINTS = 3;
 const TOLERANCE = 1e-9;
-const JUMP_RANGE = 13;
+const WIDEST_REACH = 1e4;
+const TWO_TURNS = 13;
 const JUMP_STEP = 1e-6;
 const SMALLEST_JUMP = 1e-4;
 const MAY_JUMP = new Set(['arctan', 'arccot', 'sgn', 'abs']);
@@ -29,10 +31,25 @@ function mayJump(form) {
   return isStep || Boolean(form.args?.some(mayJump));
 }
 
+/** How far from zero to look for jumps: what is periodic shows them all within its slowest period. */
+function reachOf(form) {
+  const waves = partsOf(
+    form,
+    (part) =>
+      part.type === 'call' &&
+      functionNamed(part.name).angle === 'takes' &&
+      varies(part),
+  );
+  const frequencies = waves.map(({args}) =>
+    Math.abs(sampled(slopeOf(args[0]) ?? Form.ONE, [])()),
+  );
+  return waves.length > 0 ? TWO_TURNS / Math.min(...frequencies) : WIDEST_REACH;
+}
+
 /** Whether an antiderivative steps at a point where its integrand stays finite. */
-function hasJump(written, integrandAt, compile) {
+function hasJump(written, reach, integrandAt, compile) {
   const valueAt = compile(written);
-  return findBreaks(written, compile, -JUMP_RANGE, JUMP_RANGE).some((x) => {
+  return findBreaks(written, compile, -reach, reach).some((x) => {
     const sides = [x - JUMP_STEP, x + JUMP_STEP];
     const steepest = Math.max(
       ...sides.map((side) => Math.abs(integrandAt(side))),
@@ -93,7 +110,10 @@ export function createCheck(integrand, integral, letters) {
         )) ||
       areEquivalent([slope, given], letters, valueOf);
     return agrees &&
-      !(mayJump(integral) && hasJump(answer, integrandAt, compile))
+      !(
+        mayJump(integral) &&
+        hasJump(answer, reachOf(integral), integrandAt, compile)
+      )
       ? 'right'
       : 'wrong';
   };

@@ -4,6 +4,9 @@ import * as Form from '../normal';
 // In this folder the variable is always x, after a substitution too. U holds the
 // new variable's place until the old one is gone.
 
+const LONGEST_MODEST_KEY = 120;
+const HIGHEST_MODEST_POWER = 24;
+
 export const X = Form.symbol('x');
 export const U = Form.symbol('#u');
 
@@ -85,3 +88,19 @@ export function commonUnit(forms) {
     ? Form.scale(forms[0], ratios.map(({value}) => value).reduce(Rational.gcd))
     : null;
 }
+
+export function firstResult(candidates, attempt) {
+  for (const candidate of candidates) {
+    const result = attempt(candidate);
+    if (result) return result;
+  }
+  return null;
+}
+
+/** Whether a form is small enough for the methods that multiply everything out. */
+export const isModest = (form) =>
+  form.key.length <= LONGEST_MODEST_KEY &&
+  partsOf(
+    form,
+    (part) => Math.abs(wholeExponentOf(part)) > HIGHEST_MODEST_POWER,
+  ).length === 0;

@@ -4,7 +4,7 @@ import {createCheck} from './check';
 import {X, partsOf, rewriteParts} from './forms';
 import {likelyLimit} from './limits';
 import {compileWith, lettersIn, typicalValue} from './samples';
-import {search} from './search';
+import {candidatesFor} from './search';
 import {tidied} from './tidy';
 
 function checked(integrand, found) {
@@ -41,21 +41,24 @@ function exchanging(name) {
  * An `integral` of a form that has been differentiated back, and the letters
  * that must be `positive` for it to hold. Null if no method finds one.
  */
-export function antiderivative(form, name) {
+export function* antiderivative(form, name) {
   if (partsOf(form, ({type}) => type === 'other').length > 0) return null;
   const exchanged = exchanging(name);
   const integrand = exchanged(form);
-  const result = search(integrand, (found) =>
-    unlessRefused(() => checked(integrand, found)),
-  );
-  return (
-    result && {
-      integral: exchanged(result.integral),
-      positive: result.positive.map(
-        (letter) => exchanged(Form.symbol(letter)).name,
-      ),
+  for (const candidate of candidatesFor(integrand)) {
+    const result =
+      candidate && unlessRefused(() => checked(integrand, candidate));
+    if (result) {
+      return {
+        integral: exchanged(result.integral),
+        positive: result.positive.map(
+          (letter) => exchanged(Form.symbol(letter)).name,
+        ),
+      };
     }
-  );
+    yield;
+  }
+  return null;
 }
 
 /**

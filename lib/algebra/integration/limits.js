@@ -1,7 +1,7 @@
 import {Rational} from '../../numbers';
 import {unlessRefused} from '../budget';
 import * as Form from '../normal';
-import {X, compose, splitConstant, varies} from './forms';
+import {X, compose, partsOf, splitConstant, varies} from './forms';
 import {withoutBars} from './rational/coefficients';
 import {productOfPoles, ratioOf} from './rational/ratio';
 import {sampled} from './samples';
@@ -9,6 +9,9 @@ import {sampled} from './samples';
 const FAR = 1e12;
 const NEGLIGIBLE = 1e-3;
 const SIMPLEST_DENOMINATORS = 12;
+
+const isPowerOfZero = ({type, args}) =>
+  type === 'power' && Form.isZero(args[0]);
 
 function leadingCoefficient(form) {
   const ratio = ratioOf(withoutBars(form));
@@ -31,7 +34,7 @@ export function likelyLimit(whole, {point, side}) {
   function limitOf(form) {
     if (!varies(form)) return form;
     const value = point && unlessRefused(() => compose(form, point));
-    if (value) return value;
+    if (value && partsOf(value, isPowerOfZero).length === 0) return value;
     if (form.type === 'sum') return Form.map(form, limitOf);
     const {constant, rest} = splitConstant(form);
     if (!Form.isOne(constant)) return Form.mul(constant, limitOf(rest));

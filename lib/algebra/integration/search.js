@@ -1,13 +1,15 @@
 import {unlessRefused} from '../budget';
 import * as Form from '../normal';
-import {X, distribute, splitConstant} from './forms';
+import {X, distribute, firstResult, splitConstant} from './forms';
 import {
   byReturningParts,
   byUndeterminedCoefficients,
 } from './methods/exponential';
+import {byInverseFunction, byRoot, byShift} from './methods/inversion';
 import {byTerms} from './methods/linearity';
-import {byParts, byRepeatedParts} from './methods/parts';
+import {byParts, byProductRule, byRepeatedParts} from './methods/parts';
 import {byQuadraticRoot} from './methods/quadratic-root';
+import {byFactorsUnderRoots, byIdentitiesUnderRoots} from './methods/radicands';
 import {byPartialFractions} from './methods/rational';
 import {
   byCommonFactor,
@@ -16,16 +18,13 @@ import {
   byNaturalLogarithms,
   byProductToSum,
   bySimplifying,
-  bySquaresUnderRoots,
 } from './methods/rewriting';
-import {byCases} from './methods/signs';
+import {byCases, byEvenness} from './methods/signs';
 import {
   byExponential,
   byInnerFunction,
-  byInverseFunction,
+  byBinomial,
   byPowerOfVariable,
-  byRoot,
-  byShift,
 } from './methods/substitution';
 import {byTable} from './methods/table';
 import {
@@ -50,16 +49,20 @@ const METHODS = [
   byQuadraticRoot,
   byExponential,
   byProductToSum,
+  byIdentitiesUnderRoots,
   bySymmetry,
   byParts,
   byRoot,
-  bySquaresUnderRoots,
+  byBinomial,
+  byFactorsUnderRoots,
+  byEvenness,
   byCases,
   byRepeatedParts,
   byExpanding,
   byTangentOfHalfAngle,
   byInverseFunction,
   byHyperbolicDefinitions,
+  byProductRule,
   byCommonFactor,
   bySimplifying,
 ];
@@ -69,34 +72,32 @@ const DEEPEST = 10;
 const BASE_EFFORT = 5000;
 const EFFORT_PER_CHARACTER = 20;
 
-/** The first antiderivative that a method finds and `accept` turns into a result, or null. */
-export function search(whole, accept) {
+/** Tries each method in turn on an integrand, and yields what it finds, or nothing. */
+export function* candidatesFor(whole) {
   const known = new Map();
   let effort = BASE_EFFORT + EFFORT_PER_CHARACTER * whole.key.length;
 
-  function attempt(integrand, depth, finish) {
+  function* attempts(integrand, depth) {
     const {constant, rest} = splitConstant(integrand);
-    const scaled = (integral) =>
-      integral ? finish(distribute(constant, integral)) : null;
-    if (Form.isOne(rest)) return scaled(X);
-    if (known.has(rest.key)) return scaled(known.get(rest.key));
-    if (depth > DEEPEST) return null;
-    effort -= rest.key.length;
-    // A method that leads back to this integrand has failed.
-    known.set(rest.key, null);
-    const integrate = (simpler) =>
-      attempt(simpler, depth + 1, (found) => found);
-    for (const method of METHODS) {
-      if (effort < 0) break;
-      const integral = unlessRefused(() => method(rest, integrate));
-      const result = scaled(integral);
-      if (result) {
-        known.set(rest.key, integral);
-        return result;
-      }
+    const scaled = (integral) => integral && distribute(constant, integral);
+    if (Form.isOne(rest) || known.has(rest.key) || depth > DEEPEST) {
+      yield scaled(Form.isOne(rest) ? X : known.get(rest.key));
+      return;
     }
-    return null;
+    effort -= rest.key.length;
+    const integrate = (simpler) =>
+      firstResult(attempts(simpler, depth + 1), (found) => found);
+    for (const method of METHODS) {
+      if (effort < 0) return;
+      // A method that leads back to this integrand has failed.
+      known.set(rest.key, null);
+      known.set(
+        rest.key,
+        unlessRefused(() => method(rest, integrate)),
+      );
+      yield scaled(known.get(rest.key));
+    }
   }
 
-  return attempt(whole, 0, accept);
+  yield* attempts(whole, 0);
 }

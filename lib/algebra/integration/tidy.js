@@ -52,8 +52,40 @@ function openedTerms(term) {
   return Form.termsOf(distribute(constant, rest));
 }
 
+/** |t| sgn t is t, and t sgn t is |t|. */
+function withoutSign(term, sign) {
+  const [inner] = sign.args;
+  const size = Form.call('abs', inner);
+  const holds = (wanted) =>
+    Form.factorsOf(term).some((factor) => Form.equals(factor, wanted));
+  if (holds(size)) return Form.div(Form.mul(term, inner), Form.mul(sign, size));
+  return holds(inner)
+    ? Form.div(Form.mul(term, size), Form.mul(sign, inner))
+    : term;
+}
+
+/** Terms with the same sign functions, each group as one bracket. */
+function groupedBySigns(terms) {
+  const groups = new Map();
+  terms.forEach((term) => {
+    const signs = Form.factorsOf(term).filter((factor) =>
+      Form.isCall(factor, 'sgn'),
+    );
+    const key = signs.map((sign) => sign.key).join();
+    if (!groups.has(key)) groups.set(key, {signs, members: []});
+    groups
+      .get(key)
+      .members.push(signs.reduce((rest, sign) => Form.div(rest, sign), term));
+  });
+  return [...groups.values()].map(({signs, members}) =>
+    signs.reduce(withoutSign, Form.mul(...signs, Form.sumOf(members))),
+  );
+}
+
 /** An antiderivative in its plainest form, without any constant term. */
 export const tidied = (integral) =>
   Form.sumOf(
-    Form.termsOf(tidyParts(integral)).flatMap(openedTerms).filter(varies),
+    groupedBySigns(
+      Form.termsOf(tidyParts(integral)).flatMap(openedTerms).filter(varies),
+    ),
   );

@@ -3,27 +3,13 @@ import {build, mapArgs, printExpression, substitute} from '../../latex';
 import {Refusal} from '../../work';
 import {pickStatement} from '../statements';
 import {holds, lettersOf, readSubject, variablesOf} from './subject';
+import {tidyDerivative} from './tidy-derivative';
 import {hasDecimals} from './writing';
 
 const HIGHEST_ORDER = 100;
 const MOST_PRIMES = 3;
-const STEPS_PER_CHARACTER = 1000;
-
-const isDivisor = (factor) =>
-  Form.leadsWithMinus(Form.exponentOf(factor)) &&
-  Form.isRational(Form.exponentOf(factor));
-
-/** Whether the product, quotient or chain rule has left brackets that may combine. */
-function isUntidy(form) {
-  const brackets = Form.termsOf(form)
-    .flatMap(Form.factorsOf)
-    .map(Form.baseOf)
-    .filter(({type}) => type === 'sum');
-  return (
-    brackets.length > (form.type === 'sum' ? 0 : 1) ||
-    brackets.some(({args}) => args.flatMap(Form.factorsOf).some(isDivisor))
-  );
-}
+const FUNCTION_LETTERS = ['f', 'g', 'h'];
+const STEPS_PER_CHARACTER = 4000;
 
 /** What y stands for in dy/dx, or f in f'(x). */
 function definedBody({name}, variable, definitionOf) {
@@ -56,9 +42,9 @@ function* workedOut(node, context) {
       : args[0];
   const variable = node.variable ?? context.variable ?? variablesOf({body})[0];
   const once = (form, nameOf) => {
-    const derivative = Form.differentiate(form, nameOf(variable));
+    const derivative = tidyDerivative(form, nameOf(variable));
     context.budget.spend(STEPS_PER_CHARACTER * derivative.key.length);
-    return isUntidy(derivative) ? simplifyForm(derivative) : derivative;
+    return derivative;
   };
   for (let done = 0; done < node.order; done++) {
     yield done / node.order;
@@ -73,8 +59,18 @@ function* workedOut(node, context) {
 
 /** f'(x) for f(x), y' for y in x, and ∂z/∂x or ds/dt where primes would not say by what. */
 function nameOfDerivative({name, body}, variable, order) {
-  if (name.type === 'derivative' && (name.variable ?? variable) === variable)
-    return {...name, order: name.order + order};
+  if (name.type === 'derivative' && (name.variable ?? variable) === variable) {
+    const total = name.order + order;
+    const letter = name.args[0].name;
+    return FUNCTION_LETTERS.includes(letter) && total <= MOST_PRIMES
+      ? {
+          type: 'apply',
+          name: letter,
+          order: total,
+          args: [build.symbol(variable)],
+        }
+      : {...name, order: total};
+  }
   const isPrimed =
     order <= MOST_PRIMES &&
     (name.type === 'apply'

@@ -5,12 +5,13 @@ import {
   mapArgs,
   parseFormula,
   printExpression,
+  substitute,
 } from '../../latex';
 import {Refusal} from '../../work';
 import {evaluateTask} from '../evaluate';
 import {pickStatement} from '../statements';
 import {confirmedValue} from './definite';
-import {holds, lettersOf, readSubject, variablesOf} from './subject';
+import {holds, lettersOf, plainName, readSubject, variablesOf} from './subject';
 import {
   assumptionsOf,
   constantLetterFor,
@@ -33,15 +34,19 @@ function* workedOut(node, context) {
   // The inner constant of integration would be lost.
   if (findNode(node.args[0], isIndefinite))
     throw new Refusal('calculus.needsLimits');
-  yield;
-  const {variable} = node;
-  const integrand = Form.from(args[0]);
-  const found = antiderivative(integrand, variable);
+  const variable = plainName(node.variable);
+  const body = substitute(args[0], {[node.variable]: build.symbol(variable)});
+  const integrand = Form.from(body);
+  const found = yield* antiderivative(integrand, variable);
   const result =
     found &&
     (isIndefinite(node)
       ? {value: found.integral, positive: []}
-      : yield* confirmedValue(inner, found.integral, context.budget));
+      : yield* confirmedValue(
+          {...node, variable, args: [body, ...args.slice(1)]},
+          found.integral,
+          context.budget,
+        ));
   if (!result) return null;
   const bound = [
     variable,
@@ -53,7 +58,10 @@ function* workedOut(node, context) {
       .map(mustBePositive),
     ...assumptionsOf(result.value, integrand, [...bound, ...result.positive]),
   );
-  return Form.toExpression(result.value, {...context.style, variable});
+  return substitute(
+    Form.toExpression(result.value, {...context.style, variable}),
+    {[variable]: build.symbol(node.variable)},
+  );
 }
 
 function readLimit(latex) {
@@ -118,7 +126,7 @@ export function* integralTask(ast, options) {
     };
   }
   const written = printExpression(answer);
-  const constant = indefinite && build.symbol(constantLetterFor(statement));
+  const constant = indefinite && build.symbol(constantLetterFor(question));
   const terms = [
     written === '0' && constant ? '' : written,
     constant && printExpression(constant),

@@ -8,6 +8,12 @@ const NAMES = new Set(['symbol', 'apply', 'derivative', 'integral']);
 export const lettersOf = (node) =>
   freeSymbols(node).filter((name) => !isConstantName(name));
 
+/** A name for a variable while it is worked on, so that a current i isn't the imaginary unit. */
+export const plainName = (name) =>
+  isConstantName(name) ? `${name}_variable` : name;
+
+const withoutUnit = (node) => (node.type === 'unit' ? node.args[0] : node);
+
 export const holds = (node, type) =>
   findNode(node, (part) => part.type === type) !== null;
 
@@ -16,11 +22,12 @@ export const holds = (node, type) =>
  * as in f(x)=x² or y=x². Null for an equation such as x²+y²=1.
  */
 export function subjectOf(statement) {
-  if (statement.type !== 'relation') return {body: statement, name: null};
+  if (statement.type !== 'relation')
+    return {body: withoutUnit(statement), name: null};
   const {args, operators} = statement;
   const [name] = args;
   const exactSides = operators.findIndex((sign) => sign !== '=');
-  const body = args.at(exactSides);
+  const body = withoutUnit(args.at(exactSides));
   const named = name.type === 'derivative' ? name.args[0] : name;
   const isCircular =
     named.type !== 'call' &&

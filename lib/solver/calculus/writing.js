@@ -34,9 +34,10 @@ export function assumptionsOf(answer, question, variables) {
     partsOf(form, isOfLetters).flatMap(({args: [base, {value}]}) => {
       if (!Rational.hasOddDenominator(value))
         return Form.isNeverNegative(base) ? [] : compared('>', base);
-      const divisor = Form.isCall(base, 'abs') ? base.args[0] : base;
-      return Rational.isNegative(value) && !Form.isNeverNegative(divisor)
-        ? compared('!=', divisor)
+      return Rational.isNegative(value) &&
+        base.type === 'sum' &&
+        !Form.isNeverNegative(base)
+        ? compared('!=', base)
         : [];
     });
   const assumed = assumedIn(answer);

@@ -7,15 +7,28 @@ const reciprocalOf = (direct) => (x) => 1 / direct(x);
 const ofReciprocal = (direct) => (x) => direct(1 / x);
 
 function power(base, exponent) {
+  if (base >= 0 || exponent % 1 === 0) return base ** exponent;
   const degree = [1, 3, 5, 7, 9].find(
     (odd) => Math.abs(exponent * odd - Math.round(exponent * odd)) < 1e-12,
   );
-  return base < 0 && degree
+  return degree
     ? (-1) ** Math.round(exponent * degree) * (-base) ** exponent
     : base ** exponent;
 }
 
 const FUNCTIONS = {
+  ...Object.fromEntries(
+    ['sin', 'cos', 'tan'].flatMap((name) => [
+      [name, Math[name]],
+      [`${name}h`, Math[`${name}h`]],
+      [`arc${name}`, Math[`a${name}`]],
+      [`ar${name}h`, Math[`a${name}h`]],
+    ]),
+  ),
+  abs: Math.abs,
+  sqrt: Math.sqrt,
+  exp: Math.exp,
+  floor: Math.floor,
   ln: Math.log,
   log: (x, base = 10) => Math.log(x) / Math.log(base),
   root: (x, degree) => power(x, 1 / degree),
@@ -37,10 +50,7 @@ const OPERATIONS = {
   neg: ([a]) => -a,
   div: ([a, b]) => a / b,
   pow: ([a, b]) => power(a, b),
-  call: (args, {name}) =>
-    (FUNCTIONS[name] ?? Math[name.replace(/^arc?(?=sin|cos|tan)/, 'a')])(
-      ...args,
-    ),
+  call: (args, {name}) => FUNCTIONS[name](...args),
 };
 
 function valueOf(node, values) {

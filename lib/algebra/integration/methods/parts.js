@@ -1,6 +1,12 @@
 import {functionNamed} from '../../../numbers';
 import * as Form from '../../normal';
-import {derivativeOf, distribute, wholeExponentOf} from '../forms';
+import {
+  derivativeOf,
+  distribute,
+  firstResult,
+  isModest,
+  wholeExponentOf,
+} from '../forms';
 import {polynomialOf} from '../rational/ratio';
 
 const LOGARITHMIC = new Set([
@@ -48,4 +54,23 @@ export function byRepeatedParts(integrand, integrate) {
     polynomial = Form.neg(derivativeOf(Form.expand(polynomial)));
   }
   return Form.sumOf(terms);
+}
+
+/** A sum that holds both halves of a product rule, neither of which has an integral alone. */
+export function byProductRule(integrand, integrate) {
+  if (integrand.type !== 'sum' || !isModest(integrand)) return null;
+  return firstResult(integrand.args, (term) =>
+    firstResult(Form.factorsOf(term), (kept) => {
+      const integrated = integrate(Form.div(term, kept));
+      if (!integrated) return null;
+      const rest = Form.sub(
+        integrand,
+        Form.add(term, distribute(derivativeOf(kept), integrated)),
+      );
+      const others =
+        Form.termsOf(rest).length < integrand.args.length - 1 &&
+        integrate(rest);
+      return others && Form.add(distribute(kept, integrated), others);
+    }),
+  );
 }

@@ -1,5 +1,5 @@
 import * as Form from '../../normal';
-import {asFraction} from '../../simplify/fractions';
+import {asFraction, asOneFraction} from '../../simplify/fractions';
 import {
   U,
   X,
@@ -16,7 +16,6 @@ import {
   discriminantOf,
   eitherRoot,
   over,
-  reduced,
   times,
 } from '../rational/coefficients';
 import * as Dense from '../rational/dense';
@@ -55,7 +54,7 @@ function overRoot({quadratic, root}) {
 function overLinearAndRoot({top, factor}, {quadratic, root}) {
   const pole = neg(over(factor[0], factor[1]));
   const [height, slope] = [quadratic, Dense.derivative(quadratic)].map(
-    (polynomial) => reduced(Dense.toForm(polynomial, pole)),
+    (polynomial) => asOneFraction(Dense.toForm(polynomial, pole)),
   );
   const isBelow = isTypicallyNegative(height);
   const size = eitherRoot(isBelow ? neg(height) : height);
@@ -81,7 +80,7 @@ function overQuadraticAndRoot({top, factor}, {quadratic, root}) {
   );
   if (!Form.equals(axis, otherAxis)) return null;
   const [even, poleHeight, height] = [top, factor, quadratic].map(
-    (polynomial) => reduced(Dense.toForm(polynomial, axis)),
+    (polynomial) => asOneFraction(Dense.toForm(polynomial, axis)),
   );
   const cross = sub(mul(factor[2], height), mul(quadratic[2], poleHeight));
   const part = (weight, constant, square, inner) =>

@@ -1,10 +1,20 @@
 import {unlessRefused} from '../../budget';
 import * as Form from '../../normal';
-import {compose, partsOf, raised, rewriteParts, varies} from '../forms';
+import {
+  U,
+  X,
+  slopeOf,
+  compose,
+  distribute,
+  partsOf,
+  raised,
+  rewriteParts,
+  varies,
+} from '../forms';
 import {discriminantOf, over} from '../rational/coefficients';
 import * as Dense from '../rational/dense';
 import {polynomialOf} from '../rational/ratio';
-import {realFactors} from '../rational/real-factors';
+import {finestFactors} from '../rational/real-factors';
 import {sampled} from '../samples';
 
 const {HALF, add, call, mul, sub} = Form;
@@ -16,7 +26,7 @@ const isSigned = (part) =>
 function factoredSize(part) {
   const polynomial = Form.isCall(part, 'abs') && polynomialOf(part.args[0]);
   if (!polynomial || polynomial.length < 3) return null;
-  const factors = realFactors(polynomial).map(Dense.primitive);
+  const factors = finestFactors(polynomial).map(Dense.primitive);
   const sizeOf = (factor) =>
     factor.length === 3 && Form.approximate(discriminantOf(factor)) < 0
       ? Dense.toForm(factor)
@@ -56,11 +66,26 @@ export function byCases(given, integrate) {
   if (!above || !below) return null;
   const gap = mul(HALF, sub(above, below));
   const joined = sub(gap, valueAtRoot(gap, inner));
-  const holdsInner = Form.factorsOf(joined).some((factor) =>
-    Form.equals(Form.baseOf(factor), inner),
+  return add(
+    mul(HALF, add(above, below)),
+    distribute(call('sgn', inner), joined),
   );
-  const sign = holdsInner
-    ? Form.div(call('abs', inner), inner)
-    : call('sgn', inner);
-  return add(mul(HALF, add(above, below)), mul(sign, joined));
+}
+
+/** f(|t|), for a linear t, has the odd integral sgn(t) F(|t|), where F(0) = 0. */
+export function byEvenness(integrand, integrate) {
+  const [size] = partsOf(
+    integrand,
+    (part) => Form.isCall(part, 'abs') && slopeOf(part.args[0]),
+  );
+  const outer = size && Form.replace(integrand, size, U);
+  const integral =
+    outer && !varies(outer) && integrate(Form.replace(outer, U, X));
+  if (!integral) return null;
+  const [line] = size.args;
+  return mul(
+    call('sgn', line),
+    compose(sub(integral, valueAtRoot(integral, X)), size),
+    raised(slopeOf(line), -1),
+  );
 }

@@ -1,4 +1,3 @@
-import {Rational} from '../../../numbers';
 import * as Form from '../../normal';
 import {
   U,
@@ -14,30 +13,19 @@ import {
   rewriteParts,
   slopeOf,
   varies,
-  wholeExponentOf,
+  firstResult,
+  splitConstant,
 } from '../forms';
-import {productOfPoles, ratioOf} from '../rational/ratio';
 
-const {ONE, ZERO, call, div, mul, pow, sub} = Form;
-
-// Past this power a bracket reads better than its expansion.
-const HIGHEST_EXPANDED_POWER = 3;
+const {ONE, add, call, div, mul, pow, sub} = Form;
 
 /** Integrates a form in U, if no x is left in it, and puts `inner` in for U. */
-function substituted(inU, inner, integrate) {
+export function substituted(inU, inner, integrate) {
   const integral = !varies(inU) && integrate(Form.replace(inU, U, X));
   return integral ? compose(integral, inner) : null;
 }
 
-function firstResult(candidates, attempt) {
-  for (const candidate of candidates) {
-    const result = attempt(candidate);
-    if (result) return result;
-  }
-  return null;
-}
-
-const withPositiveU = (form) => Form.replace(form, call('abs', U), U);
+export const withPositiveU = (form) => Form.replace(form, call('abs', U), U);
 
 /** A quotient in which brackets that are multiples of each other cancel. */
 function cancelling(top, bottom) {
@@ -77,10 +65,12 @@ export function byInnerFunction(integrand, integrate) {
   });
 }
 
+const isPowerOfX = (part) => Form.equals(Form.baseOf(part), X);
+
 /** u = xⁿ, where x times the integrand holds only powers of xⁿ. */
 export function byPowerOfVariable(integrand, integrate) {
   const timesX = distribute(X, integrand);
-  const isPowerOfX = (part) => Form.equals(Form.baseOf(part), X);
+
   const exponentsIn = (part) =>
     isPowerOfX(part)
       ? [Form.exponentOf(part)]
@@ -138,107 +128,28 @@ export function byExponential(integrand, integrate) {
   );
 }
 
-/** The x at which (ax + b)/(cx + d) has the given value, and null for any other form. */
-function inverted(form, value) {
-  const ratio = ratioOf(form);
-  const bottom = ratio && productOfPoles(ratio.poles);
-  if (!ratio || Math.max(ratio.top.length, bottom.length) !== 2) return null;
-  const [[b, a = ZERO], [d, c = ZERO]] = [ratio.top, bottom];
-  return div(sub(mul(d, value), b), sub(a, mul(c, value)));
-}
-
-/** The integrand in U, with x = `inverse`. `shortcut` writes the parts that are plain in U. */
-function changedVariable(integrand, inverse, shortcut) {
-  const inU = rewriteParts(integrand, (part) =>
-    Form.equals(part, X) ? inverse : shortcut(part),
+/** Chebyshev's u = (a + bxⁿ)^(1/q) / x^(n/q), for xᵐ(a + bxⁿ)^(p/q) where (m + 1)/n + p/q is whole. */
+export function byBinomial(integrand, integrate) {
+  const root = Form.factorsOf(integrand).find(
+    (factor) => isRoot(factor) && factor.args[0].type === 'sum',
   );
-  return mul(inU, Form.differentiate(inverse, U.name));
-}
-
-/** u = ax + b, for a polynomial times a high or fractional power of it. */
-export function byShift(integrand, integrate) {
-  const [power, another] = Form.factorsOf(integrand).filter((factor) => {
-    const count = wholeExponentOf(factor);
-    return !(
-      count > 0 &&
-      (count <= HIGHEST_EXPANDED_POWER || Form.equals(factor.args[0], X))
-    );
-  });
-  const inner = power && !another && power.args[0];
-  if (
-    inner?.type !== 'sum' ||
-    !slopeOf(inner) ||
-    ratioOf(div(integrand, power))?.poles.length !== 0 ||
-    wholeExponentOf(power) < 0
-  )
-    return null;
-  const outer = changedVariable(
-    integrand,
-    inverted(inner, U),
-    (part) => Form.equals(part, inner) && U,
+  if (!root) return null;
+  const [binomial, exponent] = root.args;
+  const term = Form.sumOf(binomial.args.filter(varies));
+  const {constant: b, rest: inside} = splitConstant(term);
+  const outside = div(mul(X, integrand), root);
+  if (![inside, outside].every(isPowerOfX)) return null;
+  const step = Form.exponentOf(inside);
+  const count = add(div(Form.exponentOf(outside), step), exponent);
+  if (!Form.isInteger(count)) return null;
+  const degree = Form.integer(exponent.value.den);
+  const gap = sub(pow(U, degree), b);
+  const outer = mul(
+    pow(div(sub(binomial, term), gap), count),
+    pow(U, sub(mul(degree, add(exponent, ONE)), ONE)),
+    div(Form.neg(degree), step),
+    raised(gap, -1),
   );
-  return substituted(Form.expand(outer), inner, integrate);
-}
-
-/** u = the nth root of ax + b, or of (ax + b)/(cx + d). */
-export function byRoot(integrand, integrate) {
-  const roots = partsOf(integrand, (part) => isRoot(part) && varies(part));
-  return firstResult(roots, ({args: [radicand]}) => {
-    const isItsPower = (part) => Form.equals(Form.baseOf(part), radicand);
-    const unit = roots
-      .filter(isItsPower)
-      .map(({args}) => args[1].value)
-      .reduce(Rational.gcd, Rational.ONE);
-    const degree = Form.rational(Rational.inverse(unit));
-    const inverse = inverted(radicand, pow(U, degree));
-    if (!inverse) return null;
-    const outer = changedVariable(
-      integrand,
-      inverse,
-      (part) => isItsPower(part) && pow(U, mul(Form.exponentOf(part), degree)),
-    );
-    return substituted(
-      Rational.hasOddDenominator(unit) ? outer : withPositiveU(outer),
-      pow(radicand, Form.rational(unit)),
-      integrate,
-    );
-  });
-}
-
-// With u = name(t): the function that undoes it, and a radicand whose positive
-// root is a plain function of u.
-const INVERSE_FUNCTIONS = {
-  ln: {undo: 'exp'},
-  arcsin: {undo: 'sin', squareSign: -1, root: 'cos'},
-  arccos: {undo: 'cos', squareSign: -1, root: 'sin'},
-  arctan: {undo: 'tan', squareSign: 1, root: 'sec'},
-  arsinh: {undo: 'sinh', squareSign: 1, root: 'cosh'},
-};
-
-/** u = ln t or u = arcsin t and the like, where t is linear. */
-export function byInverseFunction(integrand, integrate) {
-  const isCandidate = ({type, name, args}) =>
-    type === 'call' &&
-    Object.hasOwn(INVERSE_FUNCTIONS, name) &&
-    slopeOf(args[0]);
-  return firstResult(partsOf(integrand, isCandidate), (inner) => {
-    const {undo, squareSign, root} = INVERSE_FUNCTIONS[inner.name];
-    const [line] = inner.args;
-    const radicand =
-      root &&
-      Form.expand(Form.add(ONE, mul(Form.integer(squareSign), line, line)));
-    const outer = changedVariable(
-      integrand,
-      inverted(line, call(undo, U)),
-      (part) => {
-        if (Form.equals(part, inner)) return U;
-        return (
-          root &&
-          Form.equals(Form.baseOf(part), radicand) &&
-          pow(call(root, U), mul(Form.TWO, Form.exponentOf(part)))
-        );
-      },
-    );
-    return substituted(outer, inner, integrate);
-  });
+  const inner = div(pow(binomial, div(ONE, degree)), pow(X, div(step, degree)));
+  return substituted(outer, inner, integrate);
 }

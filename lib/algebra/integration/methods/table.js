@@ -30,14 +30,23 @@ const INTEGRALS = {
   sgn: '|x|',
 };
 
+// The floor counts the arches that have gone by, so that the integral keeps rising.
+const INTEGRALS_OF_SIZE = {
+  sin: '2\\lfloor\\frac{x}{\\pi}\\rfloor-\\cos(x-\\pi\\lfloor\\frac{x}{\\pi}\\rfloor)',
+  cos: '2\\lfloor\\frac{x}{\\pi}+\\frac12\\rfloor+\\sin(x-\\pi\\lfloor\\frac{x}{\\pi}+\\frac12\\rfloor)',
+};
+
 const parsed = new Map();
 
-/** The table's integral of a function, at the given argument. */
-export function tableIntegral(name, argument) {
-  if (!parsed.has(name))
-    parsed.set(name, Form.from(parseFormula(INTEGRALS[name]).ast));
-  return compose(parsed.get(name), argument);
+/** The form of a table's LaTeX, read when first used. */
+export function formOf(latex) {
+  if (!parsed.has(latex)) parsed.set(latex, Form.from(parseFormula(latex).ast));
+  return parsed.get(latex);
 }
+
+/** The table's integral of a function, at the given argument. */
+export const tableIntegral = (name, argument) =>
+  compose(formOf(INTEGRALS[name]), argument);
 
 function powerRule(form) {
   const base = Form.baseOf(form);
@@ -48,6 +57,16 @@ function powerRule(form) {
 }
 
 const SHAPES = [
+  {
+    fits: (form) =>
+      Form.isCall(form, 'abs') &&
+      Object.keys(INTEGRALS_OF_SIZE).some((name) =>
+        Form.isCall(form.args[0], name),
+      ),
+    innerOf: ({args: [wave]}) => wave.args[0],
+    integralOf: ({args: [wave]}) =>
+      compose(formOf(INTEGRALS_OF_SIZE[wave.name]), wave.args[0]),
+  },
   {
     fits: (form) => form.type === 'call' && Object.hasOwn(INTEGRALS, form.name),
     innerOf: ({args}) => args[0],

@@ -4,6 +4,7 @@ import {
   X,
   compose,
   distribute,
+  isModest,
   raised,
   rewriteParts,
   wholeExponentOf,
@@ -18,13 +19,13 @@ import {
 } from '../trigonometry/families';
 import {atTangent} from '../trigonometry/unwinding';
 import {byPartialFractions} from './rational';
+import {byProductToSum} from './rewriting';
 import {tableIntegral} from './table';
 
 // Each method here integrates a `body` in SINE and COSINE by its `angle`.
 
 const {ONE, TWO, add, div, integer, mul, sub} = Form;
 
-const HIGHEST_POWER = 24;
 const SQUARE = raised(X, 2);
 
 /** A form with `square` in for the square of a symbol, or null if it isn't even in that. */
@@ -157,7 +158,7 @@ function byReduction(wave, sines, cosines) {
   return Form.scale(tableIntegral(name, args[0]), Form.coefficientOf(last));
 }
 
-/** The textbook's choice for sinᵐθ cosⁿθ. Even powers are left to the double angle. */
+/** The textbook's choice for sinᵐθ cosⁿθ. */
 function byPowers(wave, [sines, cosines], integrate) {
   const isOdd = (count) => count % 2 === 1;
   const total = sines + cosines;
@@ -165,9 +166,12 @@ function byPowers(wave, [sines, cosines], integrate) {
     return bySine(wave, byPartialFractions);
   if (isOdd(sines)) return byCosine(wave, byPartialFractions);
   if (total < 0 && total % 2 === 0) return byTangent(wave, integrate);
-  return Math.min(sines, cosines) < 0
-    ? byReduction(wave, sines, cosines)
-    : null;
+  if (Math.min(sines, cosines) < 0) return byReduction(wave, sines, cosines);
+  const integral = byProductToSum(
+    quotientFree(wave.family, X, sines, cosines),
+    integrate,
+  );
+  return integral && compose(integral, wave.angle);
 }
 
 function powersIn(body) {
@@ -177,13 +181,13 @@ function powersIn(body) {
     return factor ? wholeExponentOf(factor) : 0;
   });
   const isProduct =
-    powers.every((count) => Math.abs(count) <= HIGHEST_POWER) &&
+    powers.every(Number.isInteger) &&
     Form.equals(body, mul(raised(SINE, powers[0]), raised(COSINE, powers[1])));
   return isProduct ? powers : null;
 }
 
 const onOneAngle = (method) => (integrand, integrate) => {
-  const wave = inOneAngle(integrand);
+  const wave = isModest(integrand) && inOneAngle(integrand);
   const integral = wave && method(wave, integrate);
   return (
     integral &&

@@ -1,30 +1,16 @@
 import {Rational} from '../../../numbers';
+import {createBudget} from '../../budget';
+import {exactField} from '../../matrices/exact';
 import * as Form from '../../normal';
-import {
-  asFraction,
-  rationalised,
-  splitCommonFactor,
-} from '../../simplify/fractions';
+import {asFraction, splitCommonFactor} from '../../simplify/fractions';
 import {rewriteParts} from '../forms';
 
 // Arithmetic on constants that may hold surds and letters. Each result is in
 // lowest terms, so that a zero is seen to be one.
 
-export function reduced(form) {
-  if (!form.args) return form;
-  const {top, bottom} = rationalised(asFraction(form));
-  return Form.div(top, bottom);
-}
-
-const operation = (onRationals, onForms) => (a, b) =>
-  a.type === 'rational' && b.type === 'rational'
-    ? Form.rational(onRationals(a.value, b.value))
-    : reduced(onForms(a, b));
-
-export const plus = operation(Rational.add, Form.add);
-export const minus = operation(Rational.sub, Form.sub);
-export const times = operation(Rational.mul, Form.mul);
-export const over = operation(Rational.div, Form.div);
+// The search counts its own effort, so the field needs no limit.
+export const FIELD = exactField(createBudget(Infinity));
+export const {add: plus, sub: minus, mul: times, div: over} = FIELD;
 
 export const withoutBars = (form) =>
   rewriteParts(

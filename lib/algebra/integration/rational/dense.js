@@ -1,9 +1,11 @@
 import {Rational} from '../../../numbers';
 import {Refusal} from '../../../work';
 import * as Form from '../../normal';
+import {fromCoefficients} from '../../polynomial';
+import {longDivision} from '../../polynomial/arithmetic';
 import {asFraction} from '../../simplify/fractions';
-import {X, raised} from '../forms';
-import {minus, over, plus, times} from './coefficients';
+import {X} from '../forms';
+import {FIELD, minus, over, plus, times} from './coefficients';
 
 // Polynomials in x as lists of forms, from the constant up. Zero is the empty list.
 
@@ -26,11 +28,7 @@ export const monomial = (coefficient, degree) => [
 ];
 
 export const toForm = (polynomial, variable = X) =>
-  Form.sumOf(
-    polynomial.map((entry, degree) =>
-      Form.isZero(entry) ? entry : Form.mul(entry, raised(variable, degree)),
-    ),
-  );
+  fromCoefficients(polynomial, variable);
 
 const entryByEntry = (combine) => (a, b) =>
   trimmed(
@@ -76,19 +74,8 @@ export const derivative = (polynomial) =>
     .map((entry, degree) => times(entry, Form.integer(degree + 1)));
 
 export function divide(dividend, divisor) {
-  const left = [...dividend];
-  const quotient = [];
-  for (let shift = left.length - divisor.length; shift >= 0; shift--) {
-    const factor = over(left.pop(), divisor.at(-1));
-    quotient.unshift(factor);
-    if (Form.isZero(factor)) continue;
-    for (let degree = 0; degree < divisor.length - 1; degree++)
-      left[shift + degree] = minus(
-        left[shift + degree],
-        times(factor, divisor[degree]),
-      );
-  }
-  return {quotient, remainder: trimmed(left)};
+  const {quotient, remainder} = longDivision(dividend, divisor, FIELD);
+  return {quotient, remainder: trimmed(remainder)};
 }
 
 export const divides = (divisor, dividend) =>

@@ -1,6 +1,7 @@
 import * as Form from '../../normal';
+import {asOneFraction} from '../../simplify/fractions';
 import {raised, varies, wholeExponentOf} from '../forms';
-import {over, reduced} from './coefficients';
+import {over} from './coefficients';
 import * as Dense from './dense';
 
 // A ratio is {top, poles}: a polynomial over the product of its poles. A pole is
@@ -52,7 +53,9 @@ export function reciprocal(polynomial, count, pieces) {
   const leading = Form.productOf(factors.map((factor) => factor.at(-1)));
   return {
     top: [
-      reduced(raised(over(leading, polynomial.at(-1) ?? Form.ZERO), count)),
+      asOneFraction(
+        raised(over(leading, polynomial.at(-1) ?? Form.ZERO), count),
+      ),
     ],
     poles: factors.map((factor) => ({factor, count})),
   };

@@ -1,6 +1,9 @@
+import {finish} from '../../../work';
+import {createBudget} from '../../budget';
 import * as Form from '../../normal';
 import * as Polynomial from '../../polynomial';
-import {isRoot, partsOf} from '../forms';
+import {factorForm} from '../../polynomial/factor-form';
+import {X, isRoot, partsOf, varies} from '../forms';
 import {isTypicallyNegative} from '../samples';
 import {
   discriminantOf,
@@ -15,6 +18,8 @@ import * as Dense from './dense';
 // Each split takes a monic polynomial, and gives two factors or null.
 
 const {ONE, TWO, ZERO, neg} = Form;
+
+const FACTORING_STEPS = 1e7;
 
 const isSurd = (form) => partsOf(form, isRoot).length > 0;
 
@@ -82,14 +87,40 @@ function withSurds(polynomial) {
   return isWorthIt ? factors.flatMap(withSurds) : [polynomial];
 }
 
+const numericFactors = (polynomial) =>
+  Polynomial.factor(polynomial.map(({value}) => value)).factors.map((found) => [
+    found.polynomial.map(Form.rational),
+    found.multiplicity,
+  ]);
+
+const letterFactors = (polynomial) =>
+  finish(
+    factorForm(
+      Form.expand(Dense.toForm(polynomial)),
+      createBudget(FACTORING_STEPS),
+    ),
+  )
+    .factors.filter(({form}) => varies(form))
+    .map(({form, multiplicity}) => [
+      Polynomial.coefficientsIn(form, X.name),
+      multiplicity,
+    ]);
+
 /** The factors of a polynomial, repeats included and up to a constant, as far as roots can write them. */
 export function realFactors(polynomial) {
-  if (polynomial.length < 4 || !polynomial.every(Form.isRational))
+  if (polynomial.length < 3 || polynomial.some(isSurd))
     return withSurds(polynomial);
-  return Polynomial.factor(polynomial.map(({value}) => value)).factors.flatMap(
-    ({polynomial: factor, multiplicity}) =>
-      Array(multiplicity)
-        .fill(withSurds(factor.map(Form.rational)))
-        .flat(),
+  const isNumeric = polynomial.every(Form.isRational);
+  if (isNumeric && polynomial.length === 3) return withSurds(polynomial);
+  return (isNumeric ? numericFactors : letterFactors)(polynomial).flatMap(
+    ([factor, count]) => Array(count).fill(withSurds(factor)).flat(),
   );
 }
+
+/** The same, with quadratics split at irrational roots too. */
+export const finestFactors = (polynomial) =>
+  realFactors(polynomial).flatMap(
+    (factor) =>
+      (factor.length === 3 &&
+        splitQuadratic(Dense.shrink(factor, factor[2]))) || [factor],
+  );

@@ -1,6 +1,7 @@
 import * as Form from '../../normal';
+import {asOneFraction} from '../../simplify/fractions';
 import {X, compose, logOfSize, partsOf, raised, rewriteParts} from '../forms';
-import {reduced, withoutBars} from '../rational/coefficients';
+import {withoutBars} from '../rational/coefficients';
 import * as Dense from '../rational/dense';
 import {polynomialOf} from '../rational/ratio';
 import {isTypicallyNegative} from '../samples';
@@ -9,16 +10,23 @@ import {isTypicallyNegative} from '../samples';
 
 const {ONE, TWO, add, call, div, mul, neg, sub} = Form;
 
+/** Constants scaled alike, so that whichever one makes them shortest is whole. */
+const plainestMultiple = (constants) =>
+  constants
+    .filter((constant) => !Form.isZero(constant))
+    .map((constant) => Dense.primitive([...constants, constant]).slice(0, -1))
+    .reduce((a, b) => (Dense.keyOf(a).length < Dense.keyOf(b).length ? a : b));
+
 /** arctan(slope·tan θ + offset), up to a constant on each branch that makes it continuous. */
 function continuousArctangent([offset, slope], angle) {
   if (isTypicallyNegative(slope))
     return neg(continuousArctangent([neg(offset), neg(slope)], angle));
-  const [across, along, level] = Dense.primitive(
+  const [across, along, level] = plainestMultiple(
     [
       mul(TWO, offset, slope),
       sub(add(ONE, raised(offset, 2)), raised(slope, 2)),
       add(raised(add(ONE, slope), 2), raised(offset, 2)),
-    ].map(reduced),
+    ].map(asOneFraction),
   );
   const [sine, cosine] = ['sin', 'cos'].map((name) =>
     call(name, mul(TWO, angle)),

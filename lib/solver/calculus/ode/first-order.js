@@ -3,6 +3,7 @@ import {
   commonUnit,
   distribute,
   isTypicallyNegative,
+  simplifyForm,
   unlessRefused,
 } from '../../../algebra';
 import {exponentialOf, integralOf} from './integrals';
@@ -29,6 +30,13 @@ function slopeIn(residual) {
   return unlessRefused(() =>
     div(neg(Form.replace(residual, SLOPE, ZERO)), weight),
   );
+}
+
+function linearParts(slope, y) {
+  const rate = Form.differentiate(slope, y.name);
+  return Form.dependsOn(rate, y.name)
+    ? null
+    : unlessRefused(() => ({rate, source: Form.replace(slope, y, ZERO)}));
 }
 
 /** y' = rate·y + source, by an integrating factor. */
@@ -68,9 +76,8 @@ function solveSeparable({ofX, ofY}, {x, y, constant}) {
       right: mul(isFlipped ? MINUS_ONE : ONE, constant, growth),
     };
   }
-  return terms.length === 1
-    ? {left: terms[0].moving, right: add(scaled(right), constant)}
-    : {left, right: add(right, constant)};
+  const [level, rise] = unit ? [left, right].map(scaled) : [left, right];
+  return {left: level, right: add(rise, constant)};
 }
 
 export function solveFirstOrder(problem) {
@@ -78,8 +85,10 @@ export function solveFirstOrder(problem) {
   const slope = slopeIn(residual);
   if (!slope) return null;
   const factors = separate(slope, problem);
-  const rate = Form.differentiate(slope, y.name);
-  const source = !Form.dependsOn(rate, y.name) && Form.replace(slope, y, ZERO);
+  const {rate, source} =
+    linearParts(slope, y) ??
+    (factors ? null : linearParts(simplifyForm(slope), y)) ??
+    {};
   if (!factors && !source) return null;
   const type =
     source && !(factors && (Form.isZero(source) || Form.isZero(rate)))

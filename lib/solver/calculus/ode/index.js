@@ -1,5 +1,11 @@
 import {Form, partsOf, unlessRefused} from '../../../algebra';
-import {build, freeSymbols, mapArgs, printExpression} from '../../../latex';
+import {
+  build,
+  freeSymbols,
+  mapArgs,
+  printExpression,
+  substitute,
+} from '../../../latex';
 import {Refusal, message} from '../../../work';
 import {
   assumptionsOf,
@@ -79,6 +85,8 @@ export function* odeTask(ast, options) {
       constants.map(({name}) => name),
     ),
   );
+  const print = (node) =>
+    printExpression(substitute(node, {[y.name]: build.symbol(problem.name)}));
   const lost =
     solved.divisor && conditions.length === 0
       ? lostSolutions(solved, y, style)
@@ -88,16 +96,14 @@ export function* odeTask(ast, options) {
     typeName: message(TYPE_NAMES[type]),
     formula,
     latex: sideBySide([
-      ...[build.equation(...sides), ...lost].map((equation) =>
-        printExpression(equation),
-      ),
+      ...[build.equation(...sides), ...lost].map(print),
       ...assumptionsOf(Form.sub(left, right), residual, [
         x.name,
         y.name,
         ...constants.map(({name}) => name),
       ]),
     ]),
-    expression: printExpression(build.sub(...sides)),
+    expression: print(build.sub(...sides)),
     ...(!isClosed && {
       status: 'no-closed-form',
       message: message('calculus.noClosedForm_solution'),

@@ -2,7 +2,7 @@ import {
   Form,
   Polynomial,
   asFraction,
-  realFactors,
+  finestFactors,
   sampled,
   unlessRefused,
 } from '../../../algebra';
@@ -22,8 +22,9 @@ function zerosOf(form, y) {
   const coefficients = Polynomial.coefficientsIn(form, y.name);
   if (Form.isCall(form, 'ln'))
     return zerosOf(Form.sub(form.args[0], Form.ONE), y);
+  if (Form.isCall(form, 'abs')) return zerosOf(form.args[0], y);
   if (!coefficients) return mayVanish(form, y) ? [[form, Form.ZERO]] : [];
-  return realFactors(coefficients).flatMap((factor) => {
+  return finestFactors(coefficients).flatMap((factor) => {
     if (factor.length === 2) return [[y, Form.neg(Form.div(...factor))]];
     const rest = Polynomial.fromCoefficients(factor, y);
     return mayVanish(rest, y) ? [[rest, Form.ZERO]] : [];
@@ -32,6 +33,8 @@ function zerosOf(form, y) {
 
 /** Equations for the constant solutions that separating divided away, and that no constant gives. */
 export function lostSolutions({divisor, general, constants}, y, style) {
+  const isDefined = ([left, value]) =>
+    left !== y || unlessRefused(() => Form.replace(divisor, y, value));
   const isCovered = ([left, value]) =>
     left === y &&
     Form.isZero(Form.replace(general.right, constants[0], Form.ZERO)) &&
@@ -41,7 +44,7 @@ export function lostSolutions({divisor, general, constants}, y, style) {
     .map((factor) => asFraction(Form.baseOf(factor)).top)
     .filter((base) => Form.dependsOn(base, y.name))
     .flatMap((base) => zerosOf(base, y))
-    .filter((zero) => !isCovered(zero))
+    .filter((zero) => isDefined(zero) && !isCovered(zero))
     .map((sides) =>
       build.equation(...sides.map((side) => Form.toExpression(side, style))),
     );

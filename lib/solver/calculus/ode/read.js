@@ -6,9 +6,11 @@ import {
   mapArgs,
   parseFormula,
   printExpression,
+  substitute,
 } from '../../../latex';
 import {Refusal} from '../../../work';
 import {statementsIn} from '../../statements';
+import {plainName} from '../subject';
 
 const DIFFERENTIAL = 'd:';
 const LIKELY_VARIABLES = ['x', 't', 'theta'];
@@ -80,12 +82,24 @@ function namesIn(equation, options) {
 
 /** y(0)=1 or y'(0)=2. Any other statement about y would be ignored, so it is refused. */
 function readCondition(statement, name, variable) {
-  const [left, right] = statement.args ?? [];
+  const [written, right] = statement.args;
+  // With a current i, i(0) has been read as a product.
+  const isProduct =
+    written.type === 'mul' &&
+    written.args.length === 2 &&
+    written.args[0].type === 'symbol';
+  const left = isProduct
+    ? {
+        type: 'apply',
+        name: written.args[0].name,
+        order: 0,
+        args: [written.args[1]],
+      }
+    : written;
   const isCondition =
-    isEquation(statement) &&
     left.type === 'apply' &&
     left.name === name &&
-    !freeSymbols(statement).some(
+    !freeSymbols(build.list([...left.args, right])).some(
       (letter) => letter === name || letter === variable,
     ) &&
     !findNode(right, ({type}) => type === 'apply');
@@ -130,7 +144,9 @@ export function readProblem(ast, options) {
   }
 
   const residual = Form.from(
-    build.sub(...found.equation.args.map(withSymbols)),
+    substitute(build.sub(...found.equation.args.map(withSymbols)), {
+      [name]: build.symbol(plainName(name)),
+    }),
   );
   if (found.others.some(isDifferential)) throw notRecognised();
   const conditions = found.others
@@ -144,6 +160,7 @@ export function readProblem(ast, options) {
     order,
     conditions,
     x: Form.symbol(variable),
-    y: Form.symbol(name),
+    y: Form.symbol(plainName(name)),
+    name,
   };
 }
