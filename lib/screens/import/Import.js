@@ -57,9 +57,11 @@ function ReadingState({
   );
 }
 
-export function Import({route}) {
+export function Import({navigation, route}) {
+  const documentId = route.params?.documentId;
   const {t} = useTranslation();
   const goBack = useGoBack();
+  const returnToCanvas = () => navigation.popTo('Canvas', {documentId});
   const isSideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
   const [pane, setPane] = useState('source');
   const showPreview = () => setPane('preview');
@@ -68,13 +70,14 @@ export function Import({route}) {
 
   return (
     <Screen
-      header={<Header title={t('importScreen.title')} onBack={goBack} />}
-      footer={
-        <ImportBar
-          documentId={route.params?.documentId}
-          source={source}
-          preview={preview}
+      header={
+        <Header
+          title={t('importScreen.title')}
+          onBack={documentId ? returnToCanvas : goBack}
         />
+      }
+      footer={
+        <ImportBar documentId={documentId} source={source} preview={preview} />
       }>
       {!isSideBySide && (
         <Segmented

@@ -1,0 +1,3 @@
+import PageDocument from '../../pages/_document';
+
+export default PageDocument;
