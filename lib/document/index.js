@@ -43,3 +43,11 @@ export {
 export {readingOrder} from './reading-order';
 export {SHEET, isOnSheet} from './sheet';
 export {snapBox} from './snapping';
+export {
+  evaluateFormula,
+  evaluationOptions,
+  hasStaleResults,
+  updateResults,
+} from './results';
+export {removeVariable, setVariable} from './variables';
+export {answerItems} from './answers';

@@ -102,7 +102,10 @@ function insertUnder(document, source, items) {
 export function addBelow(document, sourceId, item) {
   const source = findItem(document, sourceId);
   if (!source) return addAtEnd(document, item);
-  const indent = source.kind === 'text' ? columnLeft(item) - SHEET.columnX : 0;
+  const indent =
+    source.kind === 'text' || source.x === columnLeft(source)
+      ? columnLeft(item) - columnLeft(source)
+      : 0;
   return insertUnder(document, source, [{...item, x: source.x + indent}]);
 }
 

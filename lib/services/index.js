@@ -16,3 +16,4 @@ export {
 export {useOnline} from './connectivity';
 export {useSettings} from './settings';
 export {useWork} from './work';
+export {useComputed} from './computed';

@@ -4,3 +4,11 @@ export {pickStatement, statementsIn} from './statements';
 export {calculusChoices} from './calculus';
 export {unknownsOf} from './algebraic';
 export {ANSWER, calculate, memorySum, operandOf} from './calculator';
+export {checkVariables, entryIn, entryName, warningFor} from './variables';
+export {
+  answerWork,
+  equationsAmong,
+  offerFor,
+  offersFor,
+  readQuestion,
+} from './offers';

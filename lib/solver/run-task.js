@@ -17,7 +17,10 @@ export function* taskWork(task, latex, options = {}) {
     if (!ast) throw new Refusal(error.code, error.values);
     const result = yield* TASKS[task](ast, {
       ...options,
-      definitionOf,
+      definitionOf(name) {
+        options.onLookUp?.(name);
+        return definitionOf(name);
+      },
       budget: createBudget(),
     });
     return {status: 'ok', ...result};

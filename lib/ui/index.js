@@ -43,3 +43,5 @@ export {Prose} from './pictures/Prose';
 export {TARGET, colors, radius, shadows, space, textStyles} from './theme';
 export {useSettled} from './use-settled';
 export {TallPicture} from './pictures/TallPicture';
+export {Message} from './feedback/Message';
+export {FloatingProgress} from './feedback/FloatingProgress';

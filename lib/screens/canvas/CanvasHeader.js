@@ -4,21 +4,29 @@ import Redo from 'lucide-react-native/icons/redo-2';
 import Share from 'lucide-react-native/icons/share';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Undo from 'lucide-react-native/icons/undo-2';
+import Variable from 'lucide-react-native/icons/variable';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {renameDocument} from '../../document';
 import {Header, IconButton, MenuButton, RenameDialog} from '../../ui';
+import {VariablesSheet} from '../variables';
 
 export function CanvasHeader({canvas, onBack, onImport, onExport}) {
   const {t} = useTranslation();
   const {document, edit, undo, redo, canUndo, canRedo} = canvas.session;
   const [isRenaming, setIsRenaming] = useState(false);
+  const [showsVariables, setShowsVariables] = useState(false);
   const isEmpty = document.items.length === 0;
   const menu = [
     {
       icon: Pencil,
       label: t('common.rename'),
       onPress: () => setIsRenaming(true),
+    },
+    {
+      icon: Variable,
+      label: t('variables.title'),
+      onPress: () => setShowsVariables(true),
     },
     {icon: FileInput, label: t('canvas.importLatex'), onPress: onImport},
     {
@@ -52,6 +60,13 @@ export function CanvasHeader({canvas, onBack, onImport, onExport}) {
         />
         <MenuButton label={t('common.more')} items={menu} />
       </Header>
+      {showsVariables && (
+        <VariablesSheet
+          document={document}
+          edit={edit}
+          onClose={() => setShowsVariables(false)}
+        />
+      )}
       {isRenaming && (
         <RenameDialog
           title={document.title}

@@ -1,7 +1,15 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View, useWindowDimensions} from 'react-native';
-import {Screen, colors, useGoBack, useIsWide, useLayoutSize} from '../../ui';
+import {
+  FloatingProgress,
+  Screen,
+  colors,
+  useGoBack,
+  useIsWide,
+  useLayoutSize,
+} from '../../ui';
 import {ItemEditor} from '../editors';
 import {ExportSheet} from '../export';
 import {openImport, useImportOnPasteOrDrop} from '../import';
@@ -14,6 +22,7 @@ import {selectionCommands} from './selection-commands';
 import {useEditing} from './use-editing';
 import {useSelection} from './use-selection';
 import {useShortcuts} from './use-shortcuts';
+import {useUpdates} from './use-updates';
 
 const styles = StyleSheet.create({
   row: {flex: 1, flexDirection: 'row'},
@@ -26,6 +35,7 @@ const styles = StyleSheet.create({
 
 /** An open document: its board, the controls over it, and the editor of one item. */
 export function Workspace({session}) {
+  const {t} = useTranslation();
   const {document, edit} = session;
   const {id: documentId, items} = document;
   const navigation = useNavigation();
@@ -33,6 +43,8 @@ export function Workspace({session}) {
   const isWide = useIsWide();
   const [menuAnchor, setMenuAnchor] = useState(null);
   const [exportScope, setExportScope] = useState(null);
+  const closeExport = () => setExportScope(null);
+  const isUpdating = useUpdates(session);
 
   // The window's size serves until the board is measured, so the first frame is drawn.
   const windowSize = useWindowDimensions();
@@ -118,6 +130,12 @@ export function Workspace({session}) {
               <EmptySheet onImport={onImport} />
             )}
             <Controls canvas={canvas} />
+            {isUpdating && (
+              <FloatingProgress
+                label={t('evaluating.updating')}
+                onCancel={exportScope && closeExport}
+              />
+            )}
           </View>
         </View>
         {editor}
@@ -132,8 +150,8 @@ export function Workspace({session}) {
         document={document}
         selectedItem={selection.only}
         scope={exportScope}
-        visible={Boolean(exportScope)}
-        onClose={() => setExportScope(null)}
+        visible={Boolean(exportScope) && !isUpdating}
+        onClose={closeExport}
       />
     </Screen>
   );

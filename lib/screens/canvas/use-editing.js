@@ -52,13 +52,17 @@ export function useEditing({edit, select, viewport}) {
     open,
     add: (kind) => switchTo({id: newId(), kind}),
     close: () => setTarget(null),
-    /** No draft removes the item. `derived`, such as an answer, goes below it. */
-    save(draft, derived) {
-      edit((document) => {
-        const saved = withDraft(document, draft);
-        return derived ? addBelow(saved, target.id, derived) : saved;
-      });
-      select([(derived ?? target).id]);
+    /** No draft removes the item. `derived`, an item or several, goes below it. */
+    save(draft, derived = []) {
+      const below = [derived].flat();
+      edit((document) =>
+        below.reduceRight(
+          (saved, item) => addBelow(saved, target.id, item),
+          withDraft(document, draft),
+        ),
+      );
+      const answer = below.find(({kind}) => kind === 'formula') ?? below[0];
+      select([(answer ?? target).id]);
       setTarget(null);
     },
   };

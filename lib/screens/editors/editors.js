@@ -9,7 +9,7 @@ import {TextEditor} from './text/TextEditor';
 export const EDITORS = {
   formula: {
     title: 'canvas.formula',
-    blank: {latex: ''},
+    blank: {latex: '', lastResult: null},
     content: 'latex',
     Body: FormulaEditor,
   },

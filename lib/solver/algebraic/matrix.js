@@ -39,7 +39,7 @@ const OPERATIONS = {
 };
 
 /** Puts in the matrices that letters stand for. */
-function withMatrices(node, definitionOf, path = []) {
+export function withMatrices(node, definitionOf, path = []) {
   if (node.type !== 'symbol')
     return mapArgs(node, (arg) => withMatrices(arg, definitionOf, path));
   const names = [...path, node.name];

@@ -2,7 +2,7 @@ import {evaluate, plainValue} from '../../algebra';
 import {build, printExpression, signChoices} from '../../latex';
 import {pickStatement} from '../statements';
 import {display} from './display';
-import {lastWorking, unitOf} from './working';
+import {isPlainNumber, lastWorking, unitOf} from './working';
 
 const inDegrees = (node) =>
   build.div(node, {type: 'degrees', args: [build.number(1)]});
@@ -34,6 +34,7 @@ export function* evaluateTask(ast, options) {
     value,
     values: distinct.map((result) => result.value),
     angle,
+    isAsWritten: isPlainNumber(working),
     subject:
       working === ast || working === ast.args.at(-1)
         ? null

@@ -4,7 +4,7 @@ import {Refusal} from '../../work';
 const ROUNDED_BY = 0.05;
 const DRESSINGS = new Set(['neg', 'plusMinus', 'unit', 'degrees', 'percent']);
 
-const isPlainNumber = (node) =>
+export const isPlainNumber = (node) =>
   DRESSINGS.has(node.type)
     ? isPlainNumber(node.args[0])
     : node.type === 'number';

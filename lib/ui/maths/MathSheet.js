@@ -36,6 +36,7 @@ export function MathSheet({
   title,
   initial = '',
   prefix,
+  placeholder,
   validate,
   doneLabel,
   onDone,
@@ -79,6 +80,7 @@ export function MathSheet({
               editor={editor}
               label={title}
               prefix={prefix}
+              placeholder={placeholder}
               onSubmit={finish}
               style={styles.fill}
             />

@@ -1,3 +1,4 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -33,6 +34,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingRight: space.xs,
   },
+  back: {marginLeft: -space.md},
   title: {flex: 1},
   body: {flexGrow: 0, flexShrink: 1},
   section: {
@@ -48,6 +50,7 @@ export function Sheet({
   action,
   footer,
   scroll = true,
+  onBack,
   onClose,
   onClosed,
   style,
@@ -73,6 +76,14 @@ export function Sheet({
           style,
         ]}>
         <View style={styles.header}>
+          {onBack && (
+            <IconButton
+              icon={ArrowLeft}
+              label={t('common.back')}
+              onPress={onBack}
+              style={styles.back}
+            />
+          )}
           <Label
             role="heading"
             variant="heading"

@@ -9,6 +9,7 @@ import {
   useIsSideways,
   useMathEditor,
 } from '../../../ui';
+import {ResultStrip} from '../../evaluate';
 import {ActionBar} from './ActionBar';
 import {FormulaPaper} from './FormulaPaper';
 
@@ -27,7 +28,9 @@ export function FormulaEditor({
   onSave,
 }) {
   const isSideways = useIsSideways();
-  const editor = useMathEditor(draft.latex, (latex) => onChange({latex}));
+  const editor = useMathEditor(draft.latex, (latex) =>
+    onChange({latex, lastResult: null}),
+  );
   const formula = {
     latex: draft.latex,
     draft,
@@ -51,6 +54,7 @@ export function FormulaEditor({
           error={error}
           onSubmit={save}
         />
+        <ResultStrip formula={formula} />
         <LatexLine editor={editor} onSubmit={save} />
         <ActionBar
           formula={formula}

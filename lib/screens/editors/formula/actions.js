@@ -1,6 +1,10 @@
+import Equal from 'lucide-react-native/icons/equal';
 import Globe from 'lucide-react-native/icons/globe';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import SquareFunction from 'lucide-react-native/icons/square-function';
+import {Evaluation} from '../../evaluate';
 import {HintSheet, SearchSheet} from '../../online';
+import {SolveSheet} from '../../solve';
 
 /**
  * What can be done with the formula that is being edited. A row is {id, icon,
@@ -8,6 +12,18 @@ import {HintSheet, SearchSheet} from '../../online';
  * whose component is mounted with {formula, onClose}.
  */
 export const ACTIONS = [
+  {
+    id: 'evaluate',
+    icon: Equal,
+    label: 'evaluating.title',
+    getPanel: () => Evaluation,
+  },
+  {
+    id: 'solve',
+    icon: SquareFunction,
+    label: 'solveSheet.title',
+    getPanel: () => SolveSheet,
+  },
   {
     id: 'search',
     icon: Globe,

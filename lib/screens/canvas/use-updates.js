@@ -1,0 +1,51 @@
+import {useEffect, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {hasStaleResults, updateResults} from '../../document';
+import {useSettings, useStore} from '../../services';
+import {toastError} from '../../ui';
+import {runInSlices} from '../../work';
+
+/** What in a document follows from its variables. `update` promises the document with that made true. */
+const UPDATES = [
+  {
+    isStale: hasStaleResults,
+    update: (document, {settings, t, signal}) =>
+      runInSlices(updateResults(document, {...settings, translate: t}), {
+        signal,
+      }),
+  },
+];
+
+/** Keeps the open document up to date, with no undo step. Gives whether it is at work. */
+export function useUpdates({document, edit}) {
+  const {t} = useTranslation();
+  const store = useStore();
+  const [settings] = useSettings();
+  const [givenUpOn, setGivenUpOn] = useState(null);
+  const due = useMemo(
+    () => UPDATES.find(({isStale}) => isStale(document, settings)),
+    [document, settings],
+  );
+
+  useEffect(() => {
+    if (!due) return undefined;
+    const running = new AbortController();
+    const {signal} = running;
+    due.update(document, {settings, store, t, signal}).then(
+      (updated) => {
+        if (signal.aborted) return;
+        edit((current) => (current === document ? updated : current), {
+          undoable: false,
+        });
+      },
+      (error) => {
+        if (signal.aborted) return;
+        setGivenUpOn(document);
+        toastError(error);
+      },
+    );
+    return () => running.abort();
+  }, [due, document, edit, settings, store, t]);
+
+  return Boolean(due) && givenUpOn !== document;
+}

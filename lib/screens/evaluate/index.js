@@ -1,0 +1,2 @@
+export {Evaluation} from './Evaluation';
+export {ResultStrip} from './ResultStrip';

@@ -1,0 +1,1 @@
+export {SolveSheet} from './SolveSheet';

@@ -1,0 +1,2 @@
+export {ValuePrompt, valueError} from './ValuePrompt';
+export {VariablesSheet} from './VariablesSheet';

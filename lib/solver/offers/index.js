@@ -1,0 +1,2 @@
+export {answerWork, equationsAmong} from './answers';
+export {offerFor, offersFor, readQuestion} from './offers';
