@@ -36,6 +36,10 @@ test.each([
     raw`\int_{0}^{1}x\,dx`,
   ],
   ['x', ['\\', 'p', BACK, BACK], 'x'],
+  ['', [...raw`\frac{\sqrt{a`, 'Enter', 'b'], raw`\frac{\sqrt{a}}{b}`],
+  ['x^{2}', ["'"], "x^{2}{}'"],
+  ['2', [['insertValue', '3']], raw`2\times3`],
+  ['2-', [['insertValue', '1+i']], raw`2-\left(1+i\right)`],
   ['x', ['y', 'Control+z', 'Control+Shift+z'], 'xy'],
 ])('%s after %j is %s', (latex, keys, expected) => {
   expect(press(keys, latex).latex).toBe(expected);

@@ -163,6 +163,15 @@ describe('boxes', () => {
     }
   });
 
+  test('leave the lines of a broken formula where they are', () => {
+    const placed = (boxes) =>
+      typesetFormula('a_0+a_1x+a_2x^2+a_3x^3+a_4x^4', {
+        maxWidth: 140,
+        boxes,
+      }).marks.map(({x}) => Math.round(x));
+    expect(placed(true)).toEqual(placed(false));
+  });
+
   test.each(FORMULAS)('move no glyph of %s', (latex) => {
     const plain = typesetFormula(latex);
     const {marks, boxes, baseline} = typesetFormula(latex, {boxes: true});

@@ -77,7 +77,8 @@ export function geometryOf(root, picture, fontSize) {
     const [left, right] = [atomBefore(place), atomAfter(place)].map(boxOf);
     if (left) {
       const edge = left.x + left.width;
-      const gap = right && right.x > edge ? right.x - edge : 0;
+      const gap =
+        right && right.x > edge ? Math.min(right.x - edge, left.size) : 0;
       return caretBeside(left, edge + gap / 2);
     }
     const ahead = right ?? boxes.get(keyOf(place.row));

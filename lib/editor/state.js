@@ -12,6 +12,8 @@ import {
   rowsAround,
 } from './places';
 
+const ONE_SET_OF_SCRIPTS = /^(?:_'*\^?|'*\^?_?)$/;
+
 export const moveTo = ({latex, root}, caret, anchor = caret) => ({
   latex,
   root,
@@ -52,11 +54,21 @@ function withStandIns({row, from, to}, isFilling) {
   };
 }
 
-/** TeX refuses two exponents in a row. */
-function separatorFor({row, from, to}, text) {
-  if (row.atoms[to]?.kind !== 'scripts') return '';
-  const last = text ? outlineOf(text).atoms.at(-1) : row.atoms[from - 1];
-  return hasScripts(last) ? '{}' : '';
+const marksOf = (atom) => atom.node.marks.map(({name}) => name).join('');
+
+/** TeX refuses a second exponent or subscript on one base. Primes count as an exponent. */
+function separatorBetween(last, next) {
+  if (!hasScripts(last) || next?.kind !== 'scripts') return '';
+  return ONE_SET_OF_SCRIPTS.test(marksOf(last) + marksOf(next)) ? '' : '{}';
+}
+
+function separatorsAround({row, from, to}, text) {
+  const {atoms} = outlineOf(text);
+  const previous = row.atoms[from - 1];
+  return [
+    separatorBetween(previous, atoms[0]),
+    separatorBetween(atoms.at(-1) ?? previous, row.atoms[to]),
+  ];
 }
 
 const endsIndexEarly = ({row}, text) =>
@@ -79,9 +91,10 @@ export function replace(state, span, head, tail = '') {
   if (endsIndexEarly(span, text)) return moveTo(state, state.caret);
   const whole = withStandIns(span, text !== '');
   const [left, right] = sidesOf(state.latex, whole);
+  const [opening, closing] = separatorsAround(whole, text);
   return stateOf(
-    joined(left, text, separatorFor(whole, text), right),
-    joined(left, head).length,
+    joined(left, opening, text, closing, right),
+    joined(left, opening, head).length,
   );
 }
 

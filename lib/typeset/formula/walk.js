@@ -118,10 +118,42 @@ function walkStack(node, {look, size, color, y}, pen) {
   pen.inset = inset;
 }
 
+/** It goes before its atom's marks, so that a line break after the atom leaves it behind. */
+function openBox(node, rule, {y, size}, pen) {
+  const range = node.attributes?.['data-range'];
+  if (!range) {
+    return null;
+  }
+  // KaTeX gives a node's height in the ems of its parent.
+  const em = size / rule.scale;
+  const ascent = node.height * em;
+  const height = ascent + node.depth * em;
+  const box = {
+    type: 'box',
+    range,
+    x: pen.x,
+    y: y - ascent,
+    width: 0,
+    height,
+    ascent,
+    size,
+  };
+  pen.marks.push(box);
+  return box;
+}
+
+/** KaTeX puts the space between two atoms inside the wrapper of the first. */
+function spaceAfter({children}) {
+  const last = children.length > 1 && children.at(-1);
+  const rule = last && ruleFor(last.classes);
+  return rule.role === 'space' ? ems(last.style.marginRight) * rule.scale : 0;
+}
+
 function walkSpan(node, rule, context, pen) {
   const {children, style} = node;
   const {size} = context;
   const {x: left, marks} = pen;
+  const box = openBox(node, rule, context, pen);
   const firstMark = marks.length;
   for (let at = 0; at < children.length; at++) {
     const child = children[at];
@@ -144,21 +176,8 @@ function walkSpan(node, rule, context, pen) {
   } else if (rule.width || style.width || style.minWidth) {
     pen.x = left + (rule.width || ems(style.width ?? style.minWidth)) * size;
   }
-  const range = node.attributes?.['data-range'];
-  if (range) {
-    // KaTeX gives a node's height in the ems of its parent.
-    const em = size / rule.scale;
-    const ascent = node.height * em;
-    marks.push({
-      type: 'box',
-      range,
-      x: left,
-      y: context.y - ascent,
-      width: pen.x - left,
-      height: ascent + node.depth * em,
-      ascent,
-      size,
-    });
+  if (box) {
+    box.width = pen.x - left - spaceAfter(node) * size;
   }
 }
 
