@@ -11,13 +11,18 @@ async function pressKeys(page, names) {
 test.beforeEach(({page}) => page.goto('/calculator'));
 
 test('(1+2i)(3-i) is 5+5i', async ({page}) => {
-  await pressKeys(page, 'Open bracket, 1, Plus, 2, i, Close bracket, Open bracket, 3, Minus, i, Close bracket');
+  await pressKeys(
+    page,
+    'Open bracket, 1, Plus, 2, i, Close bracket, Open bracket, 3, Minus, i, Close bracket',
+  );
   await expect(result(page)).toHaveText('5+5i');
   await pressKeys(page, 'Equals');
   await expect(history(page)).toHaveText('5+5i');
 });
 
-test('angles follow the switch, with inverse and hyperbolic functions', async ({page}) => {
+test('angles follow the switch, with inverse and hyperbolic functions', async ({
+  page,
+}) => {
   await pressKeys(page, '2nd, arcsin, 1');
   await expect(result(page)).toHaveText('1.570796');
   await page.getByRole('radio', {name: 'DEG'}).click();
@@ -33,7 +38,9 @@ test('a hardware keyboard goes on from the last answer', async ({page}) => {
   await expect(result(page)).toHaveText('Undefined');
 });
 
-test('the history and the memory outlast a reload, and can be used again', async ({page}) => {
+test('the history and the memory outlast a reload, and can be used again', async ({
+  page,
+}) => {
   await pressKeys(page, '5, nCr, 2, Add to memory, 3, Subtract from memory');
   const other = await page.context().newPage();
   await other.goto('/calculator');

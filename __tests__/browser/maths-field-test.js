@@ -7,7 +7,8 @@ test.use({hasTouch: true, permissions: ['clipboard-read', 'clipboard-write']});
 
 const keyboard = (page) => page.getByRole('group', {name: 'Maths keyboard'});
 const field = (page) => page.getByRole('textbox', {name: 'Formula'});
-const clipboardOf = (page) => page.evaluate(() => navigator.clipboard.readText());
+const clipboardOf = (page) =>
+  page.evaluate(() => navigator.clipboard.readText());
 
 /** Taps keys by name. A name that ends in a colon is a page of keys. */
 async function tapKeys(page, names) {
@@ -63,11 +64,21 @@ test('a tap places the caret, and a drag selects', async ({page}) => {
   await expect(latexField(page)).toHaveValue(raw`\sqrt{11+11}`);
 });
 
-test('overlapping taps lose no key, and a held Backspace repeats', async ({page}) => {
+test('overlapping taps lose no key, and a held Backspace repeats', async ({
+  page,
+}) => {
   const screen = await page.context().newCDPSession(page);
-  const finger = async (id, name) => ({id, ...(await boxOf(button(keyboard(page), name))).middle});
-  const touch = (type, ...touchPoints) => screen.send('Input.dispatchTouchEvent', {type, touchPoints});
-  const [one, two, three] = [await finger(0, '1'), await finger(1, '2'), await finger(2, '3')];
+  const finger = async (id, name) => ({
+    id,
+    ...(await boxOf(button(keyboard(page), name))).middle,
+  });
+  const touch = (type, ...touchPoints) =>
+    screen.send('Input.dispatchTouchEvent', {type, touchPoints});
+  const [one, two, three] = [
+    await finger(0, '1'),
+    await finger(1, '2'),
+    await finger(2, '3'),
+  ];
   await touch('touchStart', one);
   await touch('touchStart', one, two);
   await touch('touchEnd', one);
@@ -96,12 +107,16 @@ test('a hardware keyboard types, copies, pastes and saves', async ({page}) => {
   await expect(formulas(page)).toHaveCount(1);
 });
 
-test('the full-size view is KaTeX with its own fonts and MathML', async ({page}) => {
+test('the full-size view is KaTeX with its own fonts and MathML', async ({
+  page,
+}) => {
   await page.keyboard.type('sqrtx');
   await button(page, 'Full size').tap();
   const view = page.frameLocator('iframe');
   await expect(view.locator('math msqrt')).toHaveText('x');
-  const fonts = await view.locator('body').evaluate(async () => (await document.fonts.load('1em KaTeX_Main')).length);
+  const fonts = await view
+    .locator('body')
+    .evaluate(async () => (await document.fonts.load('1em KaTeX_Main')).length);
   expect(fonts).toBe(1);
 
   await page.keyboard.type('2');

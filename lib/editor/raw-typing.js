@@ -16,9 +16,11 @@ function endingOf({type, open, close, name, right, finish}) {
 }
 
 /** What would close all that a node leaves open, with a slot for each missing argument. */
-const completionOf = (node) => childrenOf(node).map(completionOf).join('') + endingOf(node);
+const completionOf = (node) =>
+  childrenOf(node).map(completionOf).join('') + endingOf(node);
 
-const restOf = (text) => (text === '\\' ? 'backslash' : completionOf(parseSyntax(text)));
+const restOf = (text) =>
+  text === '\\' ? 'backslash' : completionOf(parseSyntax(text));
 
 export const showRaw = (base, text) =>
   text
@@ -45,5 +47,7 @@ export function continueRaw(state, character) {
   if (rest === '' && !/[a-zA-Z]/.test(character)) return null;
   const longer = text + character;
   const next = showRaw(base, longer);
-  return restOf(longer) === '' && !ENDS_IN_NAME.test(longer) ? confirmRaw(next) : next;
+  return restOf(longer) === '' && !ENDS_IN_NAME.test(longer)
+    ? confirmRaw(next)
+    : next;
 }
