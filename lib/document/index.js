@@ -2,6 +2,7 @@ export {appendBlocks, buildDocument, documentFromBlocks} from './blocks';
 export {
   bottomOf,
   boundsOf,
+  contains,
   encloses,
   inflate,
   overlaps,
@@ -22,6 +23,7 @@ export {
   removeItems,
   sendToBack,
 } from './edits';
+export {fillFigure} from './figures';
 export {newId} from './ids';
 export {
   createItem,
@@ -41,6 +43,7 @@ export {
   reviseItem,
 } from './placement';
 export {readingOrder} from './reading-order';
+export {createShape, endsOf, reviseShape} from './shapes';
 export {SHEET, isOnSheet} from './sheet';
 export {snapBox} from './snapping';
 export {

@@ -2,6 +2,7 @@ import {bottomOf, boundsOf, overlaps, overlapsAcross, rightOf} from './boxes';
 import {addItems, findItem, findItems, moveItems} from './edits';
 import {newId} from './ids';
 import {withPayload} from './items';
+import {KINDS} from './kinds';
 import {INDENT, ITEM_GAP, SHEET, isOnSheet} from './sheet';
 
 const ROUNDING = 1e-6;
@@ -120,7 +121,9 @@ export function duplicateItems(document, ids) {
 /** Puts an item in place of the one with its id, making room if it has grown. */
 export function replaceItem(document, replacement) {
   const original = findItem(document, replacement.id);
-  const {items} = makeRoom(document, replacement, original);
+  const {items} = KINDS[replacement.kind].liesOver
+    ? document
+    : makeRoom(document, replacement, original);
   return {
     ...document,
     items: items.map((item) => (item === original ? replacement : item)),

@@ -1,5 +1,6 @@
 import {Zlib, strToU8} from 'fflate';
 import UPNG from 'upng-js';
+import {joinBytes} from '../work';
 
 const SIGNATURE = [137, 80, 78, 71, 13, 10, 26, 10];
 const EIGHT_BIT_RGB = [8, 2, 0, 0, 0];
@@ -8,21 +9,14 @@ const ROWS_AT_ONCE = 8;
 
 const fourBytes = (value) => [24, 16, 8, 0].map((shift) => value >>> shift);
 
-function joined(parts) {
-  const bytes = new Uint8Array(
-    parts.reduce((sum, {length}) => sum + length, 0),
-  );
-  parts.reduce((at, part) => {
-    bytes.set(part, at);
-    return at + part.length;
-  }, 0);
-  return bytes;
-}
-
 function chunk(name, ...parts) {
-  const body = joined([strToU8(name), ...parts]);
+  const body = joinBytes([strToU8(name), ...parts]);
   const check = UPNG.crc.crc(body, 0, body.length);
-  return joined([fourBytes(body.length - name.length), body, fourBytes(check)]);
+  return joinBytes([
+    fourBytes(body.length - name.length),
+    body,
+    fourBytes(check),
+  ]);
 }
 
 function filteredRows({width, pixels}, from, to) {
@@ -57,7 +51,7 @@ export function* encodePng(image) {
     stream.push(filteredRows(image, row, end), end === height);
     yield row / height;
   }
-  return joined([
+  return joinBytes([
     SIGNATURE,
     chunk('IHDR', fourBytes(width), fourBytes(height), EIGHT_BIT_RGB),
     chunk('IDAT', ...data),

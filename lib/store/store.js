@@ -1,4 +1,5 @@
 import {copyDocument, renameDocument} from '../document';
+import {runInSlices} from '../work';
 import {createCalculator} from './calculator';
 import {createDesk} from './desk';
 import {ifPossible, refuseAs} from './failure';
@@ -8,6 +9,7 @@ import {createList} from './list';
 import {observable} from './observable';
 import {LOADING} from './open-document';
 import {DOCUMENTS, folderOf} from './paths';
+import {cleanPhoto} from './photos';
 import {createSettings} from './settings';
 
 /**
@@ -20,6 +22,8 @@ export function createStore(storage) {
   const calculator = createCalculator(storage);
   const list = createList(storage);
   const images = createImages(storage);
+  const addImage = (id, image) =>
+    images.add(id, image).catch(refuseAs('store.imageNotSaved'));
   const journal = createJournal(storage);
   const recovered = journal.recover();
 
@@ -126,8 +130,15 @@ export function createStore(storage) {
     opened: desk.find,
     stateOf: (id) => desk.find(id)?.state.get() ?? LOADING,
 
-    addImage: (id, image) =>
-      images.add(id, image).catch(refuseAs('store.imageNotSaved')),
+    addImage,
+    /** Stores a picked file without its metadata, and gives the image's record. */
+    async addPhoto(id, picked, controls) {
+      const {bytes, ...photo} = await runInSlices(cleanPhoto(picked), controls);
+      return {
+        ...photo,
+        localUri: await addImage(id, {bytes, mime: photo.mime}),
+      };
+    },
     readImage: images.read,
     imageUri: images.uri,
 

@@ -1,35 +1,28 @@
-import {placeMarks, typesetText} from '../../typeset';
+import {placeMarks} from '../../typeset';
 import {SHEET} from '../sheet';
+import {captionPicture} from './caption';
 
 const FIRST_HEIGHT = 128;
 const SMALLEST = 64;
-const CAPTION_SIZE = 14;
-const CAPTION_GAP = 8;
 
 /** An imported figure whose picture we don't have: blank space and a caption. */
 export const figure = {
   defaults: {name: '', caption: '', source: ''},
   sizing: 'free',
 
-  draw({caption}, size) {
+  draw(payload, size) {
     const width = Math.max(size.width ?? SHEET.columnWidth, SMALLEST);
-    const words = typesetText(caption, {
-      width,
-      fontSize: CAPTION_SIZE,
-      align: 'center',
-    });
-    const below = caption ? CAPTION_GAP + words.height : 0;
-    const height = Math.max(
-      size.height ?? FIRST_HEIGHT + below,
-      SMALLEST + below,
-    );
+    const caption = captionPicture(payload.caption, width);
+    const height = size.height
+      ? Math.max(size.height - caption.height, SMALLEST)
+      : FIRST_HEIGHT;
     return {
       width,
-      height,
-      baseline: height - below,
-      marks: placeMarks(words.marks, {y: height - words.height}),
-      errors: words.errors,
-      placeholder: {width, height: height - below},
+      height: height + caption.height,
+      baseline: height,
+      marks: placeMarks(caption.marks, {y: height}),
+      errors: caption.errors,
+      placeholder: {width, height},
     };
   },
 

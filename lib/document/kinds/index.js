@@ -1,6 +1,8 @@
 import {figure} from './figure';
 import {formula} from './formula';
 import {graph3d} from './graph3d';
+import {image} from './image';
+import {shape} from './shape';
 import {text} from './text';
 
 /**
@@ -12,6 +14,7 @@ import {text} from './text';
  *   'free' takes both.
  * - `revise(payload, changes)`, if changing one field affects another.
  * - `hit(item, point, slop)`, if only part of its box can be touched.
+ * - `liesOver`, if it marks other items and so never pushes them away.
  * - `files(payload)`, if it shows files from the document's folder.
  */
-export const KINDS = {figure, formula, graph3d, text};
+export const KINDS = {figure, formula, graph3d, image, shape, text};

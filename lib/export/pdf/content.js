@@ -1,5 +1,6 @@
 import tinycolor from 'tinycolor2';
 
+import {imageMatrix} from '../../typeset';
 import {POINTS_PER_UNIT} from '../pages';
 import {decimal} from './file';
 import {outlineShape, systemShape} from './glyphs';
@@ -91,9 +92,11 @@ class Painter {
     this.write(operators.filter(Boolean).join(' '));
   }
 
-  image({name, x, y, width, height}) {
+  image(mark) {
+    const matrix = imageMatrix(mark, {width: 1, height: 1});
+    // A PDF draws an image in the unit square, with y up.
     this.write(
-      `q ${decimals(width, 0, 0, -height, x, y + height)} cm ${this.resources.image(name)} Do Q`,
+      `q ${decimals(...matrix)} cm 1 0 0 -1 0 1 cm ${this.resources.image(mark.name)} Do Q`,
     );
   }
 }

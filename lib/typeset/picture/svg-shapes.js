@@ -1,6 +1,7 @@
 import {glyphOf, UNITS_PER_EM} from '../fonts/glyphs';
 import {contoursOf} from '../fonts/outlines';
 import {createMemory} from '../remember';
+import {imageMatrix, turnedSize} from './orientation';
 
 const PRECISION = 100;
 const rememberOutline = createMemory(4000);
@@ -73,11 +74,15 @@ const SHAPES = {
       fill: color,
     },
   }),
-  image: ({name, x, y, width, height}) => ({
-    element: 'image',
-    name,
-    attributes: {x, y, width, height, preserveAspectRatio: 'none'},
-  }),
+  image(mark) {
+    const size = turnedSize(mark, mark.orientation);
+    const transform = `matrix(${imageMatrix(mark, size).map(round).join(' ')})`;
+    return {
+      element: 'image',
+      name: mark.name,
+      attributes: {...size, transform, preserveAspectRatio: 'none'},
+    };
+  },
 };
 
 /** The marks as few SVG elements, in paint order. A stretch of one colour is merged. */

@@ -4,6 +4,7 @@ export {default as canvas} from './canvas.json';
 export {default as common} from './common.json';
 export {default as documents} from './documents.json';
 export {default as evaluating} from './evaluating.json';
+export {default as drawing} from './drawing.json';
 export {default as exporting} from './exporting.json';
 export {default as formula} from './formula.json';
 export {default as importing} from './importing.json';

@@ -1,0 +1,52 @@
+import {Refusal, joinBytes} from '../../work';
+import {textAt} from './bytes';
+import {orientationIn} from './exif';
+import {siftJpeg} from './jpeg';
+import {siftPng} from './png';
+
+// A PNG is unpacked whole for a PDF, while a JPEG goes in as it is.
+const FORMATS = [
+  {
+    mime: 'image/jpeg',
+    signature: '\xff\xd8\xff',
+    sift: siftJpeg,
+    megapixels: 210,
+  },
+  {
+    mime: 'image/png',
+    signature: '\x89PNG\r\n\x1a\n\0\0\0\rIHDR',
+    sift: siftPng,
+    megapixels: 50,
+  },
+];
+
+function* sifted(bytes, {sift}) {
+  try {
+    return yield* sift(bytes);
+  } catch {
+    throw new Refusal('store.imageDamaged');
+  }
+}
+
+/**
+ * Work that keeps only a photo's pixels and colours, so that no place, date or
+ * camera reaches an export. Gives `{bytes, mime, widthPx, heightPx, orientation}`.
+ */
+export function* cleanPhoto(bytes) {
+  const format = FORMATS.find(
+    ({signature}) => textAt(bytes, 0, signature.length) === signature,
+  );
+  if (!format) throw new Refusal('store.imageUnreadable');
+  const {mime, megapixels} = format;
+  const {kept, exif, widthPx, heightPx} = yield* sifted(bytes, format);
+  if (widthPx * heightPx === 0) throw new Refusal('store.imageDamaged');
+  if (widthPx * heightPx > megapixels * 1e6)
+    throw new Refusal('store.imageTooManyPixels', {megapixels});
+  return {
+    bytes: joinBytes(kept),
+    mime,
+    widthPx,
+    heightPx,
+    orientation: orientationIn(exif),
+  };
+}

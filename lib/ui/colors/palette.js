@@ -1,0 +1,17 @@
+import tinycolor from 'tinycolor2';
+import {colors} from '../theme';
+
+export const COLOR_NAMES = {
+  [colors.ink]: 'drawing.black',
+  [colors.blue]: 'drawing.blue',
+  [colors.teal]: 'drawing.teal',
+  [colors.mint]: 'drawing.mint',
+  [colors.lime]: 'drawing.lime',
+  [colors.red]: 'drawing.red',
+};
+
+export const PALETTE = Object.keys(COLOR_NAMES);
+
+/** Black or white, whichever reads better on a colour. */
+export const readableOn = (color) =>
+  tinycolor.mostReadable(color, ['#000000', colors.paper]).toHexString();

@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import {usePlatform, useStore, useWork} from '../services';
+import {toastError} from './feedback/errors';
+import {confirm} from './overlays/prompts';
+
+/**
+ * `pickPhoto()` lets the user choose a photo and copies it into the document's
+ * folder. It gives the image's record, or null once it has said what went wrong.
+ */
+export function usePhotoPicker(documentId) {
+  const {t} = useTranslation();
+  const platform = usePlatform();
+  const store = useStore();
+  const {run, busy, cancel} = useWork();
+
+  async function offerSettings() {
+    const isWanted = await confirm({
+      title: t('drawing.photosDeniedTitle'),
+      body: t('store.photosDenied'),
+      action: t('drawing.openSettings'),
+    });
+    if (isWanted) await platform.openSettings();
+  }
+
+  async function pickPhoto() {
+    try {
+      const file = await platform.pickImage();
+      const copy = async (controls) =>
+        store.addPhoto(documentId, await file.readBytes(), controls);
+      return (file && (await run(copy))) ?? null;
+    } catch (error) {
+      if (error.code === 'store.photosDenied')
+        offerSettings().catch(toastError);
+      else toastError(error);
+      return null;
+    }
+  }
+
+  return {pickPhoto, isPicking: busy, cancel};
+}
