@@ -23,3 +23,15 @@ export function unlessRefused(compute, otherwise = null) {
     throw error;
   }
 }
+
+const GIVING_UP = new Set(['maths.tooLong', 'maths.imprecise']);
+
+/** The result of `work`, or null if it proves too long or too imprecise. */
+export function* unlessGivenUp(work) {
+  try {
+    return yield* work;
+  } catch (error) {
+    if (GIVING_UP.has(error.code)) return null;
+    throw error;
+  }
+}

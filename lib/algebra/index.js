@@ -24,6 +24,7 @@ export {
 } from './integration/samples';
 export {asFraction} from './simplify/fractions';
 export {solveEquation} from './equations';
+export {membersOf} from './equations/families';
 export {scalarOf} from './evaluate/forms';
 export {
   eigenvaluesOf,

@@ -1,6 +1,6 @@
 import {unlessRefused} from '../budget';
-import {vanishes} from '../evaluate/forms';
-import * as Scalar from '../evaluate/scalar';
+import {lettersOf, vanishes} from '../evaluate/forms';
+
 import * as Form from '../normal';
 import {factorForm} from '../polynomial/factor-form';
 import {asFraction, hasDivisor} from '../simplify/fractions';
@@ -12,11 +12,11 @@ import {
   withLogarithmsApart,
   withoutLogarithms,
 } from './exponentials';
-import {inverseOf} from './inverses';
+import {TURNS, inverseOf} from './inverses';
 import {partsWhere, splitSum, splitTerm} from './parts';
 import {isPolynomialIn, polynomialRoots} from './polynomial-roots';
 import {withoutRadical} from './radicals';
-import {approximateRoot, exactRoot, formOf, mayBeReal} from './roots';
+import {blurred, exactRoot, formOf, mayBeReal} from './roots';
 import {inOneWave, sumToProduct} from './trigonometry';
 
 // A method gives real candidates among which are all the zeros of a form, or null
@@ -25,7 +25,9 @@ import {inOneWave, sumToProduct} from './trigonometry';
 
 const DEEPEST = 16;
 const STEPS_PER_CHARACTER = 3000;
-const APPROXIMATE_TO = 1e-11;
+
+const hasOtherLetters = ({form}) =>
+  Boolean(form) && lettersOf(form).some((name) => name !== TURNS.name);
 
 const letterFor = ({depth}) => Form.symbol(`text:step${depth}`);
 
@@ -55,14 +57,6 @@ const rewriting = (change) =>
     return yield* candidatesOfEach(forms, problem);
   };
 
-const blurred = ({value}) =>
-  approximateRoot(
-    Scalar.approximately(
-      value,
-      value.error + APPROXIMATE_TO * Math.abs(value.re),
-    ),
-  );
-
 /** A method from `split`, which gives an `outer` form in a new letter and the `inner` one that it stands for. */
 const substituting = (split) =>
   function* method(form, problem) {
@@ -78,8 +72,7 @@ const substituting = (split) =>
         Form.sub(inner, formOf(value)),
         problem,
       );
-      if (!found || (!value.form && found.some((root) => !root.value)))
-        return null;
+      if (!found || (!value.form && found.some(hasOtherLetters))) return null;
       candidates.push(...(value.form ? found : found.map(blurred)));
     }
     return candidates;
@@ -96,10 +89,14 @@ function isolated(form, name) {
   const {varying, constant} = splitTerm(sum.varying, name);
   const inverse = varying.length === 1 && inverseOf(varying[0], name);
   if (!inverse) return null;
-  return unlessRefused(
-    () => inverse.valuesFor(Form.div(Form.neg(sum.constant), constant)),
-    [],
+  const target = Form.div(Form.neg(sum.constant), constant);
+  if (
+    Form.isNeverNegative(varying[0]) &&
+    Form.isRational(target) &&
+    Form.leadsWithMinus(target)
   )
+    return [];
+  return unlessRefused(() => inverse.valuesFor(target), [])
     .filter((value) =>
       Form.termsOf(value).every((term) => mayBeReal(exactRoot(term))),
     )

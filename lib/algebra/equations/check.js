@@ -11,6 +11,7 @@ import {unlessRefused} from '../budget';
 import {functionOf} from '../evaluate';
 import * as Form from '../normal';
 import {asOneFraction} from '../simplify/fractions';
+import {gapOfLogarithms} from './exponentials';
 
 const SAMPLES = 48;
 const ENOUGH_VERDICTS = 8;
@@ -100,13 +101,11 @@ export function checkerOf(gap, name, isComplex) {
   return (root) => {
     if (letters.length > 0) return verdictWithLetters(root, judge, letters);
     const verdict = judge(root.value);
-    if (
-      verdict === 'holds' ||
-      verdict === 'fails' ||
-      !root.form ||
-      root.value.exact
-    )
-      return verdict;
+    if (verdict === 'holds' || verdict === 'fails') return verdict;
+    const logarithms = gapOfLogarithms(Form.from(gap), name);
+    if (logarithms && verdict === 'unsure')
+      return judgeOf(Form.toExpression(logarithms), [name])(root.value);
+    if (!root.form || root.value.exact) return verdict;
     return judgeOf(
       settled(substitute(gap, {[name]: Form.toExpression(root.form)})),
       [],

@@ -1,7 +1,8 @@
 import {Rational, primeFactors} from '../../numbers';
 import * as Form from '../normal';
 import {everywhere} from '../simplify/identities';
-import {commonUnit, partsWhere, splitSum, splitTerm} from './parts';
+import {asMultiples} from '../simplify/multiples';
+import {partsWhere, splitSum, splitTerm} from './parts';
 
 const {E, TWO, add, call, div, mul, neg, pow, sub} = Form;
 
@@ -35,7 +36,7 @@ function lnByPrimes(base) {
 /** e^(x ln 3 - x ln 2) as (3/2)^x. */
 function asOnePower(exponent) {
   const powers = Form.termsOf(exponent).map((term) => pow(E, term));
-  const common = commonUnit(powers.map(Form.exponentOf));
+  const common = asMultiples(powers.map(Form.exponentOf));
   if (!common) return pow(E, exponent);
   return pow(
     Form.productOf(
@@ -67,7 +68,7 @@ export function inOneExponential(form, name, letter) {
   const terms = Form.termsOf(form).map((term) => asExponential(term, name));
   const common =
     !terms.includes(null) &&
-    commonUnit(terms.map(({growth}) => sub(growth, terms[0].growth)));
+    asMultiples(terms.map(({growth}) => sub(growth, terms[0].growth)));
   if (!common) return null;
   const lowest = Math.min(...common.counts);
   return {
@@ -87,7 +88,7 @@ export function withoutLogarithms(form, name) {
   const common =
     terms.every(
       ({varying}) => varying.length === 1 && Form.isCall(varying[0], 'ln'),
-    ) && commonUnit(terms.map(({constant}) => constant));
+    ) && asMultiples(terms.map(({constant}) => constant));
   if (!common) return null;
   const powers = terms.map(({varying}, at) =>
     pow(varying[0].args[0], Form.integer(common.counts[at])),
@@ -107,6 +108,20 @@ function lnOfSize(term, name) {
       mul(Form.exponentOf(factor), ln(call('abs', Form.baseOf(factor)))),
     ),
   );
+}
+
+/** ln A - ln B for a form A - B of two exponentials, which has the same zeros and doesn't overflow. Or null. */
+export function gapOfLogarithms(form, name) {
+  const terms = Form.termsOf(form);
+  const [first, second] = terms.map(
+    (term) => asExponential(term, name)?.constant,
+  );
+  const areOpposed =
+    terms.length === 2 &&
+    first &&
+    second &&
+    Form.isNeverNegative(neg(div(first, second)));
+  return areOpposed ? sub(...terms.map((term) => lnOfSize(term, name))) : null;
 }
 
 /** Beside ln x, where x is positive, ln 4x² is ln 4 + 2 ln x. */

@@ -2,9 +2,9 @@ import {freeSymbols} from '../../latex';
 import {Rational, functionNamed} from '../../numbers';
 import * as Form from '../normal';
 import * as Polynomial from '../polynomial';
+import {asMultiples} from '../simplify/multiples';
 import {TURNS} from './inverses';
-import {commonUnit} from './parts';
-import {areSame, distinct, exactRoot} from './roots';
+import {areSame, blurred, distinct, exactRoot, formOf} from './roots';
 
 // A family is a root with a `period`: it stands for form + period · k.
 
@@ -86,7 +86,7 @@ export function checkedFamilies(candidates, gap, name, holds) {
       .filter((_, at) => verdicts[at][0])
       .map(([start, period]) => ({...exactRoot(start), period}));
   }
-  const common = commonUnit(
+  const common = asMultiples(
     [...lines.map(([, step]) => step), ...periods].map((step) =>
       Form.div(Form.ONE, step),
     ),
@@ -99,11 +99,20 @@ export function checkedFamilies(candidates, gap, name, holds) {
     const first = Math.ceil(
       -Form.approximate(start) / Form.approximate(step) - 1e-12,
     );
-    return Array.from({length: count}, (_, at) =>
+    const within = Array.from({length: count}, (_, at) =>
       moved(start, step, first + at),
     );
+    return candidates[line].isBlurred ? within.map(blurred) : within;
   });
   return members.length > MOST_PER_PERIOD
     ? null
     : merged(distinct(members).filter(holds), period);
+}
+
+/** The members of a family without letters, up to `turns` periods either way. */
+export function membersOf(family, turns) {
+  const members = Array.from({length: 2 * turns + 1}, (_, at) =>
+    moved(formOf(family), family.period, at - turns),
+  );
+  return family.form ? members : members.map(blurred);
 }

@@ -1,5 +1,6 @@
 import {build, findNode, freeSymbols, isConstantName} from '../../latex';
 import {Refusal} from '../../work';
+import {unlessGivenUp} from '../budget';
 import {checkEquivalence} from '../equivalence';
 import {lettersOf} from '../evaluate/forms';
 import {scalarAt} from '../evaluate/sampler';
@@ -14,17 +15,9 @@ import {polynomialRoots} from './polynomial-roots';
 import {approximateRoot, distinct, mayBeReal, plainest} from './roots';
 import {searchRoots} from './search';
 
-const IDENTITY = {roots: [], intervals: [{}]};
-
 const notSolved = () => new Refusal('solving.notSolved');
 
 const ARITHMETIC = new Set(['add', 'neg', 'mul', 'div']);
-
-// Past this, as in (1 + r)³⁶⁰ = 2, only real roots are sought.
-const HIGHEST_POWER = 100;
-
-const isModestCount = (form) =>
-  Form.isInteger(form) && Math.abs(Form.approximate(form)) <= HIGHEST_POWER;
 
 /** Whether xⁿ = a has a second root depends on n. */
 const hasOpenPower = (gap, name) =>
@@ -40,22 +33,22 @@ function isRationalIn(node, name) {
   if (!node.args) return true;
   if (ARITHMETIC.has(node.type))
     return node.args.every((arg) => isRationalIn(arg, name));
-  if (node.type === 'pow' && isModestCount(Form.from(node.args[1])))
+  if (node.type === 'pow' && Form.isInteger(Form.from(node.args[1])))
     return isRationalIn(node.args[0], name);
   return !freeSymbols(node).includes(name);
 }
 
-/** A polynomial over a polynomial: roots have multiplicities, and may be complex. Null if the unknown cancels. */
-function* solveAlgebraic({form, name, budget, holds, isComplex}) {
+/** A polynomial over a polynomial: roots have multiplicities, and may be complex.  */
+function* solveAlgebraic(problem) {
+  const {form, name, budget, holds, isComplex} = problem;
   const top = hasDivisor(form) ? asFraction(form).top : form;
   const roots = yield* polynomialRoots(top, name, budget);
-  return roots.length > 0
-    ? {
-        roots: roots.filter(
-          (root) => (isComplex || mayBeReal(root)) && holds(root),
-        ),
-      }
-    : null;
+  if (roots.length === 0) return yield* solveReal(problem);
+  return {
+    roots: roots.filter(
+      (root) => (isComplex || mayBeReal(root)) && holds(root),
+    ),
+  };
 }
 
 /** For an equation that holds along some stretch, as |x| = x does. */
@@ -74,7 +67,7 @@ function* solveInIntervals(candidates, problem) {
     );
   }
   if (!checkEquivalence(...problem.sides).equivalent) throw notSolved();
-  return IDENTITY;
+  return {roots: [], intervals: [{}], hasUnlistedGaps: edges.length > 0};
 }
 
 function* solveByMethods(problem) {
@@ -89,8 +82,10 @@ function* solveByMethods(problem) {
   if (!families) return null;
   const isInFamily = ({form}) =>
     form &&
-    families.some((family) =>
-      Form.isInteger(Form.div(Form.sub(form, family.form), family.period)),
+    families.some(
+      (family) =>
+        family.form &&
+        Form.isInteger(Form.div(Form.sub(form, family.form), family.period)),
     );
   const lone = distinct(
     candidates.filter((root) => !isFamily(root) && !isInFamily(root)),
@@ -98,17 +93,27 @@ function* solveByMethods(problem) {
   return {roots: [...lone.filter(holds), ...families]};
 }
 
-function* solveBySearch({gap, form, name, sides, check}) {
-  if (checkEquivalence(...sides).equivalent) return IDENTITY;
+function* solveBySearch(problem) {
+  const {gap, form, name, sides, check} = problem;
+  if (checkEquivalence(...sides).equivalent)
+    return yield* solveInIntervals([], problem);
   const roots = yield* searchRoots(gap, form, name, check);
   if (roots.length === 0) throw notSolved();
   return {roots, isComplete: false};
 }
 
+// Fewer parts aren't worth far longer numbers: ln 69984000000000 is no simpler than 7 ln 12 + 9 ln 5.
+function shortened(form) {
+  const simpler = simplifyForm(form);
+  const digitsIn = ({key}) =>
+    Math.max(...key.split(/\D/).map(({length}) => length));
+  return digitsIn(simpler) > digitsIn(form) + 2 ? form : simpler;
+}
+
 function* solveReal(problem) {
   const {form, name, hasLetters} = problem;
   const solution =
-    (yield* solveByMethods(problem)) ??
+    (yield* unlessGivenUp(solveByMethods(problem))) ??
     (hasLetters ? null : yield* solveBySearch(problem));
   // That there is no root at the values tried for the other letters proves nothing.
   if (
@@ -120,7 +125,7 @@ function* solveReal(problem) {
     const plain = root.period ? root : plainest(root, form, name);
     return {
       ...plain,
-      form: plain.form && simplifyForm(plain.form),
+      form: plain.form && shortened(plain.form),
       multiplicity: 1,
     };
   };
@@ -130,7 +135,8 @@ function* solveReal(problem) {
 /**
  * Solves left = right for `name`, checking each root in the equation as written.
  * Gives `roots`, of which a family has a `period`, and `intervals`; `isComplex` if
- * complex roots were sought; `isComplete` unless there may be more; and
+ * complex roots were sought; `isComplete` unless there may be more;
+ * `hasUnlistedGaps` for an identity whose undefined points can't be listed; and
  * `isConditional` if a root needs certain values of the other letters.
  */
 export function* solveEquation(sides, name, {domain, budget}) {
@@ -174,13 +180,14 @@ export function* solveEquation(sides, name, {domain, budget}) {
     findings,
     depth: 0,
   };
-  const solution =
-    (isAlgebraic && (yield* solveAlgebraic(problem))) ||
-    (yield* solveReal(problem));
+  const algebraic =
+    isAlgebraic && (yield* unlessGivenUp(solveAlgebraic(problem)));
+  const solution = algebraic || (yield* solveReal(problem));
   return {
     intervals: [],
-    isComplex,
-    isComplete: findings.isComplete,
+    isComplex: isComplex && Boolean(algebraic),
+    // The real methods stand in where there are too many complex roots to list.
+    isComplete: findings.isComplete && !(isComplex && !algebraic),
     isConditional: findings.isConditional,
     ...solution,
   };

@@ -1,6 +1,4 @@
-import {Rational} from '../../numbers';
 import * as Form from '../normal';
-import {asOneFraction} from '../simplify/fractions';
 
 /** The distinct outermost parts of a form that hold the unknown and pass `test`. */
 export function partsWhere(form, name, test) {
@@ -28,24 +26,4 @@ export function splitSum(form, name) {
     Form.termsOf(form).filter((term) => Form.dependsOn(term, name)),
   );
   return {varying, constant: Form.sub(form, varying)};
-}
-
-const LARGEST_COUNT = 60;
-
-/** The largest `unit` of which each form is a small whole multiple, with those `counts`, or null. */
-export function commonUnit(forms) {
-  const first = forms.find((form) => !Form.isZero(form));
-  if (!first) return null;
-  const measure = Form.leadsWithMinus(first) ? Form.neg(first) : first;
-  const ratios = forms.map((form) => asOneFraction(Form.div(form, measure)));
-  if (!ratios.every(Form.isRational)) return null;
-  const step = ratios
-    .map(({value}) => value)
-    .reduce(Rational.gcd, Rational.ZERO);
-  const counts = ratios.map(({value}) =>
-    Rational.toNumber(Rational.div(value, step)),
-  );
-  return counts.every((count) => Math.abs(count) <= LARGEST_COUNT)
-    ? {unit: Form.scale(measure, step), counts}
-    : null;
 }

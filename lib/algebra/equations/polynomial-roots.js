@@ -1,5 +1,6 @@
 import {Complex, Rational} from '../../numbers';
-import {unlessRefused} from '../budget';
+import {Refusal} from '../../work';
+import {unlessGivenUp, unlessRefused} from '../budget';
 import {hasLetters, scalarOf, vanishes} from '../evaluate/forms';
 import * as Scalar from '../evaluate/scalar';
 import * as Form from '../normal';
@@ -110,10 +111,12 @@ function* rootsOfFactor(coefficients, budget) {
   if (coefficients.some(hasLetters))
     return yield* rootsWithLetters(coefficients, budget);
   if (coefficients.length === 3) return numericQuadratic(coefficients);
-  const parts = coefficients.every(Form.isRational)
-    ? null
+  const simple = yield* unlessGivenUp(numericRoots(coefficients, budget));
+  if (simple) return simple;
+  const parts = Form.isZero(coefficients[0])
+    ? [[Form.ZERO, Form.ONE], coefficients.slice(1)]
     : splitRepeats(coefficients, budget);
-  if (!parts) return yield* numericRoots(coefficients, budget);
+  if (!parts) throw new Refusal('maths.imprecise');
   return [
     ...(yield* rootsOfFactor(parts[0], budget)),
     ...(yield* rootsOfFactor(parts[1], budget)),
@@ -122,10 +125,11 @@ function* rootsOfFactor(coefficients, budget) {
 
 function* irreducibleParts(form, name, budget) {
   const whole = form.type === 'sum' && Polynomial.fromForm(form, name);
-  const {factors} = yield* whole
-    ? factorWork(whole, budget)
-    : factorForm(form, budget);
-  return factors.map((factor) => ({
+  // With many letters or constants, the polynomial is taken whole.
+  const factored = whole
+    ? yield* factorWork(whole, budget)
+    : yield* unlessGivenUp(factorForm(form, budget));
+  return (factored?.factors ?? [{form, multiplicity: 1}]).map((factor) => ({
     coefficients:
       factor.polynomial?.map(Form.rational) ??
       Polynomial.coefficientsIn(factor.form, name),

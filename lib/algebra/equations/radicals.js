@@ -49,5 +49,5 @@ export function withoutRadical(form, name, letter, budget) {
       ),
     );
   });
-  return characteristic(rows, exactField(budget))[0];
+  return characteristic(rows, exactField(budget)).coefficients[0];
 }

@@ -2,11 +2,13 @@ import {build} from '../../latex';
 import {Complex, Rational} from '../../numbers';
 import {unlessRefused} from '../budget';
 import {scalarOf} from '../evaluate/forms';
+import * as Scalar from '../evaluate/scalar';
 import * as Form from '../normal';
 
 // A root is {form, value, multiplicity}. It has no form if it is known only
 // approximately, and no value, which is a scalar, if it holds letters.
 
+const BLURRED_BY = 1e-11;
 const SIMPLEST = {tolerance: 1e-9, denominator: 1000};
 
 export const exactRoot = (form) => ({
@@ -19,6 +21,15 @@ export const approximateRoot = (value) => ({
   value,
   multiplicity: 1,
 });
+
+/** A root that was worked out from a decimal. A family keeps its form until its members are listed. */
+export function blurred(root) {
+  if (!root.value) return {...root, isBlurred: true};
+  const {re, error} = root.value;
+  return approximateRoot(
+    Scalar.approximately(root.value, error + BLURRED_BY * Math.abs(re)),
+  );
+}
 
 export const mayBeReal = ({value}) => !value || value.im === 0;
 

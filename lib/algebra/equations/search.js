@@ -6,8 +6,9 @@ import {lowPointsOf} from '../numeric/breaks';
 import {approximateRoot, distinct, plainest} from './roots';
 
 const MOST_ROOTS = 8;
-const MOST_POINTS = 80;
+const MOST_POINTS = 200;
 const WIDTH = 1e-10;
+const SMALL_WHOLES = Array.from({length: 21}, (_, at) => at - 10);
 const COUNTING = new Set(['factorial', 'binom', 'perm']);
 
 /**
@@ -16,14 +17,19 @@ const COUNTING = new Set(['factorial', 'binom', 'perm']);
  */
 export function* searchRoots(gap, form, name, check) {
   const {realAt, valueAt} = functionOf(gap, [name]);
-  const points = lowPointsOf(realAt).sort((a, b) => Math.abs(a) - Math.abs(b));
+  // Around a flat root, as in sin x = x, rounding hides the low point.
+  const wholes = SMALL_WHOLES.filter(
+    (whole) => Math.abs(realAt(whole)) < WIDTH,
+  );
+  const points = [...new Set([...wholes, ...lowPointsOf(realAt)])].sort(
+    (a, b) => Math.abs(a) - Math.abs(b),
+  );
   // Between whole numbers a factorial is the gamma function, whose roots nobody asked for.
   const counts =
     findNode(gap, (node) => node.type === 'call' && COUNTING.has(node.name)) !==
     null;
   const roots = [];
-  for (const found of points.slice(0, MOST_POINTS)) {
-    const point = Math.abs(found) < WIDTH && realAt(0) === 0 ? 0 : found;
+  for (const point of points.slice(0, MOST_POINTS)) {
     const reach = WIDTH * Math.abs(point);
     const [before, after, farther] = [-1, 1, 1000].map(
       (steps) => valueAt(point + steps * reach)?.re,
@@ -39,7 +45,7 @@ export function* searchRoots(gap, form, name, check) {
     );
     if ((root.form || (crosses && !counts)) && check(root) === 'holds')
       roots.push(root);
-    if (roots.length === MOST_ROOTS) break;
+    if (distinct(roots).length === MOST_ROOTS) break;
     yield;
   }
   return distinct(roots);

@@ -5,7 +5,8 @@ import {
   withoutCosineSquares,
   withoutSineSquares,
 } from '../simplify/identities';
-import {commonUnit, partsWhere, splitSum, splitTerm} from './parts';
+import {asMultiples} from '../simplify/multiples';
+import {partsWhere, splitSum, splitTerm} from './parts';
 
 const {add, call, expand, mul, neg, replace, sub} = Form;
 
@@ -24,7 +25,7 @@ export function sumToProduct(form, name) {
   const common =
     terms.length === 2 &&
     terms.every(({varying}) => varying.length === 1 && isWave(varying[0])) &&
-    commonUnit(terms.map(({constant}) => constant));
+    asMultiples(terms.map(({constant}) => constant));
   if (!common || common.counts.some((count) => Math.abs(count) !== 1))
     return null;
   const [a, b] = terms.map(({varying: [wave]}, at) => {
@@ -41,7 +42,7 @@ export function sumToProduct(form, name) {
 function inOneAngle(form, name) {
   const waves = partsWhere(form, name, isWave);
   const angles = waves.map(({args}) => splitSum(args[0], name));
-  const common = commonUnit(angles.map(({varying}) => varying));
+  const common = asMultiples(angles.map(({varying}) => varying));
   if (
     !common ||
     common.counts.some((count) => Math.abs(count) > HIGHEST_MULTIPLE)

@@ -2,7 +2,7 @@ import {Refusal} from '../../work';
 
 // A matrix is an array of rows. Its entries belong to a `field`, which gives
 // ZERO, ONE, whole, neg, add, sub, mul, div, pow, call, wholeValueOf, sizeOf and,
-// if its members can hold letters, hasLetters.
+// if its members can be more than numbers, isFormula.
 
 const LARGEST_SQUARE = 20;
 
@@ -119,11 +119,43 @@ function toEchelon(matrix, width, field) {
   return {rows, pivots, pivotProduct};
 }
 
+// Fractions of formulas swell, and the characteristic polynomial needs none.
+const holdsFormula = (matrix, {isFormula}) =>
+  Boolean(isFormula) && matrix.some((row) => row.some(isFormula));
+
+const detFrom = ({coefficients: [constant], cofactors}, field) =>
+  cofactors.length % 2 === 0 ? constant : field.neg(constant);
+
+/** What `eliminate` gives, with one division for each entry. Only for a regular square of formulas. */
+function reduceByAdjugate(matrix, width, field) {
+  const left = matrix.map((row) => row.slice(0, width));
+  if (!holdsFormula(left, field)) return null;
+  const found = characteristic(left, field);
+  const divisor = field.neg(found.coefficients[0]);
+  if (field.sizeOf(divisor) === 0) return null;
+  const right = mul(
+    found.cofactors,
+    matrix.map((row) => row.slice(width)),
+    field,
+  );
+  return {
+    rows: identityLike(left, field).map((row, at) => [
+      ...row,
+      ...right[at].map((entry) => field.div(entry, divisor)),
+    ]),
+    pivots: left.map((_, at) => at),
+    pivotProduct: detFrom(found, field),
+  };
+}
+
 /**
  * Gaussian elimination with partial pivoting, over the first `width` columns.
  * Gives the reduced rows, the column of each pivot, and the pivots' signed product.
  */
 export function eliminate(matrix, width, field) {
+  const reduced =
+    matrix.length === width && reduceByAdjugate(matrix, width, field);
+  if (reduced) return reduced;
   const echelon = toEchelon(matrix, width, field);
   const {rows, pivots} = echelon;
   for (let top = pivots.length - 1; top > 0; top--) {
@@ -138,13 +170,8 @@ export const rank = (matrix, field) =>
   field.whole(toEchelon(matrix, matrix[0].length, field).pivots.length);
 
 export function det(matrix, field) {
-  // Fractions of letters swell, and the characteristic polynomial needs none.
-  if (field.hasLetters && matrix.flat().some(field.hasLetters)) {
-    return characteristic(
-      mapEntries(matrix, (entry) => field.neg(entry)),
-      field,
-    )[0];
-  }
+  if (holdsFormula(matrix, field))
+    return detFrom(characteristic(matrix, field), field);
   const {pivots, pivotProduct} = toEchelon(
     square(matrix),
     matrix.length,
@@ -183,16 +210,22 @@ export function norm(vector, field) {
   return field.call('sqrt', sumOfProducts(sizes, sizes, field));
 }
 
-/** The coefficients of det(λI - A), lowest first, by Faddeev and LeVerrier's method. */
+/**
+ * Faddeev and LeVerrier's method. Gives the `coefficients` of det(λI - A), lowest
+ * first, and in `cofactors` the adjugate of -A.
+ */
 export function characteristic(matrix, field) {
+  if (square(matrix).length > LARGEST_SQUARE)
+    throw new Refusal('maths.tooLong');
   const coefficients = [field.ONE];
-  let product = mapEntries(square(matrix), () => field.ZERO);
+  let product = mapEntries(matrix, () => field.ZERO);
+  let cofactors;
   for (let step = 1; step <= matrix.length; step++) {
-    const shifted = mapEntries(product, (entry, down, across) =>
+    cofactors = mapEntries(product, (entry, down, across) =>
       down === across ? field.add(entry, coefficients[0]) : entry,
     );
-    product = step === 1 ? matrix : mul(matrix, shifted, field);
+    product = step === 1 ? matrix : mul(matrix, cofactors, field);
     coefficients.unshift(field.div(trace(product, field), field.whole(-step)));
   }
-  return coefficients;
+  return {coefficients, cofactors};
 }

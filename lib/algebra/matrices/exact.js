@@ -1,22 +1,29 @@
 import {findNode, matrixRows} from '../../latex';
 import {Rational} from '../../numbers';
-import {hasLetters, vanishes} from '../evaluate/forms';
+import {vanishes} from '../evaluate/forms';
 import {noValue} from '../evaluate/nodes';
 import * as Form from '../normal';
-import {asOneFraction} from '../simplify/fractions';
+import {asOneFraction, hasDivisor} from '../simplify/fractions';
 import {mapValue, operationsOver, scalarOnly} from './operations';
 
+const STEPS_PER_NUMBER = 150;
 const STEPS_PER_CHARACTER = 500;
+const STEPS_PER_CANCELLED_PAIR = 50;
 
 /** Forms as a field, each result one fraction in lowest terms. */
 export function exactField(budget) {
   const operation = (onRationals, onForms) => (a, b) => {
     if (a.type !== 'rational' || b.type !== 'rational') {
-      budget.spend(STEPS_PER_CHARACTER * (a.key.length + b.key.length));
+      const length = a.key.length + b.key.length;
+      const cancelling =
+        hasDivisor(a) || hasDivisor(b)
+          ? STEPS_PER_CANCELLED_PAIR * length ** 2
+          : 0;
+      budget.spend(STEPS_PER_CHARACTER * length + cancelling);
       return asOneFraction(onForms(a, b));
     }
     const result = Form.rational(onRationals(a.value, b.value));
-    if (!Rational.isSmall(result.value)) budget.spend(result.key.length ** 2);
+    budget.spend(STEPS_PER_NUMBER + result.key.length ** 2 / 4);
     return result;
   };
   return {
@@ -30,7 +37,7 @@ export function exactField(budget) {
     div: operation(Rational.div, Form.div),
     pow: Form.pow,
     call: Form.call,
-    hasLetters,
+    isFormula: (form) => !Form.isRational(form),
     wholeValueOf: (form) => (Form.isInteger(form) ? form.value.num : null),
     // Any number makes a better pivot than a formula, and a short formula than a long one.
     sizeOf(form) {

@@ -15,9 +15,10 @@ const EIGENVALUE = Form.symbol('text:eigenvalue');
 
 /** The distinct eigenvalues of rows of forms, as roots. */
 export function* eigenvaluesOf(matrix, budget) {
-  const coefficients = characteristic(matrix, exactField(budget)).map(
-    simplifyForm,
-  );
+  const coefficients = characteristic(
+    matrix,
+    exactField(budget),
+  ).coefficients.map(simplifyForm);
   const roots = yield* polynomialRoots(
     Polynomial.fromCoefficients(coefficients, EIGENVALUE),
     EIGENVALUE.name,
@@ -31,6 +32,9 @@ export function* eigenvaluesOf(matrix, budget) {
     throw new Refusal('solving.notSolved_eigenvalues');
   return roots;
 }
+
+const withoutSign = (form) =>
+  Form.termsOf(form).every(Form.leadsWithMinus) ? Form.neg(form) : form;
 
 /** The coefficients of form = 0, and last its right side. */
 function rowOf(form, unknowns) {
@@ -92,5 +96,9 @@ export function solveLinear(forms, unknowns, budget) {
       form: free.length > 0 ? Form.sub(side, Form.sumOf(free)) : side,
     };
   });
-  return {rank, values, divisor: hasLetters(divisor) ? divisor : null};
+  return {
+    rank,
+    values,
+    divisor: hasLetters(divisor) ? withoutSign(divisor) : null,
+  };
 }

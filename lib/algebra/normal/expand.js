@@ -1,4 +1,5 @@
 import {Rational} from '../../numbers';
+import {Refusal} from '../../work';
 import {createBudget} from '../budget';
 import {productOf, sumOf} from './arithmetic';
 import {
@@ -19,6 +20,14 @@ const isExpandable = (factor) =>
   isInteger(exponentOf(factor)) &&
   !Rational.isNegative(exponentOf(factor).value);
 
+// With a letter in the sum, its nth power takes at least n² products.
+const isSureToBeTooLong = (factor) =>
+  exponentOf(factor).value.num > Math.sqrt(MOST_PRODUCTS) &&
+  termsOf(baseOf(factor))
+    .flatMap(factorsOf)
+    .map(baseOf)
+    .some(({type, name}) => type === 'symbol' && name !== 'i');
+
 function multiplyOut(a, b, budget) {
   budget.spend(termsOf(a).length * termsOf(b).length);
   // Two roots of one sum make a sum again.
@@ -36,6 +45,7 @@ function expandTerm(term, budget) {
     ...factors.filter((factor) => !isExpandable(factor)),
   ]);
   factors.filter(isExpandable).forEach((factor) => {
+    if (isSureToBeTooLong(factor)) throw new Refusal('maths.tooLong');
     for (let count = 0; count < exponentOf(factor).value.num; count++) {
       product = multiplyOut(product, baseOf(factor), budget);
     }

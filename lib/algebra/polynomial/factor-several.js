@@ -88,8 +88,11 @@ function* factorsHoldingFirst(polynomial, budget) {
   return yield* recombine(polynomial, parts, (whole, chosen) => {
     budget.spend(STEPS_PER_TRIAL * whole.length);
     const product = chosen.reduce(mul);
+    const multiple = unpack(
+      scale(product, Rational.div(leading(image), leading(product))),
+    );
     const factor = primitive(
-      unpack(scale(product, Rational.div(leading(image), leading(product)))),
+      divideExactly(multiple, factorFreeOfFirst(multiple)),
     );
     const rest = divideExactly(whole, factor);
     return rest && {factor, rest};

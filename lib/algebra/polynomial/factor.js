@@ -1,5 +1,5 @@
 import {Rational, primeFactors} from '../../numbers';
-import {finish} from '../../work';
+import {Refusal, finish} from '../../work';
 import {createBudget} from '../budget';
 import {
   add,
@@ -22,6 +22,7 @@ import {
 import {factorModulo, modulo} from './modular';
 import {recombine} from './recombine';
 
+const HIGHEST_DEGREE = 128;
 const MOST_STEPS = 4e7;
 const STEPS_PER_PART = 100;
 // Products of residues stay small integers, and most inputs need no lifting.
@@ -61,7 +62,7 @@ function* fewestImages(polynomial, budget) {
     const field =
       primeFactors(prime)[0].prime === prime && modulo(prime, budget);
     if (!field || !staysSquareFree(polynomial, field)) continue;
-    const images = factorModulo(field.from(polynomial), field);
+    const images = yield* factorModulo(field.from(polynomial), field);
     if (!best || images.length < best.images.length) best = {field, images};
     if (images.length <= FEW_IMAGES) break;
     tries++;
@@ -198,6 +199,8 @@ export function squareFree(polynomial, budget = createBudget(MOST_STEPS)) {
 export function* factorWork(polynomial, budget = createBudget(MOST_STEPS)) {
   if (isZero(polynomial)) return {constant: Rational.ZERO, factors: []};
   const zeros = polynomial.findIndex((value) => !Rational.isZero(value));
+  if (degree(polynomial) - zeros > HIGHEST_DEGREE)
+    throw new Refusal('maths.tooLong');
   const factors =
     zeros > 0
       ? [{polynomial: [Rational.ZERO, Rational.ONE], multiplicity: zeros}]

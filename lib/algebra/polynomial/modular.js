@@ -124,7 +124,7 @@ function frobeniusWithin(modulus, field) {
 }
 
 /** The monic irreducible factors of a square-free polynomial, by Cantor and Zassenhaus's method. */
-export function factorModulo(polynomial, field) {
+export function* factorModulo(polynomial, field) {
   let rest = field.monic(polynomial);
   const frobenius = frobeniusWithin(rest, field);
   let seed = 1;
@@ -156,6 +156,7 @@ export function factorModulo(polynomial, field) {
     const product = field.gcd(rest, field.sub(power, X));
     factors.push(...splitEqualDegrees(product, degree));
     rest = field.divide(rest, product).quotient;
+    yield;
   }
   return rest.length > 1 ? [...factors, rest] : factors;
 }

@@ -65,10 +65,10 @@ export const describeRoot = ({form, value, multiplicity}, writer) => ({
 });
 
 /** π/6 + 2πk. */
-export function familyLatex({form, period}, counter, writer) {
-  const steps = writer.latex(Form.mul(period, Form.symbol(counter)));
-  if (Form.isZero(form)) return steps;
-  return `${writer.latex(form)}${steps.startsWith('-') ? '' : '+'}${steps}`;
+export function familyLatex(family, counter, writer) {
+  const steps = writer.latex(Form.mul(family.period, Form.symbol(counter)));
+  if (family.form && Form.isZero(family.form)) return steps;
+  return `${describeRoot(family, writer).latex}${steps.startsWith('-') ? '' : '+'}${steps}`;
 }
 
 function intervalLatex(name, {from, to, hasFrom, hasTo}, endLatex) {

@@ -11,13 +11,15 @@ import {
   build,
   findNode,
   freeSymbols,
+  printExpression,
   signChoices,
   symbolLatex,
 } from '../../latex';
 import {functionNamed} from '../../numbers';
 import {Refusal, message} from '../../work';
-import {pickStatement} from '../statements';
-import {sidesOf} from './equations';
+import {pickStatement, statementsIn} from '../statements';
+import {withinConditions} from './conditions';
+import {isEquation, sidesOf} from './equations';
 import {plainLetters, unknownIn, unknownsOf} from './letters';
 import {
   coverLine,
@@ -61,7 +63,15 @@ function writtenOut(side, definitionOf, budget) {
 }
 
 function equationIn(ast, options) {
-  const {statement, definitionOf} = pickStatement(ast, options);
+  const equations = statementsIn(ast).flatMap((part, at) =>
+    isEquation(part) ? [at] : [],
+  );
+  const chosen =
+    options.statement ?? (equations.length === 1 ? equations[0] : undefined);
+  const {statement, definitionOf} = pickStatement(ast, {
+    ...options,
+    statement: chosen,
+  });
   const sides = twoSides(statement, definitionOf).map((side) =>
     writtenOut(side, definitionOf, options.budget),
   );
@@ -84,7 +94,7 @@ const NOTES = {
   'solving.maybeMore': ({isComplete, intervals}) =>
     !isComplete && !coverLine(intervals),
   'solving.conditional': ({isConditional}) => isConditional,
-  'solving.alone': (_, ast) => ast.type === 'list',
+  'solving.alone': ({isAlone}) => isAlone,
   'solving.radians': (_, ast, {angle}) =>
     angle === 'deg' && findNode(ast, usesAngle) !== null,
 };
@@ -98,11 +108,17 @@ export function* solveTask(ast, options) {
     options,
     others.length > 0 ? [unknown, 'i'] : [unknown],
   );
-  const solution = yield* solveEquation(
+  const found = yield* solveEquation(
     letters.hide(equation).args,
     letters.nameOf(unknown),
     options,
   );
+  const allowed = withinConditions(found, ast, unknown);
+  const solution = {
+    ...found,
+    roots: allowed ?? found.roots,
+    isAlone: ast.type === 'list' && !allowed,
+  };
 
   const writer = writerFor(
     equation,
@@ -122,9 +138,13 @@ export function* solveTask(ast, options) {
     }));
   const parts = [
     rootList(name, lone, writer),
-    ...families.map(({latex}) => `${name}=${latex}`),
+    ...families.map(
+      ({latex, isExact}) => `${name}${isExact ? '=' : '\\approx '}${latex}`,
+    ),
     families.length > 0 && `${counter}\\in\\mathbb{Z}`,
-    intervalList(name, solution.intervals, writer),
+    solution.hasUnlistedGaps
+      ? equation.args.map(printExpression).join('\\equiv ')
+      : intervalList(name, solution.intervals, writer),
   ];
   return {
     latex: listed(parts.filter(Boolean)) || `${name}\\in\\varnothing`,

@@ -1,5 +1,5 @@
-import {exactValue, scalarOf, solveLinear} from '../../algebra';
-import {build, symbolLatex} from '../../latex';
+import {exactValue, holdsMatrix, scalarOf, solveLinear} from '../../algebra';
+import {build, findNode, freeSymbols, symbolLatex} from '../../latex';
 import {Complex} from '../../numbers';
 import {Refusal, message} from '../../work';
 import {statementsIn} from '../statements';
@@ -31,6 +31,20 @@ function likelyUnknowns(ast, count) {
   const usual = letters.filter(isUsualUnknown);
   if (usual.length >= count) return usual;
   return likeliestFirst([...letters, ...runOnLetters(ast)]);
+}
+
+const RESTRICTED_PARTS = {
+  div: ({args}) => args[1],
+  pow: ({args}) => !Number.isInteger(args[1].value) && args[0],
+  call: (node) => !holdsMatrix(node) && node,
+};
+
+/** x²/x and (√x)² reduce to x, but don't allow every value of it. */
+function restricts(node, unknowns) {
+  const part = RESTRICTED_PARTS[node.type]?.(node);
+  return (
+    Boolean(part) && freeSymbols(part).some((name) => unknowns.includes(name))
+  );
 }
 
 function noUniqueSolution(rank, solutions, latex) {
@@ -69,6 +83,8 @@ export function* systemTask(ast, options) {
   if (unknowns.length === 0) throw new Refusal('solving.noUnknown');
   if (Math.max(unknowns.length, forms.length) > LARGEST)
     throw new Refusal('solving.tooLarge', {largest: LARGEST});
+  if (findNode(ast, (node) => restricts(node, unknowns)))
+    throw new Refusal('solving.notLinear');
   yield;
   const names = unknowns.map(letters.nameOf);
   const {rank, values, divisor} = solveLinear(forms, names, options.budget);

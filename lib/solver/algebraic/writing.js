@@ -4,6 +4,7 @@ import {Complex, Rational, valueLatex} from '../../numbers';
 
 // Past this many bits, a fraction says little without its decimal.
 const LONGEST_PLAIN_FRACTION = 10;
+const LONGEST_EXACT = 140;
 const HIGHEST_JOINED_ROOT = 4;
 const RADICAND = Form.symbol('text:radicand');
 
@@ -84,6 +85,7 @@ function overOneDenominator(form, style) {
     form.type !== 'sum' ||
     Form.dependsOn(form, 'i') ||
     style.decimals ||
+    style.variable ||
     form.args.flatMap(Form.factorsOf).some(isDivisor)
   )
     return null;
@@ -181,12 +183,14 @@ export function writerFor(ast, {decimals, variable}, letters) {
     expression,
     latex,
     decimal,
-    approximately,
-    /** What follows a name: =√2≈1.414214, or ≈1.167304 if there is no exact form. */
-    equals: (root) =>
-      root.form
-        ? `=${latex(root.form)}${approximately(root)}`
-        : `\\approx ${decimal(root.value)}`,
+    /** What follows a name: =√2≈1.414214, or only ≈1.167304 if there is no exact form that can be read. */
+    equals(root) {
+      if (!root.form) return `\\approx ${decimal(root.value)}`;
+      const [exact, rounded] = [latex(root.form), approximately(root)];
+      return rounded && exact.length > LONGEST_EXACT
+        ? rounded
+        : `=${exact}${rounded}`;
+    },
     withBothSigns(first, second) {
       const joined = withBothSigns(first, second, style);
       return joined && print(joined);

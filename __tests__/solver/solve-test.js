@@ -1,0 +1,179 @@
+import fc from 'fast-check';
+
+import {runTask} from '../../lib/solver';
+import {answerOf, rows} from './answers';
+
+const solves = (table) =>
+  test.each(table)('%s gives %s', (latex, answer) => {
+    expect(answerOf('solve', latex)).toBe(answer);
+  });
+
+const notesOf = (latex, options) =>
+  runTask('solve', latex, options).notes.map(({code}) => code);
+
+describe('polynomials', () => {
+  solves(rows`
+    x^2-5x+6=0 → x=2,x=3
+    0.5x+0.2=1.3 → x=2.2
+    f(x)=x^2-4 → x=-2,x=2
+    x^2-x-1=0 → x=\frac{1-\sqrt{5}}{2}\approx-0.618034,x=\frac{1+\sqrt{5}}{2}\approx1.618034
+    x^2+x+1=0 → x=-\frac{1}{2}\pm\frac{\sqrt{3}}{2}i
+    6x^3-7x^2-16x+12=0 → x=-\frac{3}{2},x=\frac{2}{3},x=2
+    x^5-7x^4+16x^3-8x^2-16x+16=0 → x=-1,x=2\text{(mult.4)}
+    x^3-6x-6=0 → x=\sqrt[3]{2}+\sqrt[3]{4}\approx2.847322,x\approx-1.423661\pm0.283606i
+    x^4-x-1=0 → x\approx-0.724492,x\approx1.220744,x\approx-0.248126\pm1.033982i
+    z^3-(1+3i)z^2+(-3+2i)z+1+i=0 → z=i\text{(mult.2)},z=1+i
+    \begin{vmatrix}1-t&2\\3&2-t\end{vmatrix}=0 → t=-1,t=4
+    2x=\pm4 → x=-2,x=2
+  `);
+
+  test('roots that rounding would merge are told apart', () => {
+    expect(answerOf('solve', 'x^{20}-2(10x-1)^2=0')).toContain(
+      String.raw`x\approx0.09999999999,x\approx0.10000000001`,
+    );
+  });
+
+  test('a tiny root beside a huge one keeps its digits', () => {
+    expect(
+      runTask('solve', 'x^2-100000000x+1=0').roots[0].value[0] * 1e8,
+    ).toBeCloseTo(1, 12);
+  });
+});
+
+describe('fractions, roots and absolute values', () => {
+  solves(rows`
+    \frac{x^2-x-12}{x-4}=0 → x=-3
+    \frac{(x^2-2x-1)^2}{x^2-2x-1}=0 → x\in\varnothing
+    \sqrt{x+56}=x → x=8
+    \sqrt{x-35}=\sqrt{2x-8} → x\in\varnothing
+    \sqrt{x+\sqrt{x+11}}=3 → x=5
+    \sqrt x+\sqrt[3]x=2 → x=1
+    x^{2/3}=4 → x=-8,x=8
+    (x^2-4)\sqrt{x}=0 → x=0,x=2
+    |x-\sqrt2|=-10^{-18} → x\in\varnothing
+    ||x|-2|=1 → x=-3,x=-1,x=1,x=3
+  `);
+
+  test('squaring neither loses a root nor adds one', () => {
+    const whole = fc.integer({min: -30, max: 30});
+    fc.assert(
+      fc.property(whole, fc.nat(20), (root, height) => {
+        const [inside, outside] = [height ** 2 - root, height - root];
+        const {roots} = runTask(
+          'solve',
+          `\\sqrt{x+(${inside})}=x+(${outside})`,
+        );
+        const expected = [root, root + 1 - 2 * height].filter(
+          (x) => Math.sqrt(x + inside) === x + outside,
+        );
+        expect(roots.map(({value}) => value[0])).toEqual(
+          expected.sort((a, b) => a - b),
+        );
+      }),
+      {seed: 3, numRuns: 60},
+    );
+  });
+});
+
+describe('exponentials and logarithms', () => {
+  solves(rows`
+    10^x=7 → x=\log7\approx0.845098
+    4^x-6\cdot2^x+8=0 → x=1,x=2
+    2^{x+1}+2^x=3^x → x=\frac{\ln3}{\ln(\frac{3}{2})}\approx2.709511
+    4^{x-4}=0.5^{6-2x} → x\in\varnothing
+    e^x=-4 → x\in\varnothing
+    xe^x=e^x → x=1
+    (x-1)^{x+2}=1 → x=-2,x=0,x=2
+    x^{\log x}=100x → x=\frac{1}{10},x=100
+    \log x+\log(x-3)=1 → x=5
+    \log_2x+\log_4x=3 → x=4
+    \log_x8=3 → x=2
+    \ln(x-1)=-50 → x=1+\frac{1}{e^{50}}\approx1
+  `);
+
+  test('a root is checked even where both sides overflow', () => {
+    expect(
+      runTask('solve', '12^{2x-7}=5^{3x+9}').roots[0].value[0],
+    ).toBeCloseTo(225.296017, 5);
+  });
+});
+
+describe('trigonometric equations', () => {
+  solves(rows`
+    \sin x=\frac12 → x=\frac{\pi}{6}+2\pik,x=\frac{5\pi}{6}+2\pik,k\in\mathbb{Z}
+    \sin x+\cos x=1 → x=2\pik,x=\frac{\pi}{2}+2\pik,k\in\mathbb{Z}
+    2\sin^2x+\cos x=1 → x=\frac{2\pik}{3},k\in\mathbb{Z}
+    \frac{\sin2x}{\cos x}=0 → x=\pik,k\in\mathbb{Z}
+    \sin5x=\sin3x → x=\pik,x=\frac{\pi}{8}+\frac{\pik}{4},k\in\mathbb{Z}
+    \sin x=2 → x\in\varnothing
+    \arcsin x=2 → x\in\varnothing
+  `);
+});
+
+describe('equations that hold along a stretch', () => {
+  solves(rows`
+    5(x+1)=5x+5 → x\in\mathbb{R}
+    \frac{x^2-1}{x-1}=x+1 → x\ne1
+    |x-1|+|x-3|=2 → 1\lex\le3
+    \ln(x^2)=2\ln x → x>0
+    \arcsin x+\arccos x=\pi/2 → -1\lex\le1
+    0^x=0 → x>0
+  `);
+});
+
+describe('conditions beside the equation', () => {
+  solves(rows`
+    x^2=4, x>0 → x=2
+    \sin x=0, 0\le x<2\pi → x=0,x=\pi\approx3.141593
+    \cos x=1, x\in(0,2\pi] → x=2\pi\approx6.283185
+    \sin x=0, x>0 → x=\pik,k\in\mathbb{Z}
+  `);
+});
+
+describe('by search', () => {
+  solves(rows`
+    \cos x=x → x\approx0.739085
+    \sin x=x → x=0
+    e^x=x+1 → x=0
+    200=\frac{1-(1+r)^{-360}}{r} → r\approx-1.983511,r\approx0.003656
+  `);
+});
+
+describe('refusals', () => {
+  solves(rows`
+    x>2 → not-equation
+    x+y=2 → needs-unknown
+    2=2 → no-unknown
+    e^x=x → not-solved
+    x=\infty → not-solved
+    x=\frac10 → undefined
+  `);
+});
+
+test.each(rows`
+  T=2\pi\sqrt{l/g} → g → g=\frac{4\pi^2l}{T^2}
+  1/f=1/u+1/v → u → u=\frac{fv}{v-f}
+  E=\frac12mv^2 → v → v=\pm\sqrt{\frac{2E}{m}}
+  F=G\frac{m_1m_2}{r^2} → r → r=\pm\sqrt{\frac{Gm_1m_2}{F}}
+  V=\frac43\pi r^3 → r → r=\sqrt[3]{\frac{3V}{4\pi}}
+  ax^2+bx+c=0 → x → x=\frac{-b\pm\sqrt{b^2-4ac}}{2a}
+  N=N_0e^{-\lambda t} → t → t=-\frac{\ln(\frac{N}{N_0})}{\lambda}
+  F=\frac95C+32 → C → C=\frac{5F-160}{9}
+  V=iR → R → R=\frac{V}{i}
+  P=i^2R → i → i=\pm\sqrt{\frac{P}{R}}
+`)('%s for %s gives %s', (latex, variable, answer) => {
+  expect(answerOf('solve', latex, {variable})).toBe(answer);
+});
+
+test('roots that were found by search are not called complete', () => {
+  expect(answerOf('solve', '2^x=x^2')).toBe(
+    String.raw`x\approx-0.766665,x=2,x=4`,
+  );
+  expect(notesOf('2^x=x^2')).toEqual(['solving.maybeMore']);
+});
+
+test('a root that needs another letter to be positive says so', () => {
+  expect(notesOf(String.raw`\sqrt x=a`, {variable: 'x'})).toEqual([
+    'solving.conditional',
+  ]);
+});
