@@ -4,14 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   Formula,
-  Icon,
   IconButton,
   Label,
+  ListRow,
   Message,
-  Touchable,
   colors,
   radius,
-  space,
 } from '../../ui';
 import {TASKS} from './tasks';
 import {useAnswer} from './use-answer';
@@ -25,16 +23,7 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
   ruled: {borderTopWidth: 1, borderColor: colors.hairline},
   best: {borderRadius: radius.control, backgroundColor: colors.mint},
-  task: {
-    flex: 1,
-    minHeight: 62,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.sm,
-    paddingHorizontal: space.md,
-  },
-  words: {flex: 1, gap: 2},
+  task: {flex: 1},
 });
 
 function Preview({answer, hint, tone}) {
@@ -83,20 +72,20 @@ export function TaskRow({offer, question, isFirst, onOpen, onPlace}) {
 
   return (
     <View style={[styles.row, !isFirst && styles.ruled, isBest && styles.best]}>
-      <Touchable
+      <ListRow
+        icon={icon}
+        title={t(title)}
+        // With no name of its own, the row is read out with its answer.
+        aria-label={undefined}
+        trailingIcon={hasOptions ? null : ChevronRight}
         onPress={placesAtOnce ? () => onPlace(answer) : onOpen}
         style={styles.task}>
-        <Icon icon={icon} tone="blue" />
-        <View style={styles.words}>
-          <Label variant="strong">{t(title)}</Label>
-          <Preview
-            answer={answer}
-            hint={t(busy && offer.isReady ? 'solveSheet.working' : hint)}
-            tone={isBest ? 'ink' : 'soft'}
-          />
-        </View>
-        {!hasOptions && <Icon icon={ChevronRight} tone="soft" size={20} />}
-      </Touchable>
+        <Preview
+          answer={answer}
+          hint={t(busy && offer.isReady ? 'solveSheet.working' : hint)}
+          tone={isBest ? 'ink' : 'soft'}
+        />
+      </ListRow>
       {hasOptions && (
         <IconButton
           icon={Sliders}

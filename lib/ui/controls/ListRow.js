@@ -41,7 +41,7 @@ export function ListRow({
         )}
         {children}
       </View>
-      <Icon icon={trailingIcon} size={18} />
+      {trailingIcon && <Icon icon={trailingIcon} size={18} />}
     </Touchable>
   );
 }
