@@ -19,7 +19,8 @@ const styles = StyleSheet.create({
   body: {flexShrink: 1, marginHorizontal: -space.lg, marginBottom: -space.lg},
   row: {flexDirection: 'row'},
   fill: {flex: 1},
-  writing: {flexShrink: 1},
+  // A set height keeps Done under the finger when the LaTeX line loses focus and shrinks.
+  writing: {height: 192, flexShrink: 1},
   paper: {
     flexGrow: 1,
     flexShrink: 1,
