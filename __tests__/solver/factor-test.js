@@ -14,10 +14,16 @@ test.each(rows`
   y=\frac{x^2-1}{x^2+3x+2} → y=\frac{x-1}{x+2}
   y=a^3+b^3+c^3-3abc → y=(a+b+c)(a^2-ab-ac+b^2-bc+c^2)
   y=x^2e^x-e^x → y=e^x(x-1)(x+1)
+  y=x^2a → y=ax^2
   x^2+1 → x^2+1
   (x+1)^{5000}-1 → too-long
 `)('factoring %s gives %s', (latex, answer) => {
   expect(answerOf('factor', latex)).toBe(answer);
+});
+
+test('only what stays as it was is called irreducible', () => {
+  expect(runTask('factor', 'x^2+x+1').notes).toHaveLength(1);
+  expect(runTask('factor', '(x^3-1)/(x-1)').notes).toEqual([]);
 });
 
 test('factors expand back, and there are as many as went in', () => {

@@ -86,6 +86,13 @@ describe('matrices', () => {
     );
   });
 
+  test('a characteristic equation can be solved', () => {
+    const variables = {A: String.raw`\begin{pmatrix}1&2\\3&2\end{pmatrix}`};
+    expect(answerOf('solve', String.raw`\det(A-tI)=0`, {variables})).toBe(
+      't=-1,t=4',
+    );
+  });
+
   test('eigenvalues add up to the trace', () => {
     const four = (part) => fc.array(part, {minLength: 4, maxLength: 4});
     fc.assert(

@@ -29,6 +29,7 @@ export {
   symbol,
   termsOf,
 } from './form';
+export {orderFactors} from './order';
 export {pow, sqrt} from './power';
 export {approximate, isNeverNegative, isReal} from './signs';
 export {toExpression} from './to-expression';

@@ -47,7 +47,12 @@ function standsBare(node) {
       node.args.length === 2 && first.type === 'number' && isLetter(second)
     );
   }
-  return node.type === 'number' || isLetter(node) || node.name === 'abs';
+  return (
+    node.type === 'number' ||
+    node.type === 'matrix' ||
+    isLetter(node) ||
+    node.name === 'abs'
+  );
 }
 
 /** `isFollowed` says that a factor comes next, which a bare argument would take in. */

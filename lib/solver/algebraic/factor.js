@@ -40,11 +40,22 @@ function subjectOf(statement) {
 const constantTerm = ({form}) =>
   Form.approximate(Form.termsOf(form).find(Form.isRational) ?? Form.ZERO);
 
-const readingOrder = (a, b) =>
-  Number(a.form.type === 'sum') - Number(b.form.type === 'sum') ||
-  a.degree - b.degree ||
-  Math.abs(constantTerm(a)) - Math.abs(constantTerm(b)) ||
-  constantTerm(a) - constantTerm(b);
+// Single letters come first, in the order in which their product is written.
+function inReadingOrder(factors) {
+  const singles = factors
+    .map(({form}) => form)
+    .filter(({type}) => type !== 'sum');
+  const written = Form.orderFactors(singles);
+  const placeOf = ({form}) =>
+    form.type === 'sum' ? singles.length : written.indexOf(form);
+  return [...factors].sort(
+    (a, b) =>
+      placeOf(a) - placeOf(b) ||
+      a.degree - b.degree ||
+      Math.abs(constantTerm(a)) - Math.abs(constantTerm(b)) ||
+      constantTerm(a) - constantTerm(b),
+  );
+}
 
 // A form would multiply the constant back in, so the product is built as an expression.
 function productOf(constant, factors) {
@@ -71,12 +82,10 @@ export function* factorTask(ast, options) {
   const form = exactValue(subject, options.budget);
   if (isMatrix(form)) throw new Refusal('maths.dimension_number');
   const {constant, factors} = yield* factorForm(form, options.budget);
-  const factored = productOf(constant, factors.sort(readingOrder));
+  const factored = productOf(constant, inReadingOrder(factors));
   const {print} = writerFor(subject, options, letters);
   const isIrreducible =
-    factors.length === 1 &&
-    factors[0].multiplicity === 1 &&
-    Rational.isOne(constant);
+    factors.length === 1 && Form.equals(form, factors[0].form);
   return {
     latex: print(answer(factored)),
     expression: print(factored),

@@ -52,7 +52,7 @@ export function withMatrices(node, definitionOf, path = []) {
 }
 
 /** Beside a square matrix, as in A - λI, I is the identity. */
-function withIdentity(expression) {
+export function withIdentity(expression) {
   const size = findNode(
     expression,
     ({type, rows, columns}) => type === 'matrix' && rows === columns,

@@ -21,6 +21,7 @@ import {pickStatement, statementsIn} from '../statements';
 import {withinConditions} from './conditions';
 import {isEquation, sidesOf} from './equations';
 import {plainLetters, unknownIn, unknownsOf} from './letters';
+import {withIdentity, withMatrices} from './matrix';
 import {
   coverLine,
   decimalsFor,
@@ -35,6 +36,8 @@ const COUNTERS = ['k', 'n', 'm', 'k_1'];
 
 const usesFunction = ({type}) =>
   type === 'apply' || type === 'derivative' || type === 'limit';
+const takesMatrix = ({type, name}) =>
+  type === 'call' && ['det', 'abs', 'norm', 'trace'].includes(name);
 const usesAngle = ({type, name}) =>
   type === 'call' && Boolean(functionNamed(name).angle);
 
@@ -56,8 +59,11 @@ function writtenOut(side, definitionOf, budget) {
   const plain = findNode(side, usesFunction)
     ? resolveNames(side, definitionOf, unknownsOf(side)).expression
     : side;
-  if (!holdsMatrix(plain)) return plain;
-  const value = exactValue(plain, budget);
+  const spelled = findNode(plain, takesMatrix)
+    ? withMatrices(plain, definitionOf)
+    : plain;
+  if (!holdsMatrix(spelled)) return plain;
+  const value = exactValue(withIdentity(spelled), budget);
   if (isMatrix(value)) throw new Refusal('maths.dimension_number');
   return Form.toExpression(value);
 }
