@@ -18,3 +18,13 @@ export {
   variablesUsedBy,
 } from './surfaces';
 export {TEXTURES, paintTexture} from './textures';
+export {rangeProblem, readBound, writeBound} from './graphs/bounds';
+export {graphExpressions, prefixOf, variablesOfGraph} from './graphs/formulas';
+export {
+  CURVE_COLORS,
+  MODES,
+  MOST_FUNCTIONS,
+  createGraph,
+  lookOf,
+} from './graphs/graph';
+export {graphFor} from './graphs/suggest';

@@ -1,11 +1,9 @@
-import {functionOf, readVariables, unlessRefused} from '../../algebra';
+import {functionOf, readVariables} from '../../algebra';
 import {build, parseFormula} from '../../latex';
 import {Refusal} from '../../work';
+import {NOT_NUMBERS, isEquation, variablesReadBy} from '../formulas';
 
 export const COORDINATES = ['x', 'y', 'z'];
-
-const isEquation = ({type, operators}) =>
-  type === 'relation' && operators.join() === '=';
 
 // What each kind's formulas are functions of, and what an equation means there.
 const KINDS = {
@@ -16,8 +14,6 @@ const KINDS = {
       left.name === COORDINATES[at] ? right : null,
   },
 };
-
-const NOT_NUMBERS = new Set(['relation', 'list', 'tuple', 'matrix']);
 
 function expressionAt({kind, exprs}, at, {valueNames}) {
   const {ast, error} = parseFormula(exprs[at], {variables: valueNames});
@@ -46,20 +42,15 @@ export function surfaceFunctions(surface, variables) {
 
 /** The part of the variable table that these surfaces use, directly or not. */
 export function variablesUsedBy(surfaces, variables) {
-  const table = readVariables(variables);
-  const used = {};
-  function definitionOf(name) {
-    if (Object.hasOwn(variables, name)) used[name] = variables[name];
-    return table.definitionOf(name);
-  }
-  if (Object.keys(variables).length === 0) return used;
-  for (const surface of surfaces) {
-    const {names} = KINDS[surface.kind];
-    surface.exprs.forEach((latex, at) =>
-      unlessRefused(() =>
-        functionOf(expressionAt(surface, at, table), names, {definitionOf}),
-      ),
-    );
-  }
-  return used;
+  const readers = surfaces.flatMap((surface) =>
+    surface.exprs.map(
+      (latex, at) => (table) =>
+        functionOf(
+          expressionAt(surface, at, table),
+          KINDS[surface.kind].names,
+          table,
+        ),
+    ),
+  );
+  return variablesReadBy(readers, variables);
 }

@@ -12,6 +12,7 @@ import {
 } from '../../ui';
 import {ItemEditor} from '../editors';
 import {ExportSheet} from '../export';
+import {AddGraphSheet} from '../graph';
 import {openImport, useImportOnPasteOrDrop} from '../import';
 import {Board, useViewport} from './board';
 import {CanvasHeader} from './CanvasHeader';
@@ -43,6 +44,8 @@ export function Workspace({session}) {
   const isWide = useIsWide();
   const [menuAnchor, setMenuAnchor] = useState(null);
   const [exportScope, setExportScope] = useState(null);
+  const [isChoosingGraph, setIsChoosingGraph] = useState(false);
+  const chooseGraph = () => setIsChoosingGraph(true);
   const closeExport = () => setExportScope(null);
   const isUpdating = useUpdates(session);
 
@@ -61,7 +64,7 @@ export function Workspace({session}) {
   const selection = useSelection(items);
   const editing = useEditing({edit, select: selection.select, viewport});
   const commands = selectionCommands(session, selection);
-  const canvas = {session, selection, viewport, editing, commands};
+  const canvas = {session, selection, viewport, editing, commands, chooseGraph};
 
   const {target, editorRef, open} = editing;
   const isCovered = Boolean(target) && !isWide;
@@ -145,6 +148,11 @@ export function Workspace({session}) {
         anchor={menuAnchor}
         onExport={() => setExportScope('selection')}
         onClose={() => setMenuAnchor(null)}
+      />
+      <AddGraphSheet
+        visible={isChoosingGraph}
+        onChoose={editing.add}
+        onClose={() => setIsChoosingGraph(false)}
       />
       <ExportSheet
         document={document}

@@ -1,3 +1,4 @@
+import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Sigma from 'lucide-react-native/icons/sigma';
 import Type from 'lucide-react-native/icons/type';
 
@@ -14,5 +15,11 @@ export const TOOLS = [
     label: 'canvas.text',
     name: 'canvas.addText',
     start: ({editing}) => editing.add('text'),
+  },
+  {
+    icon: ChartSpline,
+    label: 'graph.short',
+    name: 'graph.add',
+    start: ({chooseGraph}) => chooseGraph(),
   },
 ];

@@ -1,3 +1,4 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
 import {
   addBelow,
@@ -9,6 +10,7 @@ import {
   reviseItem,
 } from '../../document';
 import {hasEditor} from '../editors';
+import {isGraph, openGraph} from '../graph';
 
 /**
  * Which item's editor is open, as `target`: {id, kind, item, point}. A new
@@ -17,6 +19,9 @@ import {hasEditor} from '../editors';
 export function useEditing({edit, select, viewport}) {
   const [target, setTarget] = useState(null);
   const editorRef = useRef(null);
+  const navigation = useNavigation();
+  const {documentId} = useRoute().params;
+  const {clearBox} = viewport;
 
   // Beside the canvas, another item can be chosen while one is being edited.
   const switchTo = useCallback(
@@ -25,8 +30,10 @@ export function useEditing({edit, select, viewport}) {
       if (editor && editor.id !== next.id && !(await editor.mayLeave())) return;
       select([next.id]);
       setTarget(hasEditor(next.kind) ? next : null);
+      if (isGraph(next.kind))
+        openGraph(navigation, {...next, documentId, view: clearBox()});
     },
-    [select],
+    [clearBox, documentId, navigation, select],
   );
 
   const open = useCallback(

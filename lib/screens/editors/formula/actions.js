@@ -1,8 +1,10 @@
+import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Equal from 'lucide-react-native/icons/equal';
 import Globe from 'lucide-react-native/icons/globe';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import SquareFunction from 'lucide-react-native/icons/square-function';
 import {Evaluation} from '../../evaluate';
+import {graphFormula} from '../../graph';
 import {HintSheet, SearchSheet} from '../../online';
 import {SolveSheet} from '../../solve';
 
@@ -24,6 +26,7 @@ export const ACTIONS = [
     label: 'solveSheet.title',
     getPanel: () => SolveSheet,
   },
+  {id: 'graph', icon: ChartSpline, label: 'graph.short', run: graphFormula},
   {
     id: 'search',
     icon: Globe,

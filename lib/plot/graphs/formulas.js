@@ -1,0 +1,84 @@
+import {functionOf, readVariables} from '../../algebra';
+import {
+  build,
+  freeSymbols,
+  parseFormula,
+  signChoices,
+  substitute,
+} from '../../latex';
+import {Refusal} from '../../work';
+import {NOT_NUMBERS, isEquation, variablesReadBy} from '../formulas';
+import {MODES} from './graph';
+
+const PLANE = ['x', 'y'];
+
+const isSymbol = ({type}) => type === 'symbol';
+
+/** Whether a statement's left side only names its right, as y, f(t) and dy/dx do. */
+export function isNamed({type, operators, args}, inputs, table) {
+  if (type !== 'relation' || operators[0] !== '=') return false;
+  const [left, right] = args;
+  if (!isSymbol(left))
+    return (
+      ['apply', 'derivative'].includes(left.type) && left.args.every(isSymbol)
+    );
+  const isOutput = Object.values(MODES).some(
+    ({output}) => output === left.name,
+  );
+  return (
+    ![...inputs, ...freeSymbols(right)].includes(left.name) &&
+    (isOutput || !table.definitionOf(left.name))
+  );
+}
+
+/** The right side of a named statement, with f(t)'s own letters turned into `names`. */
+function bodyOf({args: [left, right]}, names) {
+  if (left.type !== 'apply' || left.args.length !== names.length) return right;
+  const pairs = left.args.map(({name}, at) => [name, build.symbol(names[at])]);
+  return substitute(right, Object.fromEntries(pairs));
+}
+
+function read(latex, mode, table) {
+  const {ast, error} = parseFormula(latex, {variables: table.valueNames});
+  if (error) throw new Refusal(error.code, error.values);
+  const {names} = MODES[mode];
+  const body = isNamed(ast, names, table) ? bodyOf(ast, names) : ast;
+  if (mode === 'xy' && isEquation(body)) {
+    const branches = signChoices(build.sub(...body.args));
+    return {names: PLANE, isImplicit: true, branches};
+  }
+  if (NOT_NUMBERS.has(body.type))
+    throw new Refusal(`graph.notFunction.${mode}`);
+  return {names, isImplicit: false, branches: signChoices(body)};
+}
+
+/**
+ * What a graph draws for a formula: one branch, or two for ±, in `names`. An
+ * equation among curves `isImplicit`, and is drawn where its branch is zero.
+ */
+export const graphExpressions = (latex, mode, variables) =>
+  read(latex, mode, readVariables(variables));
+
+/** The same with each branch as a function. Their slow points share `budget`. */
+export function graphFunctions(latex, mode, table, budget) {
+  const {names, isImplicit, branches} = read(latex, mode, table);
+  const options = {definitionOf: table.definitionOf, budget};
+  return {
+    isImplicit,
+    branches: branches.map((branch) => functionOf(branch, names, options)),
+  };
+}
+
+/** The part of the variable table that a graph uses, directly or not. */
+export const variablesOfGraph = ({functions, mode}, variables) =>
+  variablesReadBy(
+    functions.map((latex) => (table) => graphFunctions(latex, mode, table)),
+    variables,
+  );
+
+/** What is shown before a formula, unless it has an equals sign of its own. */
+export function prefixOf(latex, mode) {
+  const {ast} = parseFormula(latex);
+  const isStatement = ast ? ast.type === 'relation' : latex.includes('=');
+  return isStatement ? '' : `${MODES[mode].output}=`;
+}

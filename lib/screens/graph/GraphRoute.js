@@ -1,0 +1,46 @@
+import {useRoute} from '@react-navigation/native';
+import FileX from 'lucide-react-native/icons/file-x';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {findItem} from '../../document';
+import {graphFor} from '../../plot';
+import {useDocument} from '../../services';
+import {EmptyState, Header, Progress, Screen, useGoBack} from '../../ui';
+
+function openingOf(document, {itemId, sourceId}) {
+  const item = findItem(document, itemId);
+  if (item) return {start: item.payload, isNew: false};
+  const latex = findItem(document, sourceId)?.payload.latex;
+  const start = latex ? graphFor(latex, document.variables).payload : null;
+  return {start, isNew: true};
+}
+
+function Opened({Editor, session, params}) {
+  const [opening] = useState(() => openingOf(session.document, params));
+  return <Editor session={session} {...opening} />;
+}
+
+/** Opens the route's document, and mounts `Editor` with the payload to `start` from, if any. */
+export function GraphRoute({title, Editor}) {
+  const {t} = useTranslation();
+  const {params} = useRoute();
+  const goBack = useGoBack();
+  const session = useDocument(params.documentId);
+  const {status, problem} = session;
+
+  if (status === 'ready')
+    return <Opened key={params.itemId} {...{Editor, session, params}} />;
+  return (
+    <Screen header={<Header title={title} onBack={goBack} />}>
+      {status === 'failed' ? (
+        <EmptyState
+          icon={FileX}
+          title={t('canvas.unopened')}
+          text={t(problem.code, problem.values)}
+        />
+      ) : (
+        <Progress label={t('canvas.opening')} />
+      )}
+    </Screen>
+  );
+}
