@@ -1,8 +1,13 @@
 import {deviation, mean, range} from 'd3-array';
 
-import {createItem, itemPicture, usedFiles} from '../../lib/document';
 import {
-  FIRST_CAMERA,
+  createItem,
+  itemPicture,
+  staleSceneIn,
+  usedFiles,
+} from '../../lib/document';
+import {
+  FIRST_SCENE,
   MOST_SURFACES,
   SAMPLE_IDS,
   TEXTURES,
@@ -11,6 +16,7 @@ import {
   createSurface,
   paintTexture,
   turnCamera,
+  variablesUsedBy,
   zoomCamera,
 } from '../../lib/plot';
 import {finish} from '../../lib/work';
@@ -76,8 +82,8 @@ test('one bad surface leaves the others drawn', () => {
 });
 
 test('the camera never turns over or zooms out of sight', () => {
-  expect(turnCamera(FIRST_CAMERA, 0, 500).elevation).toBe(89);
-  expect(zoomCamera(FIRST_CAMERA, 0.001).zoom).toBe(0.25);
+  expect(turnCamera(FIRST_SCENE.camera, 0, 500).elevation).toBe(89);
+  expect(zoomCamera(FIRST_SCENE.camera, 0.001).zoom).toBe(0.25);
 });
 
 test('a placed graph shows its snapshot, and keeps its photos', () => {
@@ -88,3 +94,19 @@ test('a placed graph shows its snapshot, and keeps its photos', () => {
   ]);
   expect(usedFiles({items: [item]})).toEqual(['view.png', 'cat.png']);
 });
+
+test.each([
+  [{a: 'b', b: '1'}, {a: 'b', b: '1', c: '2'}, false],
+  [{a: 'b', b: '1'}, {a: 'b', b: '2'}, true],
+  [{a: '1'}, {}, true],
+  [{}, {a: '1'}, true],
+  [{a: '1'}, {a: '1', e: '2'}, true],
+])(
+  'a snapshot made with %j is stale under %j: %s',
+  (before, variables, isStale) => {
+    const surfaces = [createSurface('implicit', {exprs: ['z=ae^x']})];
+    const snapshotVariables = variablesUsedBy(surfaces, before);
+    const items = [createItem('graph3d', {surfaces, snapshotVariables})];
+    expect(Boolean(staleSceneIn({items, variables}))).toBe(isStale);
+  },
+);

@@ -171,13 +171,13 @@ test('surfaces use the variables, and tell which', () => {
 });
 
 test.each([
-  [implicit('x^2+y^2+z^2=-1', 2), 'graph3d.nothingToDraw'],
-  [implicit('0', 2), 'graph3d.nothingToDraw'],
-  [parametric(['1', '2', '3'], [0, 1, 0, 1]), 'graph3d.nothingToDraw'],
-  [parametric(['u', 'u^2', '3'], [0, 1, 0, 1]), 'graph3d.nothingToDraw'],
-  [parametric(['u', 'v', '\\ln(-u)'], [1, 2, 0, 1]), 'graph3d.nothingToDraw'],
-  [implicit('x<y', 2), 'graph3d.notSurface'],
-  [parametric(['y=u', 'v', '0'], [0, 1, 0, 1]), 'graph3d.notSurface'],
+  [implicit('x^2+y^2+z^2=-1', 2), 'graph3d.nothingInBox'],
+  [implicit('0', 2), 'graph3d.nothingInBox'],
+  [parametric(['1', '2', '3'], [0, 1, 0, 1]), 'graph3d.nothingInRanges'],
+  [parametric(['u', 'u^2', '3'], [0, 1, 0, 1]), 'graph3d.nothingInRanges'],
+  [parametric(['u', 'v', '\\ln(-u)'], [1, 2, 0, 1]), 'graph3d.nothingInRanges'],
+  [implicit('x<y', 2), 'graph3d.notEquation'],
+  [parametric(['y=u', 'v', '0'], [0, 1, 0, 1]), 'graph3d.notCoordinate'],
   [implicit('x+k', 2), 'maths.needsVariable'],
   [implicit('x+', 2), 'latex.unsupported'],
   [implicit('', 2), 'latex.empty'],

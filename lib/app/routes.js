@@ -4,6 +4,7 @@ import {
   getCalculator,
   getCanvas,
   getDocuments,
+  getGraph3D,
   getImport,
   getLicences,
   getSettings,
@@ -43,6 +44,13 @@ export const screens = [
   },
   {name: 'Settings', path: 'settings', getComponent: getSettings},
   {name: 'Licences', path: 'licences', getComponent: getLicences},
+  {
+    name: 'Graph3D',
+    path: 'documents/:documentId/graph3d/:itemId',
+    title: 'graph.title3d',
+    getComponent: getGraph3D,
+    options: {gestureEnabled: false},
+  },
 ];
 
 const pathsOf = (routes) =>

@@ -54,3 +54,4 @@ export {
 } from './results';
 export {removeVariable, setVariable} from './variables';
 export {answerItems} from './answers';
+export {staleSceneIn} from './kinds/graph3d';

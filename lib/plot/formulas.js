@@ -5,13 +5,12 @@ export const NOT_NUMBERS = new Set(['relation', 'list', 'tuple', 'matrix']);
 export const isEquation = ({type, operators}) =>
   type === 'relation' && operators.join() === '=';
 
-/** The entries of a variable table that the `readers` of that table ask for. */
+/** The entries of a variable table that the `readers` of that table ask for: null if undefined. */
 export function variablesReadBy(readers, variables) {
   const used = {};
-  if (Object.keys(variables).length === 0) return used;
   const table = readVariables(variables);
   function definitionOf(name) {
-    if (Object.hasOwn(variables, name)) used[name] = variables[name];
+    used[name] = variables[name] ?? null;
     return table.definitionOf(name);
   }
   for (const read of readers)

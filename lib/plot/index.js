@@ -1,13 +1,14 @@
 export {evenSteps, sampleGrid} from './grid';
 export {encodePng} from './png';
 export {buildParts} from './scenes/build';
-export {FIRST_CAMERA, turnCamera, zoomCamera} from './scenes/camera';
+export {turnCamera, zoomCamera} from './scenes/camera';
 export {SAMPLE_IDS, copySample} from './scenes/samples';
 export {
+  FIRST_SCENE,
   PHOTO,
   SNAPSHOT_SIZE,
-  SURFACE_COLORS,
   createSurface,
+  nextSurface,
 } from './scenes/scene';
 export {
   COORDINATES,

@@ -5,3 +5,5 @@ export const getCalculator = () => require('./calculator').Calculator;
 export const getImport = () => require('./import').Import;
 export const getSettings = () => require('./settings').Settings;
 export const getLicences = () => require('./settings').Licences;
+export const getGraph3D = () => require('./graph3d').Graph3D;
+export const getSceneUpdate = () => require('./graph3d').updateScene;

@@ -1,4 +1,4 @@
-import {FIRST_CAMERA, SNAPSHOT_SIZE} from '../../plot';
+import {FIRST_SCENE, SNAPSHOT_SIZE} from '../../plot';
 
 const FIRST_WIDTH = 400;
 const SMALLEST_WIDTH = 64;
@@ -6,11 +6,9 @@ const SMALLEST_WIDTH = 64;
 /** Surfaces, shown by a snapshot that was made with `snapshotVariables`. */
 export const graph3d = {
   defaults: {
-    title: '',
-    camera: FIRST_CAMERA,
-    showAxes: true,
+    ...FIRST_SCENE,
     snapshotUri: null,
-    snapshotVariables: null,
+    snapshotVariables: {},
   },
   sizing: 'scale',
 
@@ -30,3 +28,13 @@ export const graph3d = {
       Boolean,
     ),
 };
+
+/** The first 3D graph whose snapshot was made with other values of its variables. */
+export const staleSceneIn = ({items, variables}) =>
+  items.find(
+    ({kind, payload}) =>
+      kind === 'graph3d' &&
+      Object.entries(payload.snapshotVariables).some(
+        ([name, latex]) => (variables[name] ?? null) !== latex,
+      ),
+  );

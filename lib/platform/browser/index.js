@@ -5,6 +5,7 @@ import {input} from './input';
 import {journal, preferences} from './local-storage';
 import {PageView} from './PageView';
 import {pickImage, pickTextFile} from './pickers';
+import {textureImage} from './surface';
 import {tabs} from './tabs';
 
 export const browserPlatform = {
@@ -23,5 +24,6 @@ export const browserPlatform = {
   sharesByDownload: true,
   makePdf,
   capturePng,
+  textureImage,
   PageView,
 };

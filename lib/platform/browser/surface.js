@@ -19,3 +19,10 @@ export async function pngOf(surface) {
   if (!blob) throw new Refusal('store.pngFailed');
   return bytesOf(blob);
 }
+
+/** An image file in the form that WebGL takes. */
+export async function textureImage(uri) {
+  const image = Object.assign(new Image(), {src: uri});
+  await image.decode();
+  return image;
+}

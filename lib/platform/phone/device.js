@@ -51,3 +51,6 @@ export const tabs = {
 };
 
 export const input = {listen: hearNothing, shiftKey: {current: false}};
+
+/** An image file in the form that expo-gl takes. three needs its true size too. */
+export const textureImage = async (localUri, size) => ({localUri, ...size});

@@ -6,6 +6,7 @@ import {
   openSettings,
   preferences,
   tabs,
+  textureImage,
   watchForeground,
 } from './device';
 import {makePdf, share} from './exporting';
@@ -31,5 +32,6 @@ export const phonePlatform = {
   makePdf,
   capturePng,
   PageView,
+  textureImage,
   Backstage,
 };

@@ -7,11 +7,16 @@ export const COORDINATES = ['x', 'y', 'z'];
 
 // What each kind's formulas are functions of, and what an equation means there.
 const KINDS = {
-  implicit: {names: COORDINATES, fromEquation: build.sub},
+  implicit: {
+    names: COORDINATES,
+    fromEquation: build.sub,
+    refusal: 'graph3d.notEquation',
+  },
   parametric: {
     names: ['u', 'v'],
     fromEquation: (left, right, at) =>
       left.name === COORDINATES[at] ? right : null,
+    refusal: 'graph3d.notCoordinate',
   },
 };
 
@@ -22,7 +27,7 @@ function expressionAt({kind, exprs}, at, {valueNames}) {
     ? KINDS[kind].fromEquation(...ast.args, at)
     : ast;
   if (!expression || NOT_NUMBERS.has(expression.type))
-    throw new Refusal('graph3d.notSurface', {context: kind});
+    throw new Refusal(KINDS[kind].refusal);
   return expression;
 }
 
@@ -40,7 +45,7 @@ export function surfaceFunctions(surface, variables) {
   );
 }
 
-/** The part of the variable table that these surfaces use, directly or not. */
+/** The variables that these surfaces use, directly or not: null if undefined. */
 export function variablesUsedBy(surfaces, variables) {
   const readers = surfaces.flatMap((surface) =>
     surface.exprs.map(

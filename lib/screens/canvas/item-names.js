@@ -10,6 +10,12 @@ const NAMES = {
     return t('canvas.formulaName', {words: parts.filter(Boolean).join(' ')});
   },
   text: (t, {markdown}) => t('canvas.textName', {words: spokenProse(markdown)}),
+  graph3d: (t, {title, surfaces}) =>
+    t('graph3d.itemName', {
+      words:
+        title ||
+        surfaces.flatMap(({exprs}) => exprs.map(spokenFormula)).join(', '),
+    }),
   figure: (t, {caption, name}) =>
     t('canvas.figureName', {words: spokenProse(caption) || name}),
 };

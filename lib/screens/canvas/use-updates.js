@@ -1,9 +1,10 @@
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {hasStaleResults, updateResults} from '../../document';
-import {useSettings, useStore} from '../../services';
+import {hasStaleResults, staleSceneIn, updateResults} from '../../document';
+import {usePlatform, useSettings, useStore} from '../../services';
 import {toastError} from '../../ui';
 import {runInSlices} from '../../work';
+import {getSceneUpdate} from '..';
 
 /** What in a document follows from its variables. `update` promises the document with that made true. */
 const UPDATES = [
@@ -14,12 +15,17 @@ const UPDATES = [
         signal,
       }),
   },
+  {
+    isStale: staleSceneIn,
+    update: (document, means) => getSceneUpdate()(document, means),
+  },
 ];
 
 /** Keeps the open document up to date, with no undo step. Gives whether it is at work. */
 export function useUpdates({document, edit}) {
   const {t} = useTranslation();
   const store = useStore();
+  const platform = usePlatform();
   const [settings] = useSettings();
   const [givenUpOn, setGivenUpOn] = useState(null);
   const due = useMemo(
@@ -31,7 +37,7 @@ export function useUpdates({document, edit}) {
     if (!due) return undefined;
     const running = new AbortController();
     const {signal} = running;
-    due.update(document, {settings, store, t, signal}).then(
+    due.update(document, {settings, store, platform, t, signal}).then(
       (updated) => {
         if (signal.aborted) return;
         edit((current) => (current === document ? updated : current), {
@@ -45,7 +51,7 @@ export function useUpdates({document, edit}) {
       },
     );
     return () => running.abort();
-  }, [due, document, edit, settings, store, t]);
+  }, [due, document, edit, settings, store, platform, t]);
 
   return Boolean(due) && givenUpOn !== document;
 }

@@ -8,6 +8,7 @@ export {default as drawing} from './drawing.json';
 export {default as exporting} from './exporting.json';
 export {default as formula} from './formula.json';
 export {default as graph} from './graph.json';
+export {default as graph3d} from './graph3d.json';
 export {default as importing} from './importing.json';
 export {default as keys} from './keys.json';
 export {default as importScreen} from './importScreen.json';

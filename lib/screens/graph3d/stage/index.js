@@ -1,1 +1,2 @@
+export {withOffscreenStage} from './offscreen';
 export {createStage} from './stage';
