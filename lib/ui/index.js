@@ -49,3 +49,4 @@ export {useSettled} from './use-settled';
 export {TallPicture} from './pictures/TallPicture';
 export {Message} from './feedback/Message';
 export {FloatingProgress} from './feedback/FloatingProgress';
+export {useStableCallback} from './use-stable-callback';

@@ -3,12 +3,19 @@ import {
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
-import {useImperativeHandle, useState} from 'react';
+import {memo, useImperativeHandle, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {LIMITS} from '../../document';
 import {useKeys, useLeaveWarning} from '../../services';
-import {Button, Header, colors, confirmDiscard, useIsWide} from '../../ui';
+import {
+  Button,
+  Header,
+  colors,
+  confirmDiscard,
+  useIsWide,
+  useStableCallback,
+} from '../../ui';
 import {EDITORS} from './editors';
 
 const styles = StyleSheet.create({
@@ -22,6 +29,25 @@ const draftOf = (item, blank) =>
       item?.payload[field] ?? value,
     ]),
   );
+
+const EditorHeader = memo(({title, canSave, onSave, onClose}) => {
+  const {t} = useTranslation();
+  const isWide = useIsWide();
+  return (
+    <Header
+      title={title}
+      onBack={isWide ? undefined : onClose}
+      onClose={isWide ? onClose : undefined}>
+      <Button
+        label={t('common.save')}
+        variant="primary"
+        disabled={!canSave}
+        onPress={() => onSave()}
+      />
+    </Header>
+  );
+});
+EditorHeader.displayName = 'EditorHeader';
 
 /** The frame of every editor. It holds the draft, and never drops one without asking. */
 export function ItemEditor({target, session, onSave, onClose, style, ref}) {
@@ -40,10 +66,10 @@ export function ItemEditor({target, session, onSave, onClose, style, ref}) {
 
   const mayLeave = async () => !isChanged || confirmDiscard();
   const leaveBy = async (leave) => (await mayLeave()) && leave();
-  const close = () => leaveBy(onClose);
-  const save = (derived) => {
+  const close = useStableCallback(() => leaveBy(onClose));
+  const save = useStableCallback((derived) => {
     if (!error) onSave(draft[content].trim() ? draft : null, derived);
-  };
+  });
 
   useImperativeHandle(ref, () => ({id: target.id, mayLeave}));
   useLeaveWarning(isChanged);
@@ -60,17 +86,12 @@ export function ItemEditor({target, session, onSave, onClose, style, ref}) {
 
   return (
     <View role="region" aria-label={t(title)} style={[styles.frame, style]}>
-      <Header
+      <EditorHeader
         title={t(title)}
-        onBack={isWide ? undefined : close}
-        onClose={isWide ? close : undefined}>
-        <Button
-          label={t('common.save')}
-          variant="primary"
-          disabled={Boolean(error)}
-          onPress={() => save()}
-        />
-      </Header>
+        canSave={!error}
+        onSave={save}
+        onClose={close}
+      />
       <Body
         draft={draft}
         target={target}

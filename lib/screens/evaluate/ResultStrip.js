@@ -1,6 +1,6 @@
 import Variable from 'lucide-react-native/icons/variable';
 import X from 'lucide-react-native/icons/x';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {evaluationOptions} from '../../document';
@@ -15,6 +15,7 @@ import {
   colors,
   space,
   useSettled,
+  useStableCallback,
 } from '../../ui';
 import {ValuePrompt, VariablesSheet} from '../variables';
 import {useEvaluation} from './use-evaluation';
@@ -50,96 +51,112 @@ const styles = StyleSheet.create({
   },
 });
 
+const Strip = memo(
+  ({latex, isCurrent, lastResult, document, edit, onRemove}) => {
+    const {t} = useTranslation();
+    const [settings] = useSettings();
+    const [editedName, setEditedName] = useState(null);
+    const [showsTable, setShowsTable] = useState(false);
+    const {variables} = document;
+    const {value, latest} = useEvaluation(
+      latex,
+      variables,
+      evaluationOptions(lastResult, settings),
+    );
+    const isNews = value?.isFinal && !value.answer.isAsWritten;
+    const isShown = value && (lastResult || (isNews && isCurrent));
+
+    return (
+      <View style={styles.strip}>
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.window}>
+          <ScrollView
+            horizontal
+            keyboardShouldPersistTaps="handled"
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.line}>
+            <View
+              role="group"
+              aria-label={t('evaluating.result')}
+              aria-live={lastResult ? 'polite' : 'off'}
+              style={styles.result}>
+              {isShown && (
+                <Formula
+                  latex={value.line}
+                  color={lastResult ? colors.blueText : colors.softInk}
+                  style={styles.value}
+                />
+              )}
+              {lastResult && !value && (
+                <Label variant="caption" tone="soft">
+                  {t('evaluating.working')}
+                </Label>
+              )}
+              {lastResult && (
+                <Touchable
+                  aria-label={t('evaluating.remove')}
+                  onPress={onRemove}
+                  style={styles.remove}>
+                  <Icon icon={X} tone="soft" size={16} />
+                </Touchable>
+              )}
+            </View>
+            {latest && (
+              <VariableChips
+                inputs={latest.result.inputs}
+                onEdit={setEditedName}
+              />
+            )}
+            <DefineButton
+              latex={isCurrent ? latex : ''}
+              variables={variables}
+              edit={edit}
+            />
+          </ScrollView>
+        </ScrollView>
+        <IconButton
+          icon={Variable}
+          tone="soft"
+          label={t('variables.title')}
+          onPress={() => setShowsTable(true)}
+        />
+        {editedName && (
+          <ValuePrompt
+            name={editedName}
+            document={document}
+            edit={edit}
+            onClose={() => setEditedName(null)}
+          />
+        )}
+        {showsTable && (
+          <VariablesSheet
+            document={document}
+            edit={edit}
+            onClose={() => setShowsTable(false)}
+          />
+        )}
+      </View>
+    );
+  },
+);
+Strip.displayName = 'Strip';
+
 /**
  * The formula's value as it is typed, in grey, and in blue once Evaluate has made
  * it the formula's result. Beside it are the variables that it uses.
  */
 export function ResultStrip({formula}) {
-  const {t} = useTranslation();
-  const [settings] = useSettings();
-  const [editedName, setEditedName] = useState(null);
-  const [showsTable, setShowsTable] = useState(false);
-  const {document, edit} = formula;
-  const {variables} = document;
   const {lastResult} = formula.draft;
   const settled = useSettled(formula.latex);
   const latex = lastResult ? formula.latex : settled;
-  const {value, latest} = useEvaluation(
-    latex,
-    variables,
-    evaluationOptions(lastResult, settings),
-  );
-  const isNews = value?.isFinal && !value.answer.isAsWritten;
-  const isShown = value && (lastResult || (isNews && latex === formula.latex));
-
+  const remove = useStableCallback(() => formula.change({lastResult: null}));
   return (
-    <View style={styles.strip}>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.window}>
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.line}>
-          <View
-            role="group"
-            aria-label={t('evaluating.result')}
-            aria-live={lastResult ? 'polite' : 'off'}
-            style={styles.result}>
-            {isShown && (
-              <Formula
-                latex={value.line}
-                color={lastResult ? colors.blueText : colors.softInk}
-                style={styles.value}
-              />
-            )}
-            {lastResult && !value && (
-              <Label variant="caption" tone="soft">
-                {t('evaluating.working')}
-              </Label>
-            )}
-            {lastResult && (
-              <Touchable
-                aria-label={t('evaluating.remove')}
-                onPress={() => formula.change({lastResult: null})}
-                style={styles.remove}>
-                <Icon icon={X} tone="soft" size={16} />
-              </Touchable>
-            )}
-          </View>
-          {latest && (
-            <VariableChips
-              inputs={latest.result.inputs}
-              onEdit={setEditedName}
-            />
-          )}
-          <DefineButton
-            latex={formula.latex}
-            variables={variables}
-            edit={edit}
-          />
-        </ScrollView>
-      </ScrollView>
-      <IconButton
-        icon={Variable}
-        tone="soft"
-        label={t('variables.title')}
-        onPress={() => setShowsTable(true)}
-      />
-      {editedName && (
-        <ValuePrompt
-          name={editedName}
-          document={document}
-          edit={edit}
-          onClose={() => setEditedName(null)}
-        />
-      )}
-      {showsTable && (
-        <VariablesSheet
-          document={document}
-          edit={edit}
-          onClose={() => setShowsTable(false)}
-        />
-      )}
-    </View>
+    <Strip
+      latex={latex}
+      isCurrent={latex === formula.latex}
+      lastResult={lastResult}
+      document={formula.document}
+      edit={formula.edit}
+      onRemove={remove}
+    />
   );
 }

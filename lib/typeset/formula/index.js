@@ -2,6 +2,7 @@ import {INK} from '../colors';
 import {placeMarks} from '../picture/marks';
 import {pictureOfRun} from './lines';
 import {readFormula} from './read';
+import {readByTerms} from './terms';
 import {unalignedRows} from './unalign';
 import {walkTree} from './walk';
 
@@ -22,22 +23,15 @@ function shrinkToFit(picture, maxWidth, minScale = 0) {
   };
 }
 
-function withBoxes(picture) {
-  const boxes = picture.marks
-    .filter(({type}) => type === 'box')
-    .map(({range, x, y, width, height, ascent, size}) => {
-      const [start, end] = range.split(':').map(Number);
-      return {start, end, x, y, width, height, ascent, size};
-    });
-  return {
-    ...picture,
-    marks: picture.marks.filter(({type}) => type !== 'box'),
-    boxes,
-  };
-}
+const withBoxes = (picture) => ({
+  ...picture,
+  marks: picture.marks.filter(({type}) => type !== 'box'),
+  boxes: picture.marks.filter(({type}) => type === 'box'),
+});
 
 function fullSizePicture(latex, options) {
-  const {tree, errors} = readFormula(latex, options);
+  const read = options.boxes ? readByTerms : readFormula;
+  const {tree, errors} = read(latex, options);
   return {...pictureOfRun(walkTree(tree, options), options), errors};
 }
 

@@ -8,7 +8,7 @@ const MAX_LENGTH_IN_EMS = 50;
 const MAX_EXPANSIONS = 20000;
 const MAX_EXPANDED_LENGTH = 100000;
 
-const DEFINES_MACRO =
+export const DEFINES_MACRO =
   /\\(?:[gex]?def|(?:future)?let|(?:new|renew|provide)command)(?![a-zA-Z])/;
 const ASKS_TOO_MANY_COLUMNS =
   /\\begin\s*\{align(?:ed)?at\*?\}\s*\{(?!\s*\d\d?\s*\})/;

@@ -39,8 +39,9 @@ export function readFormula(latex, options) {
   if (refusal) {
     return asSource(excerpt(latex), refusal);
   }
+  const {lead = ''} = options;
   const asWritten = () =>
-    katexTree(standardLatex(latex), {display: options.display});
+    katexTree(lead + standardLatex(latex), {display: options.display});
   const needsSyntax = options.boxes || MAY_HAVE_SLOT.test(latex);
   const sound = !needsSyntax && asWritten();
   if (sound) {
@@ -55,7 +56,7 @@ export function readFormula(latex, options) {
   }
   // KaTeX keeps \tag and align for displays.
   const tree =
-    katexTree(mended.latex, options) ??
+    katexTree(lead + mended.latex, options) ??
     katexTree(`\\textstyle ${mended.latex}`, {...options, display: true});
   return tree
     ? {tree, errors: mended.errors}

@@ -124,13 +124,15 @@ function openBox(node, rule, {y, size}, pen) {
   if (!range) {
     return null;
   }
+  const [start, end] = range.split(':');
   // KaTeX gives a node's height in the ems of its parent.
   const em = size / rule.scale;
   const ascent = node.height * em;
   const height = ascent + node.depth * em;
   const box = {
     type: 'box',
-    range,
+    start: pen.origin + Number(start),
+    end: pen.origin + Number(end),
     x: pen.x,
     y: y - ascent,
     width: 0,
@@ -240,7 +242,7 @@ const isDrawn = (node) => !node.hasClass('katex-tag') || hasText(node);
 
 /** The whole formula on one line, whose baseline is y = 0, with the gaps at which it may break. */
 export function walkTree(tree, {fontSize, display, color}) {
-  const pen = {x: 0, marks: [], stretched: [], inset: 0};
+  const pen = {x: 0, marks: [], stretched: [], inset: 0, origin: 0};
   const gaps = createGaps();
   const context = {
     look: display ? DISPLAY_LOOK : INLINE_LOOK,
@@ -249,7 +251,12 @@ export function walkTree(tree, {fontSize, display, color}) {
     y: 0,
     gaps,
   };
-  tree.children.filter(isDrawn).forEach((node) => walkNode(node, context, pen));
+  tree.children.forEach((node, at) => {
+    pen.origin = tree.origins?.[at] ?? 0;
+    if (isDrawn(node)) {
+      walkNode(node, context, pen);
+    }
+  });
   return {
     marks: pen.marks,
     width: Math.max(0, pen.x),

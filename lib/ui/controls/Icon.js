@@ -1,8 +1,8 @@
+import {memo} from 'react';
 import {tones} from '../theme';
 
 /** A lucide icon. It is decoration: the control around it carries the name. */
-export function Icon({icon: Drawing, tone = 'ink', size = 22}) {
-  return (
-    <Drawing aria-hidden size={size} color={tones[tone]} strokeWidth={1.75} />
-  );
-}
+export const Icon = memo(({icon: Drawing, tone = 'ink', size = 22}) => (
+  <Drawing aria-hidden size={size} color={tones[tone]} strokeWidth={1.75} />
+));
+Icon.displayName = 'Icon';

@@ -1,4 +1,5 @@
 import {range} from 'd3-array';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {colors} from '../theme';
@@ -16,18 +17,21 @@ const rulingPath = ({width, height}, step) =>
     ...range(step - 0.5, height, step).map((y) => `M0 ${y}H${width}`),
   ].join('');
 
+const Ruling = memo(({size, step}) => (
+  <View aria-hidden style={styles.ruling}>
+    <Svg width={size.width} height={size.height}>
+      <Path d={rulingPath(size, step)} stroke={colors.ruling} />
+    </Svg>
+  </View>
+));
+Ruling.displayName = 'Ruling';
+
 /** Squared paper. Its ruling is one Svg, so keep it within the screen's size. */
 export function Paper({step = 16, style, children}) {
   const [size, onLayout] = useLayoutSize();
   return (
     <View onLayout={onLayout} style={[styles.paper, style]}>
-      {size && (
-        <View aria-hidden style={styles.ruling}>
-          <Svg width={size.width} height={size.height}>
-            <Path d={rulingPath(size, step)} stroke={colors.ruling} />
-          </Svg>
-        </View>
-      )}
+      {size && <Ruling size={size} step={step} />}
       {children}
     </View>
   );

@@ -1,34 +1,33 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {useSettings} from '../../../services';
-import {Toolbar} from '../../../ui';
+import {Toolbar, useStableCallback} from '../../../ui';
 import {ACTIONS} from './actions';
 
-export function ActionBar({formula, disabled, style}) {
+const ActionTools = memo(({disabled, onStart, style}) => {
   const {t} = useTranslation();
-  const [settings] = useSettings();
-  const [opened, setOpened] = useState(null);
-
-  function start({run, getPanel}) {
-    Keyboard.dismiss();
-    run?.(formula);
-    if (getPanel) setOpened({Panel: getPanel()});
-  }
-
-  const items = ACTIONS.filter(
-    ({isOffered}) => isOffered?.(settings) ?? true,
-  ).map((action) => ({
+  const items = ACTIONS.map((action) => ({
     icon: action.icon,
     label: t(action.label),
     name: t(action.name ?? action.label),
     disabled,
-    onPress: () => start(action),
+    onPress: () => onStart(action),
   }));
+  return <Toolbar items={items} style={style} />;
+});
+ActionTools.displayName = 'ActionTools';
+
+export function ActionBar({formula, disabled, style}) {
+  const [opened, setOpened] = useState(null);
+  const start = useStableCallback(({run, getPanel}) => {
+    Keyboard.dismiss();
+    run?.(formula);
+    if (getPanel) setOpened({Panel: getPanel()});
+  });
 
   return (
     <>
-      <Toolbar items={items} style={style} />
+      <ActionTools disabled={disabled} onStart={start} style={style} />
       {opened && (
         <opened.Panel formula={formula} onClose={() => setOpened(null)} />
       )}

@@ -57,13 +57,13 @@ function Shade({state, geometry}) {
 }
 
 /** The field takes the focus when it becomes active, and whenever it is worked on. */
-function useFocusTaking(editor, fieldRef, active, onFocus) {
+function useFocusTaking(editor, fieldRef, {active, hasFocus, onFocus}) {
   const take = useEffectEvent(() => {
     if (Platform.OS === 'web') fieldRef.current.focus({preventScroll: true});
     else Keyboard.dismiss();
   });
   const onCommand = useEffectEvent(() => {
-    take();
+    if (!hasFocus) take();
     onFocus?.();
   });
   useEffect(() => {
@@ -97,7 +97,7 @@ export function MathField({
 
   const gesture = useFieldGesture(editor, layout);
   useFieldKeys(editor, {active, hasFocus, inDialog, onSubmit});
-  useFocusTaking(editor, fieldRef, active, onFocus);
+  useFocusTaking(editor, fieldRef, {active, hasFocus, onFocus});
   useWheel(fieldRef, ({deltaX, deltaY}) =>
     layout.scrollBy({x: deltaX, y: deltaY}),
   );

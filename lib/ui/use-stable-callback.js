@@ -1,0 +1,10 @@
+import {useCallback, useLayoutEffect, useRef} from 'react';
+
+/** A function that never changes and calls the latest `callback`: for parts that needn't be drawn again. */
+export function useStableCallback(callback) {
+  const latest = useRef(callback);
+  useLayoutEffect(() => {
+    latest.current = callback;
+  });
+  return useCallback((...args) => latest.current(...args), []);
+}
