@@ -1,13 +1,11 @@
 import {bottomOf, boundsOf, overlaps, overlapsAcross, rightOf} from './boxes';
+import {liesOver, wholesOf} from './drawings';
 import {addItems, findItem, findItems, moveItems} from './edits';
 import {newId} from './ids';
 import {withPayload} from './items';
-import {KINDS} from './kinds';
 import {INDENT, ITEM_GAP, SHEET, isOnSheet} from './sheet';
 
 const ROUNDING = 1e-6;
-
-const topDown = (items) => [...items].sort((a, b) => a.y - b.y);
 
 const columnLeft = (item) =>
   SHEET.columnX + (item.kind === 'formula' ? INDENT : 0);
@@ -33,12 +31,13 @@ function makeRoom(document, box, source) {
   const pushed = [];
   let lane = null;
   let distance = 0;
-  for (const item of topDown(document.items)) {
-    if (overlaps(item, source)) continue;
-    const push = pushFor(item);
-    if (push > ROUNDING || (lane && overlapsAcross(item, lane))) {
-      pushed.push(item.id);
-      lane = boundsOf([lane ?? item, item]);
+  const top = Math.min(box.y, bottomOf(source));
+  const mayMove = (item) => bottomOf(item) > top && !overlaps(item, source);
+  for (const whole of wholesOf(document.items.filter(mayMove))) {
+    const push = pushFor(whole);
+    if (push > ROUNDING || (lane && overlapsAcross(whole, lane))) {
+      pushed.push(...whole.ids);
+      lane = boundsOf([lane ?? whole, whole]);
       distance = Math.max(distance, push);
     }
   }
@@ -67,7 +66,7 @@ function laneInView(items, item, view) {
   const isInLane = (other) =>
     overlapsAcross(other, {x, width: item.width}) ||
     (showsColumn && overlapsAcross(other, column));
-  return {x, lane: topDown(items.filter(isInLane))};
+  return {x, lane: wholesOf(items.filter(isInLane))};
 }
 
 /**
@@ -110,20 +109,32 @@ export function addBelow(document, sourceId, item) {
   return insertUnder(document, source, [{...item, x: source.x + indent}]);
 }
 
-/** The copies go below the originals, and are the document's last items. */
+/** The copies are the document's last items: below the originals, or just aside of shapes. */
 export function duplicateItems(document, ids) {
   const originals = findItems(document, ids);
   if (originals.length === 0) return document;
   const copies = originals.map((item) => ({...item, id: newId()}));
-  return insertUnder(document, boundsOf(originals), copies);
+  if (!originals.every(liesOver))
+    return insertUnder(document, boundsOf(originals), copies);
+  const aside = (copy) => ({
+    ...copy,
+    x: copy.x + SHEET.grid,
+    y: copy.y + SHEET.grid,
+  });
+  return addItems(document, copies.map(aside));
 }
 
 /** Puts an item in place of the one with its id, making room if it has grown. */
 export function replaceItem(document, replacement) {
   const original = findItem(document, replacement.id);
-  const {items} = KINDS[replacement.kind].liesOver
+  // What stood under the original stays under it, even if it is now narrower.
+  const {x, width} =
+    replacement.height > original.height
+      ? boundsOf([original, replacement])
+      : replacement;
+  const {items} = liesOver(replacement)
     ? document
-    : makeRoom(document, replacement, original);
+    : makeRoom(document, {...replacement, x, width}, original);
   return {
     ...document,
     items: items.map((item) => (item === original ? replacement : item)),

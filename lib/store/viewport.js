@@ -5,16 +5,19 @@ import {viewportPath} from './paths';
 
 const SAVE_MS = 300;
 
-const encode = ({x, y, zoom}) =>
-  toJson({canvasZoom: zoom, canvasOffsetX: x, canvasOffsetY: y});
+const encode = ({x, y, zoom, boardWidth}) =>
+  toJson({canvasZoom: zoom, canvasOffsetX: x, canvasOffsetY: y, boardWidth});
 
 function decode(text) {
   const {
     canvasZoom: zoom,
     canvasOffsetX: x,
     canvasOffsetY: y,
+    boardWidth,
   } = fromJson(text) ?? {};
-  return [x, y, zoom].every(Number.isFinite) && zoom > 0 ? {x, y, zoom} : null;
+  return [x, y, zoom, boardWidth ?? 0].every(Number.isFinite) && zoom > 0
+    ? {x, y, zoom, boardWidth}
+    : null;
 }
 
 /** Where a document was last looked at. It has its own file, so panning never saves the items. */

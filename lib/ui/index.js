@@ -1,5 +1,5 @@
 export {ColorPicker} from './colors/ColorPicker';
-export {PALETTE, readableOn} from './colors/palette';
+export {PALETTE, colorName, readableOn} from './colors/palette';
 export {Button} from './controls/Button';
 export {Checkbox} from './controls/Checkbox';
 export {Chip} from './controls/Chip';

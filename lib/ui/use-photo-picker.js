@@ -1,28 +1,29 @@
-import {useTranslation} from 'react-i18next';
+import {useCallback} from 'react';
+import {getI18n} from 'react-i18next';
 import {usePlatform, useStore, useWork} from '../services';
 import {toastError} from './feedback/errors';
 import {confirm} from './overlays/prompts';
+
+async function offerSettings(platform) {
+  const {t} = getI18n();
+  const isWanted = await confirm({
+    title: t('drawing.photosDeniedTitle'),
+    body: t('store.photosDenied'),
+    action: t('drawing.openSettings'),
+  });
+  if (isWanted) await platform.openSettings();
+}
 
 /**
  * `pickPhoto()` lets the user choose a photo and copies it into the document's
  * folder. It gives the image's record, or null once it has said what went wrong.
  */
 export function usePhotoPicker(documentId) {
-  const {t} = useTranslation();
   const platform = usePlatform();
   const store = useStore();
   const {run, busy, cancel} = useWork();
 
-  async function offerSettings() {
-    const isWanted = await confirm({
-      title: t('drawing.photosDeniedTitle'),
-      body: t('store.photosDenied'),
-      action: t('drawing.openSettings'),
-    });
-    if (isWanted) await platform.openSettings();
-  }
-
-  async function pickPhoto() {
+  const pickPhoto = useCallback(async () => {
     try {
       const file = await platform.pickImage();
       const copy = async (controls) =>
@@ -30,11 +31,11 @@ export function usePhotoPicker(documentId) {
       return (file && (await run(copy))) ?? null;
     } catch (error) {
       if (error.code === 'store.photosDenied')
-        offerSettings().catch(toastError);
+        offerSettings(platform).catch(toastError);
       else toastError(error);
       return null;
     }
-  }
+  }, [documentId, platform, run, store]);
 
   return {pickPhoto, isPicking: busy, cancel};
 }

@@ -9,6 +9,7 @@ const isField = (element) =>
 const placeOf = ({target}) => ({
   inDialog: document.querySelector('[aria-modal]') !== null,
   inField: isField(target),
+  onSlider: target.role === 'slider',
 });
 
 function pointIn(view, event) {

@@ -1,19 +1,18 @@
 import FileInput from 'lucide-react-native/icons/file-input';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Redo from 'lucide-react-native/icons/redo-2';
 import Share from 'lucide-react-native/icons/share';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
-import Undo from 'lucide-react-native/icons/undo-2';
 import Variable from 'lucide-react-native/icons/variable';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {renameDocument} from '../../document';
 import {Header, IconButton, MenuButton, RenameDialog} from '../../ui';
 import {VariablesSheet} from '../variables';
+import {HistoryButtons} from './HistoryButtons';
 
 export function CanvasHeader({canvas, onBack, onImport, onExport}) {
   const {t} = useTranslation();
-  const {document, edit, undo, redo, canUndo, canRedo} = canvas.session;
+  const {document, edit} = canvas.session;
   const [isRenaming, setIsRenaming] = useState(false);
   const [showsVariables, setShowsVariables] = useState(false);
   const isEmpty = document.items.length === 0;
@@ -39,18 +38,7 @@ export function CanvasHeader({canvas, onBack, onImport, onExport}) {
   return (
     <>
       <Header title={document.title} onBack={onBack}>
-        <IconButton
-          icon={Undo}
-          label={t('common.undo')}
-          onPress={undo}
-          disabled={!canUndo}
-        />
-        <IconButton
-          icon={Redo}
-          label={t('canvas.redo')}
-          onPress={redo}
-          disabled={!canRedo}
-        />
+        <HistoryButtons session={canvas.session} />
         <IconButton
           icon={Share}
           label={t('canvas.export')}

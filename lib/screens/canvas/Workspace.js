@@ -17,10 +17,12 @@ import {openImport, useImportOnPasteOrDrop} from '../import';
 import {Board, useViewport} from './board';
 import {CanvasHeader} from './CanvasHeader';
 import {Controls} from './Controls';
+import {DrawControls, DrawHeader, useDrawing} from './drawing';
 import {EmptySheet} from './EmptySheet';
 import {ItemMenu} from './ItemMenu';
 import {selectionCommands} from './selection-commands';
 import {useEditing} from './use-editing';
+import {useImages} from './use-images';
 import {useSelection} from './use-selection';
 import {useShortcuts} from './use-shortcuts';
 import {useUpdates} from './use-updates';
@@ -62,11 +64,29 @@ export function Workspace({session}) {
     save: session.saveViewport,
   });
   const selection = useSelection(items);
-  const editing = useEditing({edit, select: selection.select, viewport});
+  const {select, include} = selection;
+  const drawing = useDrawing(session, selection);
+  const images = useImages({session, select, viewport});
+  const openers = useMemo(
+    () => ({shape: drawing.open, figure: images.fill}),
+    [drawing.open, images.fill],
+  );
+  const editing = useEditing({edit, select, viewport, openers});
   const commands = selectionCommands(session, selection);
-  const canvas = {session, selection, viewport, editing, commands, chooseGraph};
+  const canvas = {
+    session,
+    selection,
+    viewport,
+    editing,
+    commands,
+    drawing,
+    images,
+    chooseGraph,
+  };
 
-  const {target, editorRef, open} = editing;
+  const {target, editorRef} = editing;
+  const selectOnly = useCallback((item) => select([item.id]), [select]);
+  const open = drawing.mode ? selectOnly : editing.open;
   const isCovered = Boolean(target) && !isWide;
   const isInFront = useIsFocused() && !exportScope && !menuAnchor;
   useShortcuts(canvas, isInFront && !target);
@@ -81,7 +101,6 @@ export function Workspace({session}) {
     },
     [open, selection],
   );
-  const {include} = selection;
   const onMenu = useCallback(
     (item, anchor) => {
       include(item.id);
@@ -102,7 +121,9 @@ export function Workspace({session}) {
       style={isWide ? styles.beside : styles.over}
     />
   );
-  const header = (
+  const header = drawing.mode ? (
+    <DrawHeader canvas={canvas} />
+  ) : (
     <CanvasHeader
       canvas={canvas}
       onBack={goBack}
@@ -120,7 +141,9 @@ export function Workspace({session}) {
           {!isWide && header}
           <View style={styles.fill} onLayout={onLayout}>
             <Board
-              items={items}
+              documentId={documentId}
+              items={drawing.shownItems}
+              pen={drawing.pen}
               selection={selection}
               viewport={viewport}
               isEditing={Boolean(target)}
@@ -129,10 +152,20 @@ export function Workspace({session}) {
               onOpen={open}
               onMenu={onMenu}
             />
-            {items.length === 0 && !target && (
+            {items.length === 0 && !target && !drawing.mode && (
               <EmptySheet onImport={onImport} />
             )}
-            <Controls canvas={canvas} />
+            {drawing.mode ? (
+              <DrawControls canvas={canvas} />
+            ) : (
+              <Controls canvas={canvas} />
+            )}
+            {images.isPicking && (
+              <FloatingProgress
+                label={t('drawing.addingImage')}
+                onCancel={images.cancel}
+              />
+            )}
             {isUpdating && (
               <FloatingProgress
                 label={t('evaluating.updating')}

@@ -1,5 +1,6 @@
 import {parseMarkdown, plainText} from '../../markdown';
 import {spokenFormula} from '../../typeset';
+import {colorName} from '../../ui';
 
 const spokenProse = (markdown) => plainText(parseMarkdown(markdown));
 
@@ -15,6 +16,15 @@ const NAMES = {
       words:
         title ||
         surfaces.flatMap(({exprs}) => exprs.map(spokenFormula)).join(', '),
+    }),
+  image: (t, {caption}) =>
+    caption
+      ? t('drawing.imageName', {words: spokenProse(caption)})
+      : t('drawing.image'),
+  shape: (t, {type, stroke}) =>
+    t('drawing.shapeName', {
+      type: t(`drawing.${type}`),
+      color: colorName(t, stroke),
     }),
   figure: (t, {caption, name}) =>
     t('canvas.figureName', {words: spokenProse(caption) || name}),

@@ -1,8 +1,10 @@
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
+import ImageIcon from 'lucide-react-native/icons/image';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Sigma from 'lucide-react-native/icons/sigma';
 import Type from 'lucide-react-native/icons/type';
 
-/** The toolbar. Each `start` gets the canvas: {session, selection, viewport, editing}. */
+/** The toolbar. Each `start` gets the canvas: {session, selection, viewport, editing, images}. */
 export const TOOLS = [
   {
     icon: Sigma,
@@ -15,6 +17,18 @@ export const TOOLS = [
     label: 'canvas.text',
     name: 'canvas.addText',
     start: ({editing}) => editing.add('text'),
+  },
+  {
+    icon: ImageIcon,
+    label: 'drawing.image',
+    name: 'drawing.addImage',
+    start: ({images}) => images.add(),
+  },
+  {
+    icon: PencilLine,
+    label: 'drawing.draw',
+    name: 'drawing.draw',
+    start: ({editing}) => editing.add('shape'),
   },
   {
     icon: ChartSpline,

@@ -15,8 +15,9 @@ import {isGraph, openGraph} from '../graph';
 /**
  * Which item's editor is open, as `target`: {id, kind, item, point}. A new
  * item has no `item` until it is saved; `point` is where the item was tapped.
+ * A kind that is edited on the board itself has one of `openers` instead.
  */
-export function useEditing({edit, select, viewport}) {
+export function useEditing({edit, select, viewport, openers}) {
   const [target, setTarget] = useState(null);
   const editorRef = useRef(null);
   const navigation = useNavigation();
@@ -30,10 +31,11 @@ export function useEditing({edit, select, viewport}) {
       if (editor && editor.id !== next.id && !(await editor.mayLeave())) return;
       select([next.id]);
       setTarget(hasEditor(next.kind) ? next : null);
+      openers[next.kind]?.(next.item);
       if (isGraph(next.kind))
         openGraph(navigation, {...next, documentId, view: clearBox()});
     },
-    [clearBox, documentId, navigation, select],
+    [clearBox, documentId, navigation, openers, select],
   );
 
   const open = useCallback(

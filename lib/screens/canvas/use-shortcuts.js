@@ -20,10 +20,11 @@ const arrowKeys = (prefix, step, action) =>
     ]),
   );
 
-function boardKeys({session, viewport, commands}) {
+function boardKeys({session, viewport, commands, drawing}) {
   const scrollDown = (y) => () => viewport.scrollBy({x: 0, y});
   const page = PAGE_SHARE * viewport.size.height;
   return {
+    escape: drawing.mode && drawing.stepBack,
     'command+z': session.undo,
     'command+shift+z': session.redo,
     'command+y': session.redo,
@@ -51,8 +52,9 @@ const selectionKeys = ({commands}) => ({
 
 /** A hardware keyboard on the canvas. Tab and Enter belong to the focused item. */
 export function useShortcuts(canvas, isEnabled) {
-  useKeys(({key, command, shift, alt, inField, inDialog}) => {
+  useKeys(({key, command, shift, alt, inField, inDialog, onSlider}) => {
     if (inField || inDialog || alt) return false;
+    if (onSlider && !command && key !== 'Escape') return false;
     const chord = [command && 'command', shift && 'shift', key.toLowerCase()]
       .filter(Boolean)
       .join('+');

@@ -61,7 +61,7 @@ export function ItemEditor({target, session, onSave, onClose, style, ref}) {
   const isChanged = Object.keys(blank).some(
     (field) => draft[field] !== original[field],
   );
-  const excess = draft[content].length - LIMITS[content];
+  const excess = draft[content].length - (LIMITS[content] ?? Infinity);
   const error = excess > 0 ? t('formula.tooLong', {count: excess}) : undefined;
 
   const mayLeave = async () => !isChanged || confirmDiscard();

@@ -1,4 +1,5 @@
 import {FormulaEditor} from './formula/FormulaEditor';
+import {ImageEditor} from './image/ImageEditor';
 import {TextEditor} from './text/TextEditor';
 
 /**
@@ -12,6 +13,19 @@ export const EDITORS = {
     blank: {latex: '', lastResult: null},
     content: 'latex',
     Body: FormulaEditor,
+  },
+  image: {
+    title: 'drawing.image',
+    blank: {
+      localUri: '',
+      widthPx: 0,
+      heightPx: 0,
+      mime: '',
+      orientation: 1,
+      caption: '',
+    },
+    content: 'localUri',
+    Body: ImageEditor,
   },
   text: {
     title: 'canvas.text',

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Touchable} from '../controls/Touchable';
 import {TARGET, colors, radius, space} from '../theme';
-import {COLOR_NAMES} from './palette';
+import {colorName} from './palette';
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
@@ -37,7 +37,7 @@ export function Swatches({
         <Touchable
           key={color}
           role="radio"
-          aria-label={COLOR_NAMES[color] ? t(COLOR_NAMES[color]) : color}
+          aria-label={colorName(t, color)}
           aria-checked={color === value}
           onPress={() => onChoose(color)}
           style={[

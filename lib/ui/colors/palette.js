@@ -1,7 +1,7 @@
 import tinycolor from 'tinycolor2';
 import {colors} from '../theme';
 
-export const COLOR_NAMES = {
+const COLOR_NAMES = {
   [colors.ink]: 'drawing.black',
   [colors.blue]: 'drawing.blue',
   [colors.teal]: 'drawing.teal',
@@ -11,6 +11,9 @@ export const COLOR_NAMES = {
 };
 
 export const PALETTE = Object.keys(COLOR_NAMES);
+
+export const colorName = (t, color) =>
+  COLOR_NAMES[color] ? t(COLOR_NAMES[color]) : color;
 
 /** Black or white, whichever reads better on a colour. */
 export const readableOn = (color) =>

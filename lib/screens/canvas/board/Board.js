@@ -3,24 +3,32 @@ import {ErrorBoundary} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {boundsOf, inflate, overlaps} from '../../../document';
+import {inflate, overlaps, usedFiles} from '../../../document';
+import {useImageUris} from '../../../services';
 import {colors, radius} from '../../../ui';
+import {Handles} from './Handles';
 import {ItemPictures} from './ItemPictures';
 import {ItemTargets} from './ItemTargets';
 import {CameraLayer, DraggedLayer} from './Layers';
+import {LiveShape} from './LiveShape';
 import {PageBreaks} from './PageBreaks';
-import {SelectionFrame} from './SelectionFrame';
 import {SheetPaper} from './SheetPaper';
 import {SnapGuide} from './SnapGuide';
 import {useBoardInput} from './use-board-input';
 import {useDragging} from './use-dragging';
 import {useDrawnView} from './use-drawn-view';
+import {usePenGesture} from './use-pen-gesture';
 import {DRAWN_MARGIN, placedAt, seenBox, toBoard} from './views';
 
 const styles = StyleSheet.create({
   // A browser would scroll a `hidden` box to whatever takes the focus.
   board: {flex: 1, overflow: Platform.select({web: 'clip', default: 'hidden'})},
   scenery: {flex: 1, pointerEvents: 'none'},
+  underPen: {
+    position: 'absolute',
+    inset: 0,
+    ...Platform.select({web: {cursor: 'crosshair'}}),
+  },
   tint: {
     position: 'absolute',
     borderRadius: radius.control,
@@ -43,7 +51,18 @@ function Tints({items, zoom}) {
 
 /** The sheet and the items near the view, with the selection above them. */
 export const Board = memo(
-  ({items, selection, viewport, isEditing, edit, onPress, onOpen, onMenu}) => {
+  ({
+    documentId,
+    items,
+    pen,
+    selection,
+    viewport,
+    isEditing,
+    edit,
+    onPress,
+    onOpen,
+    onMenu,
+  }) => {
     const {t} = useTranslation();
     const {camera, size, extent, reveal} = viewport;
     const {selected, select, isGroup} = selection;
@@ -77,6 +96,10 @@ export const Board = memo(
       onMenu: openMenu,
     });
 
+    const uris = useImageUris(documentId, usedFiles({items}));
+    const imageUri = useCallback((name) => uris[name], [uris]);
+    const penGesture = usePenGesture(camera, pen);
+
     const drawn = useDrawnView(camera, size, viewport.save);
     const {zoom} = drawn;
     const area = seenBox(drawn, size, DRAWN_MARGIN);
@@ -86,10 +109,9 @@ export const Board = memo(
     const settled = near
       .filter((item) => !(isMoving && chosen.has(item)))
       .map((item) => (item.id === resized?.id ? resized : item));
-    const framed = boundsOf(selected) ?? grab?.box;
 
     return (
-      <GestureDetector gesture={gesture}>
+      <GestureDetector gesture={penGesture ?? gesture}>
         <View
           ref={boardRef}
           testID="board"
@@ -110,10 +132,17 @@ export const Board = memo(
                   zoom={zoom}
                 />
               )}
-              <ItemPictures items={settled} zoom={zoom} area={area} />
+              <ItemPictures
+                imageUri={imageUri}
+                items={settled}
+                zoom={zoom}
+                area={area}
+              />
+              {pen && <LiveShape pen={pen} zoom={zoom} />}
               {isMoving && (
                 <DraggedLayer live={live} from={grab.box} zoom={zoom}>
                   <ItemPictures
+                    imageUri={imageUri}
                     items={selected.filter((item) => overlaps(item, grab.area))}
                     zoom={zoom}
                     area={grab.area}
@@ -134,14 +163,8 @@ export const Board = memo(
           </CameraLayer>
           {isMoving && <SnapGuide axis="x" camera={camera} live={live} />}
           {isMoving && <SnapGuide axis="y" camera={camera} live={live} />}
-          {framed && (
-            <SelectionFrame
-              camera={camera}
-              live={live}
-              box={framed}
-              hasHandles={!isGroup && grab?.mode !== 'marquee'}
-            />
-          )}
+          {pen && <View style={styles.underPen} />}
+          <Handles camera={camera} selection={selection} dragging={dragging} />
         </View>
       </GestureDetector>
     );

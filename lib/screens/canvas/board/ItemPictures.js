@@ -13,9 +13,10 @@ const styles = StyleSheet.create({
   placed: {position: 'absolute'},
 });
 
-const Tile = memo(({picture, zoom, left, top, width, height}) => (
+const Tile = memo(({picture, imageUri, zoom, left, top, width, height}) => (
   <PictureView
     picture={picture}
+    imageUri={imageUri}
     scale={zoom}
     clip={{
       x: left / zoom,
@@ -28,23 +29,33 @@ const Tile = memo(({picture, zoom, left, top, width, height}) => (
 ));
 Tile.displayName = 'Tile';
 
-function Tiles({item, zoom, area}) {
+function Placeholder({item, size, zoom}) {
+  const {t} = useTranslation();
+  const hint = item.kind === 'figure' ? t('drawing.fillFigure') : null;
+  return (
+    <MissingPicture
+      icon={ImageIcon}
+      text={item.payload.name}
+      hint={hint}
+      size={size}
+      zoom={zoom}
+    />
+  );
+}
+
+function Tiles({item, imageUri, zoom, area}) {
   const picture = itemPicture(item);
   return (
     <>
       {picture.placeholder && (
-        <MissingPicture
-          icon={ImageIcon}
-          text={item.payload.name}
-          size={picture.placeholder}
-          zoom={zoom}
-        />
+        <Placeholder item={item} size={picture.placeholder} zoom={zoom} />
       )}
       {tilesOf(item, zoom, area).map(({left, top, width, height}) => (
         <Tile
           key={`${left} ${top}`}
           picture={picture}
           zoom={zoom}
+          imageUri={imageUri}
           left={left}
           top={top}
           width={width}
@@ -68,7 +79,7 @@ function Undrawable({item, zoom}) {
 }
 
 /** The part of an item that lies in `area`. One that fails leaves the rest drawn. */
-const ItemPicture = memo(({item, zoom, area}) => {
+const ItemPicture = memo(({item, imageUri, zoom, area}) => {
   const left = PixelRatio.roundToNearestPixel(item.x * zoom);
   const top = PixelRatio.roundToNearestPixel(item.y * zoom);
   return (
@@ -76,19 +87,20 @@ const ItemPicture = memo(({item, zoom, area}) => {
       <ErrorBoundary
         resetKeys={[item.payload]}
         fallback={<Undrawable item={item} zoom={zoom} />}>
-        <Tiles item={item} zoom={zoom} area={area} />
+        <Tiles item={item} imageUri={imageUri} zoom={zoom} area={area} />
       </ErrorBoundary>
     </View>
   );
 });
 ItemPicture.displayName = 'ItemPicture';
 
-export function ItemPictures({items, zoom, area}) {
+export function ItemPictures({items, imageUri, zoom, area}) {
   // An item that is wholly drawn needn't render again when the area moves.
   return items.map((item) => (
     <ItemPicture
       key={item.id}
       item={item}
+      imageUri={imageUri}
       zoom={zoom}
       area={encloses(area, item) ? item : area}
     />

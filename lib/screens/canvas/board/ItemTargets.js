@@ -13,6 +13,8 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // The box of a ring mustn't cover what it goes round.
+  beneath: {zIndex: -1},
 });
 
 const Target = memo(({item, zoom, hasFocus, t, onOpen, onMenu, onFocus}) => {
@@ -46,7 +48,11 @@ const Target = memo(({item, zoom, hasFocus, t, onOpen, onMenu, onFocus}) => {
       }
       onClick={openByKey}
       onFocus={focusByKey}
-      style={[styles.target, placedAt(item, zoom)]}
+      style={[
+        styles.target,
+        item.kind === 'shape' && styles.beneath,
+        placedAt(item, zoom),
+      ]}
     />
   );
 });

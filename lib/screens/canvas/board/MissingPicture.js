@@ -1,5 +1,5 @@
-import {StyleSheet, Text, View} from 'react-native';
-import {colors, radius} from '../../../ui';
+import {StyleSheet, View} from 'react-native';
+import {Label, colors, radius} from '../../../ui';
 
 const styles = StyleSheet.create({
   frame: {
@@ -15,8 +15,20 @@ const styles = StyleSheet.create({
   },
 });
 
+function Line({text, tone, zoom}) {
+  return (
+    <Label
+      tone={tone}
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={{fontSize: 14 * zoom, lineHeight: 18 * zoom}}>
+      {text}
+    </Label>
+  );
+}
+
 /** Marks the place of a picture that isn't there. It is never exported. */
-export function MissingPicture({icon: Icon, text, size, zoom}) {
+export function MissingPicture({icon: Icon, text, hint, size, zoom}) {
   const frame = {
     width: size.width * zoom,
     height: size.height * zoom,
@@ -26,14 +38,8 @@ export function MissingPicture({icon: Icon, text, size, zoom}) {
   return (
     <View style={[styles.frame, frame]}>
       <Icon size={24 * zoom} color={colors.softInk} strokeWidth={1.5} />
-      {text ? (
-        <Text
-          numberOfLines={1}
-          allowFontScaling={false}
-          style={{fontSize: 13 * zoom, color: colors.softInk}}>
-          {text}
-        </Text>
-      ) : null}
+      {text ? <Line text={text} tone="soft" zoom={zoom} /> : null}
+      {hint && <Line text={hint} tone="blue" zoom={zoom} />}
     </View>
   );
 }

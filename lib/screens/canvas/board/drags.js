@@ -56,4 +56,10 @@ function marquee({box}, shift) {
   };
 }
 
-export const DRAGS = {move, resize, marquee};
+function end({box}, shift) {
+  'worklet';
+
+  return {box: {...box, x: box.x + shift.x, y: box.y + shift.y}};
+}
+
+export const DRAGS = {move, resize, end, marquee};

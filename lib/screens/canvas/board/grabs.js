@@ -1,4 +1,12 @@
-import {boundsOf, itemAt, overlaps, sizingOf} from '../../../document';
+import {minIndex} from 'd3-array';
+import {
+  boundsOf,
+  contains,
+  endsOf,
+  itemAt,
+  overlaps,
+  sizingOf,
+} from '../../../document';
 import {DRAWN_MARGIN, seenBox, toCanvas} from './views';
 
 /** Pixels between a selected item and its frame. */
@@ -18,6 +26,7 @@ const REACH = {
 };
 // A text that covers this much of the board's width leaves no board to pan by.
 const WIDE_SHARE = 0.6;
+const COLUMN_KINDS = ['text', 'figure'];
 
 /** The item under a press: {point, view, pointer: 'finger' or 'mouse'}. */
 export const pressedItem = (items, {point, view, pointer}) =>
@@ -26,7 +35,7 @@ export const pressedItem = (items, {point, view, pointer}) =>
 function pressedCorner(item, {point, view, pointer}) {
   const pressed = toCanvas(view, point);
   // A small item lies wholly within reach of its handles, and must still move.
-  if (itemAt([item], pressed)) return null;
+  if (contains(item, pressed)) return null;
   const gap = FRAME_GAP / view.zoom;
   const distance = (corner) =>
     Math.hypot(
@@ -39,23 +48,51 @@ function pressedCorner(item, {point, view, pointer}) {
     : null;
 }
 
+function cornerGrab(item, press) {
+  const corner = pressedCorner(item, press);
+  return (
+    corner && {
+      mode: 'resize',
+      box: boundsOf([item]),
+      corner,
+      sizing: sizingOf(item),
+    }
+  );
+}
+
+function endGrab(ends, {point, view, pointer}) {
+  const pixelsApart = (a, b) => Math.hypot(a.x - b.x, a.y - b.y) * view.zoom;
+  const distances = ends.map((end) => pixelsApart(end, toCanvas(view, point)));
+  const index = minIndex(distances);
+  // The middle of a short line must still move it.
+  const reach = Math.min(REACH[pointer].handle, pixelsApart(...ends) / 3);
+  if (distances[index] > reach) return null;
+  return {
+    mode: 'end',
+    box: {...ends[index], width: 0, height: 0},
+    index,
+    zoom: view.zoom,
+  };
+}
+
+function handleGrab(item, press) {
+  const ends = endsOf(item);
+  const grab = ends ? endGrab(ends, press) : cornerGrab(item, press);
+  return grab && {...grab, ids: [item.id], reshapes: true};
+}
+
 /** What dragging from a press would take hold of; null is the board, which pans. */
 export function grabAt(press, {items, selected, size, isExtending}) {
   const {view, point, pointer} = press;
-  const corner = selected.length === 1 && pressedCorner(selected[0], press);
-  if (corner) {
-    const [item] = selected;
-    const sizing = sizingOf(item);
-    return {
-      mode: 'resize',
-      ids: [item.id],
-      box: boundsOf(selected),
-      corner,
-      sizing,
-    };
-  }
+  const handle = selected.length === 1 && handleGrab(selected[0], press);
+  if (handle) return handle;
 
-  const item = pressedItem(items, press);
+  // Once selected, a hollow shape is held anywhere within its frame.
+  const isAround = (framed) =>
+    framed.kind === 'shape' &&
+    !endsOf(framed) &&
+    contains(framed, toCanvas(view, point));
+  const item = selected.find(isAround) ?? pressedItem(items, press);
   if (!item) {
     const box = {...toCanvas(view, point), width: 0, height: 0};
     return isExtending && pointer === 'mouse' ? {mode: 'marquee', box} : null;
@@ -63,7 +100,7 @@ export function grabAt(press, {items, selected, size, isExtending}) {
 
   const isSelected = selected.includes(item);
   const isWide =
-    sizingOf(item) !== 'scale' &&
+    COLUMN_KINDS.includes(item.kind) &&
     item.width * view.zoom > WIDE_SHARE * Math.min(size.width, size.height);
   if (pointer === 'finger' && isWide && !isSelected) return null;
 

@@ -1,6 +1,24 @@
 import {useEffect, useMemo, useState} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
-import {moveItems, overlaps, replaceItem, resizeItem} from '../../../document';
+import {
+  endsOf,
+  moveItems,
+  overlaps,
+  replaceItem,
+  resizeItem,
+  reviseShape,
+} from '../../../document';
+import {aimLine} from '../drawing';
+
+/** The item once each sort of handle has been pulled to `box`. */
+const RESHAPES = {
+  resize: (item, {corner}, box) => resizeItem(item, box, corner),
+  end(item, {index, zoom}, box) {
+    const ends = endsOf(item);
+    ends[index] = aimLine(ends[1 - index], box, zoom);
+    return reviseShape(item, {points: ends.flatMap(({x, y}) => [x, y])});
+  },
+};
 
 /**
  * The JavaScript side of a drag. `live` is the dragged box, which the UI thread
@@ -16,29 +34,28 @@ export function useDragging({items, edit, select}) {
   }, [drag, live]);
 
   const handlers = useMemo(() => {
-    const resize = ({ids, corner}, box) => {
-      const item = items.find(({id}) => id === ids[0]);
-      return item && resizeItem(item, box, corner);
+    const reshape = (grab, box) => {
+      const item = grab.reshapes && items.find(({id}) => id === grab.ids[0]);
+      return item ? RESHAPES[grab.mode](item, grab, box) : null;
+    };
+    const dropHandle = (grab, box) => {
+      const resized = reshape(grab, box);
+      if (resized) edit((document) => replaceItem(document, resized));
     };
     const drops = {
       move({ids, box: from}, to) {
         const by = {x: to.x - from.x, y: to.y - from.y};
         edit((document) => moveItems(document, ids, by));
       },
-      resize(grab, box) {
-        const resized = resize(grab, box);
-        if (resized) edit((document) => replaceItem(document, resized));
-      },
+      resize: dropHandle,
+      end: dropHandle,
       marquee: (_, box) =>
         select(items.filter((item) => overlaps(item, box)).map(({id}) => id)),
     };
     return {
       onDrag(grab, box) {
         if (grab.mode === 'move') select(grab.ids);
-        setDrag({
-          grab,
-          resized: grab.mode === 'resize' ? resize(grab, box) : null,
-        });
+        setDrag({grab, resized: reshape(grab, box)});
       },
       onDrop(grab, box) {
         drops[grab.mode](grab, box);

@@ -15,9 +15,12 @@ const FIRST_PAGE = {x: 0, y: 0, width: SHEET.width, height: 0};
 
 function firstView(saved, items, size) {
   if (!saved) return fittedView(items, size);
-  const seen = seenBox(saved, size);
+  // What was in the middle is there again, on a board of any width.
+  const {x, y, zoom, boardWidth = size.width} = saved;
+  const view = {x: x + (size.width - boardWidth) / 2, y, zoom};
+  const seen = seenBox(view, size);
   return items.some((item) => overlaps(item, seen))
-    ? saved
+    ? view
     : fittedView(items, size, seen);
 }
 
@@ -25,7 +28,9 @@ function firstView(saved, items, size) {
 function noteworthy(before, after, seen) {
   const earlier = new Map(before.map((item) => [item.id, item]));
   const added = after.filter(({id}) => !earlier.has(id));
-  if (added.length > 0) return boundsOf(added);
+  // The paper must hold still under a pen.
+  const isDrawnHere = (item) => item.kind === 'shape' && overlaps(item, seen);
+  if (!added.every(isDrawnHere)) return boundsOf(added);
   const changed = after.filter((item) => earlier.get(item.id) !== item);
   return changed.some((item) => overlaps(item, seen))
     ? null
@@ -38,6 +43,11 @@ export function useViewport({items, size, saved, save}) {
   const reveal = useCallback(
     (box) => camera.glideTo(revealingView(camera.read(), size, box)),
     [camera, size],
+  );
+
+  const saveView = useCallback(
+    (view) => save({...view, boardWidth: size.width}),
+    [save, size.width],
   );
 
   const lastItems = useRef(items);
@@ -59,7 +69,7 @@ export function useViewport({items, size, saved, save}) {
       camera,
       size,
       extent,
-      save,
+      save: saveView,
       reveal,
       clearBox: () => clearBox(camera.read(), size),
       fit: () =>
@@ -71,5 +81,5 @@ export function useViewport({items, size, saved, save}) {
       scrollBy: (by) =>
         camera.jumpTo(scrolledView(camera.read(), by, size, extent)),
     };
-  }, [camera, items, reveal, save, size]);
+  }, [camera, items, reveal, saveView, size]);
 }

@@ -1,0 +1,4 @@
+export {aimLine} from './aim';
+export {DrawControls} from './DrawControls';
+export {DrawHeader} from './DrawHeader';
+export {useDrawing} from './use-drawing';
