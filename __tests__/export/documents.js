@@ -1,7 +1,10 @@
+import UPNG from 'upng-js';
+
 import {
   addItems,
   createDocument,
   createItem,
+  createShape,
   documentFromBlocks,
 } from '../../lib/document';
 
@@ -19,3 +22,33 @@ export const formulasAt = (...places) =>
       createItem('formula', {latex: '\\frac{a}{b}=c'}, {x, y}),
     ),
   );
+
+/** A ring around a formula, an arrow from it to a note, and a photo on its side. */
+export function markedWorksheet() {
+  const pen = {stroke: '#ff1654', fill: null, strokeWidth: 3};
+  const photo = {
+    localUri: 'photo.png',
+    widthPx: 32,
+    heightPx: 16,
+    mime: 'image/png',
+    orientation: 6,
+  };
+  const pixels = Uint8Array.from({length: 32 * 16 * 4}, (_, index) =>
+    index % 4 === 3 ? 255 : index * (index % 4),
+  );
+  const document = addItems(createDocument({title: 'Worksheet'}), [
+    createItem('formula', {latex: 'x=42'}, {x: 200, y: 100}),
+    createShape({...pen, type: 'ellipse', points: [180, 84, 280, 130]}),
+    createShape({...pen, type: 'arrow', points: [280, 110, 340, 200]}),
+    createItem(
+      'text',
+      {markdown: 'Check this **root**.'},
+      {x: 300, y: 200, width: 200},
+    ),
+    createItem('image', photo, {x: 200, y: 300}),
+  ]);
+  return {
+    document,
+    readImage: () => new Uint8Array(UPNG.encode([pixels.buffer], 32, 16, 0)),
+  };
+}

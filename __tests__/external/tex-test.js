@@ -2,7 +2,8 @@ import {readJsonLines} from '../../scripts/cases';
 import {documentFromBlocks} from '../../lib/document';
 import {writeTex} from '../../lib/export';
 import {repairFormula} from '../../lib/latex';
-import {formula, text} from '../export/documents';
+import {readSource} from '../../lib/import';
+import {formula, markedWorksheet, text} from '../export/documents';
 import {casesDir, compileTex, hasCases} from './programs';
 
 const compile = async (blocks) =>
@@ -94,6 +95,23 @@ test.each([
   const compiled = await compile([block]);
   expect(compiled.faults).toEqual([]);
   expected.forEach((words) => expect(compiled.text).toContain(words));
+});
+
+test('a drawing compiles with what it marks, and that imports again', async () => {
+  const {document, readImage} = markedWorksheet();
+  const tex = await writeTex(document, {readImage});
+  const compiled = compileTex(tex);
+  expect(tex.text.match(/begin\{tikzpicture/g)).toHaveLength(1);
+  expect(tex.files.map(({name}) => name)).toEqual(['figure-1.png']);
+  expect(compiled.faults).toEqual([]);
+  expect(compiled.text).toContain('42');
+  expect(readSource(tex.text).blocks).toEqual(
+    expect.arrayContaining(
+      [formula('x=42'), text('Check this **root**.')].map((block) =>
+        expect.objectContaining(block),
+      ),
+    ),
+  );
 });
 
 (hasCases ? test : test.skip).each([

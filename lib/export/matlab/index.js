@@ -12,6 +12,7 @@ const WRITERS_BY_KIND = {
   text: ({markdown}) => asComment(markdown),
   figure: describePicture,
   image: describePicture,
+  shape: () => '',
 };
 
 /** Declares a variable of the table, and gives any line that is no declaration. */

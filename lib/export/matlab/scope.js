@@ -21,6 +21,7 @@ export function createScope(variables, angle) {
   const declared = new Map();
   const scope = {
     ...table,
+    variables,
     angle,
     bound: [],
     names: new Names(),

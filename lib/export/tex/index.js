@@ -3,6 +3,7 @@ import {plainText} from '../../markdown';
 import {writerOf} from '../writer';
 import {writeBlock} from './blocks';
 import {CJK, escapeText} from './characters';
+import {withDrawings} from './drawings';
 import {writeInlines} from './inlines';
 import {blocksOf} from './items';
 import {outlineOf} from './outline';
@@ -12,10 +13,10 @@ function* tex({title, items}, {images}) {
   const preamble = new Preamble({
     usesXelatex: CJK.test(JSON.stringify([title, items])),
   });
-  const context = {preamble, images, files: [], depth: 0};
+  const context = {preamble, images, figures: new Map(), depth: 0};
 
   const parts = [];
-  for (const item of readingOrder(items)) {
+  for (const item of readingOrder(withDrawings(items))) {
     parts.push({...item, blocks: blocksOf(item, context)});
     yield 0;
   }
@@ -46,7 +47,7 @@ function* tex({title, items}, {images}) {
 
 \\end{document}
 `;
-  return {text, files: context.files};
+  return {text, files: [...context.figures.values()]};
 }
 
 /** Gives `{text, files}`: the .tex, and the figures that it names, as `{name, bytes}`. */

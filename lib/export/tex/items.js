@@ -1,29 +1,51 @@
 import {itemPicture} from '../../document';
 import {parseMarkdown} from '../../markdown';
 import {asComment} from '../comment';
+import {writeImage} from './image';
+import {environment} from './layout';
+import {withResult, writeTikz} from './tikz-items';
 
-function formulaBlocks({payload: {latex, lastResult, label, number}}) {
+const centred = (latex) => ({
+  type: 'written',
+  text: environment('center', latex),
+});
+
+function formulaBlocks({payload}) {
   const block = {
     type: 'mathBlock',
-    latex: lastResult ? `${latex} ${lastResult.latex}` : latex,
-    number,
+    latex: withResult(payload),
+    number: payload.number,
   };
-  return [label ? {type: 'list', items: [{label, blocks: [block]}]} : block];
+  return [
+    payload.label
+      ? {type: 'list', items: [{label: payload.label, blocks: [block]}]}
+      : block,
+  ];
 }
 
-function figureBlocks(item) {
-  const {name, source, caption} = item.payload;
-  return [
-    {type: 'written', text: asComment(source || name)},
-    {type: 'gap', height: itemPicture(item).placeholder.height},
-    ...parseMarkdown(caption),
-  ];
+/** An image, or the blank space where one is still missing. */
+function imageBlocks(item, context) {
+  const {name, source, caption = ''} = item.payload;
+  const {marks, placeholder} = itemPicture(item);
+  const blocks = placeholder
+    ? [
+        {type: 'written', text: asComment(source || name || '')},
+        {type: 'gap', height: placeholder.height},
+      ]
+    : [centred(writeImage(marks[0], context))];
+  return [...blocks, ...parseMarkdown(caption)];
 }
 
 const BLOCKS_BY_KIND = {
   formula: formulaBlocks,
   text: ({payload}) => parseMarkdown(payload.markdown),
-  figure: figureBlocks,
+  figure: imageBlocks,
+  image: imageBlocks,
+  graph2d: (item, context) => [centred(writeTikz(item, [item], context))],
+  graph3d: imageBlocks,
+  drawing: (drawing, context) => [
+    centred(writeTikz(drawing, drawing.items, context)),
+  ],
 };
 
 export const blocksOf = (item, context) =>
