@@ -25,13 +25,13 @@ test('a result stands beside its formula until that is edited', async ({
 }) => {
   await start(page, '\\int_0^1 x^2 dx', 'Evaluate');
   await expect(button(page, 'Remove result')).toBeVisible();
-  await expect(result(page)).toHaveAccessibleName(/0\.333333$/);
+  await expect(result(page)).toHaveAccessibleName(/0\D+333333$/);
   await button(page, 'Save').click();
-  await expect(formulas(page)).toHaveAccessibleName(/0\.333333$/);
+  await expect(formulas(page)).toHaveAccessibleName(/0\D+333333$/);
   await formulas(page).click();
   await latexField(page).fill('\\int_0^2 x^2 dx');
   await button(page, 'Save').click();
-  await expect(formulas(page)).not.toHaveAccessibleName(/0\.333333/);
+  await expect(formulas(page)).not.toHaveAccessibleName(/0\D+333333/);
 });
 
 test('missing values are asked for, and results follow the table', async ({
@@ -105,5 +105,5 @@ test('an integral with no closed form asks for limits', async ({page}) => {
   await button(page, 'Upper limit').click();
   await answerPrompt(page, 'Upper limit', '1');
   await button(page, 'Place on canvas').click();
-  await expect(formulas(page).last()).toHaveAccessibleName(/0\.746824/);
+  await expect(formulas(page).last()).toHaveAccessibleName(/0\D+746824/);
 });

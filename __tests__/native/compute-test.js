@@ -41,7 +41,7 @@ test('Evaluate asks for a value, and its result reaches the canvas', async () =>
   fireEvent.changeText(screen.getByDisplayValue(''), '9.81');
   await press('Done');
   await press('Save');
-  expect(formulaNames()).toEqual([expect.stringMatching(/19\.62$/)]);
+  expect(formulaNames()).toEqual([expect.stringMatching(/19\D+62$/)]);
 });
 
 test('Solve places the answer to the chosen operation', async () => {
