@@ -37,3 +37,4 @@ export {
 export {factorForm} from './polynomial/factor-form';
 export {divideForms} from './polynomial/long-division';
 export {finestFactors} from './integration/rational/real-factors';
+export {findBreaks} from './numeric/breaks';

@@ -4,6 +4,7 @@ import {
   getCalculator,
   getCanvas,
   getDocuments,
+  getGraph2D,
   getGraph3D,
   getImport,
   getLicences,
@@ -36,6 +37,7 @@ export const screens = [
     // A swipe from the edge pans the board.
     options: {gestureEnabled: false},
   },
+  {name: 'Graph2D', path: 'documents/:documentId/graph2d/:itemId', title: 'graph.title2d', getComponent: getGraph2D, options: {gestureEnabled: false}},
   {
     name: 'Import',
     path: 'import',

@@ -55,3 +55,4 @@ export {
 export {removeVariable, setVariable} from './variables';
 export {answerItems} from './answers';
 export {staleSceneIn} from './kinds/graph3d';
+export {graphSnapshot, isStaleGraph} from './graphs';

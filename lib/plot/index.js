@@ -24,8 +24,18 @@ export {graphExpressions, prefixOf, variablesOfGraph} from './graphs/formulas';
 export {
   CURVE_COLORS,
   MODES,
-  MOST_FUNCTIONS,
   createGraph,
   lookOf,
 } from './graphs/graph';
 export {graphFor} from './graphs/suggest';
+export {figurePicture, plotPicture} from './drawing';
+export {graphContent, isPainted, paintGraph} from './graphs/content';
+export {
+  evenRanges,
+  frameOf,
+  movedRanges,
+  plotBox,
+  rangesOf,
+} from './graphs/frame';
+export {traceAt} from './graphs/trace';
+export {fittedRanges} from './graphs/fit';

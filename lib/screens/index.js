@@ -7,3 +7,4 @@ export const getSettings = () => require('./settings').Settings;
 export const getLicences = () => require('./settings').Licences;
 export const getGraph3D = () => require('./graph3d').Graph3D;
 export const getSceneUpdate = () => require('./graph3d').updateScene;
+export const getGraph2D = () => require('./graph2d').Graph2D;

@@ -76,6 +76,7 @@ export function* evaluate(node, options = {}) {
  * - valueAt takes Numbers or complex numbers, and gives a value or null.
  * - valueOrRefusalAt throws the reason in place of giving null.
  * - realAt takes Numbers, and gives a Number: NaN where there is no real value.
+ * - partAt(part, …) is valueAt for a part of `expression`.
  * - compile(part, variables) is `compileReal` for a part of `expression`.
  */
 export function functionOf(node, names, options = {}) {
@@ -85,7 +86,7 @@ export function functionOf(node, names, options = {}) {
   const compile = (part, variables = names) =>
     compileIn(scope, part, variables);
 
-  function valueOrRefusalAt(...point) {
+  function partOrRefusalAt(part, point) {
     const values = new Map(scope.values);
     point.forEach((value, at) => {
       values.set(names[at], asScalar(value));
@@ -95,9 +96,12 @@ export function functionOf(node, names, options = {}) {
       values,
       budget: options.budget ?? createBudget(STEPS_PER_POINT),
     };
-    return finish(evaluateNode(expression, inner));
+    return finish(evaluateNode(part, inner));
   }
 
+  const valueOrRefusalAt = (...point) => partOrRefusalAt(expression, point);
+  const partAt = (part, ...point) =>
+    unlessRefused(() => partOrRefusalAt(part, point));
   const valueAt = (...point) => unlessRefused(() => valueOrRefusalAt(...point));
 
   function carefulRealAt(...point) {
@@ -108,6 +112,7 @@ export function functionOf(node, names, options = {}) {
   return {
     expression,
     compile,
+    partAt,
     valueAt,
     valueOrRefusalAt,
     realAt: compile(expression) ?? carefulRealAt,

@@ -1,5 +1,6 @@
 import {figure} from './figure';
 import {formula} from './formula';
+import {graph2d} from './graph2d';
 import {graph3d} from './graph3d';
 import {image} from './image';
 import {shape} from './shape';
@@ -17,4 +18,4 @@ import {text} from './text';
  * - `liesOver`, if it marks other items and so never pushes them away.
  * - `files(payload)`, if it shows files from the document's folder.
  */
-export const KINDS = {figure, formula, graph3d, image, shape, text};
+export const KINDS = {figure, formula, graph2d, graph3d, image, shape, text};

@@ -8,7 +8,7 @@ const BOUND = new RegExp(
 const AMBIGUOUS = /(^|[^\d])[1-9]\d{0,2},\d{3}(?!\d)/;
 const PARTS_OF_PI = [1, 2, 3, 4, 6, 8];
 
-export const FARTHEST = 1e12;
+const FARTHEST = 1e12;
 const FINEST = 1e-9;
 
 /** The number in 2.5, 2,5, 1e3, 1/3, 2π or pi/2. NaN for anything else. */

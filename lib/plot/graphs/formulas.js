@@ -1,4 +1,9 @@
-import {functionOf, readVariables} from '../../algebra';
+import {
+  createBudget,
+  functionOf,
+  readVariables,
+  unlessRefused,
+} from '../../algebra';
 import {
   build,
   freeSymbols,
@@ -11,6 +16,7 @@ import {NOT_NUMBERS, isEquation, variablesReadBy} from '../formulas';
 import {MODES} from './graph';
 
 const PLANE = ['x', 'y'];
+const STEPS_AT_A_GLANCE = 2e6;
 
 const isSymbol = ({type}) => type === 'symbol';
 
@@ -67,6 +73,18 @@ export function graphFunctions(latex, mode, table, budget) {
     isImplicit,
     branches: branches.map((branch) => functionOf(branch, names, options)),
   };
+}
+
+/** Those of a graph's functions that have no problem, each with its `index`, for a look at a few points. */
+export function readableFunctions({functions, mode}, variables) {
+  const table = readVariables(variables);
+  const budget = createBudget(STEPS_AT_A_GLANCE);
+  return functions.flatMap((latex, index) =>
+    unlessRefused(
+      () => ({...graphFunctions(latex, mode, table, budget), index}),
+      [],
+    ),
+  );
 }
 
 /** The part of the variable table that a graph uses, directly or not. */

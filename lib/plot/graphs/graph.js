@@ -1,5 +1,3 @@
-export const MOST_FUNCTIONS = 8;
-
 export const CURVE_COLORS = [
   '#247ba0',
   '#ff1654',
@@ -13,9 +11,9 @@ export const CURVE_COLORS = [
 
 /** Each mode's variables, the name of its value, and how far its first view reaches. */
 export const MODES = {
-  xy: {names: ['x'], output: 'y', reach: 5},
-  xyHeat: {names: ['x', 'y'], output: 'z', reach: 5},
-  complex: {names: ['z'], output: 'w', reach: 2.5},
+  xy: {names: ['x'], output: 'y', reach: 5, mostFunctions: 8},
+  xyHeat: {names: ['x', 'y'], output: 'z', reach: 5, mostFunctions: 1},
+  complex: {names: ['z'], output: 'w', reach: 2.5, mostFunctions: 1},
 };
 
 export function createGraph({mode = 'xy', functions = [], ...fields} = {}) {

@@ -9,11 +9,11 @@ import {
 } from '../../latex';
 import {createSurface} from '../scenes/scene';
 import {isNamed} from './formulas';
-import {MOST_FUNCTIONS, createGraph} from './graph';
+import {MODES, createGraph} from './graph';
 
 const flat = (mode, functions) => ({
   kind: 'graph2d',
-  payload: createGraph({mode, functions: functions.slice(0, MOST_FUNCTIONS)}),
+  payload: createGraph({mode, functions: functions.slice(0, MODES[mode].mostFunctions)}),
 });
 
 const solid = (kind, expressions) => ({

@@ -1,6 +1,7 @@
 import {parseMarkdown, plainText} from '../../markdown';
 import {spokenFormula} from '../../typeset';
 import {colorName} from '../../ui';
+import {graphName} from '../graph2d';
 
 const spokenProse = (markdown) => plainText(parseMarkdown(markdown));
 
@@ -10,6 +11,7 @@ const NAMES = {
     const parts = [label, spokenFormula(latex), result, number];
     return t('canvas.formulaName', {words: parts.filter(Boolean).join(' ')});
   },
+  graph2d: graphName,
   text: (t, {markdown}) => t('canvas.textName', {words: spokenProse(markdown)}),
   graph3d: (t, {title, surfaces}) =>
     t('graph3d.itemName', {

@@ -4,6 +4,7 @@ import {hasStaleResults, staleSceneIn, updateResults} from '../../document';
 import {usePlatform, useSettings, useStore} from '../../services';
 import {toastError} from '../../ui';
 import {runInSlices} from '../../work';
+import {hasStaleGraphs, updateGraphs} from '../graph2d';
 import {getSceneUpdate} from '..';
 
 /** What in a document follows from its variables. `update` promises the document with that made true. */
@@ -19,6 +20,7 @@ const UPDATES = [
     isStale: staleSceneIn,
     update: (document, means) => getSceneUpdate()(document, means),
   },
+  {isStale: hasStaleGraphs, update: updateGraphs},
 ];
 
 /** Keeps the open document up to date, with no undo step. Gives whether it is at work. */

@@ -1,0 +1,130 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {plotBox} from '../../plot';
+import {useStore} from '../../services';
+import {FloatingProgress, useLayoutSize, useSettled} from '../../ui';
+import {GraphFrame, GraphRoute, usePlacing} from '../graph';
+import {FunctionDock} from './FunctionDock';
+import {Panel} from './Panel';
+import {Plot} from './Plot';
+import {Problem} from './Problem';
+import {withSnapshot} from './snapshots';
+import {useDraft} from './use-draft';
+import {usePlot} from './use-plot';
+
+const UNMEASURED = {width: 390, height: 390};
+const ASPECTS = {flattest: 0.6, tallest: 1.25};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  problem: {position: 'absolute', left: 0, right: 0, bottom: 0},
+});
+
+const isWritten = (latex) => latex.trim() !== '';
+
+const withoutBlanks = ({functions, colors, ...graph}) => ({
+  ...graph,
+  functions: functions.filter(isWritten),
+  colors: colors.filter((color, at) => isWritten(functions[at])),
+});
+
+function Editor({session, start, isNew}) {
+  const {t} = useTranslation();
+  const store = useStore();
+  const {variables} = session.document;
+  const draft = useDraft(start, isNew, variables);
+  const [typedIndex, setTypedIndex] = useState(null);
+  const isTyping = typedIndex !== null;
+
+  const [measured, onLayout] = useLayoutSize();
+  const size = measured ?? UNMEASURED;
+  const box = useMemo(() => plotBox(draft.mode, size), [draft.mode, size]);
+  const graph = useMemo(() => draft.graphIn(box), [draft, box]);
+  const plot = usePlot(graph, variables, box);
+
+  // A formula is unfinished after most keys, so its problem waits for a pause.
+  const typed = graph.functions[typedIndex];
+  const typedProblem =
+    useSettled(typed) === typed && typed && plot.content?.[typedIndex]?.problem;
+
+  const placing = usePlacing({
+    kind: 'graph2d',
+    session,
+    isDirty: draft.isDirty,
+    makePayload(controls) {
+      const seen = Math.min(
+        Math.max(box.height / box.width, ASPECTS.flattest),
+        ASPECTS.tallest,
+      );
+      const aspect = start?.aspect ?? seen;
+      const placed = withoutBlanks(draft.graphIn({width: 1, height: aspect}));
+      return withSnapshot({...placed, aspect}, session.document, {
+        ...controls,
+        store,
+      });
+    },
+  });
+
+  const add = () => {
+    draft.add('');
+    setTypedIndex(graph.functions.length);
+  };
+  const finishTyping = () => {
+    if (!isWritten(typed)) draft.remove(typedIndex);
+    setTypedIndex(null);
+  };
+
+  return (
+    <GraphFrame
+      title={t('graph.title2d')}
+      placing={placing}
+      canPlace={graph.functions.some(
+        (latex, at) => isWritten(latex) && !plot.content?.[at]?.problem,
+      )}
+      plot={
+        <View style={styles.fill} onLayout={onLayout}>
+          <Plot
+            {...{graph, variables, plot, size, box, isTyping}}
+            onRanges={draft.setRanges}
+            onReset={draft.resetRanges}
+          />
+          {Boolean(typedProblem) && (
+            <Problem
+              problem={typedProblem}
+              session={session}
+              style={styles.problem}
+            />
+          )}
+          {plot.work.busy && !placing.work.busy && (
+            <FloatingProgress
+              label={t('graph.drawing')}
+              onCancel={plot.cancel}
+            />
+          )}
+        </View>
+      }
+      dock={
+        isTyping && (
+          <FunctionDock
+            graph={graph}
+            index={typedIndex}
+            onChange={(latex) => draft.setFunction(typedIndex, latex)}
+            onDone={finishTyping}
+          />
+        )
+      }>
+      <Panel
+        {...{graph, draft, session}}
+        content={plot.content}
+        onEdit={setTypedIndex}
+        onAdd={add}
+      />
+    </GraphFrame>
+  );
+}
+
+export function Graph2D() {
+  const {t} = useTranslation();
+  return <GraphRoute title={t('graph.title2d')} Editor={Editor} />;
+}
