@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useCalculatorRecord, useSettings, useWork} from '../../services';
 import {ANSWER, calculate, memorySum, operandOf} from '../../solver';
 import {toastError, useMathEditor} from '../../ui';
@@ -32,16 +32,21 @@ export function useCalculator() {
   const editor = useMathEditor(latex, (next) => setLine({latex: next}));
   const setting = {last: history[0], angleUnit, decimals};
   const live = useLiveOutcome(latex, setting);
+  // The editor's state after =. The next key may come before the screen is drawn again.
+  const answered = useRef(null);
 
   async function submit() {
     const input = editor.state().latex;
-    if (!input) return history[0];
-    const outcome = await work.run(calculate(input, setting));
+    const last = record.state.get()?.history[0];
+    if (!input) return last;
+    const outcome = await work.run(calculate(input, {...setting, last}));
     if (!outcome) return undefined;
     const {calculation} = outcome;
     if (calculation) record.add(calculation).catch(toastError);
     if (editor.state().latex === input) {
-      setLine({latex: calculation ? '' : input, submitted: outcome});
+      if (calculation) editor.run('setLatex', '');
+      answered.current = calculation && editor.state();
+      setLine({latex: editor.state().latex, submitted: outcome});
     }
     return calculation;
   }
@@ -69,7 +74,7 @@ export function useCalculator() {
   };
 
   function continueFromAnswer() {
-    if (submitted?.calculation && !editor.state().latex)
+    if (answered.current?.root === editor.state().root)
       editor.run('insert', ANSWER);
   }
 

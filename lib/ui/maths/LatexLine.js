@@ -1,5 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
-import {memo, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useKeys, usePlatform} from '../../services';
@@ -9,6 +9,8 @@ import {toastError} from '../feedback/errors';
 import {toast} from '../overlays/prompts';
 import {TARGET, colors, space, textStyles} from '../theme';
 import {useEditorState} from './use-math-editor';
+
+const SHORT_SOURCE = 30;
 
 const styles = StyleSheet.create({
   line: {
@@ -64,11 +66,16 @@ const CopyButton = memo(({editor, disabled}) => {
 });
 CopyButton.displayName = 'CopyButton';
 
-/** The source of a maths field, in step with it. It opens up while it is edited. */
+/** The source of a maths field, in step with it. A long one opens up while it is edited. */
 export function LatexLine({editor, onSubmit}) {
   const {t} = useTranslation();
   const latex = useEditorState(editor, (state) => state.latex);
   const [isFocused, setIsFocused] = useState(false);
+  // Closing it on blur would move the very button that is being pressed.
+  const [isOpened, setIsOpened] = useState(false);
+  useEffect(() => editor.onFieldUse(() => setIsOpened(false)), [editor]);
+  const isTall =
+    isOpened && (latex.length > SHORT_SOURCE || latex.includes('\n'));
 
   useKeys(
     ({key, shift, command}) => {
@@ -90,11 +97,14 @@ export function LatexLine({editor, onSubmit}) {
         disableFullscreenUI
         value={latex}
         onChangeText={(text) => editor.run('setLatex', text)}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          setIsOpened(true);
+        }}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, isFocused && styles.opened]}
+        style={[styles.input, isTall && styles.opened]}
       />
-      {!isFocused && <View style={styles.hem} />}
+      {!isOpened && <View style={styles.hem} />}
       <CopyButton editor={editor} disabled={!latex} />
     </View>
   );

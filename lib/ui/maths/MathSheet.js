@@ -19,16 +19,15 @@ const styles = StyleSheet.create({
   body: {flexShrink: 1, marginHorizontal: -space.lg, marginBottom: -space.lg},
   row: {flexDirection: 'row'},
   fill: {flex: 1},
-  // A set height keeps Done under the finger when the LaTeX line loses focus and shrinks.
+  // A set height keeps Done still when the LaTeX line opens or closes.
   writing: {height: 192, flexShrink: 1},
   paper: {
-    flexGrow: 1,
-    flexShrink: 1,
-    height: 128,
+    flex: 1,
     paddingHorizontal: space.lg,
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
+  done: {marginVertical: space.sm},
   error: {paddingBottom: space.sm},
 });
 
@@ -69,6 +68,7 @@ export function MathSheet({
           label={doneLabel ?? t('common.done')}
           variant="primary"
           onPress={finish}
+          style={styles.done}
         />
       }
       onClose={close}

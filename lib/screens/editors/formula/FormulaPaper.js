@@ -11,7 +11,7 @@ const FORMULA_SIZE = 26;
 
 const styles = StyleSheet.create({
   paper: {flex: 1},
-  field: {flex: 1, marginHorizontal: space.lg},
+  field: {flex: 1, marginLeft: space.lg, marginRight: space.xxl},
   problem: {margin: space.sm, alignItems: 'flex-start'},
   fullSize: {position: 'absolute', top: 0, right: space.xs},
 });

@@ -1,4 +1,11 @@
-import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
+import {
+  memo,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {Keyboard, Platform, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {hasSelection, spanOf, spanOfRow} from '../../../editor';
@@ -56,6 +63,14 @@ function Shade({state, geometry}) {
     ));
 }
 
+// A detector sets itself up again each time that it is drawn, which costs a frame.
+const TouchLayer = memo(({gesture}) => (
+  <GestureDetector gesture={gesture}>
+    <View style={StyleSheet.absoluteFill} />
+  </GestureDetector>
+));
+TouchLayer.displayName = 'TouchLayer';
+
 /** The field takes the focus when it becomes active, and whenever it is worked on. */
 function useFocusTaking(editor, fieldRef, {active, hasFocus, onFocus}) {
   const take = useEffectEvent(() => {
@@ -107,37 +122,36 @@ export function MathField({
       {Boolean(prefix) && (
         <Formula latex={prefix} size={size} style={styles.prefix} />
       )}
-      <GestureDetector gesture={gesture}>
-        <View
-          ref={fieldRef}
-          accessible
-          role={Platform.select({web: 'textbox'})}
-          aria-label={label}
-          accessibilityValue={{text: spoken}}
-          tabIndex={0}
-          onFocus={() => setHasFocus(true)}
-          onBlur={() => setHasFocus(false)}
-          onLayout={onLayout}
-          style={styles.field}>
-          {!state.latex && placeholder && (
-            <Label tone="soft" style={styles.placeholder}>
-              {placeholder}
-            </Label>
-          )}
-          <View style={origin}>
-            {active && <Shade state={state} geometry={geometry} />}
-          </View>
-          <PictureView
-            picture={picture}
-            clip={view}
-            label={spoken}
-            style={styles.layer}
-          />
-          <View style={origin}>
-            {active && !hasSelection(state) && <Caret box={caretBox} />}
-          </View>
+      <View
+        ref={fieldRef}
+        accessible
+        role={Platform.select({web: 'textbox'})}
+        aria-label={label}
+        accessibilityValue={{text: spoken}}
+        tabIndex={0}
+        onFocus={() => setHasFocus(true)}
+        onBlur={() => setHasFocus(false)}
+        onLayout={onLayout}
+        style={styles.field}>
+        {!state.latex && placeholder && (
+          <Label tone="soft" style={styles.placeholder}>
+            {placeholder}
+          </Label>
+        )}
+        <View style={origin}>
+          {active && <Shade state={state} geometry={geometry} />}
         </View>
-      </GestureDetector>
+        <PictureView
+          picture={picture}
+          clip={view}
+          label={spoken}
+          style={styles.layer}
+        />
+        <View style={origin}>
+          {active && !hasSelection(state) && <Caret box={caretBox} />}
+        </View>
+        <TouchLayer gesture={gesture} />
+      </View>
     </View>
   );
 }
