@@ -175,6 +175,29 @@ test('among 5,000 blocks few are mounted, and a count jumps to its block', async
   await expectCanvas(page);
 });
 
+test('a count visits each of its blocks in turn, among rows of any height', async ({
+  page,
+}) => {
+  const stretch = `${manyFormulas(150)}${'Some words. '.repeat(60)}\n\n`;
+  await page.goto('/import');
+  await pickFile(page, 'mixed.md', `${stretch}$$\\vO$$\n\n`.repeat(3));
+  for (const position of [152, 304, 456, 152]) {
+    await button(page, '3 to check').click();
+    await expect(block(page, position)).toBeInViewport({ratio: 0.9});
+  }
+});
+
+test('a block that is edited at the foot of the screen comes into view', async ({
+  page,
+}) => {
+  await preview(page, `${manyFormulas(30)}$$\\vO$$`);
+  await button(page, '1 to check').click();
+  await button(block(page, 31), 'Edit').click();
+  await expect(button(page, 'Done')).toBeInViewport({ratio: 1});
+  await page.setViewportSize({width: 390, height: 520});
+  await expect(button(page, 'Done')).toBeInViewport({ratio: 1});
+});
+
 test('a long reading can be cancelled', async ({page}) => {
   await page.goto('/import');
   await pickFile(page, 'longer.md', manyFormulas(45000));

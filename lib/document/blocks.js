@@ -1,6 +1,7 @@
 import {finish} from '../work';
 import {createDocument} from './documents';
 import {addItems} from './edits';
+import {newId} from './ids';
 import {createItem} from './items';
 import {clamp} from './limits';
 import {endOfSheet} from './placement';
@@ -33,6 +34,19 @@ const BLOCKS = {
   },
 };
 
+const itemsByBlock = new WeakMap();
+
+/** A block's item, which is typeset once for its preview and its import. */
+export function itemOfBlock(block) {
+  if (!itemsByBlock.has(block)) {
+    const {steps, item: toItem} = BLOCKS[block.kind];
+    const indent = INDENT * clamp(steps(block), 0, DEEPEST_INDENT);
+    const item = toItem(block, SHEET.columnWidth - indent);
+    itemsByBlock.set(block, {...item, x: SHEET.columnX + indent});
+  }
+  return itemsByBlock.get(block);
+}
+
 function gapBetween(block, next) {
   const answerRoom = (block.gap ?? 0) * UNITS_PER_POINT;
   if (next?.markdown?.startsWith('#')) return answerRoom + ITEM_GAP;
@@ -45,10 +59,8 @@ export function* appendBlocks(document, blocks) {
   const items = [];
   let y = Math.ceil(endOfSheet(document));
   for (const [index, block] of blocks.entries()) {
-    const {steps, item: toItem} = BLOCKS[block.kind];
-    const indent = INDENT * clamp(steps(block), 0, DEEPEST_INDENT);
-    const item = toItem(block, SHEET.columnWidth - indent);
-    items.push({...item, x: SHEET.columnX + indent, y});
+    const item = itemOfBlock(block);
+    items.push({...item, id: newId(), y});
     y += Math.ceil(item.height + gapBetween(block, blocks[index + 1]));
     yield (index + 1) / blocks.length;
   }

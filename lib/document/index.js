@@ -1,4 +1,9 @@
-export {appendBlocks, buildDocument, documentFromBlocks} from './blocks';
+export {
+  appendBlocks,
+  buildDocument,
+  documentFromBlocks,
+  itemOfBlock,
+} from './blocks';
 export {
   bottomOf,
   boundsOf,

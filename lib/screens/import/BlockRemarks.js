@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, Chip, Label, Touchable, space} from '../../ui';
+import {Button, Chip, Label, TARGET, Touchable, space} from '../../ui';
 
 const styles = StyleSheet.create({
-  original: {paddingVertical: space.xs},
+  original: {minHeight: TARGET, justifyContent: 'center'},
   originalText: {fontSize: 12},
   remarks: {
     flexDirection: 'row',
@@ -52,7 +52,6 @@ function Original({text}) {
     <Touchable
       aria-label={t('importScreen.original', {text})}
       aria-expanded={isWhole}
-      hitSlop={space.sm}
       onPress={() => setIsWhole(!isWhole)}
       style={styles.original}>
       <Label

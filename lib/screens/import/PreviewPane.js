@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import Sigma from 'lucide-react-native/icons/sigma';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {EmptyState, Notice, Switch, space, useLayoutSize} from '../../ui';
@@ -15,8 +15,15 @@ const styles = StyleSheet.create({
   notes: {gap: space.sm, paddingBottom: space.xs},
 });
 
-// Rows come and go as the source is typed; the list stays where it is.
-const NO_ANCHORING = {disabled: true};
+/** Scrolls down, if need be, until the foot of a row shows. */
+function revealFoot(list, index) {
+  const row = list?.getLayout(index);
+  if (!row) return;
+  const foot = list.getFirstItemOffset() + row.y + row.height;
+  const offset = foot - list.getWindowSize().height;
+  if (offset > list.getAbsoluteLastScrollOffset())
+    list.scrollToOffset({offset});
+}
 
 export function PreviewPane({preview, isOpen, onOpen}) {
   const {t} = useTranslation();
@@ -24,21 +31,26 @@ export function PreviewPane({preview, isOpen, onOpen}) {
   const list = useRef(null);
   const [size, onLayout] = useLayoutSize();
   const [editedKey, setEditedKey] = useState(null);
-  const [visitedKey, setVisitedKey] = useState(null);
-  const visited = rows.findIndex(({key}) => key === visitedKey);
+  const [visit, setVisit] = useState({key: null, count: 0});
+  const visited = rows.findIndex(({key}) => key === visit.key);
+  const edited = rows.findIndex(({key}) => key === editedKey);
+  const editedSource = rows[edited]?.editedSource;
   const notesText = notes.map(({code, values}) => t(code, values)).join('\n');
   const rowWidth = (size?.width ?? NARROWEST) - 2 * space.lg;
 
-  const reveal = (index) => index >= 0 && list.current?.scrollToIndex({index});
+  // The field stays in view as its row grows and as the keyboard opens.
+  useEffect(() => {
+    if (edited >= 0) revealFoot(list.current, edited);
+  }, [edited, editedSource, size?.height]);
 
   const visitNext = (isWanted) => {
     const later = rows.findIndex(
       (row, index) => index > visited && isWanted(row),
     );
     const next = later >= 0 ? later : rows.findIndex(isWanted);
-    setVisitedKey(rows[next].key);
+    setVisit({key: rows[next].key, count: visit.count + 1});
+    setEditedKey(null);
     onOpen();
-    reveal(next);
   };
 
   const heading = (
@@ -64,6 +76,11 @@ export function PreviewPane({preview, isOpen, onOpen}) {
       )}
       {isOpen && rows.length > 0 && (
         <FlashList
+          // Scrolling to a far row goes by estimated heights and misses it,
+          // so each visit starts the list afresh, anchored at its row.
+          key={visit.count}
+          initialScrollIndex={visited > 0 ? visited : undefined}
+          maintainVisibleContentPosition={{disabled: visited <= 0}}
           ref={list}
           data={rows}
           keyExtractor={({key}) => key}
@@ -72,16 +89,14 @@ export function PreviewPane({preview, isOpen, onOpen}) {
               row={item}
               position={index + 1}
               width={rowWidth}
-              isVisited={item.key === visitedKey}
-              isEditing={item.key === editedKey}
+              isVisited={index === visited}
+              isEditing={index === edited}
               onEdit={setEditedKey}
               onChange={changeRow}
             />
           )}
           ListHeaderComponent={heading}
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={NO_ANCHORING}
-          onLoad={() => reveal(visited)}
           contentContainerStyle={styles.content}
         />
       )}

@@ -1,4 +1,4 @@
-import {SHEET, createItem, itemPicture} from '../../document';
+import {createItem, itemOfBlock, itemPicture} from '../../document';
 import {editBlock, keepOriginal, readSourceInSteps} from '../../import';
 import {typesetText} from '../../typeset';
 
@@ -20,7 +20,7 @@ export const blockPicture = (block, width) =>
 const concernsAbout = (block) =>
   block.doubts.length > 0
     ? block.doubts
-    : blockPicture(block, SHEET.columnWidth).errors;
+    : itemPicture(itemOfBlock(block)).errors;
 
 /**
  * Reads a source into rows of the preview. A row's key comes from its contents,
