@@ -1,3 +1,4 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Files from 'lucide-react-native/icons/files';
 import {
@@ -8,6 +9,7 @@ import {
   getGraph3D,
   getImport,
   getLicences,
+  getReference,
   getSettings,
 } from '../screens';
 
@@ -25,6 +27,13 @@ export const tabs = [
     title: 'calculator.title',
     icon: Calculator,
     getComponent: getCalculator,
+  },
+  {
+    name: 'Reference',
+    path: 'reference',
+    title: 'reference.title',
+    icon: BookOpen,
+    getComponent: getReference,
   },
 ];
 

@@ -1,1 +1,3 @@
 export {Documents} from './Documents';
+export {modifiedText} from './dates';
+export {unusedTitle} from './titles';

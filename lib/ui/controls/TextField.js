@@ -37,6 +37,7 @@ export function FieldFrame({
   hideLabel,
   error,
   isFocused,
+  leading,
   trailing,
   style,
   children,
@@ -54,6 +55,7 @@ export function FieldFrame({
           isFocused && styles.focused,
           error && styles.invalid,
         ]}>
+        {leading}
         {children}
         {trailing}
       </View>
@@ -70,6 +72,7 @@ export function TextField({
   label,
   hideLabel,
   error,
+  leading,
   trailing,
   style,
   inputStyle,
@@ -79,7 +82,8 @@ export function TextField({
 }) {
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <FieldFrame {...{label, hideLabel, error, isFocused, trailing, style}}>
+    <FieldFrame
+      {...{label, hideLabel, error, isFocused, leading, trailing, style}}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}

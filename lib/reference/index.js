@@ -1,0 +1,3 @@
+export {createSearch} from './search';
+export {SHEETS, SUBJECTS} from './sheets';
+export {constantsFor, symbolsOf} from './symbols';
