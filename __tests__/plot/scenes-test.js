@@ -3,7 +3,7 @@ import {deviation, mean, range} from 'd3-array';
 import {
   createItem,
   itemPicture,
-  staleSceneIn,
+  staleGraphIn,
   usedFiles,
 } from '../../lib/document';
 import {
@@ -107,6 +107,6 @@ test.each([
     const surfaces = [createSurface('implicit', {exprs: ['z=ae^x']})];
     const snapshotVariables = variablesUsedBy(surfaces, before);
     const items = [createItem('graph3d', {surfaces, snapshotVariables})];
-    expect(Boolean(staleSceneIn({items, variables}))).toBe(isStale);
+    expect(Boolean(staleGraphIn({items, variables}, 'graph3d'))).toBe(isStale);
   },
 );

@@ -1,13 +1,17 @@
-import {graphContent, isPainted, paintGraph, variablesOfGraph} from '../plot';
+import {graphContent, isPainted, paintGraph} from '../plot';
 
 // About 300 to the inch at the size at which a field is first placed.
 const SNAPSHOT_WIDTH = 864;
 
-/** Whether a 2D graph was last drawn with other values than its variables have now. */
-export const isStaleGraph = ({kind, payload}, variables) =>
-  kind === 'graph2d' &&
-  JSON.stringify(payload.snapshotVariables) !==
-    JSON.stringify(variablesOfGraph(payload, variables));
+/** The first graph of a kind that was last drawn with other values of its variables. */
+export const staleGraphIn = ({items, variables}, graphKind) =>
+  items.find(
+    ({kind, payload}) =>
+      kind === graphKind &&
+      Object.entries(payload.snapshotVariables).some(
+        ([name, latex]) => (variables[name] ?? null) !== latex,
+      ),
+  );
 
 /** Work that gives a 2D graph's snapshot as a PNG file, or null if it has no use for one. */
 export function* graphSnapshot(graph, variables) {

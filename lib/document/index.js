@@ -59,5 +59,4 @@ export {
 } from './results';
 export {removeVariable, setVariable} from './variables';
 export {answerItems} from './answers';
-export {staleSceneIn} from './kinds/graph3d';
-export {graphSnapshot, isStaleGraph} from './graphs';
+export {graphSnapshot, staleGraphIn} from './graphs';

@@ -21,16 +21,12 @@ export {
 export {TEXTURES, paintTexture} from './textures';
 export {rangeProblem, readBound, writeBound} from './graphs/bounds';
 export {graphExpressions, prefixOf, variablesOfGraph} from './graphs/formulas';
-export {
-  CURVE_COLORS,
-  MODES,
-  createGraph,
-  lookOf,
-} from './graphs/graph';
+export {CURVE_COLORS, MODES, createGraph, lookOf} from './graphs/graph';
 export {graphFor} from './graphs/suggest';
 export {figurePicture, plotPicture} from './drawing';
 export {graphContent, isPainted, paintGraph} from './graphs/content';
 export {
+  aspectOf,
   evenRanges,
   frameOf,
   movedRanges,

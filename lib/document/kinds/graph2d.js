@@ -10,7 +10,7 @@ export const graph2d = {
     colors: CURVE_COLORS,
     aspect: 1,
     snapshotUri: null,
-    snapshotVariables: null,
+    snapshotVariables: {},
   },
   sizing: 'scale',
   draw: (payload, {width = FIRST_WIDTH}) =>

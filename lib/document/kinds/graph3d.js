@@ -28,13 +28,3 @@ export const graph3d = {
       Boolean,
     ),
 };
-
-/** The first 3D graph whose snapshot was made with other values of its variables. */
-export const staleSceneIn = ({items, variables}) =>
-  items.find(
-    ({kind, payload}) =>
-      kind === 'graph3d' &&
-      Object.entries(payload.snapshotVariables).some(
-        ([name, latex]) => (variables[name] ?? null) !== latex,
-      ),
-  );

@@ -55,7 +55,12 @@ export function figurePicture(graph, width) {
   const size = {width, height: top + (width - left - right) * aspect + bottom};
   const box = plotBox(mode, size);
   const frame = frameOf(graph, box);
-  const content = finish(graphContent(graph, snapshotVariables ?? {}, frame));
+  const defined = Object.entries(snapshotVariables).filter(
+    ([, latex]) => latex !== null,
+  );
+  const content = finish(
+    graphContent(graph, Object.fromEntries(defined), frame),
+  );
   const entries = functions.map((latex, at) => ({
     latex: `${prefixOf(latex, mode)} ${latex}`,
     color: mode === 'xy' && colors[at],

@@ -35,19 +35,23 @@ function halfway(fn, a, b) {
 function crossing(fn, level, first, second) {
   if (first.x === second.x && first.y === second.y) return first;
   let [above, below] = first.value >= level ? [first, second] : [second, first];
-  for (let step = 0; !Number.isFinite(above.value + below.value); step++) {
-    if (step === HALVINGS) return above;
+  for (let step = 0; step < HALVINGS; step++) {
     const middle = halfway(fn, above, below);
+    const isBounded = Number.isFinite(above.value + middle.value + below.value);
+    const isOnLevel =
+      middle.value <= above.value && middle.value >= below.value;
     if (middle.value >= level) above = middle;
     else below = middle;
+    if (isBounded) {
+      const share = (above.value - level) / (above.value - below.value);
+      return {
+        x: above.x + share * (below.x - above.x),
+        y: above.y + share * (below.y - above.y),
+        isOnLevel,
+      };
+    }
   }
-  const share = (above.value - level) / (above.value - below.value);
-  const {value} = halfway(fn, above, below);
-  return {
-    x: above.x + share * (below.x - above.x),
-    y: above.y + share * (below.y - above.y),
-    isOnLevel: value <= above.value && value >= below.value,
-  };
+  return above;
 }
 
 /**

@@ -44,6 +44,10 @@ function bodyOf({args: [left, right]}, names) {
   return substitute(right, Object.fromEntries(pairs));
 }
 
+/** Elsewhere a letter under a bar is a variable of its own. */
+export const withConjugates = (node) =>
+  substitute(node, {'bar:z': build.call('conj', build.symbol('z'))});
+
 function read(latex, mode, table) {
   const {ast, error} = parseFormula(latex, {variables: table.valueNames});
   if (error) throw new Refusal(error.code, error.values);
@@ -55,7 +59,8 @@ function read(latex, mode, table) {
   }
   if (NOT_NUMBERS.has(body.type))
     throw new Refusal(`graph.notFunction.${mode}`);
-  return {names, isImplicit: false, branches: signChoices(body)};
+  const value = mode === 'complex' ? withConjugates(body) : body;
+  return {names, isImplicit: false, branches: signChoices(value)};
 }
 
 /**

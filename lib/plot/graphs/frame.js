@@ -4,6 +4,8 @@ import {rangeProblem} from './bounds';
 const FIELD_MARGINS = {left: 42, top: 24, right: 70, bottom: 26};
 const NO_MARGINS = {left: 0, top: 0, right: 0, bottom: 0};
 const SMALLEST_SIDE = 16;
+const FLATTEST = 1 / 1.6;
+const TALLEST = 1.3;
 const DIGITS_OF_SPAN = 4;
 
 export const marginsOf = (mode) => (mode === 'xy' ? NO_MARGINS : FIELD_MARGINS);
@@ -72,10 +74,22 @@ export function movedRanges(frame, {from, to = from, zoom = 1}) {
     : {xMin, xMax, yMin, yMax};
 }
 
-/** Ranges about the origin with units as long across as down, so that circles are round. */
-export function evenRanges(reach, {width, height}) {
-  const [x, y] = [width, height].map(
-    (side) => Math.round((10 * reach * side) / Math.min(width, height)) / 10,
+/** A box's sides, to a tenth of the shorter one, which is 1. */
+const proportionsOf = ({width, height}) =>
+  [width, height].map(
+    (side) => Math.round((10 * side) / Math.min(width, height)) / 10,
+  );
+
+/** Round ranges about the origin, with units as long across as down, so that circles are round. */
+export function evenRanges(reach, box) {
+  const [x, y] = proportionsOf(box).map((side) =>
+    roundedWithin(reach * side, reach),
   );
   return {xMin: -x, xMax: x, yMin: -y, yMax: y};
+}
+
+/** The height over width with which a plot that was seen in this box is placed. */
+export function aspectOf(box) {
+  const [width, height] = proportionsOf(box);
+  return Math.min(Math.max(height / width, FLATTEST), TALLEST);
 }

@@ -8,12 +8,15 @@ import {
   substitute,
 } from '../../latex';
 import {createSurface} from '../scenes/scene';
-import {isNamed} from './formulas';
+import {isNamed, withConjugates} from './formulas';
 import {MODES, createGraph} from './graph';
 
 const flat = (mode, functions) => ({
   kind: 'graph2d',
-  payload: createGraph({mode, functions: functions.slice(0, MODES[mode].mostFunctions)}),
+  payload: createGraph({
+    mode,
+    functions: functions.slice(0, MODES[mode].mostFunctions),
+  }),
 });
 
 const solid = (kind, expressions) => ({
@@ -24,7 +27,9 @@ const solid = (kind, expressions) => ({
 });
 
 const coordinatesIn = (node) =>
-  ['x', 'y', 'z'].filter((name) => freeSymbols(node).includes(name)).join('');
+  ['x', 'y', 'z']
+    .filter((name) => freeSymbols(withConjugates(node)).includes(name))
+    .join('');
 
 /** A formula in one other letter, such as t, is drawn with that letter as x. */
 function inTermsOfX(statement, body, table) {
@@ -54,11 +59,12 @@ function graphOf(ast, table) {
   const coordinates = coordinatesIn(body);
   const isRelation = body.type === 'relation';
   const value = isRelation ? build.sub(...body.args.slice(0, 2)) : ast;
+  const hasTwoInputs = body !== ast && ast.args[0].args?.length === 2;
   const statements = ast.type === 'list' ? ast.args : [ast];
   if (statements.length === 1) {
     if (coordinates === 'z') return flat('complex', [printExpression(value)]);
     if (coordinates.includes('z')) return solid('implicit', [ast]);
-    if (coordinates.includes('y') && !isRelation)
+    if (hasTwoInputs || (coordinates.includes('y') && !isRelation))
       return flat('xyHeat', [printExpression(ast)]);
   }
   const curves = statements.flatMap((statement) => curvesOf(statement, table));

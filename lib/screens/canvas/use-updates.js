@@ -1,10 +1,10 @@
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {hasStaleResults, staleSceneIn, updateResults} from '../../document';
+import {hasStaleResults, staleGraphIn, updateResults} from '../../document';
 import {usePlatform, useSettings, useStore} from '../../services';
 import {toastError} from '../../ui';
 import {runInSlices} from '../../work';
-import {hasStaleGraphs, updateGraphs} from '../graph2d';
+import {updateGraphs} from '../graph2d';
 import {getSceneUpdate} from '..';
 
 /** What in a document follows from its variables. `update` promises the document with that made true. */
@@ -17,10 +17,13 @@ const UPDATES = [
       }),
   },
   {
-    isStale: staleSceneIn,
+    isStale: (document) => staleGraphIn(document, 'graph3d'),
     update: (document, means) => getSceneUpdate()(document, means),
   },
-  {isStale: hasStaleGraphs, update: updateGraphs},
+  {
+    isStale: (document) => staleGraphIn(document, 'graph2d'),
+    update: updateGraphs,
+  },
 ];
 
 /** Keeps the open document up to date, with no undo step. Gives whether it is at work. */

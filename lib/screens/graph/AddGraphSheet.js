@@ -3,7 +3,7 @@ import Torus from 'lucide-react-native/icons/torus';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card, ListRow, Sheet, space} from '../../ui';
+import {Card, ListRow, Sheet, colors, space} from '../../ui';
 
 const CHOICES = [
   {
@@ -22,6 +22,7 @@ const CHOICES = [
 
 const styles = StyleSheet.create({
   choices: {gap: space.sm},
+  choice: {backgroundColor: colors.control},
 });
 
 export function AddGraphSheet({visible, onChoose, onClose}) {
@@ -46,7 +47,7 @@ export function AddGraphSheet({visible, onChoose, onClose}) {
       onClosed={openChosen}>
       <View style={styles.choices}>
         {CHOICES.map(({kind, icon, title, caption}) => (
-          <Card key={kind}>
+          <Card key={kind} style={styles.choice}>
             <ListRow
               icon={icon}
               title={t(title)}

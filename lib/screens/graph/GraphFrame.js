@@ -35,7 +35,15 @@ const styles = StyleSheet.create({
 });
 
 /** The screen of a graph: its plot, and below or beside it a panel, or a `dock` in the panel's place. */
-export function GraphFrame({title, placing, canPlace, plot, dock, children}) {
+export function GraphFrame({
+  title,
+  placing,
+  canPlace,
+  plot,
+  dock,
+  panelKey,
+  children,
+}) {
   const {t} = useTranslation();
   const [isWide, isSideways] = [useIsWide(), useIsSideways()];
   const isBeside = isWide || isSideways;
@@ -74,6 +82,7 @@ export function GraphFrame({title, placing, canPlace, plot, dock, children}) {
         <View style={isBeside ? styles.beside : !dock && styles.below}>
           {dock || (
             <ScrollView
+              key={panelKey}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.panel}>
               {children}

@@ -1,7 +1,7 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {plotBox} from '../../plot';
+import {aspectOf, plotBox} from '../../plot';
 import {useStore} from '../../services';
 import {FloatingProgress, useLayoutSize, useSettled} from '../../ui';
 import {GraphFrame, GraphRoute, usePlacing} from '../graph';
@@ -14,7 +14,6 @@ import {useDraft} from './use-draft';
 import {usePlot} from './use-plot';
 
 const UNMEASURED = {width: 390, height: 390};
-const ASPECTS = {flattest: 0.6, tallest: 1.25};
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
@@ -53,11 +52,7 @@ function Editor({session, start, isNew}) {
     session,
     isDirty: draft.isDirty,
     makePayload(controls) {
-      const seen = Math.min(
-        Math.max(box.height / box.width, ASPECTS.flattest),
-        ASPECTS.tallest,
-      );
-      const aspect = start?.aspect ?? seen;
+      const aspect = start?.aspect ?? aspectOf(box);
       const placed = withoutBlanks(draft.graphIn({width: 1, height: aspect}));
       return withSnapshot({...placed, aspect}, session.document, {
         ...controls,

@@ -1,3 +1,3 @@
 export {Graph2D} from './Graph2D';
-export {hasStaleGraphs, updateGraphs} from './snapshots';
+export {updateGraphs} from './snapshots';
 export {graphName} from './name';

@@ -1,4 +1,4 @@
-import {graphSnapshot, isStaleGraph, reviseItem} from '../../document';
+import {graphSnapshot, reviseItem, staleGraphIn} from '../../document';
 import {variablesOfGraph} from '../../plot';
 import {runInSlices} from '../../work';
 
@@ -17,14 +17,9 @@ export async function withSnapshot(
   };
 }
 
-const firstStale = ({items, variables}) =>
-  items.find((item) => isStaleGraph(item, variables));
-
-export const hasStaleGraphs = (document) => Boolean(firstStale(document));
-
 /** Promises the document with its first stale graph drawn again. */
 export async function updateGraphs(document, {store, signal}) {
-  const {id, payload} = firstStale(document);
+  const {id, payload} = staleGraphIn(document, 'graph2d');
   return reviseItem(
     document,
     id,

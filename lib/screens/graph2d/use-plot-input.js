@@ -32,36 +32,38 @@ function move({frame, onRanges}, change) {
   if (ranges) onRanges(ranges);
 }
 
-/** Keeps what is under the fingers under them. It is made once, and told of each new `plot`. */
+/** Keeps what is under the fingers under them. It is made once, and follows each new `plot`. */
 function createDrag() {
   let plot;
   let held;
-  function touch({allTouches}) {
-    const grip = gripOf(allTouches);
-    if (plot.trace && grip.count === 1)
-      plot.onTrace(plot.frame.pointAt(grip.middle));
-    else if (held?.count !== grip.count) held = {...grip, frame: plot.frame};
-    else
-      move(
-        {...plot, frame: held.frame},
-        {from: held.middle, to: grip.middle, zoom: grip.span / held.span},
-      );
-  }
-  function press(event) {
-    held = null;
-    touch(event);
-  }
-  return {
-    gesture: Gesture.Pan()
-      .withTestId('plot-pan')
-      .runOnJS(true)
-      .minDistance(0)
-      .onTouchesDown(press)
-      .onTouchesMove(touch),
+  const drag = {
     follow(latest) {
       plot = latest;
     },
+    press(event) {
+      held = null;
+      drag.pull(event);
+    },
+    pull({allTouches}) {
+      const {count, middle, span} = gripOf(allTouches);
+      if (plot.trace && count === 1) plot.onTrace(plot.frame.pointAt(middle));
+      else if (held?.count !== count)
+        held = {count, middle, span, frame: plot.frame};
+      else
+        move(
+          {...plot, frame: held.frame},
+          {from: held.middle, to: middle, zoom: span / held.span},
+        );
+    },
   };
+  // Each move samples the functions again, which only JavaScript can do.
+  const gesture = Gesture.Pan()
+    .withTestId('plot-pan')
+    .runOnJS(true)
+    .minDistance(0)
+    .onTouchesDown(drag.press)
+    .onTouchesMove(drag.pull);
+  return {gesture, follow: drag.follow};
 }
 
 /** Fingers, wheel and keys on the plot. While there is a `trace`, one finger and the arrows move that. */

@@ -1,9 +1,9 @@
-import {reviseItem, staleSceneIn} from '../../document';
+import {reviseItem, staleGraphIn} from '../../document';
 import {takeSnapshot} from './parts';
 
 /** The document with the snapshot of one stale 3D graph made again. */
 export async function updateScene(document, {store, platform, signal}) {
-  const {id, payload} = staleSceneIn(document);
+  const {id, payload} = staleGraphIn(document, 'graph3d');
   const sources = {document, store, platform};
   return reviseItem(
     document,
