@@ -8,6 +8,8 @@ import {
   documentFromBlocks,
 } from '../../lib/document';
 
+import {createSurface} from '../../lib/plot';
+
 export const formula = (latex, more) => ({kind: 'formula', latex, ...more});
 export const text = (markdown, more) => ({kind: 'text', markdown, ...more});
 
@@ -51,4 +53,28 @@ export function markedWorksheet() {
     document,
     readImage: () => new Uint8Array(UPNG.encode([pixels.buffer], 32, 16, 0)),
   };
+}
+
+/** Every mode of graph, using a variable. */
+export function graphsDocument() {
+  const surfaces = [
+    createSurface('implicit', {exprs: ['x^2+y^2+z^2=a']}),
+    createSurface('parametric', {exprs: ['v\\cos u', 'v\\sin u', '0']}),
+  ];
+  const graphs = [
+    [
+      'graph2d',
+      {functions: ['a\\tan x', '\\pm\\sqrt{1-x^2}', '2', 'x^2+y^2=9']},
+    ],
+    ['graph2d', {mode: 'xyHeat', functions: ['\\sin x\\cos y']}],
+    ['graph2d', {mode: 'xyHeat', style: 'contours', functions: ['xy']}],
+    ['graph2d', {mode: 'complex', functions: ['\\frac{z^2-1}{z^2+1}']}],
+    ['graph3d', {surfaces}],
+  ];
+  return addItems(
+    createDocument({title: 'Graphs', variables: {a: '2'}}),
+    graphs.map(([kind, payload], index) =>
+      createItem(kind, payload, {x: 157, y: 500 * index}),
+    ),
+  );
 }

@@ -4,10 +4,17 @@ import {documentFromBlocks} from '../../lib/document';
 import {writeMatlab} from '../../lib/export';
 import {runTask} from '../../lib/solver';
 import {readJsonLines} from '../../scripts/cases';
-import {formula} from '../export/documents';
+import {formula, graphsDocument} from '../export/documents';
 import {casesDir, folderWith, hasCases} from './programs';
 
 const TOLERANCE = 1e-6;
+
+const runMain = (cwd) =>
+  execFileSync('octave-cli', ['--quiet', '--norc', 'main.m'], {
+    cwd,
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
 
 /** Runs each script, and gives the numbers of its `result` as re, im, row by row. */
 function runInOctave(scripts) {
@@ -20,11 +27,7 @@ function runInOctave(scripts) {
       `clear; try, evalc('source("${name}")'); z = reshape(result.', 1, []); printf('%.17g ', [real(z); imag(z)]); catch, printf('NaN'); end; printf('\\n');`,
   );
   const cwd = folderWith([...files, {name: 'main.m', bytes: main.join('\n')}]);
-  return execFileSync('octave-cli', ['--quiet', '--norc', 'main.m'], {
-    cwd,
-    encoding: 'utf8',
-    stdio: 'pipe',
-  })
+  return runMain(cwd)
     .trimEnd()
     .split('\n')
     .map((line) => line.trim().split(' ').map(Number));
@@ -84,6 +87,14 @@ test("Octave gives the app's value where the two notations differ", async () => 
     ['(1,i,3)\\cdot(i,2,1)+|(3,4)|'],
   ].map(([latex, options]) => ({latex, options}));
   expect(await disagreements(cases)).toEqual([]);
+});
+
+test('each graph opens a figure with its curves or surfaces', async () => {
+  const report =
+    "for n = 1:5, printf('%d ', numel(findobj(get(n, 'CurrentAxes'), '-depth', 1, '-property', 'XData'))); end";
+  const script = `graphics_toolkit gnuplot; set(0, 'DefaultFigureVisible', 'off');\n${await writeMatlab(graphsDocument())}${report}`;
+  const cwd = folderWith([{name: 'main.m', bytes: script}]);
+  expect(runMain(cwd).trim()).toBe('5 1 1 1 2');
 });
 
 (hasCases ? test : test.skip).each(['evaluate', 'matrix'])(

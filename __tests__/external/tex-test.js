@@ -3,7 +3,12 @@ import {documentFromBlocks} from '../../lib/document';
 import {writeTex} from '../../lib/export';
 import {repairFormula} from '../../lib/latex';
 import {readSource} from '../../lib/import';
-import {formula, markedWorksheet, text} from '../export/documents';
+import {
+  formula,
+  graphsDocument,
+  markedWorksheet,
+  text,
+} from '../export/documents';
 import {casesDir, compileTex, hasCases} from './programs';
 
 const compile = async (blocks) =>
@@ -112,6 +117,12 @@ test('a drawing compiles with what it marks, and that imports again', async () =
       ),
     ),
   );
+});
+
+test('graphs compile, with their labels as text', async () => {
+  const compiled = compileTex(await writeTex(graphsDocument()));
+  expect(compiled.faults).toEqual([]);
+  expect(compiled.text).toContain('tan');
 });
 
 (hasCases ? test : test.skip).each([

@@ -1,5 +1,6 @@
 // The only Hermes VM on npm is older than React Native's, which has all of these.
 import {toByteArray} from 'base64-js';
+import {strFromU8, strToU8} from 'fflate';
 
 const addMethod = (type, method) =>
   Object.defineProperty(type.prototype, method.name, {value: method});
@@ -19,3 +20,12 @@ addMethod(Array, toReversed);
 
 globalThis.atob = (text) =>
   Array.from(toByteArray(text), (byte) => String.fromCharCode(byte)).join('');
+
+globalThis.TextEncoder = function TextEncoder() {
+  this.encode = strToU8;
+};
+
+// Expo adds this one.
+globalThis.TextDecoder = function TextDecoder() {
+  this.decode = strFromU8;
+};

@@ -2,6 +2,7 @@ import {readingOrder} from '../../document';
 import {runInSlices} from '../../work';
 import {asComment} from '../comment';
 import {orComment, writeFormula, writeFunction} from './formula';
+import {writeGraph2d, writeGraph3d} from './graphs';
 import {identifier} from './names';
 import {createScope} from './scope';
 
@@ -13,6 +14,8 @@ const WRITERS_BY_KIND = {
   figure: describePicture,
   image: describePicture,
   shape: () => '',
+  graph2d: writeGraph2d,
+  graph3d: writeGraph3d,
 };
 
 /** Declares a variable of the table, and gives any line that is no declaration. */
