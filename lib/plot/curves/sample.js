@@ -2,8 +2,9 @@
 const STEP = 5;
 const NARROWEST = 0.25;
 const TOLERANCE = 0.1;
+const POLE_HEIGHT = 1e8;
 const MOST_HALVINGS = 60;
-const STEPS_AT_ONCE = 4;
+const STEPS_AT_ONCE = 8;
 const GOLDEN = (Math.sqrt(5) - 1) / 2;
 
 const isReal = Number.isFinite;
@@ -85,6 +86,7 @@ class Tracer {
       const isStraight =
         Math.abs(2 * y - before - after) < (first + second) / 8;
       if (isStraight || first + second < this.tolerance) return;
+      if (first + second > this.tolerance * POLE_HEIGHT) break;
       if (first > second) {
         right = x;
         after = y;

@@ -1,7 +1,8 @@
 import {ticks} from 'd3-array';
 import {INKS, boxOfLabel, label, numberLatex, rule} from './marks';
 
-const TICK_SPACING = 48;
+const LEAST_SPACING = 48;
+const MOST_TICKS = 11;
 const DIGIT_WIDTH = 9;
 const TICK = 4;
 const GAP = 5;
@@ -9,18 +10,25 @@ const HALF_LINE = 6;
 
 const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
+const spacingIn = ({width, height}) =>
+  Math.max(LEAST_SPACING, Math.min(width, height) / MOST_TICKS);
+
 /** Round values along a length, further apart where their numbers are long. */
-function ticksAcross({xMin, xMax, width}) {
-  const usual = ticks(xMin, xMax, width / TICK_SPACING);
+function ticksAcross(frame) {
+  const {xMin, xMax, width} = frame;
+  const usual = ticks(xMin, xMax, width / spacingIn(frame));
   const lengths = usual.map(
     (x) => numberLatex(x).replace(/[{}^]|cdot/g, '').length,
   );
-  const spacing = Math.max(TICK_SPACING, DIGIT_WIDTH * Math.max(...lengths));
+  const spacing = Math.max(
+    spacingIn(frame),
+    DIGIT_WIDTH * Math.max(...lengths),
+  );
   return ticks(xMin, xMax, Math.max(width / spacing, 1));
 }
 
-export const ticksUp = (min, max, height) =>
-  ticks(min, max, Math.max(height / TICK_SPACING, 2));
+export const ticksUp = (min, max, frame) =>
+  ticks(min, max, Math.max(frame.height / spacingIn(frame), 2));
 
 const isInside = ({x, y, width, height}, frame) =>
   x >= frame.x &&
@@ -31,10 +39,7 @@ const isInside = ({x, y, width, height}, frame) =>
 /** A grid, with numbered axes through the origin. The numbers stay in view when the axes don't. */
 export function crossedAxes(frame) {
   const {x, y, width, height, right, bottom, across, down} = frame;
-  const [xs, ys] = [
-    ticksAcross(frame),
-    ticksUp(frame.yMin, frame.yMax, height),
-  ];
+  const [xs, ys] = [ticksAcross(frame), ticksUp(frame.yMin, frame.yMax, frame)];
   const upright = (value, color) =>
     rule(across(value) - 0.5, y, 1, height, color);
   const level = (value, color) => rule(x, down(value) - 0.5, width, 1, color);
@@ -91,7 +96,7 @@ export function marginAxes(frame, size, [nameAcross, nameUp]) {
       rule(across(value) - 0.5, bottom, 1, TICK, INKS.axis),
       label(numberLatex(value), {x: across(value), y: row, anchor: 0.5}),
     ]),
-    ...ticksUp(frame.yMin, frame.yMax, frame.height).flatMap((value) => [
+    ...ticksUp(frame.yMin, frame.yMax, frame).flatMap((value) => [
       rule(x - TICK, down(value) - 0.5, TICK, 1, INKS.axis),
       label(numberLatex(value), {
         x: x - TICK - 3,

@@ -50,7 +50,7 @@ export function scaleKey(scale, frame, colors = stripsOf(heatColor)) {
         : [[x, base, x + BAR.width / 2, point, x + BAR.width, base]],
       {fill},
     );
-  const values = ticksUp(low, high, frame.height).map((value) => ({
+  const values = ticksUp(low, high, frame).map((value) => ({
     latex: numberLatex(value),
     share: (value - low) / (high - low),
   }));
@@ -82,7 +82,7 @@ export function domainKey({right, y, height, bottom}) {
   return [
     ...phases,
     ...bar(
-      {x, y: bottom - lower, height: lower},
+      {x, y: bottom - lower, height: lower - TIP},
       stripsOf(shadeAt),
       evenly(MODULI),
     ),

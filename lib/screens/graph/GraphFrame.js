@@ -22,7 +22,6 @@ const styles = StyleSheet.create({
   beside: {
     width: '50%',
     maxWidth: 390,
-    justifyContent: 'flex-end',
     borderLeftWidth: 1,
     borderColor: colors.hairline,
   },
@@ -34,7 +33,7 @@ const styles = StyleSheet.create({
   export: {alignSelf: 'flex-start'},
 });
 
-/** The screen of a graph: its plot, and below or beside it a panel, or a `dock` in the panel's place. */
+/** The screen of a graph: its plot, and below or beside it a panel. A `dock` takes the panel's place, unless both fit. */
 export function GraphFrame({
   title,
   placing,
@@ -80,7 +79,7 @@ export function GraphFrame({
           )}
         </View>
         <View style={isBeside ? styles.beside : !dock && styles.below}>
-          {dock || (
+          {(!dock || isWide) && (
             <ScrollView
               key={panelKey}
               keyboardShouldPersistTaps="handled"
@@ -96,6 +95,7 @@ export function GraphFrame({
               />
             </ScrollView>
           )}
+          {dock}
         </View>
       </View>
       {exported && (

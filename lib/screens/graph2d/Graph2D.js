@@ -1,16 +1,16 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {aspectOf, plotBox} from '../../plot';
 import {useStore} from '../../services';
-import {FloatingProgress, useLayoutSize, useSettled} from '../../ui';
+import {useLayoutSize, useSettled} from '../../ui';
 import {GraphFrame, GraphRoute, usePlacing} from '../graph';
 import {FunctionDock} from './FunctionDock';
 import {Panel} from './Panel';
 import {Plot} from './Plot';
 import {Problem} from './Problem';
 import {withSnapshot} from './snapshots';
-import {useDraft} from './use-draft';
+import {isWritten, useDraft, withoutBlanks} from './use-draft';
 import {usePlot} from './use-plot';
 
 const UNMEASURED = {width: 390, height: 390};
@@ -20,20 +20,12 @@ const styles = StyleSheet.create({
   problem: {position: 'absolute', left: 0, right: 0, bottom: 0},
 });
 
-const isWritten = (latex) => latex.trim() !== '';
-
-const withoutBlanks = ({functions, colors, ...graph}) => ({
-  ...graph,
-  functions: functions.filter(isWritten),
-  colors: colors.filter((color, at) => isWritten(functions[at])),
-});
-
 function Editor({session, start, isNew}) {
   const {t} = useTranslation();
   const store = useStore();
   const {variables} = session.document;
   const draft = useDraft(start, isNew, variables);
-  const [typedIndex, setTypedIndex] = useState(null);
+  const {typedIndex} = draft;
   const isTyping = typedIndex !== null;
 
   const [measured, onLayout] = useLayoutSize();
@@ -61,15 +53,6 @@ function Editor({session, start, isNew}) {
     },
   });
 
-  const add = () => {
-    draft.add('');
-    setTypedIndex(graph.functions.length);
-  };
-  const finishTyping = () => {
-    if (!isWritten(typed)) draft.remove(typedIndex);
-    setTypedIndex(null);
-  };
-
   return (
     <GraphFrame
       title={t('graph.title2d')}
@@ -91,30 +74,20 @@ function Editor({session, start, isNew}) {
               style={styles.problem}
             />
           )}
-          {plot.work.busy && !placing.work.busy && (
-            <FloatingProgress
-              label={t('graph.drawing')}
-              onCancel={plot.cancel}
-            />
-          )}
         </View>
       }
       dock={
         isTyping && (
           <FunctionDock
+            key={typedIndex}
             graph={graph}
             index={typedIndex}
             onChange={(latex) => draft.setFunction(typedIndex, latex)}
-            onDone={finishTyping}
+            onDone={draft.finishTyping}
           />
         )
       }>
-      <Panel
-        {...{graph, draft, session}}
-        content={plot.content}
-        onEdit={setTypedIndex}
-        onAdd={add}
-      />
+      <Panel {...{graph, draft, session}} content={plot.content} />
     </GraphFrame>
   );
 }

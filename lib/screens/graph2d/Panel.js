@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
 });
 
 /** The mode, the functions and the ranges. */
-export function Panel({graph, content, draft, session, onEdit, onAdd}) {
+export function Panel({graph, content, draft, session}) {
   const {t} = useTranslation();
   const {mode, functions} = graph;
   const {axes, examples} = PAGES[mode];
@@ -63,7 +63,7 @@ export function Panel({graph, content, draft, session, onEdit, onAdd}) {
         label={t('graph.mode')}
         options={MODE_OPTIONS}
         value={mode}
-        onChange={(chosen) => draft.change({mode: chosen})}
+        onChange={draft.setMode}
       />
       {range(functions.length).map((index) => (
         <FunctionCard
@@ -71,8 +71,8 @@ export function Panel({graph, content, draft, session, onEdit, onAdd}) {
           graph={graph}
           index={index}
           draft={draft}
-          onEdit={() => onEdit(index)}>
-          {content?.[index]?.problem && (
+          onEdit={() => draft.startTyping(index)}>
+          {index !== draft.typedIndex && content?.[index]?.problem && (
             <Problem problem={content[index].problem} session={session} />
           )}
         </FunctionCard>
@@ -82,7 +82,7 @@ export function Panel({graph, content, draft, session, onEdit, onAdd}) {
           variant={isEmpty ? 'plain' : 'link'}
           icon={Plus}
           label={t('graph.addFunction')}
-          onPress={onAdd}
+          onPress={draft.startNew}
           style={!isEmpty && styles.add}
         />
       )}
@@ -116,7 +116,7 @@ export function Panel({graph, content, draft, session, onEdit, onAdd}) {
             {value: 'contours', label: t('graph.contours')},
           ]}
           value={graph.style}
-          onChange={(style) => draft.change({style})}
+          onChange={draft.setStyle}
         />
       )}
       <RangeRow

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Svg, {Image} from 'react-native-svg';
 import {frameOf, plotPicture} from '../../plot';
-import {Marks} from '../../ui';
+import {FloatingProgress, Marks} from '../../ui';
 import {graphName} from './name';
 import {PlotButtons} from './PlotButtons';
 import {Trace} from './Trace';
@@ -70,6 +70,9 @@ export function Plot({
       </GestureDetector>
       {trace && (
         <Trace graph={graph} variables={variables} frame={frame} near={trace} />
+      )}
+      {plot.work.busy && !trace && (
+        <FloatingProgress label={t('graph.drawing')} onCancel={plot.cancel} />
       )}
       {!isTyping && (
         <PlotButtons

@@ -10,23 +10,86 @@ import {
 
 const BLANK_PAGE = {functions: [], colors: [], ranges: null};
 
+export const isWritten = (latex) => latex.trim() !== '';
+
+export function withoutBlanks(page) {
+  const {functions, colors} = page;
+  if (functions.every(isWritten)) return page;
+  return {
+    ...page,
+    functions: functions.filter(isWritten),
+    colors: colors.filter((color, at) => isWritten(functions[at])),
+  };
+}
+
 function firstDraft(start, isNew, variables) {
-  const {mode, style, functions, colors} = start;
+  const {mode, style, functions} = start;
+  const colors = start.colors.slice(0, functions.length);
   const ranges = isNew ? fittedRanges(start, variables) : rangesOf(start);
   return {
     mode,
     style,
-    pages: {
-      [mode]: {functions, colors: colors.slice(0, functions.length), ranges},
-    },
+    pages: {[mode]: {functions, colors, ranges}},
+    typedIndex: null,
   };
 }
 
-const spliced = (list, index, count, ...added) => [
-  ...list.slice(0, index),
-  ...added,
-  ...list.slice(index + count),
-];
+function editsOf({mode, functions}, variables, setDraft) {
+  const change = (fields) => setDraft((last) => ({...last, ...fields}));
+  const changePage = (changesTo) =>
+    setDraft((last) => {
+      const page = last.pages[mode] ?? BLANK_PAGE;
+      return {
+        ...last,
+        pages: {...last.pages, [mode]: {...page, ...changesTo(page)}},
+      };
+    });
+  const replace = (field, index, value) =>
+    changePage((page) => ({
+      [field]: page[field].map((last, at) => (at === index ? value : last)),
+    }));
+
+  const add = (latex, color) =>
+    changePage((page) => {
+      if (page.functions.length === MODES[mode].mostFunctions) return page;
+      const unused = CURVE_COLORS.find((each) => !page.colors.includes(each));
+      return {
+        functions: [...page.functions, latex],
+        colors: [...page.colors, color ?? unused],
+      };
+    });
+
+  function finishTyping() {
+    changePage(withoutBlanks);
+    change({typedIndex: null});
+  }
+
+  return {
+    add,
+    finishTyping,
+    startTyping: (typedIndex) => change({typedIndex}),
+    startNew() {
+      add('');
+      change({typedIndex: functions.length});
+    },
+    remove(index) {
+      replace('functions', index, '');
+      finishTyping();
+    },
+    setMode(chosen) {
+      finishTyping();
+      change({mode: chosen});
+    },
+    setStyle: (style) => change({style}),
+    setFunction: (index, latex) => replace('functions', index, latex),
+    setColor: (index, color) => replace('colors', index, color),
+    setRanges: (ranges) => changePage(() => ({ranges})),
+    resetRanges: () =>
+      changePage(() => ({ranges: fittedRanges({mode, functions}, variables)})),
+  };
+}
+
+const contentOf = ({typedIndex, ...content}) => JSON.stringify(content);
 
 /**
  * The graph being edited. Each mode keeps a page of its own functions and ranges.
@@ -39,27 +102,14 @@ export function useDraft(start, isNew, variables) {
   const [draft, setDraft] = useState(first);
 
   return useMemo(() => {
-    const {mode, style, pages} = draft;
+    const {mode, style, pages, typedIndex} = draft;
     const {functions, colors, ranges} = pages[mode] ?? BLANK_PAGE;
-    const changePage = (change) =>
-      setDraft((last) => {
-        const page = last.pages[mode] ?? BLANK_PAGE;
-        return {
-          ...last,
-          pages: {...last.pages, [mode]: {...page, ...change(page)}},
-        };
-      });
-    const replace = (field) => (index, value) =>
-      changePage((page) => ({[field]: spliced(page[field], index, 1, value)}));
-    const isWritten = Object.values(pages).some((page) =>
-      page.functions.join('').trim(),
-    );
-
     return {
       mode,
-      isDirty: isNew
-        ? isWritten
-        : JSON.stringify(draft) !== JSON.stringify(first),
+      typedIndex,
+      isDirty:
+        (isNew || contentOf(draft) !== contentOf(first)) &&
+        Object.values(pages).some((page) => page.functions.some(isWritten)),
       graphIn: (box) => ({
         mode,
         style,
@@ -67,30 +117,7 @@ export function useDraft(start, isNew, variables) {
         colors,
         ...(ranges ?? evenRanges(MODES[mode].reach, box)),
       }),
-      change: (fields) => setDraft((last) => ({...last, ...fields})),
-      setRanges: (chosen) => changePage(() => ({ranges: chosen})),
-      resetRanges: () =>
-        changePage(() => ({
-          ranges: fittedRanges({mode, functions}, variables),
-        })),
-      setFunction: replace('functions'),
-      setColor: replace('colors'),
-      add: (
-        latex,
-        color = CURVE_COLORS.find((each) => !colors.includes(each)),
-      ) =>
-        changePage(
-          (page) =>
-            page.functions.length < MODES[mode].mostFunctions && {
-              functions: [...page.functions, latex],
-              colors: [...page.colors, color],
-            },
-        ),
-      remove: (index) =>
-        changePage((page) => ({
-          functions: spliced(page.functions, index, 1),
-          colors: spliced(page.colors, index, 1),
-        })),
+      ...editsOf({mode, functions}, variables, setDraft),
     };
   }, [draft, first, isNew, variables]);
 }
