@@ -99,5 +99,5 @@ test('an answer stands between its method and its notes', () => {
     answerItems(answer, translate).map(
       ({payload}) => payload.latex ?? payload.markdown,
     ),
-  ).toEqual(['separable: $F=G$', 'y=Cx', 'maybeMore.']);
+  ).toEqual(['separable:\n\n$$F=G$$', 'y=Cx', 'maybeMore.']);
 });

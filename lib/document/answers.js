@@ -10,7 +10,7 @@ export function answerItems({latex, typeName, formula, notes}, translate) {
   const sentence = (note) => words(note).replace(/\.?$/, '.');
   const text = (markdown) => createItem('text', {markdown});
   return [
-    typeName && text(`${words(typeName)}: $${formula}$`),
+    typeName && text(`${words(typeName)}:\n\n$$${formula}$$`),
     createItem('formula', {latex}),
     notes.length > 0 && text(notes.map(sentence).join(' ')),
   ].filter(Boolean);

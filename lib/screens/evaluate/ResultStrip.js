@@ -1,5 +1,5 @@
+import Eraser from 'lucide-react-native/icons/eraser';
 import Variable from 'lucide-react-native/icons/variable';
-import X from 'lucide-react-native/icons/x';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -18,8 +18,9 @@ import {
   useStableCallback,
 } from '../../ui';
 import {ValuePrompt, VariablesSheet} from '../variables';
+import {DefineButton} from './DefineButton';
 import {useEvaluation} from './use-evaluation';
-import {DefineButton, VariableChips} from './VariableChips';
+import {VariableChips} from './VariableChips';
 
 const styles = StyleSheet.create({
   strip: {
@@ -65,6 +66,17 @@ const Strip = memo(
     );
     const isNews = value?.isFinal && !value.answer.isAsWritten;
     const isShown = value && (lastResult || (isNews && isCurrent));
+    const used = Object.entries(latest?.result.inputs ?? {}).filter(
+      ([, input]) => input !== null,
+    );
+    const defineButton = (
+      <DefineButton
+        latex={latex}
+        variables={variables}
+        edit={edit}
+        disabled={!isCurrent}
+      />
+    );
 
     return (
       <View style={styles.strip}>
@@ -96,21 +108,15 @@ const Strip = memo(
                   aria-label={t('evaluating.remove')}
                   onPress={onRemove}
                   style={styles.remove}>
-                  <Icon icon={X} tone="soft" size={16} />
+                  <Icon icon={Eraser} tone="soft" size={16} />
                 </Touchable>
               )}
             </View>
-            {latest && (
-              <VariableChips
-                inputs={latest.result.inputs}
-                onEdit={setEditedName}
-              />
+            {used.length > 0 ? (
+              <VariableChips entries={used} onEdit={setEditedName} />
+            ) : (
+              defineButton
             )}
-            <DefineButton
-              latex={isCurrent ? latex : ''}
-              variables={variables}
-              edit={edit}
-            />
           </ScrollView>
         </ScrollView>
         <IconButton
@@ -131,8 +137,9 @@ const Strip = memo(
           <VariablesSheet
             document={document}
             edit={edit}
-            onClose={() => setShowsTable(false)}
-          />
+            onClose={() => setShowsTable(false)}>
+            {defineButton}
+          </VariablesSheet>
         )}
       </View>
     );

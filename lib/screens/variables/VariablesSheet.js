@@ -10,8 +10,8 @@ import {Button, EmptyState, MathSheet, Sheet, toast} from '../../ui';
 import {ValuePrompt} from './ValuePrompt';
 import {VariableRow} from './VariableRow';
 
-/** A document's variable table. Mount it to open it. */
-export function VariablesSheet({document, edit, onClose}) {
+/** A document's variable table, with any `children` among its buttons. Mount it to open it. */
+export function VariablesSheet({document, edit, onClose, children}) {
   const {t} = useTranslation();
   const [{angleUnit: angle, decimals}] = useSettings();
   const [editedName, setEditedName] = useState(null);
@@ -39,12 +39,15 @@ export function VariablesSheet({document, edit, onClose}) {
   }
 
   const footer = (
-    <Button
-      variant="primary"
-      icon={Plus}
-      label={t('variables.add')}
-      onPress={() => setIsAdding(true)}
-    />
+    <>
+      {children}
+      <Button
+        variant="primary"
+        icon={Plus}
+        label={t('variables.add')}
+        onPress={() => setIsAdding(true)}
+      />
+    </>
   );
 
   return (

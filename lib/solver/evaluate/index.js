@@ -34,7 +34,9 @@ export function* evaluateTask(ast, options) {
     value,
     values: distinct.map((result) => result.value),
     angle,
-    isAsWritten: isPlainNumber(working),
+    isAsWritten: (working.type === 'matrix' ? working.args : [working]).every(
+      isPlainNumber,
+    ),
     subject:
       working === ast || working === ast.args.at(-1)
         ? null

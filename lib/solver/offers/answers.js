@@ -2,6 +2,7 @@ import {build, parseFormula, printExpression} from '../../latex';
 import {message} from '../../work';
 import {unknownsOf} from '../algebraic';
 import {isEquation} from '../algebraic/equations';
+import {calculusChoices} from '../calculus';
 import {taskWork} from '../run-task';
 import {statementsIn} from '../statements';
 
@@ -13,7 +14,10 @@ export function* equationsAmong(formulas, question) {
   for (const [done, formula] of formulas.entries()) {
     const {ast} = parseFormula(formula.latex);
     const holdsEquations =
-      ast && !ast.joiner && statementsIn(ast).every(isEquation);
+      ast &&
+      !ast.joiner &&
+      statementsIn(ast).every(isEquation) &&
+      !calculusChoices(ast).ode;
     const names = holdsEquations ? unknownsOf(ast) : [];
     if (names.some((name) => letters.includes(name))) related.push(formula);
     else if (names.length > 0) unrelated.push(formula);
