@@ -42,6 +42,18 @@ test.each([
   );
 });
 
+// Each of these would take minutes if every piece searched all the others.
+test.each([
+  ['<', '<'.repeat(200000)],
+  ['<b>', '<b>'.repeat(60000)],
+  ['blanks in maths', `$a${' '.repeat(300000)}b$`],
+])('a long run of %s comes through whole', (_, run) => {
+  const {blocks} = readSource(`Some words ${run}`);
+  expect(blocks.map(blockSource).join('').replace(/[\\ ]/g, '')).toBe(
+    `Somewords${run.replaceAll(' ', '')}`,
+  );
+});
+
 test.each([texFile, String])('progress rises to 1 in small steps', (wrap) => {
   const steps = [
     ...readSourceInSteps(wrap('Some words.\n\n$$x=1$$\n\n'.repeat(2500))),

@@ -12,6 +12,31 @@ test.each([
   ['Add $5%$ more', [tex`Add $5\%$ more`]],
   ['$$a\n\n+b$$ so $c$', ['⟦a +b⟧', 'so $c$']],
   [tex`\begin{equation*}y=1\end{align} Then`, ['⟦y=1⟧', 'Then']],
+  [
+    tex`\begin{tabbing}wide\=\kill Name\>Caf\a'e\\ $x$\>2\end{tabbing}\=a`,
+    ['|  |  |\n| --- | --- |\n| Name | Café |\n| $x$ | 2 |', 'ā'],
+  ],
+  [
+    tex`F"ur \[h_{\mathrm{gr"un}}\textsc{ H"ohe}\]`,
+    ['Für', tex`⟦h_{\mathrm{gr\text{ü}n}}\text{ Höhe}⟧`],
+  ],
+  [
+    tex`$$\cases{1&if $x$\cr}$$ So`,
+    [tex`⟦\begin{cases}1&\text{if $x$}\\\end{cases}⟧`, 'So'],
+  ],
+  [
+    tex`\begin{numcases}{y=}1&else\end{numcases}`,
+    [tex`⟦y=\begin{cases}1&\text{else}\end{cases}⟧ (1)`],
+  ],
+  [tex`\[\lím_n\máx x\]`, [tex`⟦\lim_n\max x⟧`]],
+  [
+    '\\font\\large=cmbx12\n\\beginsection One\n\n\\item{a)}{\\large Two}',
+    ['## One', 'a) Two'],
+  ],
+  [
+    tex`\[\begin{bmatrix}[c|c]1&2\end{bmatrix}\]`,
+    [tex`⟦\left[\begin{array}{c|c}1&2\end{array}\right]⟧`],
+  ],
   ['About 50% of them', ['About 50% of them']],
   ['It costs $5 now.\n\nLet $x$ be.', [tex`It costs \$5 now.`, 'Let $x$ be.']],
   [tex`\textbf{a} {\em b} \texttt{c--d}`, ['**a** *b* `c--d`']],

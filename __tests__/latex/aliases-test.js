@@ -17,6 +17,19 @@ test.each([
   ['x\u0304+\u00a0y\u200b', raw`\bar{x}+ y`],
   ['ｘ＝１２％', raw`x=12\%`],
   ['v_{ср}=1①', 'v_{\\text{ср}}=1\\text{①}'],
+  [raw`\root n+1\of{27}`, raw`\sqrt[n+1]{27}`],
+  [raw`a\buildrel f\over\to b`, raw`a\stackrel{f}\to b`],
+  [raw`{n\atopwithdelims()k}`, raw`{n\choose k}`],
+  [
+    raw`\cases{1&if $x\in\R$\cr0&x<0}`,
+    raw`\begin{cases}1&\text{if $x\in\mathbb{R}$}\\0&x<0\end{cases}`,
+  ],
+  [raw`\sideset{}{'}\sum_n`, raw`\mathop{{\sum}'}\limits_n`],
+  [raw`\systeme{x=1{,}5,y=2}`, raw`\begin{cases}x=1{,}5\\ y=2\end{cases}`],
+  [raw`\polylongdiv{x^2-1}{x-1}`, raw`(x^2-1)\div(x-1)`],
+  [raw`\opmul[voperator=bottom]{12}{3}`, raw`12\times3`],
+  [raw`3+\fillin[4]`, raw`3+\underline{\qquad}`],
+  [raw`\vv*{u}{1}+\vv{v}`, raw`\overrightarrow{u}_{1}+\overrightarrow{v}`],
   ['20%', raw`20\%`],
   [raw`x\in\RR^n`, raw`x\in\mathbb{R}^n`],
   [raw`\int_\R\sen x`, raw`\int_{\mathbb{R}}\operatorname{sen} x`],
@@ -57,7 +70,9 @@ test.each([raw`\frac{a}{b} \leq 20\%`, '\\text{Größe – 5 °C}', raw`a\\RR`])
 );
 
 test('every alias stands for something that KaTeX typesets', () => {
-  const unpaired = ['\\mleft', '\\mright'];
+  const unpaired = raw`\mleft \mright \root \buildrel \atopwithdelims`.split(
+    ' ',
+  );
   const failing = [...COMMAND_ALIASES.keys()].filter((name) => {
     const latex = standardLatex(`\\begin{matrix}${name}{1}{2}{3}\\end{matrix}`);
     const options = {throwOnError: false, strict: false, output: 'mathml'};

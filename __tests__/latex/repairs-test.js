@@ -13,6 +13,7 @@ function expectSettled(latex) {
 
 test.each([
   'E = mc^2',
+  raw`3\overline{)12}`,
   'w = [2, 5, 9]',
   raw`\bar{v}_{1} + x^{2} = 2*u + 2*{x} + z^*{}`,
   raw`x\in(0,1]\cup[2,3[`,
@@ -183,6 +184,8 @@ test.each([
   ['typedRelation', '0<=x <=> x>=0', raw`0\le x \Leftrightarrow x\ge0`],
   ['letterAsTimes', '3x10^{2}', raw`3\times10^{2}`],
   ['typedExponent', '10^-3+e^(x+1)', '10^{-3}+e^{x+1}'],
+  ['typedExponent', '2^10+x^0.5+10^23', '2^{10}+x^{0.5}+10^{23}'],
+  ['typedSubscript', raw`\sum_(k=0)^n a_(k+1)`, raw`\sum_{k=0}^n a_{k+1}`],
   ['midAsBar', raw`|a\mid=2`, '|a|=2'],
   ['runaway', `x=1${'\\cdots'.repeat(3000)}`, raw`x=1\cdots\cdots\cdots`],
   ['runaway', `x=1${'+0'.repeat(500)}`, raw`x=1+0+0\cdots`],
@@ -196,7 +199,10 @@ test.each([
 test.each([
   ['unpairedBracket', '2(x+1=6', {bracket: '('}],
   ['unknownCommand', raw`\inv{A}`, {command: raw`\inv`}],
-  ['longExponent', '2^10', {exponent: '10'}],
+  ['longExponent', '2^32', {exponent: '32'}],
+  ['longExponent', raw`\int_0^12x`, {exponent: '12'}],
+  ['longExponent', '2^13^2', {exponent: '13'}],
+  ['doubleFraction', raw`1\over2+1\over3`, {}],
   ['repeats', `x${'+a_{1}'.repeat(20)}`, {}],
   ['beyondRepair', '{'.repeat(1000), {}],
   ['beyondRepair', 'x+'.repeat(300000), {}],

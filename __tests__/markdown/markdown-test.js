@@ -33,6 +33,25 @@ test.each([
 });
 
 test.each([
+  ['A. Einstein', 'paragraph'],
+  ['E. coli\n\nJ. J. Thomson', 'paragraph'],
+  ['A.  Paris', 'list'],
+  ['A. 12', 'list'],
+  ['A. Paris\nB. Rome', 'list'],
+  ['I. Sums\n\nII. Products', 'list'],
+])('%j starts with a %s, also when written back', (source, type) => {
+  const blocks = parseMarkdown(source);
+  expect(blocks[0].type).toBe(type);
+  expect(parseMarkdown(writeMarkdown(blocks))).toEqual(blocks);
+});
+
+test('a formula may end in any number of blanks', () => {
+  expect(parseInlines(`$$x${'\\ '.repeat(50000)}$$`)).toEqual([
+    math('x', true),
+  ]);
+});
+
+test.each([
   '$14 and $3.50',
   '$5-$6',
   '5 $ and 6 $',

@@ -22,7 +22,10 @@ const HAN = /[\u3001-\u9fff，：；？]/;
 const SCRIPT = /\^|_[{\w\\]|^_$/;
 const TYPED_SIGNS = /^[ -~×÷−·±²³°√π≤≥≠]+$/;
 const RELATION = /^[-−]?[\w(|.√π].*?[=<>≤≥≠] ?=? ?[-−±]?[\w(|.√π]/;
-const SUM = /^-?[\w(].*\+ ?[\w(]|[a-z)] - [\w(]/;
+// A sum, a product, a difference of fractions, or a function of something.
+const EXPRESSION =
+  /^-?[\w(].*\+ ?[\w(]|(?:[a-z)]|\/\d+) - [\w(]|[\d)] ?[*×÷·] ?[\w(]|^\d*[a-zA-Z]+'*\([^()]+\)/;
+const QUESTION_LABEL = /^(?:[A-Z][a-z]?\d+[a-h]?|\d+[a-h])[.):] /;
 // Text from a PDF has lost its scripts: a2 + b2 = c2 would compute wrongly.
 const FLATTENED_SCRIPTS = /[a-zA-Z]\d[^]*[a-zA-Z]\d/;
 const LONGEST_PLAIN = 200;
@@ -84,6 +87,7 @@ function wordsOf(line) {
     if (isHan) endWord(at);
   }
   endWord(at);
+  if (QUESTION_LABEL.test(line)) words[0].kind = 'prose';
   return withOperands(words);
 }
 
@@ -201,13 +205,16 @@ function rangeInSentence(line, stretch) {
 export function findBareMaths(line) {
   const words = wordsOf(line);
   if (
-    (words.some(isConvincing) || isTyped(SUM, line)) &&
+    (words.some(isConvincing) || isTyped(EXPRESSION, line)) &&
     !words.some(isProse)
   ) {
     return [{start: words[0].start, end: words.at(-1).end}];
   }
   const stretches = [[]];
   for (const word of words) {
+    // "80 = 12" is no part of "15% of 80 = 12".
+    if (line.endsWith('% of ', word.start) && !isSure(word))
+      word.kind = 'prose';
     if (!isProse(word)) stretches.at(-1).push(word);
     if (isProse(word) || /[^\\][.:;?]$/.test(word.text)) stretches.push([]);
   }

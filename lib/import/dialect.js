@@ -22,6 +22,10 @@ export function isTex(source) {
   );
 }
 
+/** A fragment has no preamble to say that its "o is an ö. */
+export const hasGermanShorthands = (source) =>
+  count(source, /[a-zA-Z]"[aou][a-z"]/g) > 1;
+
 /** Whether pasted text holds any maths or LaTeX. */
 export const looksLikeLatex = (text) =>
   /\\[a-zA-Z[(]|\$[^$]+\$|\w ?[=^] ?[\w{(-]|_ ?\{/.test(text);

@@ -1,4 +1,5 @@
 import {message} from '../work';
+import {hasGermanShorthands} from './dialect';
 import {Draft, textRun} from './draft';
 import {createBudget} from './limits';
 import {References} from './references';
@@ -44,6 +45,7 @@ export class Job {
 
   constructor(source) {
     this.spend = createBudget(source.length);
+    if (hasGermanShorthands(source)) this.loaded.add('german');
   }
 
   /** Tells the user of something missing. Names under one code share a note. */

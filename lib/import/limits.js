@@ -13,6 +13,9 @@ export const IMPORT_LIMITS = {
 // Generous for any real file, and what keeps the time linear for all others.
 const REREADS = 10;
 
+/** What a plain search costs of the budget, beside reading the same stretch. */
+export const SEARCH_COST = 0.01;
+
 export function checkSize(size) {
   if (size > IMPORT_LIMITS.bytes) {
     const megabytes = IMPORT_LIMITS.bytes / MEGABYTE;

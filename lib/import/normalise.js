@@ -24,11 +24,15 @@ const HAN_OR_KANA = /[\u3040-\u9fff]/;
 
 const unusual = (fullWidth) =>
   new RegExp(`[${[...PLAIN_FORMS.keys()].join('')}${fullWidth}]`, 'g');
-const UNUSUAL = unusual('！-～');
+const UNUSUAL = unusual('！-～〖〗');
 const UNUSUAL_AMONG_HAN = unusual(FULL_WIDTH_SIGNS);
+
+// Word groups the parts of a copied equation with these.
+const WORD_BRACKETS = {'〖': '(', '〗': ')'};
 
 const plainForm = (character) =>
   PLAIN_FORMS.get(character) ??
+  WORD_BRACKETS[character] ??
   String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET);
 
 /** The text as a clean file would have it, whatever saved or typed it. */

@@ -1,7 +1,7 @@
 import {listLabelAt} from './rules/list-items';
 
 const INLINE_MARKUP =
-  /[\\`*$_]|~(?=~|$)|^~|\](?=\()|<(?=[^\s<>]* ?\/?>|\S*$)|&(?=#?\w+;)/g;
+  /[\\`*$_]|~(?=~|$)|^~|\](?=\()|<(?=[^\s<>]*(?: ?\/?>|$))|&(?=#?\w+;)/g;
 const BLOCK_MARKUP = /^(?:#{1,6}(?:\s|$)|>|=+\s*$|[-|:][-|:\s]*$)/;
 
 export const escapeInline = (text) => text.replace(INLINE_MARKUP, '\\$&');

@@ -38,18 +38,18 @@ function appendLeaf(siblings, node) {
 }
 
 function inlinesOf({children: tokens}) {
-  const open = [{children: []}];
+  const open = [{children: [], types: []}];
   for (const token of tokens ?? []) {
-    const {children} = open[open.length - 1];
+    const {children, types} = open[open.length - 1];
     if (INLINE_LEAVES[token.type]) {
       appendLeaf(children, INLINE_LEAVES[token.type](token));
       continue;
     }
     const [name, edge] = token.type.split('_');
     const type = INLINE_SPANS[name];
-    if (edge === 'open' && open.some((span) => span.type === type)) {
+    if (edge === 'open' && types.includes(type)) {
       // A span inside one of its own kind adds nothing, and the tree stays shallow.
-      open.push({children});
+      open.push({children, types});
     } else if (edge === 'open') {
       const span = {
         type,
@@ -57,7 +57,7 @@ function inlinesOf({children: tokens}) {
         children: [],
       };
       children.push(span);
-      open.push(span);
+      open.push({children: span.children, types: [...types, type]});
     } else if (open.length > 1) {
       open.pop();
     }
@@ -140,8 +140,9 @@ function blocksOf(branches) {
   return blocks;
 }
 
-export const parseMarkdown = (text) =>
-  blocksOf(nest(tokenizer.parse(hideBars(text), {})));
+/** For a part of a longer text, `capitalLabels` are those of the whole. */
+export const parseMarkdown = (text, capitalLabels) =>
+  blocksOf(nest(tokenizer.parse(hideBars(text), {capitalLabels})));
 
 export const parseInlines = (text) =>
   inlinesOf(tokenizer.parseInline(text, {})[0]);

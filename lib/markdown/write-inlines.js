@@ -46,7 +46,7 @@ function writeSpan({type, children}, place) {
 }
 
 function writeMath({latex, display}, {before, after}) {
-  const body = trimLatex(latex.replace(/\s*\n\s*/g, ' '));
+  const body = trimLatex(latex.replace(/(?<!\s)\s*\n\s*/g, ' '));
   if (!body) {
     return '';
   }
@@ -66,7 +66,7 @@ const destination = (address) =>
 const INLINES = {
   text({text}, {within, isOneLine, after}) {
     const escaped = escapeInline(text).replace(
-      /[ \t]*\n\s*/g,
+      /(?<![ \t])[ \t]*\n\s*/g,
       isOneLine ? ' ' : '\n',
     );
     const safe = after === '[' ? escaped.replace(/!$/, '\\!') : escaped;
@@ -74,7 +74,7 @@ const INLINES = {
   },
   code({text}) {
     const fence = backticksAround(text, 1);
-    const padding = /^`|`$|^ .*\S.* $/.test(text) ? ' ' : '';
+    const padding = /^`|`$|^ +\S.* $/.test(text) ? ' ' : '';
     return (
       text && fence + padding + text.replaceAll('\n', ' ') + padding + fence
     );

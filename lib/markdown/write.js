@@ -1,4 +1,4 @@
-import {BULLET} from './rules/list-items';
+import {BULLET, mayBeInitial} from './rules/list-items';
 import {hideBars, showBars} from './rules/maths';
 import {backticksAround, writeInlines, writeOneLine} from './write-inlines';
 
@@ -13,7 +13,8 @@ function writeItem({label, blocks}) {
   const marker = label === BULLET ? '-' : label;
   const indent = ' '.repeat(marker.length + 1);
   const content = writeMarkdown(blocks).replace(/\n(?=.)/g, `\n${indent}`);
-  return content ? `${marker} ${content}` : marker;
+  const gap = mayBeInitial(`${marker} ${content}`) ? '  ' : ' ';
+  return content ? marker + gap + content : marker;
 }
 
 const BLOCKS = {

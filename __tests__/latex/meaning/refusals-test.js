@@ -49,6 +49,7 @@ test.each([
   ['2(x+1=6', '('],
   ['x+1)', ')'],
   ['2+', '+'],
+  [raw`1\over2+1\over3`, raw`\over`],
   [raw`2+\times3`, raw`\times`],
   [raw`\frac{}{2}`, raw`\frac{}{2}`],
   [raw`\sqrt{2`, raw`\sqrt{2`],
@@ -56,6 +57,11 @@ test.each([
 ])('%s is broken', (latex, token) => {
   expect(parseFormula(latex)).toMatchObject(refusal(token, false));
 });
+
+test.each([raw`\text\overrightarrow`, raw`\text\begin`, raw`\fbox\choose`])(
+  'the maths in the text of %s is refused',
+  (latex) => expect(parseFormula(latex).error.code).toBe('latex.unsupported'),
+);
 
 test('a blank formula says so', () => {
   expect(parseFormula(raw` \quad `).error.code).toBe('latex.empty');

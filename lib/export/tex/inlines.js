@@ -6,7 +6,7 @@ const styled = (command) => (inline, preamble) =>
 
 const INLINES = {
   text: ({text}, preamble) =>
-    escapeText(text.replace(/\s*\n\s*/g, '\n'), preamble),
+    escapeText(text.replace(/(?<!\s)\s*\n\s*/g, '\n'), preamble),
   math: writeInlineFormula,
   code: ({text}, preamble) => `\\texttt{${escapeText(text, preamble)}}`,
   strong: styled('textbf'),

@@ -4,6 +4,8 @@ import {piecesOfParagraph} from './lines';
 import {textRun, trimRuns} from './runs';
 
 const LONGEST_GAP = 400;
+// A look at the end of a growing string copies all of it, so a long run ends at a blank.
+const LONG_RUN = 2000;
 
 /**
  * What the readers of every dialect write to. It gathers runs into paragraphs,
@@ -44,7 +46,8 @@ export class Draft {
       last?.type === 'text' &&
       last.style === style &&
       last.href === href &&
-      !last.isLead
+      !last.isLead &&
+      (last.text.length < LONG_RUN || text !== ' ')
     ) {
       last.text += text;
     } else {

@@ -2,13 +2,15 @@ import {isLoneSymbol} from './lone-symbol';
 import {plainTextOf, textRun, trimRuns} from './runs';
 
 const LABEL =
-  /^(?:[(（](?:\d{1,3}|[a-zA-H]|[ivx]{2,4})[)）]|(?:\d{1,3}|[a-zA-H]|[ivx]{2,4})\)|\d{1,3}[.．、]|[A-H]\.$|§(?= *$)|[•①-⑳])(?: +|$|(?=[\u3040-\u9fff]))/;
+  /^(?:[(（](?:\d{1,3}|[a-zA-H]|[ivx]{2,4})[)）]|(?:\d{1,3}|[a-zA-H]|[ivx]{2,4})\)|\d{1,3}[.．、]|(?:Q\d{1,3}[a-h]?|\d{1,3}[a-h])[.):]|[A-H]\.$|§(?= *$)|[•①-⑳])(?: +|$|(?=[\u3040-\u9fff]))/;
 // What may follow a formula on its line: a full stop, a number, its marks.
 export const FORMULA_TAIL =
   /^[\s.,;。，；．]*(\(\d[\d.]*[a-z]?\)|\[\d+(?: [a-z]+\.?)?\])?$/;
 
-const SEPARATOR = /^\s*[,;，；]?\s*$/;
-const CHOICE = /^[\s,;]*(\(?[a-hA-H1-9]\)|[A-H]\.)\s*$/;
+const SEPARATOR = /^\s*(?:[,;，；]\s*)?$/;
+const CHOICE = /^[\s,;]*(\(?[a-hA-H1-9]\)|(?:[A-H]|\d\d?)\.)\s*$/;
+// These reach to the ends of their group.
+const FAR_REACHING = /\\(?:over|choose|atop|color|bf|rm|it|cal)(?![a-zA-Z])/;
 
 function splitAtBreaks(runs) {
   const lines = [[]];
@@ -44,8 +46,12 @@ function soleMath(runs) {
   )
     return null;
   const separator = (run) => (run.text.trim() ? ',\\quad ' : '\\quad ');
+  const enclosed = (text) =>
+    formulas.length > 1 && FAR_REACHING.test(text) ? `{${text}}` : text;
   const latex = formulas
-    .map((run) => (run.type === 'math' ? run.text.trim() : separator(run)))
+    .map((run) =>
+      run.type === 'math' ? enclosed(run.text.trim()) : separator(run),
+    )
     .join('');
   // marker sets whole paragraphs as $\text{…}$ $\text{…}$.
   if (formulas.length > 1 && latex.startsWith('\\text')) return null;

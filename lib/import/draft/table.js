@@ -47,6 +47,12 @@ export class Table {
     this.rowIndex++;
   }
 
+  dropRow() {
+    this.endCell();
+    this.cells = [];
+    this.endRow();
+  }
+
   close() {
     const {draft, rows, align} = this;
     if (this.cells.length > 0 || draft.runs.some((run) => run.text.trim()))

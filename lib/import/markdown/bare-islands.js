@@ -3,7 +3,8 @@ import {message} from '../../work';
 import {findBareMaths, isBareFormula} from '../bare-maths';
 import {expandMath, isTextCommand} from '../tex';
 
-const MAY_HOLD_MATHS = /[\\^_=+<>≤≥≠]|[\w)] - [\w(]/;
+const MAY_HOLD_MATHS =
+  /[\\^_=+<>≤≥≠×÷·]|[\w)] - [\w(]|[\d)] ?\* ?[\w(]|[a-zA-Z']\(/;
 const LINE_MARKS =
   /^(?:\s*(?:>|#{1,6} |[-*+•] |\(?(?:\d{1,3}|[a-zA-Z]|[ivx]{2,4})[.)] +(?![=+^])))*/;
 

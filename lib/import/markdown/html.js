@@ -1,6 +1,7 @@
 import {Parser} from 'htmlparser2';
 import {STYLE, Table, scriptLatex} from '../draft';
 import {checkNesting} from '../limits';
+import {normalise} from '../normalise';
 import {each, rowsFrom} from '../rows';
 import {latexOfMathMl, textOf} from './mathml';
 
@@ -111,7 +112,7 @@ const LONE = {
   br: (element, {draft}) => draft.lineBreak(),
   hr: (element, {draft}) => draft.add({type: 'rule'}),
   img({attributes: {src, alt = ''}}, reader) {
-    if (src) reader.image(src, alt);
+    if (src) reader.image(src, normalise(alt));
   },
 };
 
@@ -141,7 +142,8 @@ function parseHtml(html) {
         open.at(-1).children.push(element);
         checkNesting(open.push(element));
       },
-      ontext(text) {
+      ontext(decoded) {
+        const text = normalise(decoded);
         const {children} = open.at(-1);
         children.push(
           typeof children.at(-1) === 'string' ? children.pop() + text : text,

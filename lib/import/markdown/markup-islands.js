@@ -19,7 +19,7 @@ const SURE_LATEX =
 function fence(page, {0: opening, 1: indent, 2: marks, 3: name, index}) {
   const {source} = page;
   const start = index + opening.length;
-  const closing = new RegExp(`${marks}+[ \\t]*$`, 'gm');
+  const closing = new RegExp(`(?<!${marks[0]})${marks}+[ \\t]*$`, 'gm');
   closing.lastIndex = start;
   const close = closing.exec(source)?.index ?? source.length;
   const text = `\n${source.slice(start, close)}`
@@ -105,7 +105,8 @@ const inlineFootnote = ({job}, [, words]) => ({
 export const MARKUP_ISLANDS = [
   {
     starts: '`~',
-    opening: /(?<=^([ \t>]{0,12}))(```+|~~~+) *([\w+#-]*)[^`\n]*\n/my,
+    opening:
+      /(?<=^([ \t>]{0,12}))(```+|~~~+(?!~))(?=[^`\n]*\n) *([\w+#-]*).*\n/my,
     find: fence,
   },
   {starts: '`', opening: /`+/y, find: codeSpan},

@@ -77,7 +77,7 @@ const displayUntil =
     ) {
       const latex = undoubled(page.source.slice(start, close), opener);
       const isEscapedBracket =
-        /^(?:\d+(?:[,–-] ?\d+)*|[a-zA-Z]{3,}[\w ,.]*)$/.test(latex) &&
+        /^(?:\d+(?:[,–-] ?\d+)*|[a-zA-Z]{3}[\w ,.]*)$/.test(latex) &&
         opener === '\\[' &&
         !/(?:^|\n)\s*$/.test(page.source.slice(Math.max(0, index - 4), index));
       if (isEscapedBracket) return null;
@@ -180,6 +180,15 @@ function wikipedia(page, {0: opener, index}) {
 }
 
 export const MATHS_ISLANDS = [
+  // Forums, Anki, WordPress and Sphinx
+  {
+    starts: '[',
+    opening: /\[(i?tex|i?math|latex|\$\$?)\]/iy,
+    find: (page, match) => inlineUntil(`[/${match[1]}]`)(page, match),
+  },
+  {starts: '$', opening: /\$latex /y, find: inlineUntil('$')},
+  {starts: ':{', opening: /(?::math:|\{math\})`/y, find: inlineUntil('`')},
+  // TeX's own delimiters
   {
     starts: '$',
     opening: /\$\$/y,

@@ -1,6 +1,7 @@
 // Maths, TeX, HTML and recognisers' markers are islands in the Markdown. Each is
 // swapped for a placeholder before the Markdown is parsed, so that its stars,
 // bars and backslashes mean nothing, and is written when the walk comes to it.
+import {SEARCH_COST} from '../limits';
 import {isFormulaLine, maskBareMaths} from './bare-islands';
 import {HTML_ISLANDS} from './html';
 import {MARKUP_ISLANDS} from './markup-islands';
@@ -51,6 +52,7 @@ export class Page {
     const known = this.nextFound.get(needle);
     if (known === -1 || known >= from) return known;
     const at = this.source.indexOf(needle, from);
+    this.job.spend(((at < 0 ? this.source.length : at) - from) * SEARCH_COST);
     this.nextFound.set(needle, at);
     return at;
   }

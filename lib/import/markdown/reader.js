@@ -1,4 +1,4 @@
-import {parseInlines, parseMarkdown} from '../../markdown';
+import {capitalLabelsIn, parseInlines, parseMarkdown} from '../../markdown';
 import {finish} from '../../work';
 import {STYLE, textRun} from '../draft';
 import {checkNesting} from '../limits';
@@ -153,15 +153,16 @@ export function* readMarkdown(source, job, nesting = 0) {
   const [frontMatter = '', fields = ''] = FRONT_MATTER.exec(source) ?? [];
   const body = source.slice(frontMatter.length).replace(/^[ \t]+$/gm, '');
   const reader = new Reader(body, job, nesting);
-  const title = /^title: *(["']?)(.+?)\1 *$/m.exec(fields)?.[2];
+  const title = /^title: *(["']?)(\S.{0,500}?)\1 *$/m.exec(fields)?.[2];
   if (title) {
     job.frontMatter.title = job.draft.capture(() =>
       reader.inlineMarkdown(title),
     );
     job.draft.heading(1, job.frontMatter.title);
   }
+  const labels = capitalLabelsIn(body);
   for (const {text, end} of reader.page.maskedParts(PART_SIZE)) {
-    reader.blocks(parseMarkdown(withLineBreaks(text, reader.page)));
+    reader.blocks(parseMarkdown(withLineBreaks(text, reader.page), labels));
     yield end / body.length;
   }
 }

@@ -17,7 +17,7 @@ function environment(page, {0: opening, 1: name, index}) {
     return {end, text: source.replaceAll('\n', '\r')};
   return {
     end,
-    write: (reader) => reader.tex(source, /\n\s*%| % /.test(source)),
+    write: (reader) => reader.tex(source, /\n[ \t]*%| % /.test(source)),
     isBlock: true,
   };
 }

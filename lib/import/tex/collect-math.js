@@ -9,22 +9,24 @@ import {isBlankLine} from './scanner';
 const PLAIN_MATH = /[^\\{}$%\n]+/y;
 
 const LETTER = /[a-zA-Z]/;
+const QUOTE_IN_WORD = /[a-zA-Z]"[a-z]{2}/;
 
 function write(formula, text) {
   const isGlued = formula.endsInCommand && LETTER.test(text[0]);
   formula.latex += isGlued ? ` ${text}` : text;
   formula.endsInCommand = false;
+  formula.row.isFilled ||= text !== '\\\\' && text.trim() !== '';
 }
 
 /** Gives the row that has just ended its number, and its labels with it. */
 function endRow(formula, {job}) {
   const {row} = formula;
-  const isEmpty = !formula.latex.slice(row.start).trim();
-  const counts = formula.numbering && !row.tag && !row.isUnnumbered && !isEmpty;
+  const counts =
+    formula.numbering && !row.tag && !row.isUnnumbered && row.isFilled;
   const number = counts ? job.counters.step('equation') : row.tag;
   if (counts) formula.numbers.push(number);
   if (number) row.keys.forEach((key) => job.references.define(key, number));
-  formula.row = {keys: number ? [] : row.keys, start: formula.latex.length + 2};
+  formula.row = {keys: number ? [] : row.keys};
 }
 
 function openText(formula, reader, name) {
@@ -45,7 +47,7 @@ const dropping =
 // Each row gives the text to keep, if any.
 const IN_MATH = byCommand({
   ...each(
-    'text textrm textbf textit textsf texttt textnormal emph mbox hbox fbox intertext shortintertext',
+    'text textrm textbf textit textsf texttt textsc textsl textup textmd textnormal emph mbox hbox fbox intertext shortintertext',
     openText,
   ),
   ...each(
@@ -133,11 +135,15 @@ function readComment(formula, scanner, {text, start}) {
   }
 }
 
+/** Within text, or alone within a display's braces, a dollar opens inner maths. */
+const isInnerDollar = ({depth, textDepth, isDisplay}, scanner) =>
+  depth >= textDepth || (isDisplay && depth > 0 && scanner.peek() !== '$');
+
 function readToken(formula, reader, token) {
   const {text} = token;
   if (
     text === formula.closer &&
-    (text !== '$' || formula.depth < formula.textDepth)
+    !(text === '$' && isInnerDollar(formula, reader.scanner))
   ) {
     formula.isClosed = true;
     formula.hasEnded = true;
@@ -162,7 +168,7 @@ function readToken(formula, reader, token) {
  */
 export function collectMath(
   reader,
-  {closer, environment, numbering, endsAtBlankLine},
+  {closer, environment, numbering, endsAtBlankLine, isDisplay},
 ) {
   const {scanner} = reader;
   const formula = {
@@ -170,9 +176,10 @@ export function collectMath(
     environment,
     numbering,
     endsAtBlankLine,
+    isDisplay,
     latex: '',
     numbers: [],
-    row: {keys: [], start: 0},
+    row: {keys: []},
     depth: 0,
     textDepth: Infinity,
     environments: 0,
@@ -183,7 +190,8 @@ export function collectMath(
   reader.inMath = true;
   while (!formula.hasEnded) {
     const plain = scanner.take(PLAIN_MATH);
-    const isProse = formula.depth >= formula.textDepth;
+    const isProse =
+      formula.depth >= formula.textDepth || QUOTE_IN_WORD.test(plain ?? '');
     if (plain)
       write(formula, isProse ? readShorthand(plain, reader.job) : plain);
     const token = scanner.next();

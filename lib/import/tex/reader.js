@@ -31,7 +31,7 @@ const SPECIALS = {
 function readCommand(reader, token) {
   const name = expand(reader, token.text);
   if (!name) return;
-  const row = COMMANDS.get(name);
+  const row = reader.context.commands?.get(name) ?? COMMANDS.get(name);
   if (row) row(reader, name);
   else if (isKnownCommand(name)) readBareMaths(reader, name);
   else readUnknownCommand(reader, name);
@@ -93,7 +93,7 @@ class Reader {
     this.job = job;
     this.draft = job.draft;
     this.scanner = new Scanner(source, job.spend, hasComments);
-    /** The innermost list, table and float. */
+    /** The innermost list, table and float, and the commands that they change. */
     this.context = context;
     this.nesting = nesting;
   }

@@ -2,8 +2,10 @@ import {degrees} from './characters';
 import {CHEMISTRY} from './chemistry';
 import {LAYOUT} from './layout';
 import {PHYSICS} from './physics';
+import {PLAIN_TEX} from './plain-tex';
 import {each, rows} from './rows';
 import {SIUNITX} from './siunitx';
+import {WORKSHEETS} from './worksheets';
 
 const SETS = rows`
   \R \RR \IR \Reals \reals \Real \bbR \mdr \MdR => \mathbb{R}
@@ -102,6 +104,24 @@ const SYMBOLS = rows`
   \sect => \S
   \weierp => \wp
   \notni => \not\ni
+  \nsubset => \not\subset
+  \nsupset => \not\supset
+  \nequiv => \not\equiv
+  \napprox => \not\approx
+  \notimplies => \nRightarrow
+  \centernot => \not
+  \hateq \corresponds \entspricht \wedgeq => \mathrel{\hat{=}}
+  \questeq => \overset{?}{=}
+  \indep \Perp \Vbar => \perp\!\!\!\perp
+  \diameter => \varnothing
+  \Square \boxempty => \square
+  \bigcdot => \cdot
+  \bigtimes => \mathop{\times}\limits
+  \iiiint => \int\!\!\!\iiint
+  \idotsint => \int\cdots\int
+  \iddots \adots \udots \rddots => \mathinner{\raisebox{0.1em}{.}\mkern2mu\raisebox{0.4em}{.}\mkern2mu\raisebox{0.7em}{.}}
+  \longrightleftharpoons => \rightleftharpoons
+  \mathdollar => \$
   \ratio => :
   \defeq => :=
   \eqdef => \overset{\mathrm{def}}{=}
@@ -131,7 +151,17 @@ const STYLES = rows`
   \frak => \mathfrak
   \mathup \symup => \mathrm
   \nicefrac \sfrac \flatfrac \slfrac => \frac
-  \vv \overarrow => \overrightarrow
+  \overarrow => \overrightarrow
+  \Vec => \vec
+  \Hat => \hat
+  \Bar => \bar
+  \Tilde => \tilde
+  \Dot => \dot
+  \Ddot => \ddot
+  \widering => \mathring
+  \accentset \stackbin => \overset
+  \underaccent => \underset
+  \circled => \textcircled
   \overbar \widebar => \overline
   \uline \uwave \uuline => \underline
   \operatornamewithlimits => \operatorname*
@@ -157,10 +187,20 @@ const WITH_ARGUMENTS = rows`
   \intertext \shortintertext => &\text{#}\\
   \matrix \bordermatrix => \begin{matrix}#\end{matrix}
   \pmatrix => \begin{pmatrix}#\end{pmatrix}
-  \cases => \begin{cases}#\end{cases}
+  \splitfrac \splitdfrac => {#}{#}
   \eqalign \eqalignno => \begin{aligned}#\end{aligned}
   \displaylines => \begin{gathered}#\end{gathered}
 `;
+
+const REARRANGED = Object.entries({
+  '\\sideset': (call) => {
+    const [left, right, operator] = [call.raw(), call.raw(), call.raw()];
+    const before = left && `{\\vphantom{${operator}}}${left}`;
+    return `\\mathop{${before}{${operator}}${right}}\\limits`;
+  },
+  '\\vv': (call) =>
+    call.take(/\*/y) ? '\\overrightarrow{#}_{#}' : '\\overrightarrow',
+});
 
 const EDITORS = Object.entries({
   '\\placeholder': (call) => {
@@ -188,10 +228,13 @@ export const COMMAND_ALIASES = new Map([
   ...STYLES,
   ...WITH_ARGUMENTS,
   ...LAYOUT,
+  ...REARRANGED,
   ...EDITORS,
+  ...PLAIN_TEX,
+  ...WORKSHEETS,
   ...each('dx dy dz dt du ds', (name) => `\\,\\mathrm{d}${name[1]}`),
   ...each('degree textdegree', () => degrees('')),
-  ...each('celsius degreeCelsius', () => degrees('\\mathrm{C}')),
+  ...each('celsius degreeCelsius textcelsius', () => degrees('\\mathrm{C}')),
   ...each('permil textperthousand', () => '\\text{‰}'),
   ...each('euro texteuro', () => '\\text{€}'),
   ...PHYSICS,

@@ -28,10 +28,12 @@ const IGNORED = each(
 export const LAYOUT = [
   ...IGNORED,
   ...each('toprule midrule bottomrule cline', () => whole('\\hline')),
+  ...each('require leftroot uproot skew class style cssId', () =>
+    afterSettings(1, ''),
+  ),
   ...Object.entries({
     '\\hfill': '\\quad',
     '\\dotfill': '\\ldots',
-    '\\hrulefill': '\\underline{\\qquad}',
     '\\scalebox': afterSettings(1, '\\text'),
     '\\resizebox': afterSettings(2, '\\text'),
     '\\makebox': afterSettings(0, '\\text'),
@@ -39,7 +41,6 @@ export const LAYOUT = [
     '\\mathmakebox': afterSettings(0, ''),
     '\\framebox': afterSettings(0, '\\boxed{\\text{#}}'),
     '\\bbox': afterSettings(0, '\\boxed{#}'),
-    '\\require': afterSettings(1, ''),
     '\\setlength': afterSettings(2, ''),
     '\\hdotsfor': (call) => Array(columnsOf(call)).fill('\\cdots').join('&'),
     '\\multicolumn': (call) => {

@@ -38,7 +38,7 @@ const OTHERS = [
   ['⊄', '\\not\\subset'],
   ['≢', '\\not\\equiv'],
   ['ο', 'o'],
-  ['\u00ad\u200b\u200c\u200d\u200e\u200f\u2060\u2061\u2062\u2063\ufeff', ''],
+  ['▒\u00ad\u200b\u200c\u200d\u200e\u200f\u2060\u2061\u2062\u2063\ufeff', ''],
 ];
 
 const GREEK_CAPITALS = 'ΑΒΕΖΗΙΚΜΝΟΡΤΧ';

@@ -110,10 +110,19 @@ const product = fromText((numbers, unit) =>
     .join('\\times '),
 );
 
+/** numprint has the unit as its option. */
+function printedNumber(call) {
+  const unit = call.option();
+  return unit ? withUnit(call.raw(), unit) : numberLatex(call.raw());
+}
+
 export const SIUNITX = Object.entries({
   '\\SI': quantity,
   '\\si': fromText(unitLatex),
   '\\num': fromText(numberLatex),
+  '\\np': printedNumber,
+  '\\numprint': printedNumber,
+  '\\nombre': printedNumber,
   '\\ang': fromText(angleLatex),
   '\\SIrange': range,
   '\\qtyrange': range,

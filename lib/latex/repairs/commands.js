@@ -1,4 +1,5 @@
-import {rename} from '../syntax';
+import {rename, replaceRange} from '../syntax';
+import {matchAt} from './sites';
 import {isKnownCommand} from './vocabulary';
 
 const TEXT_ACCENTS = new Map([
@@ -22,6 +23,16 @@ export const textLetter = {
     if (accent && /[a-z{]/i.test(source.charAt(node.end)))
       return rename(node, accent);
     return (accent || ONE_LETTER.test(node.name)) && rename(node, node.name[1]);
+  },
+};
+
+/** Spanish babel has `\lím` and `\máx`. */
+export const accentedOperator = {
+  on: ['\\l', '\\m', '\\í'],
+  mend({node: {start}}, source) {
+    const [name] = matchAt(/\\(?:lím|máx|mín|ínf)/y, source, start) ?? [];
+    const plain = name?.normalize('NFD').replace('\u0301', '');
+    return name && replaceRange(start, start + name.length, plain);
   },
 };
 

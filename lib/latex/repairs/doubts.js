@@ -1,5 +1,5 @@
 // What may be wrong but has no one repair. `check` gives a message's values.
-import {walkSyntax} from '../syntax';
+import {tableOf, walkSyntax} from '../syntax';
 import {repeats} from './repetition';
 import {matchAt} from './sites';
 import {isDigit, isKnownCommand} from './vocabulary';
@@ -15,6 +15,7 @@ const CLOSERS = new Map([
   ['\\rbrack', ']'],
 ]);
 const ITEM_LABEL = /^\w{1,3} ?\)/;
+const LONG_DIVISION = '\\overline{)';
 const OUTWARD_INTERVAL = /([[\]])[^[\],;]{1,40}[,;][^[\]]{1,40}\1/;
 
 function unpairedBracketOf(tree, source) {
@@ -22,7 +23,7 @@ function unpairedBracketOf(tree, source) {
   const stray = [];
   const from = ITEM_LABEL.exec(source)?.[0].length ?? 0;
   walkSyntax(tree, (node) => {
-    if (node.start < from) return;
+    if (node.start < from || source.endsWith(LONG_DIVISION, node.end)) return;
     if (OPENERS.has(node.name)) open.push(OPENERS.get(node.name));
     else if (CLOSERS.has(node.name) && !open.pop())
       stray.push(CLOSERS.get(node.name));
@@ -50,7 +51,7 @@ const unknownCommand = {
   check: ({node}) => !isKnownCommand(node.name) && {command: node.name},
 };
 
-/** TeX raises only the 1 of `2^10`, which its writer seldom means. */
+/** TeX raises only the 3 of `2^32`, which its writer may not mean. */
 const longExponent = {
   code: 'repairs.longExponent',
   on: ['^'],
@@ -60,4 +61,20 @@ const longExponent = {
   },
 };
 
-export const DOUBTS = [unpairedBracket, unknownCommand, longExponent, repeats];
+const hasTwoBars = (cell) =>
+  cell.filter(({name}) => name === '\\over').length > 1;
+
+const doubleFraction = {
+  code: 'repairs.doubleFraction',
+  on: ['\\over'],
+  wholeRow: true,
+  check: ({row}) => tableOf(row).flat().some(hasTwoBars) && {},
+};
+
+export const DOUBTS = [
+  unpairedBracket,
+  unknownCommand,
+  longExponent,
+  doubleFraction,
+  repeats,
+];

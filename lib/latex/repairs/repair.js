@@ -10,14 +10,15 @@ const MAX_WORK = 500000;
 
 const findRepairSites = siteFinder([...RULES, ...DOUBTS]);
 
+const sitesFor = ({wholeRow}, sites) =>
+  wholeRow && sites ? oneForEachRow(sites) : sites;
+
 /** The work of the first rule that changes anything, or null. */
 function mendOnce(source, sitesByRank, found) {
   for (let rank = 0; rank < RULES.length; rank++) {
     if (!sitesByRank[rank]) continue;
-    const {mend, code, values, wholeRow} = RULES[rank];
-    const sites = wholeRow
-      ? oneForEachRow(sitesByRank[rank])
-      : sitesByRank[rank];
+    const {mend, code, values} = RULES[rank];
+    const sites = sitesFor(RULES[rank], sitesByRank[rank]);
     let edits = null;
     for (let at = 0; at < sites.length; at++) {
       const result = mend(sites[at], source, found);
@@ -34,7 +35,7 @@ function mendOnce(source, sitesByRank, found) {
 function doubtsOf(source, sitesByRank) {
   const doubts = [];
   DOUBTS.forEach(({code, check}, at) => {
-    sitesByRank[RULES.length + at]?.forEach((site) => {
+    sitesFor(DOUBTS[at], sitesByRank[RULES.length + at])?.forEach((site) => {
       const values = check(site, source);
       if (values) doubts.push(message(code, values));
     });

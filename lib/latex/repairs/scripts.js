@@ -1,6 +1,7 @@
+import {ANSWER_BLANK} from '../aliases';
 import {contentOf, replaceNode, replaceRange, surround} from '../syntax';
 import {after, before, closingBracket, matchAt, textOf} from './sites';
-import {takesLimits} from './vocabulary';
+import {isDigit, takesLimits} from './vocabulary';
 
 const isSecondScript = (node) => node?.type === 'scripts' && !node.base;
 
@@ -60,20 +61,51 @@ export const raisedPrime = {
   },
 };
 
-function bracketedExponent({node, row, index}) {
+function bracketedScript({node, row, index}) {
   const closer = closingBracket(row, index);
   return closer && [replaceNode(node.arg, '{'), replaceNode(closer, '}')];
 }
 
-/** As typed on a calculator: `10^-3`, `e^(x+1)`. */
+// Nobody raises to 1 or 0, or writes a factor 0. In `2^32` the 2 may be a factor.
+const SURE_EXPONENT =
+  /(?:-\d+|[01]\d+|\d0\d*|[01](?=\.\d))(?:\.\d+)?(?![\d^_])/y;
+const POWER_OF_TEN = /(?<=(?:^|[^\d.])10\^)\d\d+(?![\d^_])/y;
+
+function numberExponent({node: {arg}, row, index}, source) {
+  const {base, sub} = row[index];
+  // As in \int_0^12x and \sin^20.
+  if (isDigit(arg) && (sub || !/^(?:[a-z\d)]|\\pi)$/i.test(base?.name)))
+    return null;
+  const {start} = arg;
+  const match =
+    matchAt(SURE_EXPONENT, source, start) ??
+    matchAt(POWER_OF_TEN, source, start);
+  return match && surround({start, end: start + match[0].length}, '{', '}');
+}
+
+/** As typed on a calculator: `10^-3`, `2^10`, `e^(x+1)`. */
 export const typedExponent = {
   code: 'repairs.typedExponent',
   on: ['^'],
   mend(site, source) {
-    const {name, start} = site.node.arg;
-    if (name === '(') return bracketedExponent(site);
-    const match = name === '-' && matchAt(/-\d+(?:\.\d+)?/y, source, start);
-    return match && surround({start, end: start + match[0].length}, '{', '}');
+    const {arg} = site.node;
+    if (arg.name === '(') return bracketedScript(site);
+    return (arg.name === '-' || isDigit(arg)) && numberExponent(site, source);
+  },
+};
+
+export const typedSubscript = {
+  code: 'repairs.typedSubscript',
+  on: ['_'],
+  mend: (site) => site.node.arg.name === '(' && bracketedScript(site),
+};
+
+/** A row of underscores is a blank to fill in. */
+export const answerBlank = {
+  on: ['_'],
+  mend({node: {start}}, source) {
+    const match = matchAt(/(?<!_)(?:___+|__(?![\w{]))/y, source, start);
+    return match && replaceRange(start, start + match[0].length, ANSWER_BLANK);
   },
 };
 

@@ -8,7 +8,8 @@ import {
   replaceRange,
 } from '../syntax';
 
-const LENGTH = /^[-+]?(?:\d+\.?\d*|\.\d+)(?:p[tcx]|[cm]m|e[mx]|mu|in|[bs]p)$/;
+const LENGTH =
+  /^[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:p[tcx]|[cm]m|e[mx]|mu|in|[bs]p)$/;
 const PAGE_LENGTH =
   /\\(?:fill|stretch|jot|[a-z]*(?:width|skip|sep|indent|space))/;
 

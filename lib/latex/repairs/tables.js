@@ -6,7 +6,7 @@ import {
   tableOf,
   wordsOf,
 } from '../syntax';
-import {after, before} from './sites';
+import {after, before, matchAt} from './sites';
 import {isDigit, isSeparator} from './vocabulary';
 
 const ENVIRONMENTS = new Set(
@@ -187,5 +187,32 @@ export const strayRule = {
     const startsRow =
       site.index === 0 || previous === '\\\\' || previous === '\\hline';
     return !startsRow && insertAt(site.node.start, '\\\\');
+  },
+};
+
+const MATRIX_FENCES = {
+  matrix: '..',
+  pmatrix: '()',
+  bmatrix: '[]',
+  vmatrix: '||',
+};
+
+/** A common preamble lets a matrix take columns: `\begin{bmatrix}[cc|c]`. */
+export const matrixColumns = {
+  on: ['environment'],
+  mend({node: {name, begin, finish}}, source) {
+    const match =
+      Object.hasOwn(MATRIX_FENCES, name) &&
+      matchAt(/\[([lcr][lcr|:]+)\]/y, source, begin.end);
+    if (!match) return null;
+    const [open, close] = MATRIX_FENCES[name];
+    return [
+      replaceRange(
+        begin.start,
+        begin.end + match[0].length,
+        `\\left${open}\\begin{array}{${match[1]}}`,
+      ),
+      replaceNode(finish, `\\end{array}\\right${close}`),
+    ];
   },
 };

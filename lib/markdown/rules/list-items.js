@@ -17,6 +17,33 @@ export function listLabelAt(text, at = 0) {
   return LABEL.exec(text)?.[0] ?? null;
 }
 
+const CAPITAL_LABELS = /^[ \t>]*([A-Z]{1,2})\.\s/gm;
+const INITIAL = /[A-Z]\. \p{L}/uy;
+const ROMAN_NEIGHBOURS = {I: ['II'], V: ['IV', 'VI'], X: ['IX', 'XI']};
+
+/** The capitals that start a line of the text with a full stop after them. */
+export const capitalLabelsIn = (text) =>
+  new Set(Array.from(text.matchAll(CAPITAL_LABELS), (found) => found[1]));
+
+/** As in pandoc, two blanks after "A." make it a label for certain. */
+export function mayBeInitial(text, at = 0) {
+  INITIAL.lastIndex = at;
+  return INITIAL.test(text);
+}
+
+/** "A. Einstein" opens no list, unless another line starts with "B." */
+function isInitial({src, env}, at) {
+  if (!mayBeInitial(src, at)) {
+    return false;
+  }
+  env.capitalLabels ??= capitalLabelsIn(src);
+  const code = src.charCodeAt(at);
+  return ![
+    ...String.fromCharCode(code - 1, code + 1),
+    ...(ROMAN_NEIGHBOURS[src[at]] ?? []),
+  ].some((neighbour) => env.capitalLabels.has(neighbour));
+}
+
 function contentIndent(state, startLine, endLine, label) {
   const least = state.sCount[startLine] + NESTING_INDENT;
   let indent = state.sCount[startLine] + label.length + 1;
@@ -34,7 +61,7 @@ function contentIndent(state, startLine, endLine, label) {
 export function listItem(state, line, endLine, silent) {
   const start = state.bMarks[line] + state.tShift[line];
   const label = listLabelAt(state.src, start);
-  if (!label) {
+  if (!label || isInitial(state, start)) {
     return false;
   }
   const contentStart = state.skipSpaces(start + label.length);

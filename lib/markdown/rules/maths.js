@@ -1,6 +1,8 @@
 // A dollar inside \text{…} belongs to the formula.
-const BODY =
-  /(?:\\(?:text[a-z]*|[mhf]box) ?\{(?:[^{}]|\{[^{}]*\})*\}|\\[^]|[^\\$]+)+/y;
+const DOLLAR_OR_ITS_COVER =
+  /\$|\\[\\$]|\\(?:text[a-z]*|[mhf]box) ?\{(?:[^{}]|\{[^{}]*\})*\}/g;
+// Without a limit, each dollar of such texts would search all the others.
+const MOST_TEXTS_WITH_DOLLARS = 50;
 
 // Stands for a bar in maths while table rows are split. No text holds a noncharacter.
 const HIDDEN_BAR = '\ufdd0';
@@ -15,20 +17,34 @@ const CURRENCY_PATTERNS = [
     /^\d[\d.,]*[a-zA-Z]?[-–—/,~+=]$/.test(body) && /\d/.test(after),
   // 5 $ and 6 $
   ({before, body}) =>
-    /\d ?$/.test(before) && /^\s[^\\^_=]*\p{L}{2}[^\\^_=]*\d\s$/u.test(body),
+    /\d ?$/.test(before) &&
+    /^\s[^\\^_=]*\d\s$/.test(body) &&
+    /\p{L}{2}/u.test(body),
   // Price ($) and cost ($)
   ({before, body}) => before.endsWith('(') && /^[)/]./.test(body),
 ];
 
+function nextDollar(source, from) {
+  DOLLAR_OR_ITS_COVER.lastIndex = from;
+  let texts = 0;
+  while (texts <= MOST_TEXTS_WITH_DOLLARS) {
+    const found = DOLLAR_OR_ITS_COVER.exec(source);
+    if (!found) break;
+    if (found[0] === '$') return found.index;
+    if (found[0].includes('$', 2)) texts++;
+  }
+  return -1;
+}
+
 /** The formula whose opening dollar is at `start`, or null if that dollar is only a sign. */
 export function mathAt(source, start) {
   const fence = source[start + 1] === '$' ? '$$' : '$';
-  BODY.lastIndex = start + fence.length;
-  const body = BODY.exec(source)?.[0];
-  if (!body?.trim() || !source.startsWith(fence, BODY.lastIndex)) {
+  const close = nextDollar(source, start + fence.length);
+  const body = close < 0 ? '' : source.slice(start + fence.length, close);
+  if (!body.trim() || !source.startsWith(fence, close)) {
     return null;
   }
-  const end = BODY.lastIndex + fence.length;
+  const end = close + fence.length;
   const display = fence === '$$';
   const context = {
     before: source.slice(Math.max(0, start - 2), start),
@@ -41,16 +57,21 @@ export function mathAt(source, start) {
   return {latex: trimLatex(body), display, end};
 }
 
-/** Drops outer blanks, and with them the backslash of a closing `\ `. */
-export function trimLatex(latex) {
-  const trimmed = latex.trim();
-  let stem = trimmed.length;
-  while (trimmed[stem - 1] === '\\') {
+function endsInLoneBackslash(text) {
+  let stem = text.length;
+  while (text[stem - 1] === '\\') {
     stem--;
   }
-  return (trimmed.length - stem) % 2
-    ? trimLatex(trimmed.slice(0, -1))
-    : trimmed;
+  return (text.length - stem) % 2 === 1;
+}
+
+/** Drops outer blanks, and with them the backslash of a closing `\ `. */
+export function trimLatex(latex) {
+  let trimmed = latex.trim();
+  while (endsInLoneBackslash(trimmed)) {
+    trimmed = trimmed.slice(0, -1).trimEnd();
+  }
+  return trimmed;
 }
 
 export function inlineMath(state, silent) {

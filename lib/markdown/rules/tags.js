@@ -11,21 +11,32 @@ const TOKEN_NAMES = {
   del: 's',
 };
 
-function tokenName(source, at, [, slash, tag]) {
+/** Where a tag first opens and last closes. Each is looked for once. */
+function reachOf(state, tag) {
+  state.tagReaches ??= {};
+  state.tagReaches[tag] ??= {
+    from: state.src.indexOf(`<${tag}>`),
+    to: state.src.lastIndexOf(`</${tag}>`),
+  };
+  return state.tagReaches[tag];
+}
+
+function tokenName(state, [, slash, tag]) {
   const name = TOKEN_NAMES[tag.toLowerCase()];
   if (!name) {
     return 'hardbreak';
   }
   // Without its partner it is text, as in a<b>c.
+  const {from, to} = reachOf(state, tag);
   return slash
-    ? source.lastIndexOf(`<${tag}>`, at) >= 0 && `${name}_close`
-    : source.includes(`</${tag}>`, at) && `${name}_open`;
+    ? from >= 0 && from < state.pos && `${name}_close`
+    : to > state.pos && `${name}_open`;
 }
 
 export function styleTag(state, silent) {
   TAG.lastIndex = state.pos;
   const match = state.src[state.pos] === '<' && TAG.exec(state.src);
-  const name = match && tokenName(state.src, state.pos, match);
+  const name = match && tokenName(state, match);
   if (!name) {
     return false;
   }

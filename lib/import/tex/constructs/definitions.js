@@ -137,6 +137,10 @@ export const commands = {
   DeclareMathOperator: mathOperator,
   DeclarePairedDelimiter: pairedDelimiter,
   newif: newIf,
+  font({scanner, job}) {
+    define(job, definedName(scanner), {body: ''});
+    scanner.take(/[ =]*\w+(?: (?:at|scaled) ?\S+)?/y);
+  },
   ...each('setboolean setbool settoggle', ({scanner, job}) =>
     setSwitch(job, scanner.name(), scanner.name() === 'true'),
   ),

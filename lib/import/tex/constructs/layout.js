@@ -9,7 +9,7 @@ const POINTS = {
 };
 const LENGTH = /(-?\d*[.,]?\d*) ?(?:true)?(\\?[a-z]+)/;
 const BARE_LENGTH =
-  / *=? *-?(?:[\d.]+ ?(?:true)?(?:pt|bp|mm|cm|in|em|ex|pc|fill?|\\[a-z]+)?|\\[a-z]+(?:skip|width|amount|sep|indent))(?: (?:plus|minus) ?[\d.]+ ?[a-z]+)*/y;
+  / *(?:= *)?-?(?:[\d.]+ ?(?:true)?(?:pt|bp|mm|cm|in|em|ex|pc|fill?|\\[a-z]+)?|\\[a-z]+(?:skip|width|amount|sep|indent))(?: (?:plus|minus) ?[\d.]+ ?[a-z]+)*/y;
 // Less than this is typography; more is room for an answer.
 const SMALLEST_GAP = 24;
 export const ANSWER_ROOM = POINTS['\\fill'];

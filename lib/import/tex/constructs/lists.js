@@ -5,6 +5,8 @@ import {each} from '../../rows';
 // A list's format is its first label: '(a)' goes on as (b), (c).
 const FORMATS = ['1.', '(a)', 'i.', 'A.'];
 const SHORT_LABEL = /^(?![A-Z]?[a-z]{3,}$)[^:]{1,6}$/;
+// Plain TeX writes \item{a)}.
+const BRACED_LABEL = /\{\(?(?:\d{1,3}|[a-zA-Z]|[ivx]{2,4})[.)]\}/y;
 const BULLET_SIGN = /^(?:[-–—*•·]|\\(?:bullet|circ|cdot|ast|diamond))$/;
 
 function labelFrom(format, value) {
@@ -85,7 +87,7 @@ export function nextItem(reader) {
 function item(reader) {
   const {scanner, draft} = reader;
   scanner.take(/<[\d+|,@a-z -]{1,20}>/y);
-  const written = scanner.option();
+  const written = scanner.option() ?? scanner.take(BRACED_LABEL);
   if (written === null) {
     nextItem(reader);
     return;

@@ -72,7 +72,7 @@ function readEnvironment({numbering, keepsName, signature = ''}) {
 
 function closesSoon(scanner) {
   const [latex] = /^[^$]*(?=\$\$)/.exec(scanner.ahead(LONGEST_DISPLAY)) ?? [];
-  return latex !== undefined && !/\n\n\s*[A-Za-z]{2,}[ ,:\n]/.test(latex);
+  return latex !== undefined && !/\n\n[ \t]*[A-Za-z]{2,}[ ,:\n]/.test(latex);
 }
 
 export function readDollar(reader) {
@@ -82,6 +82,7 @@ export function readDollar(reader) {
   const goBack = scanner.bookmark();
   const formula = collectMath(reader, {
     closer: '$',
+    isDisplay,
     endsAtBlankLine: !(isDisplay && closesSoon(scanner)),
   });
   if (isDisplay) {
@@ -108,6 +109,7 @@ export function readBareMaths(reader, mark) {
     ({start, end}) => start <= before.length && end > before.length,
   );
   if (!range) {
+    reader.job.spend(line.length);
     if (mark.length === 1) draft.text(mark);
     else draft.math(mark);
     return;
@@ -123,7 +125,7 @@ function withinGroup(text) {
   return end < 0 ? text : text.slice(0, end - 1);
 }
 
-/** siunitx and mhchem commands, which are maths wherever they stand. */
+/** Commands of siunitx, mhchem and the like, which are maths wherever they stand. */
 const quantity = (count) => (reader, name) => {
   reader.scanner.skip('[');
   const values = Array.from(
@@ -148,13 +150,22 @@ export const commands = {
     ),
   ...each(') ]', () => {}),
   ensuremath: (reader) => reader.read(`\\(${reader.scanner.argument()}\\)`),
-  ...each('si unit num ang ce', quantity(1)),
-  ...each('SI qty qtyproduct numrange', quantity(2)),
+  ...each('si unit num np numprint nombre ang ce systeme', quantity(1)),
+  ...each(
+    'SI qty qtyproduct numrange opadd opsub opmul opdiv opidiv longdiv longdivision intlongdivision polylongdiv',
+    quantity(2),
+  ),
   ...each('SIrange qtyrange', quantity(3)),
 };
 
 export const environments = {
   ...rowsFrom(MATH_ENVIRONMENTS, readEnvironment),
+  ...each('numcases subnumcases', (reader, name) => {
+    const lead = reader.scanner.argument();
+    const rows = reader.scanner.until(`\\end{${name}}`);
+    reader.read(`\\begin{equation}${lead}\\cases{${rows}}\\end{equation}`);
+    reader.close(name);
+  }),
   math: (reader) =>
     reader.draft.math(collectMath(reader, {environment: 'math'}).latex),
 };

@@ -1,4 +1,5 @@
 import {STYLE, firstLineOf, textRun, withStyle} from '../../draft';
+import {SEARCH_COST} from '../../limits';
 import {each, rowsFrom} from '../../rows';
 import {startBlock} from './layout';
 
@@ -60,7 +61,7 @@ function openPreamble(reader) {
   if (context.isPreamble) return;
   BEGINS_DOCUMENT.lastIndex = scanner.at;
   if (!BEGINS_DOCUMENT.test(scanner.source)) {
-    job.spend((scanner.source.length - scanner.at) / 100);
+    job.spend((scanner.source.length - scanner.at) * SEARCH_COST);
     return;
   }
   draft.endParagraph();
@@ -80,6 +81,8 @@ export const commands = {
   ...each(FRONT_MATTER.join(' '), frontMatter),
   ...each('frametitle addsec', heading(3)),
   framesubtitle: heading(4),
+  beginsection: (reader) =>
+    reader.draft.heading(2, reader.runsOf(reader.scanner.take(/.*/y))),
   ...each('paragraph subparagraph', (reader) => {
     reader.scanner.skip('*[');
     reader.draft.lead(

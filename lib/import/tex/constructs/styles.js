@@ -89,7 +89,7 @@ export const commands = {
     reader.openArgument();
     reader.atClose(() => reader.draft.text('”'));
   },
-  textsuperscript: script('^'),
+  ...each('textsuperscript up', script('^')),
   textsubscript: script('_'),
 };
 

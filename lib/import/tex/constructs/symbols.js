@@ -72,6 +72,7 @@ const WORD_SYMBOLS = {
   textregistered: '®', texttrademark: '™', textcelsius: '°C', textmu: 'µ',
   texttimes: '×', textdiv: '÷', textpm: '±', textminus: '−', textcent: '¢',
   textonehalf: '½', textonequarter: '¼', textthreequarters: '¾', textyen: '¥',
+  textordmasculine: 'º', textordfeminine: 'ª', no: 'nº', ier: 'er', iere: 're', ieme: 'e',
   textperthousand: '‰', textasteriskcentered: '*', textrightarrow: '→',
 };
 
@@ -118,7 +119,7 @@ export const commands = {
   ),
   ...rowsFrom(WORD_SYMBOLS, (text) => ({scanner, draft}) => {
     draft.text(text);
-    if (!'…€“”»'.includes(text)) scanner.skipBlanks();
+    if (!'…€“”«»'.includes(text)) scanner.skipBlanks();
   }),
   ...rowsFrom(ACCENTS, accent),
 };

@@ -1,6 +1,7 @@
 import {Table} from '../../draft';
-import {each, rowsFrom} from '../../rows';
+import {byCommand, each, rowsFrom} from '../../rows';
 import {Scanner} from '../scanner';
+import {commands as SYMBOLS} from './symbols';
 
 const ALIGNMENTS = {
   ...each('l p m b X L', 'left'),
@@ -32,13 +33,34 @@ function alignmentsOf(columns, spend) {
   return alignments;
 }
 
-export const environments = rowsFrom(TABLES, (signature) => (reader, name) => {
-  const {scanner, draft, job} = reader;
-  scanner.skip(name === 'tabular*' ? '{[' : signature);
-  const table = new Table(draft, alignmentsOf(scanner.argument(), job.spend));
+function openTable(reader, alignments) {
+  const table = new Table(reader.draft, alignments);
   reader.within({table});
   reader.atClose(() => table.close());
+}
+
+// Here some accents move between tab stops, and are themselves written \a'e.
+const IN_TABBING = byCommand({
+  ...each('= >', ({context}) => context.table?.endCell()),
+  ...each("' ` < + pushtabs poptabs", ({draft}) => draft.text(' ')),
+  kill: ({context}) => context.table?.dropRow(),
+  a(reader) {
+    const accent = reader.scanner.take(/['`=]/y);
+    if (accent) SYMBOLS[accent](reader, `\\${accent}`);
+  },
 });
+
+export const environments = {
+  ...rowsFrom(TABLES, (signature) => (reader, name) => {
+    const {scanner, job} = reader;
+    scanner.skip(name === 'tabular*' ? '{[' : signature);
+    openTable(reader, alignmentsOf(scanner.argument(), job.spend));
+  }),
+  tabbing(reader) {
+    openTable(reader);
+    reader.within({commands: IN_TABBING});
+  },
+};
 
 export const commands = {
   multicolumn({scanner, context}) {

@@ -3,7 +3,7 @@ import {each} from '../../rows';
 import {startBlock} from './layout';
 
 const SETTING =
-  /^\s*(?:-?[\d.]* ?(?:pt|mm|cm|in|em|ex|\\[a-z]*(?:width|height))|[htbpH!]+|[a-z][a-z /-]+=[^]*)\s*$/;
+  /^\s*(?:-?(?:[\d.]+ ?)?(?:pt|mm|cm|in|em|ex|\\[a-z]*(?:width|height))|[htbpH!]+)\s*$|^\s*[a-z][a-z /-]+=/;
 
 /** Whether an argument is a length or a list of options, and so not words. */
 export const isSetting = (argument) =>

@@ -80,9 +80,14 @@ function addText(row, node) {
     push(row, 'words', text, node);
   } else {
     const {start, end} = node;
-    flatten(parseSyntax(text).body).forEach(({kind, text: sign, scripts}) => {
-      const piece = push(row, kind, sign, {start, end});
-      Object.assign(piece, {scripts, upright: true, isText: true});
+    flatten(parseSyntax(text).body).forEach((inner) => {
+      const placed = {...inner.node, start, end, lead: ''};
+      const piece = push(row, inner.kind, inner.text, placed);
+      Object.assign(piece, {
+        scripts: inner.scripts,
+        upright: true,
+        isText: true,
+      });
     });
   }
   if (/\S\s+$/.test(written)) row.gap += WORD_GAP;
@@ -181,6 +186,8 @@ export function addNodes(row, nodes) {
     }
     return;
   }
+  const last = nodes.findLast(isInfixCommand);
+  if (last !== nodes[infixAt]) throw broken(last);
   const range = {start: nodes[0].start, end: nodes.at(-1).end};
   const args = [nodes.slice(0, infixAt), nodes.slice(infixAt + 1)].map(
     (body) => ({type: 'group', body, close: '}', ...range}),
