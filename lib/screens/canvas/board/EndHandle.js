@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {colors} from '../../../ui';
 
-const SIZE = 14;
+const SIZE = 18;
 
 const styles = StyleSheet.create({
   handle: {
@@ -13,7 +13,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: SIZE / 2,
     borderColor: colors.blue,
-    backgroundColor: colors.paper,
+    // Hollow, so that an arrow's head shows through.
+    boxShadow: `0 0 0 1px ${colors.paper}`,
     cursor: 'pointer',
   },
 });

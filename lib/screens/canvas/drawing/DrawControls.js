@@ -6,6 +6,7 @@ import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {boundsOf} from '../../../document';
 import {
   Button,
   IconButton,
@@ -14,6 +15,7 @@ import {
   shadows,
   space,
   useIsSideways,
+  useIsWide,
 } from '../../../ui';
 import {StyleButton} from './StyleButton';
 import {StylePanel} from './StylePanel';
@@ -30,6 +32,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   sideways: {flexDirection: 'row', alignItems: 'flex-end'},
+  wide: {alignItems: 'flex-end'},
   part: {width: '100%', maxWidth: WIDEST},
   tools: {gap: space.sm, pointerEvents: 'box-none'},
   shrinking: {flexShrink: 1},
@@ -57,10 +60,11 @@ const ICONS = {
 
 /** What floats over the board in Draw mode. */
 export function DrawControls({
-  canvas: {drawing, selection, session, commands},
+  canvas: {drawing, selection, session, commands, viewport},
 }) {
   const {t} = useTranslation();
   const isSideways = useIsSideways();
+  const isWide = useIsWide();
   const isDrawing = drawing.mode === 'drawing';
   const tools = Object.entries(ICONS).map(([type, icon]) => ({
     icon,
@@ -68,12 +72,24 @@ export function DrawControls({
     selected: isDrawing && type === drawing.type,
     onPress: () => drawing.chooseType(type),
   }));
+  const uncoverSelection = ({nativeEvent: {layout}}) => {
+    const box = boundsOf(selection.selected);
+    if (!box || isWide || isSideways) return;
+    const covered = layout.height / viewport.camera.read().zoom;
+    viewport.reveal({...box, height: box.height + covered});
+  };
   return (
-    <View style={[styles.cover, isSideways && styles.sideways]}>
+    <View
+      style={[
+        styles.cover,
+        isWide && styles.wide,
+        isSideways && styles.sideways,
+      ]}>
       {drawing.showsStyle && (
         <StylePanel
           drawing={drawing}
           items={session.document.items}
+          onLayout={uncoverSelection}
           style={styles.part}
         />
       )}

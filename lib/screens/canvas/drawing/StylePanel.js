@@ -18,6 +18,7 @@ const styles = StyleSheet.create({
   panel: {
     flexGrow: 0,
     flexShrink: 1,
+    maxHeight: '100%',
     borderRadius: radius.control,
     backgroundColor: colors.paper,
     boxShadow: `${shadows.control}, 0 0 0 1px ${colors.hairline}`,
@@ -35,7 +36,7 @@ function recentColors(items) {
     .slice(0, MOST_RECENTS);
 }
 
-export function StylePanel({drawing, items, style}) {
+export function StylePanel({drawing, items, onLayout, style}) {
   const {t} = useTranslation();
   const {tryStyle, setStyle} = drawing;
   const {stroke, fill, strokeWidth} = drawing.style;
@@ -56,6 +57,7 @@ export function StylePanel({drawing, items, style}) {
       role="group"
       aria-label={t('drawing.style')}
       keyboardShouldPersistTaps="handled"
+      onLayout={onLayout}
       alwaysBounceVertical={false}
       style={[styles.panel, style]}
       contentContainerStyle={styles.content}>
