@@ -52,3 +52,18 @@ test('Solve places the answer to the chosen operation', async () => {
   await press('Place on canvas');
   expect(formulaNames()[1]).toMatch(/equals,? 5$/);
 });
+
+test('Transform rewrites the part that was touched', async () => {
+  await editOnPhone('Angles', '\\cos2x+\\ln(ab)');
+  await press('Transform');
+  fireEvent(screen.getByTestId('part-picker'), 'layout', {
+    nativeEvent: {layout: {width: 340, height: 88}},
+  });
+  fireEvent(screen.getByLabelText(/^Selected/), 'responderRelease', {
+    nativeEvent: {locationX: 0, locationY: 44},
+  });
+  await settle();
+  expect(screen.queryByText('Logarithm of a product')).toBeNull();
+  await press('Double angle, sine only');
+  expect(formulaNames()[1]).toMatch(/^Formula: 1,? minus,? 2,? sine/);
+});

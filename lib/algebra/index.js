@@ -22,7 +22,7 @@ export {
   sampled,
   typicalValue,
 } from './integration/samples';
-export {asFraction} from './simplify/fractions';
+export {asFraction, splitCommonFactor} from './simplify/fractions';
 export {solveEquation} from './equations';
 export {membersOf} from './equations/families';
 export {scalarOf} from './evaluate/forms';
@@ -38,3 +38,4 @@ export {factorForm} from './polynomial/factor-form';
 export {divideForms} from './polynomial/long-division';
 export {finestFactors} from './integration/rational/real-factors';
 export {findBreaks} from './numeric/breaks';
+export {nodeCount} from './size';

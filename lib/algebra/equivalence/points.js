@@ -2,6 +2,8 @@ const RANDOM_POINTS = 5;
 const MOST_EDGES = 12;
 const MOST_SIGN_PATTERNS = 16;
 const BESIDE = 1e-3;
+// Edges nearer than this are one edge found twice, with only rounding between them.
+const SAME_EDGE = 1e-6;
 
 /** Park and Miller's generator, from a fixed seed: a verdict never changes. */
 export function createRandom() {
@@ -47,7 +49,10 @@ export function valuesAround(edges) {
     const steps = [BESIDE, 0.37].map(
       (share) => share * Math.max(1, Math.abs(edge)),
     );
-    const between = at > 0 ? [0.42 * edge + 0.58 * nearest[at - 1]] : [];
+    const between =
+      edge - nearest[at - 1] > SAME_EDGE
+        ? [0.42 * edge + 0.58 * nearest[at - 1]]
+        : [];
     return [...steps.flatMap((step) => [edge - step, edge + step]), ...between];
   });
 }

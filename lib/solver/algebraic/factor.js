@@ -74,6 +74,12 @@ function productOf(constant, factors) {
   return Rational.isNegative(constant) ? build.neg(size) : size;
 }
 
+/** A form as the product of its factors over the rationals. */
+export function* factoredExpression(form, budget) {
+  const {constant, factors} = yield* factorForm(form, budget);
+  return productOf(constant, inReadingOrder(factors));
+}
+
 export function* factorTask(ast, options) {
   const letters = plainLetters(options);
   const {subject, answer} = subjectOf(

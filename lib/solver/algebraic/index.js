@@ -1,5 +1,5 @@
 export {divideTask} from './divide';
-export {factorTask} from './factor';
+export {factorTask, factoredExpression} from './factor';
 export {unknownsOf} from './letters';
 export {matrixTask} from './matrix';
 export {solveTask} from './solve';

@@ -1,6 +1,7 @@
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import Equal from 'lucide-react-native/icons/equal';
 import Globe from 'lucide-react-native/icons/globe';
+import Shuffle from 'lucide-react-native/icons/shuffle';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import SquareFunction from 'lucide-react-native/icons/square-function';
 import {Evaluation} from '../../evaluate';
@@ -19,6 +20,12 @@ export const ACTIONS = [
     icon: Equal,
     label: 'evaluating.title',
     getPanel: () => Evaluation,
+  },
+  {
+    id: 'transform',
+    icon: Shuffle,
+    label: 'transform.title',
+    getPanel: () => require('../../transform').TransformSheet,
   },
   {
     id: 'solve',

@@ -1,0 +1,43 @@
+const tex = String.raw;
+
+export const complexNumbers = {
+  first: {
+    iSquared: tex`i^2 → -1`,
+    iCubed: tex`i^3 → -i`,
+    powersOfI: tex`i^N → i^{N\bmod4}; N>3`,
+    overI: tex`\frac{a}{qi} → -\frac{ai}{q}`,
+    rootOfNegative: tex`\sqrt{-a} → \sqrt{a}\cdot i; a\ge0`,
+    timesConjugate: tex`(a+qi)(a-qi) → a^2+q^2`,
+    multiplyComplex: tex`(a+qi)(b+ri) → (ab-qr)+(ar+qb)i`,
+    squareComplex: tex`(a+qi)^2 → a^2-q^2+2aqi`,
+    divideComplex: tex`\frac{c}{a+qi} → \frac{c(a-qi)}{a^2+q^2}; a\in\mathbb{R}; q\in\mathbb{R}`,
+    modulus: tex`|a+qi| → \sqrt{a^2+q^2}; a\in\mathbb{R}; q\in\mathbb{R}`,
+    conjugate: tex`\overline{a+qi} → a-qi; a\in\mathbb{R}; q\in\mathbb{R}`,
+    realPart: tex`\Re(a+qi) → a; a\in\mathbb{R}; q\in\mathbb{R}`,
+    imaginaryPart: tex`\Im(a+qi) → q; a\in\mathbb{R}; q\in\mathbb{R}`,
+    argument: tex`\arg(a+qi) → \arctan(q/a); a>0; q\in\mathbb{R}`,
+    eulerIdentity: tex`e^{i\pi} → -1`,
+    euler: tex`e^{qi} ⇄ \cos q+i\sin q`,
+    deMoivre: tex`(\cos a+i\sin a)^n → \cos(na)+i\sin(na); n\in\mathbb{Z}`,
+    unitModulus: tex`|e^{qi}| → 1; q\in\mathbb{R}`,
+    doubleConjugate: tex`\overline{(\overline{(z)})} → z`,
+    modulusSquared: tex`z\cdot\overline{(z)} → |z|^2`,
+    plusConjugate: tex`z+\overline{(z)} → 2\Re(z)`,
+    minusConjugate: tex`z-\overline{(z)} → 2i\Im(z)`,
+    modulusOfConjugate: tex`|\overline{(z)}| → |z|`,
+  },
+  usual: {
+    conjugateOfSum: tex`\overline{(z+w)} → \overline{(z)}+\overline{(w)}; each w`,
+    conjugateOfProduct: tex`\overline{(zw)} → \overline{(z)}\cdot\overline{(w)}`,
+    conjugateOfQuotient: tex`\overline{(z/w)} → \frac{\overline{(z)}}{\overline{(w)}}`,
+    complexExponential: tex`e^{a+qi} → e^a(\cos q+i\sin q)`,
+    polarForm: tex`a+qi → \sqrt{a^2+q^2}e^{i\arctan(q/a)}; a>0; q\in\mathbb{R}`,
+  },
+  rare: {
+    cosByExponentials: tex`\cos a ⇄ \frac{e^{ia}+e^{-ia}}{2}`,
+    sinByExponentials: tex`\sin a ⇄ \frac{e^{ia}-e^{-ia}}{2i}`,
+    sumOfSquares: tex`a^2+b^2 → (a+bi)(a-bi); reverses timesConjugate`,
+    cosOfImaginary: tex`\cos(qi) → \cosh q`,
+    sinOfImaginary: tex`\sin(qi) → i\sinh q`,
+  },
+};

@@ -1,0 +1,41 @@
+const tex = String.raw;
+
+export const fractions = {
+  first: {
+    addLikeFractions: tex`\frac{a}{c}+\frac{b}{c} → \frac{a+b}{c}`,
+    subtractLikeFractions: tex`\frac{a}{c}-\frac{b}{c} → \frac{a-b}{c}`,
+    multiplyFractions: tex`\frac{a}{b}\cdot\frac{c}{m} → \frac{ac}{bm}`,
+    divideFractions: tex`\frac{a/b}{c/m} → \frac{am}{bc}; m\ne0`,
+    divideByFraction: tex`\frac{a}{b/c} → \frac{ac}{b}; c\ne0`,
+    divideFraction: tex`\frac{a/b}{c} → \frac{a}{bc}`,
+    overOne: tex`\frac{a}{1} → a`,
+    overItself: tex`\frac{a}{a} → 1; a\ne0`,
+    zeroNumerator: tex`\frac{0}{a} → 0; a\ne0`,
+    cancelSigns: tex`\frac{-a}{-b} → \frac{a}{b}`,
+    oppositeDifferences: tex`\frac{a-b}{b-a} → -1; a-b\ne0`,
+    oppositeDenominators: tex`\frac{c}{a-b}+\frac{m}{b-a} → \frac{c-m}{a-b}`,
+    clearDenominator: tex`b\cdot\frac{a}{b} → a; b\ne0`,
+    squaresOverDifference: tex`\frac{a^2-b^2}{a-b} → a+b; a-b\ne0`,
+    cubesOverDifference: tex`\frac{a^3-b^3}{a-b} → a^2+ab+b^2; a-b\ne0`,
+    partialFractions: tex`\frac{c}{(t+a)(t+b)} → \frac{c}{(b-a)(t+a)}-\frac{c}{(b-a)(t+b)}; b-a\ne0`,
+    telescopingFractions: tex`\frac{c}{t(t+a)} → \frac{c}{at}-\frac{c}{a(t+a)}; a\ne0`,
+  },
+  usual: {
+    splitFraction: tex`\frac{a+b}{c} → \frac{a}{c}+\frac{b}{c}; each b; reverses addLikeFractions`,
+    intoNumerator: tex`a\cdot\frac{b}{c} → \frac{ab}{c}`,
+    minusFromNumerator: tex`\frac{-a}{b} → -\frac{a}{b}`,
+    minusFromDenominator: tex`\frac{a}{-b} → -\frac{a}{b}`,
+    minusIntoDifference: tex`-\frac{a-b}{c} → \frac{b-a}{c}`,
+    wholePart: tex`\frac{t+a}{t+b} → 1+\frac{a-b}{t+b}`,
+    addAndSubtract: tex`\frac{a}{a+b} → 1-\frac{b}{a+b}`,
+    clearUpperFraction: tex`\frac{a+q\cdot\frac{b}{c}}{m} → \frac{ac+qb}{cm}`,
+    clearLowerFraction: tex`\frac{m}{a+q\cdot\frac{b}{c}} → \frac{cm}{ac+qb}; c\ne0`,
+    productOverSum: tex`\frac{c}{\frac{1}{a}+\frac{1}{b}} → \frac{cab}{a+b}; a\ne0; b\ne0`,
+  },
+  rare: {
+    timesReciprocal: tex`\frac{a}{N} → \frac{1}{N}\cdot a; verbatim`,
+    separateFactors: tex`\frac{ab}{cm} → \frac{a}{c}\cdot\frac{b}{m}; verbatim; reverses multiplyFractions`,
+    reverseDifferences: tex`\frac{a-b}{c-m} → \frac{b-a}{m-c}`,
+    partialFractionsOfSquares: tex`\frac{M}{a^2-b^2} → \frac{M}{2b(a-b)}-\frac{M}{2b(a+b)}; b\ne0`,
+  },
+};

@@ -1,0 +1,36 @@
+const tex = String.raw;
+
+export const sums = {
+  first: {
+    sumOfConstant: tex`\sum_{k=M}^{n}c → (n-M+1)c; n\in\mathbb{R}; M<2 or n\ge M`,
+    sumOfNaturals: tex`\sum_{k=M}^{n}k → \frac{n(n+1)}{2}; M<2`,
+    sumOfFirstSquares: tex`\sum_{k=M}^{n}k^2 → \frac{n(n+1)(2n+1)}{6}; M<2`,
+    sumOfFirstCubes: tex`\sum_{k=M}^{n}k^3 → \frac{n^2(n+1)^2}{4}; M<2`,
+    sumOfFirstFourths: tex`\sum_{k=M}^{n}k^4 → \frac{n(n+1)(2n+1)(3n^2+3n-1)}{30}; M<2`,
+    sumOfOdds: tex`\sum_{k=1}^{n}(2k-1) → n^2`,
+    arithmeticSeries: tex`\sum_{k=1}^{n}(qk+b) → \frac{n(qn+q+2b)}{2}`,
+    geometricSum: tex`\sum_{k=M}^{n}qa^k → \frac{q(a^{n+1}-a^M)}{a-1}; a\ne1; M<2 or n\ge M`,
+    geometricSeries: tex`\sum_{k=M}^{\infty}qa^k → \frac{qa^M}{1-a}; |a|<1`,
+    telescopingSum: tex`\sum_{k=1}^{n}\frac{1}{k(k+1)} → \frac{n}{n+1}`,
+    sumOfBinomials: tex`\sum_{k=0}^{n}\binom{n}{k} → 2^n`,
+    binomialTheorem: tex`\sum_{k=0}^{n}\binom{n}{k}a^{n-k}b^k → (a+b)^n`,
+    baselSeries: tex`\sum_{k=1}^{\infty}\frac{1}{k^2} → \frac{\pi^2}{6}`,
+    exponentialSeries: tex`\sum_{k=0}^{\infty}\frac{a^k}{k!} → e^a`,
+    productOfConstant: tex`\prod_{k=1}^{n}c → c^n`,
+    productOfNaturals: tex`\prod_{k=1}^{n}k → n!`,
+    splitSum: tex`\sum_{k=m}^{n}(u+v) → \sum_{k=m}^{n}u+\sum_{k=m}^{n}v; each v`,
+    constantOutOfSum: tex`\sum_{k=m}^{n}cu → c\sum_{k=m}^{n}u`,
+    factorialOverPrevious: tex`\frac{n!}{(n-1)!} → n`,
+    factorialOverSecond: tex`\frac{n!}{(n-2)!} → n(n-1)`,
+    chooseNone: tex`\binom{n}{0} → 1`,
+    chooseOne: tex`\binom{n}{1} → n`,
+    chooseTwo: tex`\binom{n}{2} → \frac{n(n-1)}{2}`,
+    pascal: tex`\binom{n}{m}+\binom{n}{m+1} → \binom{n+1}{m+1}`,
+  },
+  usual: {
+    splitProduct: tex`\prod_{k=m}^{n}uv → \left(\prod_{k=m}^{n}u\right)\prod_{k=m}^{n}v`,
+    binomialByFactorials: tex`\binom{n}{m} → \frac{n!}{m!(n-m)!}; n-m\ge0; m\ge0`,
+    binomialSymmetry: tex`\binom{n}{m} → \binom{n}{n-m}; n\ge0`,
+    factorialStep: tex`n! → n\cdot(n-1)!; n\ge1`,
+  },
+};

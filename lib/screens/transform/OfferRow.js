@@ -1,0 +1,60 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {spokenFormula} from '../../typeset';
+import {
+  Chip,
+  Formula,
+  Label,
+  PictureView,
+  Touchable,
+  colors,
+  space,
+} from '../../ui';
+import {previewOf} from './preview';
+
+const CONDITION_SIZE = 14;
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'flex-start',
+    gap: space.xs,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+  shrinking: {flexShrink: 1},
+});
+
+export function OfferRow({offer, width, onPress}) {
+  const {t} = useTranslation();
+  const {names, before, after, condition} = offer;
+  const preview = useMemo(
+    () => previewOf(offer, {width, color: colors.blueText}),
+    [offer, width],
+  );
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <Label variant="caption" tone="soft">
+        {names.map(({code}) => t(code)).join(' · ')}
+      </Label>
+      <PictureView
+        picture={preview}
+        label={t('transform.becomes', {
+          before: spokenFormula(before),
+          after: spokenFormula(after),
+        })}
+      />
+      {condition !== '' && (
+        <Chip tone="lime">
+          <Label variant="caption">{t('transform.condition')}</Label>
+          <Formula
+            latex={`\\mathstrut ${condition}`}
+            size={CONDITION_SIZE}
+            style={styles.shrinking}
+          />
+        </Chip>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,1 @@
+export {TransformSheet} from './TransformSheet';
