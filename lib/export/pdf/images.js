@@ -1,3 +1,4 @@
+import {range} from 'd3-array';
 import UPNG from 'upng-js';
 
 const imageEntries = (width, height, colours) =>
@@ -9,6 +10,7 @@ const JPEG_COLOURS = {
   3: '/DeviceRGB',
   4: '/DeviceCMYK/Decode[1 0 1 0 1 0 1 0]',
 };
+const PNG_TYPES = {grey: 0, palette: 3};
 const FRAME_MARKERS = [0xffc0, 0xffc1, 0xffc2];
 
 // A PDF holds a JPEG file as it is, beside the facts of its frame header.
@@ -25,9 +27,22 @@ function addJpeg(file, bytes) {
   return file.addEncoded(bytes, 'DCTDecode', entries);
 }
 
+// The decoder skews rows of packed greys and misses a transparent black, but reads a palette well.
+function withGreysAsPalette(png) {
+  if (png.ctype !== PNG_TYPES.grey || png.depth > 8) return png;
+  const levels = range(2 ** png.depth);
+  const tabs = {
+    PLTE: levels.flatMap((level) =>
+      Array(3).fill((255 * level) / levels.at(-1)),
+    ),
+    tRNS: levels.map((level) => (level === png.tabs.tRNS ? 0 : 255)),
+  };
+  return {...png, ctype: PNG_TYPES.palette, tabs};
+}
+
 function addPng(file, bytes) {
   const png = UPNG.decode(bytes);
-  const pixels = new Uint8Array(UPNG.toRGBA8(png)[0]);
+  const pixels = new Uint8Array(UPNG.toRGBA8(withGreysAsPalette(png))[0]);
   const alpha = new Uint8Array(png.width * png.height);
   const colour = new Uint8Array(alpha.length * 3);
   for (let pixel = 0; pixel < alpha.length; pixel++) {

@@ -24,7 +24,13 @@ export function Canvas({navigation, route}) {
   }, [navigation, title]);
 
   if (status === 'ready')
-    return <Workspace key={document.id} session={session} />;
+    return (
+      <Workspace
+        key={document.id}
+        session={session}
+        firstItemId={route.params.itemId}
+      />
+    );
   return (
     <Screen header={<Header title={t('canvas.board')} onBack={goBack} />}>
       {status === 'failed' ? (

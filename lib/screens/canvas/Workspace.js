@@ -2,6 +2,7 @@ import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {findItem} from '../../document';
 import {
   FloatingProgress,
   Screen,
@@ -37,7 +38,7 @@ const styles = StyleSheet.create({
 });
 
 /** An open document: its board, the controls over it, and the editor of one item. */
-export function Workspace({session}) {
+export function Workspace({session, firstItemId}) {
   const {t} = useTranslation();
   const {document, edit} = session;
   const {id: documentId, items} = document;
@@ -60,10 +61,11 @@ export function Workspace({session}) {
   const viewport = useViewport({
     items,
     size,
+    firstItem: findItem(document, firstItemId),
     saved: session.viewport,
     save: session.saveViewport,
   });
-  const selection = useSelection(items);
+  const selection = useSelection(items, firstItemId);
   const {select, include} = selection;
   const drawing = useDrawing(session, selection);
   const images = useImages({session, select, viewport});

@@ -2,8 +2,11 @@ import {useCallback, useMemo, useState} from 'react';
 import {findItems} from '../../document';
 
 /** The selected items. While `isPicking`, a tap adds or removes one instead of opening it. */
-export function useSelection(items) {
-  const [{ids, isPicking}, setState] = useState({ids: [], isPicking: false});
+export function useSelection(items, firstId) {
+  const [{ids, isPicking}, setState] = useState({
+    ids: firstId ? [firstId] : [],
+    isPicking: false,
+  });
 
   const select = useCallback(
     (chosen) =>

@@ -38,8 +38,11 @@ function noteworthy(before, after, seen) {
 }
 
 /** Where the board looks, and the ways to make it look elsewhere. */
-export function useViewport({items, size, saved, save}) {
-  const camera = useCamera(() => firstView(saved, items, size), size.width);
+export function useViewport({items, size, firstItem, saved, save}) {
+  const camera = useCamera(() => {
+    const view = firstView(saved, items, size);
+    return firstItem ? revealingView(view, size, firstItem) : view;
+  }, size.width);
   const reveal = useCallback(
     (box) => camera.glideTo(revealingView(camera.read(), size, box)),
     [camera, size],

@@ -10,8 +10,8 @@ const LEAST_ZOOM = 0.25;
 const MOST_ZOOM = 4;
 const TOP_MARGIN = 20;
 const SIDE_MARGIN = 20;
-// What the toolbar and the zoom readout float over.
-const BOTTOM_MARGIN = 136;
+// What the toolbar and the zoom readout float over, and room for a handle.
+const BOTTOM_MARGIN = 148;
 const COLUMN_TOP = {
   x: SHEET.columnX,
   y: 0,
