@@ -29,6 +29,7 @@ test.each([
     ['Use $a$, $b$, $c$ or $d$'],
   ],
   ['<h1>A&#xfdd4;0&#xfdd5;</h1>', ['# A0']],
+  ['Dear\n\nMr(s)\n\n12/03 - 15/03', ['Dear', 'Mr(s)', '12/03 - 15/03']],
   ['- 1. First', ['> 1. First']],
   ['A. $1$ B. $2$', ['> A. ⟦1⟧', '> B. ⟦2⟧']],
   ['So\n$x=1$\nholds', ['So', '⟦x=1⟧', 'holds']],

@@ -37,6 +37,7 @@ test.each([
     tex`\[\begin{bmatrix}[c|c]1&2\end{bmatrix}\]`,
     [tex`⟦\left[\begin{array}{c|c}1&2\end{array}\right]⟧`],
   ],
+  ['Say "x"or"y"and stop', ['Say "x"or"y"and stop']],
   ['About 50% of them', ['About 50% of them']],
   ['It costs $5 now.\n\nLet $x$ be.', [tex`It costs \$5 now.`, 'Let $x$ be.']],
   [tex`\textbf{a} {\em b} \texttt{c--d}`, ['**a** *b* `c--d`']],

@@ -139,6 +139,11 @@ test.each([
     raw`\begin{amatrix}{1}a&b\end{amatrix}`,
     raw`\left(\begin{array}{c|c}a&b\end{array}\right)`,
   ],
+  [
+    'unclosedEnvironment',
+    raw`\begin{cases 1&2`,
+    raw`\begin{cases} 1&2\end{cases}`,
+  ],
   ['unclosedBrace', raw`\frac{1}{x+2`, raw`\frac{1}{x+2}`],
   ['unclosedBrace', raw`\frac{a{b}`, raw`\frac{a}{b}`],
   ['unclosedBrace', raw`\left(\sqrt{x\right)`, raw`\left(\sqrt{x}\right)`],

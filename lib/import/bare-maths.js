@@ -24,7 +24,7 @@ const TYPED_SIGNS = /^[ -~×÷−·±²³°√π≤≥≠]+$/;
 const RELATION = /^[-−]?[\w(|.√π].*?[=<>≤≥≠] ?=? ?[-−±]?[\w(|.√π]/;
 // A sum, a product, a difference of fractions, or a function of something.
 const EXPRESSION =
-  /^-?[\w(].*\+ ?[\w(]|(?:[a-z)]|\/\d+) - [\w(]|[\d)] ?[*×÷·] ?[\w(]|^\d*[a-zA-Z]+'*\([^()]+\)/;
+  /^-?[\w(].*\+ ?[\w(]|(?:[a-z)]|^\d+\/[1-9]\d*) - [\w(]|[\d)] ?[*×÷·] ?[\w(]|^\d*(?:[a-z]+|[A-Z])'*\([^()]+\)/;
 const QUESTION_LABEL = /^(?:[A-Z][a-z]?\d+[a-h]?|\d+[a-h])[.):] /;
 // Text from a PDF has lost its scripts: a2 + b2 = c2 would compute wrongly.
 const FLATTENED_SCRIPTS = /[a-zA-Z]\d[^]*[a-zA-Z]\d/;

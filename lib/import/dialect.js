@@ -24,7 +24,8 @@ export function isTex(source) {
 
 /** A fragment has no preamble to say that its "o is an ö. */
 export const hasGermanShorthands = (source) =>
-  count(source, /[a-zA-Z]"[aou][a-z"]/g) > 1;
+  count(source, /[a-zA-Z]"[aou][a-z"]/g) > 1 &&
+  /\b(?:und|der|die|das|ist|eine?|f"ur)\b/i.test(source);
 
 /** Whether pasted text holds any maths or LaTeX. */
 export const looksLikeLatex = (text) =>

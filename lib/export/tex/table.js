@@ -24,9 +24,12 @@ function columnsOf(align, rows) {
   );
 }
 
+const inBold = (children) =>
+  children.length > 0 ? [{type: 'strong', children}] : [];
+
 export function writeTable({align, header, rows}, preamble) {
   const shown = header.some((cell) => cell.length > 0)
-    ? [header, ...rows]
+    ? [header.map(inBold), ...rows]
     : rows;
   const environment = shown.length > ROWS_ON_A_PAGE ? 'longtable' : 'tabular';
   preamble.packages.add(environment);

@@ -1,6 +1,14 @@
-import {textRun} from './runs';
+import {STYLE, textRun} from './runs';
 
 const WIDEST_SPAN = 50;
+
+/** A first row that is all in bold is the header. */
+function headerAndRows([first, ...rest]) {
+  const isBold = first.flat().every((run) => run.style & STYLE.strong);
+  if (!isBold || rest.length === 0) return {header: [], rows: [first, ...rest]};
+  const plain = (run) => ({...run, style: run.style & ~STYLE.strong});
+  return {header: first.map((cell) => cell.map(plain)), rows: rest};
+}
 
 /** Gathers the cells of a TeX or HTML table as they are written to the draft. */
 export class Table {
@@ -66,7 +74,7 @@ export class Table {
         draft.lineBreak();
       }
     } else {
-      draft.add({type: 'table', align, header: [], rows});
+      draft.add({type: 'table', align, ...headerAndRows(rows)});
     }
   }
 }

@@ -68,7 +68,7 @@ function bracketedScript({node, row, index}) {
 
 // Nobody raises to 1 or 0, or writes a factor 0. In `2^32` the 2 may be a factor.
 const SURE_EXPONENT =
-  /(?:-\d+|[01]\d+|\d0\d*|[01](?=\.\d))(?:\.\d+)?(?![\d^_])/y;
+  /-\d+(?:\.\d+)?|(?:[01]\d+|\d0\d*|[01](?=\.\d))(?:\.\d+)?(?!\.?\d|[\^_])/y;
 const POWER_OF_TEN = /(?<=(?:^|[^\d.])10\^)\d\d+(?![\d^_])/y;
 
 function numberExponent({node: {arg}, row, index}, source) {

@@ -26,7 +26,10 @@ const renameEnvironment = ({begin, finish}, name) => [
 export const unclosedEnvironment = {
   code: 'repairs.unclosedEnvironment',
   on: ['environment'],
-  mend({node: {name, finish, end}}) {
+  mend({node: {name, begin, finish, end}}) {
+    const {open, close, start, text} = begin.args[0];
+    if (open && !close)
+      return insertAt(start + 1 + text.search(/[^a-zA-Z*]|$/), '}');
     const closer = `\\end{${name}}`;
     if (!finish) return insertAt(end, closer);
     const closed = finish.args[0].text?.replace(/\s/g, '');
