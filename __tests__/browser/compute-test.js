@@ -4,7 +4,7 @@ import {button, createDocument, expect, test} from './helpers';
 test.beforeEach(({page}) => createDocument(page));
 
 const result = (page) =>
-  page.getByRole('group', {name: 'Result'}).getByRole('img');
+  page.getByRole('group', {name: 'Result'}).getByRole('img').first();
 const task = (page, name) =>
   page.getByRole('dialog').getByRole('button', {name: new RegExp(`^${name}`)});
 

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {setVariable} from '../../document';
-import {parseFormula, symbolLatex} from '../../latex';
+import {parseFormula} from '../../latex';
 import {entryIn, entryName} from '../../solver';
-import {spokenFormula} from '../../typeset';
 import {MathSheet} from '../../ui';
 
 const STATEMENTS = ['relation', 'list'];
@@ -28,7 +27,11 @@ export function ValuePrompt({name, document, edit, onClose, onDone = onClose}) {
 
   return (
     <MathSheet
-      title={t('variables.valueOf', {words: spokenFormula(symbolLatex(name))})}
+      title={
+        name.length === 1
+          ? t('variables.valueOf', {letter: name})
+          : t('variables.value')
+      }
       prefix={`${entryName({name, latex: variables[name]})}=`}
       initial={variables[name]}
       validate={(written) => valueError(t, valueIn(written))}

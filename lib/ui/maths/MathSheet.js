@@ -19,8 +19,7 @@ const styles = StyleSheet.create({
   body: {flexShrink: 1, marginHorizontal: -space.lg, marginBottom: -space.lg},
   row: {flexDirection: 'row'},
   fill: {flex: 1},
-  // A set height keeps Done still when the LaTeX line opens or closes.
-  writing: {height: 192, flexShrink: 1},
+  writing: {flexShrink: 1},
   paper: {
     flex: 1,
     paddingHorizontal: space.lg,
