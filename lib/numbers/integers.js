@@ -4,6 +4,16 @@ const LARGEST_TRIAL_DIVISOR = 100000;
 
 export const magnitude = (whole) => (whole < 0 ? -whole : whole);
 
+const LARGEST_SAFE = BigInt(Number.MAX_SAFE_INTEGER);
+
+/** Hermes can get Number() of a large BigInt wrong, but reads its digits right. */
+export const wholeToNumber = (whole) =>
+  Number(
+    typeof whole === 'bigint' && magnitude(whole) > LARGEST_SAFE
+      ? String(whole)
+      : whole,
+  );
+
 /** Both arguments are Numbers, or both are BigInts. */
 export function gcd(a, b) {
   let larger = magnitude(a);
@@ -18,9 +28,9 @@ export function gcd(a, b) {
 
 /** The base-2 logarithm of the size, to within 4 past the range of Numbers. */
 export function bitLength(whole) {
-  const size = Math.abs(Number(whole));
-  if (size < Infinity) return size === 0 ? 0 : Math.log2(size);
-  return magnitude(whole).toString(16).length * 4;
+  const size = magnitude(whole);
+  if (size > Number.MAX_VALUE) return size.toString(16).length * 4;
+  return size > 0 ? Math.log2(wholeToNumber(size)) : 0;
 }
 
 /** The whole number whose `degree`th power is `whole` (≥ 0), or null. */

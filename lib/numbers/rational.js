@@ -1,5 +1,11 @@
 import {Refusal} from '../work';
-import {bitLength, gcd as wholeGcd, magnitude, wholeRoot} from './integers';
+import {
+  bitLength,
+  gcd as wholeGcd,
+  magnitude,
+  wholeRoot,
+  wholeToNumber,
+} from './integers';
 
 // Rationals are {num, den} in lowest terms with den > 0. Both parts are Numbers
 // while both fit, and BigInts otherwise: BigInt is very slow on Hermes.
@@ -55,7 +61,7 @@ export const isZero = (r) => r.num === 0;
 export const isOne = (r) => r.num === 1 && r.den === 1;
 export const isInteger = (r) => r.den === 1 || r.den === 1n;
 export const isNegative = (r) => r.num < 0;
-export const sign = (r) => Math.sign(Number(r.num));
+export const sign = (r) => Number(r.num > 0) - Number(r.num < 0);
 export const equals = (a, b) => a.num === b.num && a.den === b.den;
 export const bits = (r) => Math.max(bitLength(r.num), bitLength(r.den));
 export const numerator = (r) => of(r.num);
@@ -69,10 +75,10 @@ export const hasOddDenominator = (r) => isOdd(r.den);
 
 export function toNumber(r) {
   if (isSmall(r)) return r.num / r.den;
-  if (r.den === 1n) return Number(r.num);
+  if (r.den === 1n) return wholeToNumber(r.num);
   // Either part alone may be past the range of Numbers.
   const shift = Math.round(bitLength(r.den) - bitLength(r.num)) + 80;
-  const scaled = Number((r.num << BigInt(shift)) / r.den);
+  const scaled = wholeToNumber((r.num << BigInt(shift)) / r.den);
   const half = Math.trunc(shift / 2);
   return scaled * 2 ** -half * 2 ** (half - shift);
 }

@@ -23,6 +23,7 @@ const TASKS = [
     '\\int_0^1 x^2 dx+\\sum_{n=1}^{\\infty}\\frac{1}{n^2}+(1+2i)(3-i)',
   ],
   ['evaluate', '\\frac{30!}{2^{70}+1}'],
+  ['evaluate', '-2^{200}+\\sqrt{10^{122}}+6.02\\times10^{60}'],
   ['solve', '6x^3-7x^2-16x+12=0'],
   ['solve', 'x^5-x-1=0'],
   ['factor', 'x^6-y^6'],

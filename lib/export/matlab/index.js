@@ -10,7 +10,7 @@ const describePicture = ({caption}) => asComment(`[Picture] ${caption ?? ''}`);
 
 const WRITERS_BY_KIND = {
   formula: writeFormula,
-  text: ({markdown}) => asComment(markdown),
+  text: ({markdown}) => asComment(markdown.replace(/^#+ |\\$/gm, '')),
   figure: describePicture,
   image: describePicture,
   shape: () => '',
