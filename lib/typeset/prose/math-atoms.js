@@ -17,18 +17,12 @@ const SHORT_SHARE = 0.4;
 const DISPLAY_MARGIN = 0.35;
 
 // Prose names the same few symbols again and again.
-const LONGEST_SYMBOL = 40;
-const rememberSymbol = createMemory(1000);
+const LONGEST_SYMBOL = 24;
+const rememberSymbol = createMemory(100);
 
-function inlineRun(latex, {size: fontSize, color}) {
-  const walk = () => {
-    const {tree, errors} = readFormula(latex, {display: false});
-    return {...walkTree(tree, {fontSize, color, display: false}), errors};
-  };
-  if (latex.length > LONGEST_SYMBOL) return walk();
-  const run = rememberSymbol(`${fontSize} ${color} ${latex}`, walk);
-  // Each use moves marks of its own.
-  return {...run, marks: run.marks.map((mark) => ({...mark}))};
+function readInline(latex) {
+  const read = () => readFormula(latex, {display: false});
+  return latex.length > LONGEST_SYMBOL ? read() : rememberSymbol(latex, read);
 }
 
 /** Ends a line; unless it is `hard`, only one that has something on it. */
@@ -60,9 +54,11 @@ function partsOf(run, fontSize, lineWidth) {
 
 /** `left` and `baseline` say where the atom's origin is among its marks. */
 function addInlineMath(atoms, formula, style, {width: lineWidth, errors}) {
-  const run = inlineRun(formula.latex, style);
-  errors.push(...run.errors);
-  for (const {gap, marks, left, right} of partsOf(run, style.size, lineWidth)) {
+  const {size: fontSize, color} = style;
+  const {tree, errors: found} = readInline(formula.latex);
+  const run = walkTree(tree, {fontSize, color, display: false});
+  errors.push(...found);
+  for (const {gap, marks, left, right} of partsOf(run, fontSize, lineWidth)) {
     if (gap) {
       const space = {
         kind: 'space',

@@ -2,8 +2,8 @@
 // canBreak says that a line may start with it.
 import {faceOf, glyphOf, UNITS_PER_EM} from '../fonts/glyphs';
 
-const LIGATURE = /(ff?[il]|ff)/;
-const LOOSE_BLANKS = /[ \t\r\n]{2,}|[\t\r\n]/g;
+const CLUSTERS = /ff?[il]|ff|[^]/gu;
+const CHARACTERS = /[^]/gu;
 
 // Scripts written without spaces, and the signs that must stay with their neighbour.
 const BREAKS_AROUND =
@@ -37,22 +37,15 @@ export function canBreakBefore(atoms, char) {
   );
 }
 
-function clustersOf(text, {family}) {
-  const clean = text
-    .normalize('NFC')
-    .replace(LOOSE_BLANKS, ' ')
-    .replaceAll('\u00ad', '');
-  if (family === 'Mono') return [...clean];
-  return clean
-    .split(LIGATURE)
-    .flatMap((part, at) => (at % 2 ? part : [...part]));
-}
-
 export function addTextAtoms(atoms, text, style) {
   const unit = style.size / UNITS_PER_EM;
-  const clusters = clustersOf(text, style);
-  for (let at = 0; at < clusters.length; at++) {
-    const char = clusters[at];
+  const clean = text
+    .normalize('NFC')
+    .replace(/[ \t\r\n]+/g, ' ')
+    .replaceAll('\u00ad', '');
+  for (const char of clean.match(
+    style.family === 'Mono' ? CHARACTERS : CLUSTERS,
+  ) ?? []) {
     const last = atoms[atoms.length - 1];
     const glyph = glyphOf(style.font, char);
     const width = glyph.advance * unit;
