@@ -49,12 +49,14 @@ async function enter(page, latex) {
 
 async function addImplicit(page, latex) {
   await button(page, 'Add surface').click();
-  await choose(page, /^Implicit/);
+  await button(page.getByRole('dialog'), /^Implicit/).click();
   await button(page, 'Equation').click();
   await enter(page, latex);
 }
 
 test.beforeEach(async ({page}) => {
+  // Without a GPU, Chromium draws in software.
+  test.slow();
   await createDocument(page);
   await openGraph3D(page);
 });
@@ -136,7 +138,8 @@ test('a snapshot follows its variables, and reopens with its definition', async 
   await expectCanvas(page);
   const round = await exportedShare();
 
-  await button(page, 'Variables').click();
+  await button(page, 'More').click();
+  await choose(page, 'Variables');
   await page.getByRole('button', {name: /^a,? equals/}).click();
   await enter(page, '9');
   await button(page, 'Close').click();

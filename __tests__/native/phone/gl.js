@@ -18,6 +18,8 @@ const METHODS = named(/^NATIVE_(?:WEBGL2_)?METHOD\((\w+)/gm).filter(
 );
 const CONSTANTS = named(/^GL_CONSTANT\((\w+)/gm);
 
+const SAMPLER_2D = 0x8b5e;
+
 const PARAMETERS = {
   VERSION: 'OpenGL ES 3.0',
   SCISSOR_BOX: [0, 0, 1, 1],
@@ -30,8 +32,10 @@ const ANSWERS = {
   getShaderPrecisionFormat: () => ({precision: 23}),
   getProgramInfoLog: () => '',
   getShaderInfoLog: () => '',
+  // Every program links, and has one uniform: its texture.
   getProgramParameter: (program, code) =>
-    Number(CONSTANTS[code] === 'LINK_STATUS'),
+    Number(CONSTANTS[code] !== 'ACTIVE_ATTRIBUTES'),
+  getActiveUniform: () => ({name: 'map', type: SAMPLER_2D, size: 1}),
 };
 
 export const contexts = [];

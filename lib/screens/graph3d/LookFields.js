@@ -25,10 +25,12 @@ export function LookFields({documentId, surface, swatches, onChange}) {
         isPicking={isPicking}
         onChoose={choose}
       />
-      <ColorPicker
-        value={surface.color}
-        onCommit={(color) => onChange({color, textureId: null})}
-      />
+      {!surface.textureId && (
+        <ColorPicker
+          value={surface.color}
+          onCommit={(color) => onChange({color})}
+        />
+      )}
     </>
   );
 }

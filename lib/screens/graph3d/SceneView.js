@@ -39,7 +39,6 @@ function StageView({parts, showAxes, camera}) {
   );
 }
 
-/** Draws the parts, and throws where there is no GL. */
 export function SceneView(sceneProps) {
   const [size, onLayout] = useLayoutSize();
   // On a phone a context keeps its first size, so each size needs a new one.

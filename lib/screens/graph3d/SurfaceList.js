@@ -1,9 +1,11 @@
+import Cone from 'lucide-react-native/icons/cone';
 import Plus from 'lucide-react-native/icons/plus';
-import {useRef, useState} from 'react';
+import Torus from 'lucide-react-native/icons/torus';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {MOST_SURFACES} from '../../plot';
-import {Button, Label, Menu, space} from '../../ui';
+import {Button, Card, Label, ListRow, Sheet, space} from '../../ui';
 
 const styles = StyleSheet.create({
   list: {gap: space.sm},
@@ -18,14 +20,11 @@ const styles = StyleSheet.create({
   add: {alignSelf: 'flex-start'},
 });
 
-const KINDS = ['implicit', 'parametric'];
+const ICONS = {implicit: Cone, parametric: Torus};
 
 export function SurfaceList({title, count, onAdd, children}) {
   const {t} = useTranslation();
-  const addButton = useRef(null);
-  const [anchor, setAnchor] = useState(null);
-  const offerKinds = () =>
-    addButton.current.measureInWindow((x, y) => setAnchor({x, y}));
+  const [isAdding, setIsAdding] = useState(false);
   return (
     <View style={styles.list}>
       <View style={styles.heading}>
@@ -39,24 +38,32 @@ export function SurfaceList({title, count, onAdd, children}) {
       {children}
       {count < MOST_SURFACES && (
         <Button
-          ref={addButton}
-          aria-haspopup="menu"
           variant="link"
           icon={Plus}
           label={t('graph3d.add')}
-          onPress={offerKinds}
+          onPress={() => setIsAdding(true)}
           style={styles.add}
         />
       )}
-      <Menu
-        anchor={anchor}
-        label={t('graph3d.add')}
-        items={KINDS.map((kind) => ({
-          label: t(`graph3d.addKind.${kind}`),
-          onPress: () => onAdd(kind),
-        }))}
-        onClose={() => setAnchor(null)}
-      />
+      {isAdding && (
+        <Sheet
+          visible
+          title={t('graph3d.add')}
+          onClose={() => setIsAdding(false)}>
+          <View style={styles.list}>
+            {Object.entries(ICONS).map(([kind, icon]) => (
+              <Card key={kind}>
+                <ListRow
+                  icon={icon}
+                  title={t(`graph3d.kind.${kind}`)}
+                  caption={t(`graph3d.about.${kind}`)}
+                  onPress={() => onAdd(kind)}
+                />
+              </Card>
+            ))}
+          </View>
+        </Sheet>
+      )}
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card, Formula, Icon, Label, Touchable, space} from '../../ui';
+import {writeInlines} from '../../markdown';
+import {Card, Icon, Label, Prose, Touchable, space} from '../../ui';
 import {Swatch} from './Swatch';
 
 const styles = StyleSheet.create({
@@ -13,13 +14,19 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  words: {flex: 1, gap: space.xs},
+  words: {flex: 1},
 });
 
+// Each is a list of pieces, which wrap as the maths in a sentence does.
 const DEFINITIONS = {
-  implicit: ([latex]) => (latex.includes('=') ? latex : `${latex}=0`),
-  parametric: (exprs) => `\\left(${exprs.join(',\\;')}\\right)`,
+  implicit: ([latex]) => [latex.includes('=') ? latex : `${latex}=0`],
+  parametric: ([x, y, z]) => [`(${x},`, `${y},`, `${z})`],
 };
+
+const sentenceOf = (pieces) =>
+  pieces
+    .map((latex) => writeInlines([{type: 'math', latex: latex.trim()}]))
+    .join(' ');
 
 export function SurfaceRow({surface, swatches, remark, onPress}) {
   const {t} = useTranslation();
@@ -39,7 +46,7 @@ export function SurfaceRow({surface, swatches, remark, onPress}) {
           <Label variant="caption" tone="soft">
             {names.filter(Boolean).join(' · ')}
           </Label>
-          <Formula latex={DEFINITIONS[kind](exprs)} size={17} />
+          <Prose markdown={sentenceOf(DEFINITIONS[kind](exprs))} size={14} />
         </View>
         <Icon icon={ChevronRight} size={20} />
       </Touchable>

@@ -3,11 +3,11 @@ import Box from 'lucide-react-native/icons/box';
 import MonitorX from 'lucide-react-native/icons/monitor-x';
 import Shapes from 'lucide-react-native/icons/shapes';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {useComputed} from '../../services';
 import {
   Button,
   EmptyState,
-  ErrorBoundary,
   FloatingProgress,
   Notice,
   colors,
@@ -17,6 +17,9 @@ import {
 } from '../../ui';
 import {Orbit} from './Orbit';
 import {SceneView} from './SceneView';
+import {hasGl} from './stage';
+
+const ROOMY_HEIGHT = 700;
 
 const styles = StyleSheet.create({
   viewer: {flex: 1, backgroundColor: colors.paper},
@@ -37,6 +40,15 @@ const styles = StyleSheet.create({
   },
 });
 
+const NO_GL = {icon: MonitorX, title: 'graph3d.noGl', text: 'graph3d.noGlText'};
+const NO_SURFACES = {
+  icon: Box,
+  title: 'graph3d.emptyTitle',
+  text: 'graph3d.emptyText',
+};
+
+const checkGl = () => hasGl;
+
 function StayAwake() {
   useKeepAwake(undefined, {suppressDeactivateWarnings: true});
   return null;
@@ -45,32 +57,28 @@ function StayAwake() {
 /** The scene with its buttons, and the progress of `meshing` it. */
 export function Viewer({scene, meshing, isPlacing, actions, onSamples}) {
   const {t} = useTranslation();
-  const isEmpty = scene.surfaces.length === 0;
+  const hasRoom = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const {value: canDraw} = useComputed(checkGl);
+  const blank =
+    canDraw === false ? NO_GL : scene.surfaces.length === 0 && NO_SURFACES;
   return (
     <View style={styles.viewer}>
-      {isEmpty ? (
+      {blank ? (
         <EmptyState
-          icon={Box}
-          title={t('graph3d.emptyTitle')}
-          text={t('graph3d.emptyText')}
+          icon={hasRoom && blank.icon}
+          title={t(blank.title)}
+          text={t(blank.text)}
         />
       ) : (
-        <ErrorBoundary
-          fallback={
-            <EmptyState
-              icon={MonitorX}
-              title={t('graph3d.noGl')}
-              text={t('graph3d.noGlText')}
-            />
-          }>
-          <Orbit onMove={actions.moveCamera}>
+        <Orbit onMove={actions.moveCamera}>
+          {canDraw && (
             <SceneView
               parts={meshing.parts}
               showAxes={scene.showAxes}
               camera={scene.camera}
             />
-          </Orbit>
-        </ErrorBoundary>
+          )}
+        </Orbit>
       )}
       <View style={styles.buttons}>
         <Button
@@ -79,7 +87,7 @@ export function Viewer({scene, meshing, isPlacing, actions, onSamples}) {
           onPress={onSamples}
           style={[styles.button, styles.samples]}
         />
-        {!isEmpty && (
+        {!blank && (
           <>
             <Button
               label={t('graph3d.axes')}

@@ -1,2 +1,2 @@
-export {withOffscreenStage} from './offscreen';
+export {hasGl, withOffscreenStage} from './offscreen';
 export {createStage} from './stage';

@@ -1,19 +1,30 @@
 import {GLView} from 'expo-gl';
-import {canStage, createStage} from './stage';
+import {createStage} from './stage';
 
-/** Lends `perform` a stage that no view shows, and frees it afterwards. Null without GL. */
-export async function withOffscreenStage(perform) {
+/** three needs WebGL 2. A phone says if it has that; a browser's context shows it. */
+const isWebGl2 = (gl) => gl.supportsWebGL2 ?? 'texStorage2D' in gl;
+
+async function withContext(perform) {
   const gl = await GLView.createContextAsync().catch(() => null);
   if (!gl) return null;
-  let stage;
   try {
-    if (!canStage(gl)) return null;
-    stage = createStage(gl);
-    return await perform(stage);
+    return isWebGl2(gl) ? await perform(gl) : null;
   } finally {
-    stage?.dispose();
     // A browser frees a context only this way, and a phone only the next.
     gl.getExtension('WEBGL_lose_context')?.loseContext();
     await GLView.destroyContextAsync(gl);
   }
 }
+
+export const hasGl = () => withContext(Boolean).then(Boolean);
+
+/** Lends `perform` a stage that no view shows, and frees it afterwards. Null without GL. */
+export const withOffscreenStage = (perform) =>
+  withContext(async (gl) => {
+    const stage = createStage(gl);
+    try {
+      return await perform(stage);
+    } finally {
+      stage.dispose();
+    }
+  });

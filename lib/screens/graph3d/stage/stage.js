@@ -7,7 +7,6 @@ import {
   WebGLRenderer,
 } from 'three';
 import {colors} from '../../../ui';
-import {Refusal} from '../../../work';
 import {capturePixels} from './capture';
 import {createLights} from './lights';
 import {createModel} from './model';
@@ -44,12 +43,8 @@ function aim(eye, {azimuth, elevation, zoom}, aspect, radius) {
   eye.updateProjectionMatrix();
 }
 
-/** three needs WebGL 2. A phone says if it has that; a browser's context shows it. */
-export const canStage = (gl) => gl.supportsWebGL2 ?? 'texStorage2D' in gl;
-
 /** Draws scenes with one GL context, to its view or to pixels. */
 export function createStage(gl) {
-  if (!canStage(gl)) throw new Refusal('graph3d.noGl');
   const renderer = new WebGLRenderer({context: gl, canvas: standInCanvas()});
   renderer.shadowMap.enabled = true;
   const eye = new PerspectiveCamera();

@@ -1,0 +1,115 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {useKeepAwake} from 'expo-keep-awake';
+import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
+import {Quadrille} from '../../lib/app';
+import {addAtEnd, createDocument, createItem} from '../../lib/document';
+import {phonePlatform} from '../../lib/platform/phone';
+import {PHOTO, createSurface} from '../../lib/plot';
+import {updateScene} from '../../lib/screens/graph3d';
+import {createStore} from '../../lib/store';
+import {disk} from './phone';
+import {GLView, contexts, createContext} from './phone/gl';
+
+jest.mock('expo-gl', () => jest.requireActual('./phone/gl'));
+jest.mock('expo-keep-awake', () => ({useKeepAwake: jest.fn()}));
+jest.useFakeTimers();
+
+const settle = () => act(() => jest.advanceTimersByTimeAsync(600));
+const callsOf = (method) => method.mock.calls.length;
+
+async function send(element, ...event) {
+  fireEvent(element, ...event);
+  await settle();
+  await settle();
+}
+
+const press = (name, role = 'button') =>
+  send(screen.getByRole(role, {name}), 'press');
+const layOut = (id, width, height) =>
+  send(screen.getByTestId(id), 'layout', {
+    nativeEvent: {layout: {width, height}},
+  });
+
+async function storeDocument() {
+  const store = createStore(phonePlatform);
+  const document = createDocument({title: 'Scenes'});
+  await store.load();
+  await store.create(document);
+  return {store, document};
+}
+
+async function openSample() {
+  await storeDocument();
+  render(<Quadrille platform={phonePlatform} />);
+  await settle();
+  await settle();
+  await send(screen.getByText('Scenes'), 'press');
+  await layOut('board', 390, 788);
+  await press('Add graph');
+  await press(/^Graph 3D/);
+  await press('Samples');
+  await press('Ringed planet');
+}
+
+test('a sample is drawn, turned, textured and placed, and its GL memory freed', async () => {
+  const gl = createContext();
+  await openSample();
+  await layOut('scene', 390, 320);
+  await send(screen.getByTestId('gl'), 'contextCreate', gl);
+  expect(useKeepAwake).toHaveBeenCalled();
+  expect(gl.viewport).toHaveBeenLastCalledWith(0, 0, 1170, 960);
+  expect(callsOf(gl.endFrameEXP)).toBe(1);
+
+  act(() =>
+    getByGestureTestId('scene-turn').handlers.onChange({
+      changeX: 40,
+      changeY: 0,
+    }),
+  );
+  await press(/^Implicit · Bands/);
+  await press('Colour and texture', 'radio');
+  await press('Wood', 'radio');
+  expect(callsOf(gl.endFrameEXP)).toBe(3);
+
+  await press('Place on canvas');
+  expect(screen.getByLabelText('3D graph: Ringed planet')).toBeTruthy();
+  expect(
+    [...disk.files.keys()].filter((path) => path.endsWith('.png')),
+  ).toHaveLength(1);
+  expect(callsOf(gl.deleteBuffer)).toBe(callsOf(gl.createBuffer));
+  expect(GLView.destroyContextAsync).toHaveBeenCalledTimes(contexts.length - 1);
+});
+
+test('a phone with only OpenGL ES 2 is told so', async () => {
+  const oldPhone = jest
+    .spyOn(GLView, 'createContextAsync')
+    .mockResolvedValue({...createContext(), supportsWebGL2: false});
+  await openSample();
+  oldPhone.mockRestore();
+  expect(screen.getByText('3D graphics aren’t available here')).toBeTruthy();
+});
+
+test('a photo reaches expo-gl as a file with its size', async () => {
+  const {store, document} = await storeDocument();
+  const localUri = await store.addImage(document.id, {
+    bytes: Uint8Array.of(1),
+    mime: 'image/png',
+  });
+  const photo = {localUri, widthPx: 640, heightPx: 480};
+  const item = createItem('graph3d', {
+    surfaces: [createSurface('parametric', {textureId: PHOTO, photo})],
+    snapshotVariables: {a: '1'},
+  });
+  const {items} = await updateScene(addAtEnd(document, item), {
+    store,
+    platform: phonePlatform,
+  });
+  expect(items[0].payload.snapshotUri).toMatch(/\.png$/);
+  expect(
+    contexts.at(-1).texSubImage2D.mock.calls.map((call) => call.at(-1)),
+  ).toContainEqual({
+    localUri: expect.stringMatching(`^file://.*${localUri}$`),
+    width: 640,
+    height: 480,
+  });
+});
