@@ -158,10 +158,9 @@ test('a saved view stays centred at another width', async ({page}) => {
   await importSource(page, '$$x=2$$');
   await dragMouse(page, {x: 200, y: 400}, {x: 220, y: 500});
   const before = await boxOf(formulas(page));
-  const address = page.url();
   await button(page, 'Back').click();
   const {width, height} = page.viewportSize();
   await page.setViewportSize({width: width + 400, height});
-  await page.goto(address);
+  await page.getByText(/^Today/).click();
   expectNear(await boxOf(formulas(page)), shifted(before, 200, 0));
 });
