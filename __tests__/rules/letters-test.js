@@ -18,6 +18,7 @@ test.each([
 test.each([
   [tex`\frac{d}{dx}(x^2)`, '3', 'transform.takenAlong'],
   [tex`\int x\,dx`, '2t', 'transform.takenAlong'],
+  [tex`x\cap B`, 'a-1', 'transform.notReplaceable'],
   ['x+1', 'x=2', 'transform.notExpression'],
   ['x+1', '2+', 'latex.unsupported'],
 ])('%s refuses x = %s', (latex, value, code) => {

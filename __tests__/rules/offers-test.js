@@ -53,6 +53,7 @@ describe('conditions', () => {
       tex`x,\quad x>0`,
     ],
     ['Simplify keeps the domain', tex`\ln x-\ln x`, tex`0,\quad x>0`],
+    ['so does a law of powers', '(x^{1/2})^2', tex`x,\quad x\ge0`],
     ['a full stop gives way', tex`\frac{x^2}{x}.`, tex`x,\quad x\ne0`],
     ['a limit needs none', tex`\lim_{x\to0}\frac{x^2}{x}`, tex`\lim_{x\to0}x`],
     ['whole numbers', tex`\sin(x+2n\pi)`, tex`\sin x,\quad n\in \mathbb{Z}`],
@@ -86,6 +87,15 @@ test.each([
   ['a sign under an integral is not assumed', tex`1+\int_{-1}^{2}|x|\,dx`, {}],
 ])('nothing is offered where %s', (_, latex, variables) => {
   expect(offersFor(latex, {variables})).toEqual([]);
+});
+
+test('a new base keeps its brackets', () => {
+  expect(resultsFor('(x^{-1})^3')).toContain(tex`(\frac{1}{x})^3`);
+});
+
+test('a long sum is searched only so far', () => {
+  const ones = Array.from({length: 120}, () => '1').join('+');
+  expect(resultsFor(ones)[0]).toBe('120');
 });
 
 test('a selection widens part by part', () => {

@@ -5,6 +5,7 @@ import {findMatch, parsed, patternsFor} from './matching';
 import {
   isNegated,
   isNumeric,
+  nodesIn,
   operandsOf,
   opposite,
   remembered,
@@ -110,12 +111,14 @@ function conditionsOf(rule, filling) {
   return remaining.includes(null) ? null : remaining.flat();
 }
 
-/** a-a is 0, but ln x - ln x still needs x > 0. */
-function restrictionsDropped(rule, bound, result) {
+/** The nodes whose domain a rule's own conditions don't speak of: ln x in ln x - ln x, and any power. */
+function nodesAtRisk(rule, bound, before) {
   const used = freeSymbols(templatesOf(rule).replacement);
-  return Object.keys(bound)
-    .filter((letter) => !used.includes(letter))
-    .flatMap((letter) => lostRestrictions(bound[letter], result));
+  const dropped = Object.keys(bound).filter((letter) => !used.includes(letter));
+  return [
+    ...dropped.flatMap((letter) => nodesIn(bound[letter])),
+    ...nodesIn(before).filter(({type}) => type === 'pow'),
+  ];
 }
 
 /** What changes, and the whole node with that change where its first operand stood. */
@@ -155,14 +158,12 @@ function stepBy({rule, pattern}, node) {
       isNegative ? opposite(result) : result,
     );
     if (shapeOf(change.replacement) === shapeOf(node)) return null;
+    const atRisk = operator ? [] : nodesAtRisk(rule, bound, change.before);
     return {
       ...change,
       rule,
       node,
-      conditions: [
-        ...conditions,
-        ...(operator ? [] : restrictionsDropped(rule, bound, result)),
-      ],
+      conditions: [...conditions, ...lostRestrictions(atRisk, change.after)],
       isPartial: others.length > 0,
       hidesSign: Boolean(isNegative) || Object.values(bound).some(isNegated),
     };

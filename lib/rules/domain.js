@@ -4,7 +4,7 @@ import {unknownsOf} from '../solver';
 import {finish} from '../work';
 import {isNotZero, keyOf, settleAll} from './conditions';
 import {generalView} from './matching';
-import {ZERO, formOf, isNegated, nodesIn, remembered} from './nodes';
+import {ZERO, formOf, isNegated, nodesIn, remembered, unsigned} from './nodes';
 
 const FACTORING_STEPS = 2e5;
 
@@ -21,13 +21,19 @@ function eachFactorNotZero(divisor) {
 
 const signIs = (operator, node) => [build.relation([operator], [node, ZERO])];
 
+const underRoot = ([radicand, index]) =>
+  index.value % 2 === 0 ? signIs('>=', radicand) : [];
+
 const DEMANDS = {
   div: ([, bottom]) => eachFactorNotZero(bottom),
-  pow: ([base, exponent]) =>
-    isNegated(exponent) ? eachFactorNotZero(base) : [],
+  pow: ([base, exponent]) => [
+    ...(isNegated(exponent) ? eachFactorNotZero(base) : []),
+    ...(unsigned(exponent).type === 'div'
+      ? underRoot([base, unsigned(exponent).args[1]])
+      : []),
+  ],
   log: ([argument]) => signIs('>', argument),
-  root: ([radicand, index]) =>
-    index.value % 2 === 0 ? signIs('>=', radicand) : [],
+  root: underRoot,
 };
 
 /** What a node itself asks of its letters, to have a real value. */
@@ -39,9 +45,9 @@ const restrictionsOf = remembered((node) => {
   );
 });
 
-/** What `before` asks of its letters, and `after` no longer shows: x ≠ 1, once x-1 is cancelled. */
-export function lostRestrictions(before, after) {
-  const had = nodesIn(before).flatMap(restrictionsOf);
+/** What these nodes ask of their letters, and `after` no longer shows: x ≠ 1, once x-1 is cancelled. */
+export function lostRestrictions(nodes, after) {
+  const had = nodes.flatMap(restrictionsOf);
   if (had.length === 0) return had;
   const kept = nodesIn(after).flatMap(restrictionsOf).map(keyOf);
   return had.filter((restriction) => !kept.includes(keyOf(restriction)));

@@ -41,6 +41,8 @@ export function substituted(subject, name, valueLatex) {
     return refused(message('transform.notExpression'));
   if (findNode(subject.ast, isTakenAlong(name)))
     return refused(message('transform.takenAlong'));
-  const result = ungrouped(substitute(subject.ast, {[name]: value}));
-  return {status: 'ok', latex: print(result), notes: []};
+  const latex = print(ungrouped(substitute(subject.ast, {[name]: value})));
+  return subject.read(latex).error
+    ? refused(message('transform.notReplaceable'))
+    : {status: 'ok', latex, notes: []};
 }

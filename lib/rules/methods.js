@@ -23,6 +23,7 @@ import {
   isNumeric,
   isStatement,
   isWhole,
+  nodesIn,
   operandsOf,
   remembered,
   shapeOf,
@@ -196,10 +197,11 @@ function extractSquare(node) {
 
 const hasBracket = ({type, args}) =>
   (type === 'mul' && args.some((factor) => factor.type === 'add')) ||
-  (['neg', 'pow', 'div'].includes(type) && args[0].type === 'add');
+  (['neg', 'pow'].includes(type) && args[0].type === 'add') ||
+  (type !== 'call' && Boolean(args?.some(hasBracket)));
 
 const expanded = (node) =>
-  findNode(node, hasBracket) && signChoices(node).length === 1 && expand(node);
+  hasBracket(node) && signChoices(node).length === 1 && expand(node);
 
 function simplified(node) {
   const simpler = simplify(node);
@@ -240,7 +242,7 @@ export function methodStep(rule, node) {
   if (findNode(node, isPartOfComplex)) return null;
   const after = unlessRefused(() => rule.work(node));
   if (!after || shapeOf(after) === shapeOf(node)) return null;
-  const conditions = lostRestrictions(node, after);
+  const conditions = lostRestrictions(nodesIn(node), after);
   return {rule, node, before: node, after, replacement: after, conditions};
 }
 

@@ -5,6 +5,7 @@ import {print} from './subject';
 
 const OPENING = /(\\left)?\(\s*$/;
 const CLOSING = /^\s*(\\right)?\)/;
+const POSTFIX = /^\s*[!^]/;
 const PLUS = /\+\s*$/;
 
 const joined = (left, right) =>
@@ -17,16 +18,20 @@ function spellings(head, replacement, tail) {
   const middle = print(replacement);
   const runsOn = /[\w})]\s*$/.test(head) && /^(\d|\\frac)/.test(middle);
   const isTall = middle.includes('\\frac');
-  const isBracketed =
-    replacement.type !== 'add' && OPENING.test(head) && CLOSING.test(tail);
+  const isBracketed = OPENING.test(head) && CLOSING.test(tail);
+  const mayStandBefore = (text) => !replacement.args || !POSTFIX.test(text);
+  const mayLoseBrackets =
+    isBracketed &&
+    replacement.type !== 'add' &&
+    mayStandBefore(tail.replace(CLOSING, ''));
   return [
-    isBracketed && [
+    mayLoseBrackets && [
       head.replace(OPENING, ''),
       middle,
       tail.replace(CLOSING, ''),
     ],
     runsOn && [`${head}\\cdot`, middle, tail],
-    [head, middle, tail],
+    mayStandBefore(tail) && [head, middle, tail],
     [head, isTall ? `\\left(${middle}\\right)` : `(${middle})`, tail],
   ]
     .filter(Boolean)

@@ -1,6 +1,6 @@
 // Every matcher takes the letters bound so far, and `next`, which goes on with
 // more of them. It gives the first result that `next` accepts, or null.
-import {Form, Polynomial, unlessRefused} from '../../algebra';
+import {Form, Polynomial, createBudget, unlessRefused} from '../../algebra';
 import {build, substitute} from '../../latex';
 import {unknownsOf} from '../../solver';
 import {
@@ -16,6 +16,10 @@ import {
 } from '../nodes';
 import {isCoefficient, isPlaceholder} from './patterns';
 import {exactRoot, generalView, withoutMultiple} from './views';
+
+// The ways to choose among a long sum's terms are countless, so a pattern gets only so many.
+const MOST_TRIES = 600;
+const BUDGET = Symbol('budget');
 
 const RESTRICTIONS = {
   M: isWhole,
@@ -58,6 +62,8 @@ function matchAlike(pattern, node, bound, next) {
 /** Terms or factors in any order. A last free letter takes all that remain; `next` is given any others. */
 function matchOperands(type, patterns, nodes, bound, next) {
   if (patterns.length === 0) return next(bound, nodes);
+  if (type === 'add' && nodes.length < patterns.length) return null;
+  bound[BUDGET].spend(nodes.length);
   const [pattern, ...later] = patterns;
   const goOn = (left) => (more) => matchOperands(type, later, left, more, next);
 
@@ -168,27 +174,22 @@ function match(pattern, node, bound, next) {
   return matcher(pattern, generalView(node), bound, next);
 }
 
-/**
- * The first way that a pattern fits a node which `accept({bound, others, isNegative})`
- * takes. Of a sum or product it may fit some operands and leave `others`, and it
- * may fit the negative of a sum.
- */
-export function findMatch(pattern, node, accept) {
+function search(pattern, node, unbound, accept) {
   const {type, args} = pattern;
   const whole = (bound) => accept({bound, others: []});
-  if (type === 'polynomial') return match(pattern, node, {}, whole);
+  if (type === 'polynomial') return match(pattern, node, unbound, whole);
   if (type !== 'add' && type !== 'mul')
-    return matchAlike(pattern, generalView(node), {}, whole);
+    return matchAlike(pattern, generalView(node), unbound, whole);
 
   const operands = operandsOf(node, type);
-  const found = matchOperands(type, args, operands, {}, (bound, others) =>
+  const found = matchOperands(type, args, operands, unbound, (bound, others) =>
     accept({bound, others}),
   );
   const mayBeNegative =
     type === 'add' && operands.some(isNegated) && !args.some(isPlaceholder);
   if (found || !mayBeNegative) return found;
   const opposites = operands.map(opposite);
-  return matchOperands(type, args, opposites, {}, (bound, left) =>
+  return matchOperands(type, args, opposites, unbound, (bound, left) =>
     accept({
       bound,
       others: operands.filter((_, at) => left.includes(opposites[at])),
@@ -196,3 +197,13 @@ export function findMatch(pattern, node, accept) {
     }),
   );
 }
+
+/**
+ * The first way that a pattern fits a node which `accept({bound, others, isNegative})`
+ * takes. Of a sum or product it may fit some operands and leave `others`, and it
+ * may fit the negative of a sum.
+ */
+export const findMatch = (pattern, node, accept) =>
+  unlessRefused(() =>
+    search(pattern, node, {[BUDGET]: createBudget(MOST_TRIES)}, accept),
+  );

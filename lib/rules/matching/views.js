@@ -2,7 +2,7 @@
 import {Form} from '../../algebra';
 import {build} from '../../latex';
 import {Rational} from '../../numbers';
-import {formOf, isWhole, operandsOf, writtenLike} from '../nodes';
+import {formOf, isWhole, operandsOf, remembered, writtenLike} from '../nodes';
 
 const E = build.symbol('e');
 const TWO = build.number(2);
@@ -52,7 +52,12 @@ const EXACT_ROOTS = {
   div: rootOfEach,
 };
 
+const rootsOf = remembered(() => new Map());
+
 /** What a node is a power of: 9x² is the square of 3x. Null if nothing tidy. */
 export function exactRoot(node, degree) {
-  return EXACT_ROOTS[node.type]?.(node, degree) ?? null;
+  const known = rootsOf(node);
+  if (!known.has(degree))
+    known.set(degree, EXACT_ROOTS[node.type]?.(node, degree) ?? null);
+  return known.get(degree);
 }

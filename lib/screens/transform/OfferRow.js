@@ -23,6 +23,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
+  condition: {marginTop: space.xs},
   shrinking: {flexShrink: 1},
 });
 
@@ -46,7 +47,7 @@ export function OfferRow({offer, width, onPress}) {
         })}
       />
       {condition !== '' && (
-        <Chip tone="lime">
+        <Chip tone="lime" style={styles.condition}>
           <Label variant="caption">{t('transform.condition')}</Label>
           <Formula
             latex={`\\mathstrut ${condition}`}
