@@ -1,5 +1,13 @@
 import UPNG from 'upng-js';
-import {boxOf, dragMouse, formulas, latexField, shifted, swipe} from './board';
+import {
+  boxOf,
+  choose,
+  dragMouse,
+  formulas,
+  latexField,
+  shifted,
+  swipe,
+} from './board';
 import {exportAs} from './exporting';
 import {button, createDocument, expect, expectCanvas, test} from './helpers';
 
@@ -129,7 +137,8 @@ test('a heat map is exported alone, and its snapshot follows its variable', asyn
   await button(page, 'Place on canvas').click();
   await seen(YELLOW, placed(page)).toBeGreaterThan(500);
   const before = countOf(YELLOW, await placed(page).screenshot());
-  await button(page, 'Variables').click();
+  await button(page, 'More').click();
+  await choose(page, 'Variables');
   await button(page, /^a,? equals/).click();
   await latexField(page).fill('0');
   await button(page, 'Done').click();

@@ -62,6 +62,12 @@ test.each([
   expect(fieldOf('xyHeat', latex).scale).toMatchObject(scale);
 });
 
+test.each(['x\\pm y', 'x+y=1', '(x,y)'])('%s is no field', (latex) => {
+  expect(fieldOf('xyHeat', latex).problem.code).toBe(
+    'graph.notFunction.xyHeat',
+  );
+});
+
 test('a heat map runs from violet to yellow, and is white where there is no value', () => {
   const field = fieldOf('xyHeat', '\\sqrt{5y}');
   expect(colorAt(field, 0, 4.99)).toEqual([253, 231, 37]);

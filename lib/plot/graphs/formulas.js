@@ -57,7 +57,8 @@ function read(latex, mode, table) {
     const branches = signChoices(build.sub(...body.args));
     return {names: PLANE, isImplicit: true, branches};
   }
-  if (NOT_NUMBERS.has(body.type))
+  const isTwoFields = mode !== 'xy' && signChoices(body).length > 1;
+  if (isTwoFields || NOT_NUMBERS.has(body.type))
     throw new Refusal(`graph.notFunction.${mode}`);
   const value = mode === 'complex' ? withConjugates(body) : body;
   return {names, isImplicit: false, branches: signChoices(value)};

@@ -3,6 +3,7 @@ import {range} from 'd3-array';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {MODES, rangesOf} from '../../plot';
+import {spokenFormula} from '../../typeset';
 import {Button, Chip, Formula, Label, Segmented, space} from '../../ui';
 import {RangeRow} from '../graph';
 import {FunctionCard} from './FunctionCard';
@@ -97,7 +98,10 @@ export function Panel({graph, content, draft, session}) {
             {t('graph.examples')}
           </Label>
           {examples.map((latex) => (
-            <Chip key={latex} onPress={() => draft.add(latex)}>
+            <Chip
+              accessibilityLabel={spokenFormula(latex)}
+              key={latex}
+              onPress={() => draft.add(latex)}>
               <Formula
                 latex={`\\vphantom{x^2y}${latex}`}
                 size={15}

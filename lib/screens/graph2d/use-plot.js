@@ -11,6 +11,7 @@ import {
 } from '../../plot';
 import {useComputed} from '../../services';
 import {useSettled} from '../../ui';
+import {Refusal, message} from '../../work';
 
 const COARSE_PIXELS = 3000;
 const MOST_PIXELS = 600000;
@@ -43,6 +44,9 @@ function* plotWork({graph, variables, box}, detail, scaledTo = graph) {
   return {graph, variables, content, image};
 }
 
+const problemOf = (error) =>
+  error instanceof Refusal ? error : message('common.failed');
+
 /** What to show of a graph: coarse at once, and sharp once it has stopped changing. */
 export function usePlot(graph, variables, box) {
   const wanted = useMemo(
@@ -66,8 +70,11 @@ export function usePlot(graph, variables, box) {
   // While the view moves, the sharp image moves with it and the coarse one fills in around.
   const isFineTrue =
     fine?.graph.functions === graph.functions && fine.variables === variables;
+  const shown = isFineTrue && fine.graph === graph ? fine : rough;
   return {
-    content: (isFineTrue && fine.graph === graph ? fine : rough)?.content,
+    content: coarse.error
+      ? [{problem: problemOf(coarse.error)}]
+      : shown?.content,
     images: {coarse: rough?.image, sharp: isFineTrue && fine.image},
     work: sharp,
     cancel() {
