@@ -46,7 +46,7 @@ export {Prose} from './pictures/Prose';
 export {TARGET, colors, radius, shadows, space, textStyles} from './theme';
 export {usePhotoPicker} from './use-photo-picker';
 export {useSettled} from './use-settled';
-export {TallPicture} from './pictures/TallPicture';
+export {LargePicture} from './pictures/LargePicture';
 export {Message} from './feedback/Message';
 export {FloatingProgress} from './feedback/FloatingProgress';
 export {useStableCallback} from './use-stable-callback';

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {blockSource} from '../../import';
 import {parseMarkdown, plainText} from '../../markdown';
 import {spokenFormula} from '../../typeset';
-import {Icon, Label, TallPicture, colors, radius, space} from '../../ui';
+import {Icon, Label, LargePicture, colors, radius, space} from '../../ui';
 import {blockPicture} from './preview';
 
 const DEEPEST_INDENT = 3;
@@ -58,7 +58,7 @@ export function BlockPicture({block, width}) {
         </View>
       )}
       {picture.marks.length > 0 && (
-        <TallPicture picture={picture} label={spoken} />
+        <LargePicture picture={picture} label={spoken} />
       )}
     </View>
   );

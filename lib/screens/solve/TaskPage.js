@@ -38,6 +38,7 @@ export function TaskPage({opened, question, formula, onPlace}) {
   return (
     <>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={styles.scroller}
         contentContainerStyle={styles.content}>
         {!offer.takesWhole && (

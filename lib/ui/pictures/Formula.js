@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {spokenFormula, typesetFormula} from '../../typeset';
 import {useLayoutSize} from '../layout/sizes';
-import {PictureView} from './PictureView';
+import {LargePicture} from './LargePicture';
 
 const styles = StyleSheet.create({
   frame: {maxWidth: '100%', overflow: 'hidden'},
@@ -37,10 +37,10 @@ export function Formula({
       style={[styles.frame, styles[isTooWide ? 'left' : align], style]}>
       {scale < minScale ? (
         <ScrollView horizontal tabIndex={0} style={{width: frame.width}}>
-          <PictureView picture={picture} scale={minScale} label={spoken} />
+          <LargePicture picture={picture} scale={minScale} label={spoken} />
         </ScrollView>
       ) : (
-        <PictureView picture={picture} scale={scale} label={spoken} />
+        <LargePicture picture={picture} scale={scale} label={spoken} />
       )}
       {/* Asks for the full width, so that the formula grows back when it can. */}
       {isTooWide && <View style={{width: picture.width}} />}

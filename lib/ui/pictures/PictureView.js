@@ -1,8 +1,16 @@
-import {createElement, memo, useMemo} from 'react';
-import {View} from 'react-native';
+import {createElement, memo, useId, useMemo} from 'react';
+import {Platform, View} from 'react-native';
 import Svg, {G, Image, Path, Text} from 'react-native-svg';
 import {overlaps} from '../../document';
 import {markBounds, svgShapes} from '../../typeset';
+
+// Android reports no load for an image that it already holds in memory, so one
+// that is awaited gets an address of its own.
+function AwaitedImage({href, ...imageProps}) {
+  const id = useId();
+  const address = Platform.OS === 'android' ? `${href}#${id}` : href;
+  return <Image {...imageProps} href={address} />;
+}
 
 function shapeElement(
   {element, attributes, text, name},
@@ -12,7 +20,9 @@ function shapeElement(
   if (element === 'path') return <Path {...attributes} />;
   if (element === 'text') return <Text {...attributes}>{text}</Text>;
   const uri = imageUri?.(name);
-  return uri ? <Image {...attributes} href={uri} onLoad={onImageLoad} /> : null;
+  if (!uri) return null;
+  if (!onImageLoad) return <Image {...attributes} href={uri} />;
+  return <AwaitedImage {...attributes} href={uri} onLoad={onImageLoad} />;
 }
 
 /** A picture's marks, as the children of an Svg. */

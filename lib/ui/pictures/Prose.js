@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {parseMarkdown, plainText} from '../../markdown';
 import {typesetText} from '../../typeset';
 import {useLayoutSize} from '../layout/sizes';
-import {TallPicture} from './TallPicture';
+import {LargePicture} from './LargePicture';
 
 /** Typeset Markdown with inline maths, wrapped to the width that it is given. */
 export function Prose({markdown, size = 16, color, style}) {
@@ -17,7 +17,7 @@ export function Prose({markdown, size = 16, color, style}) {
   const spoken = useMemo(() => plainText(parseMarkdown(markdown)), [markdown]);
   return (
     <View onLayout={onLayout} style={style}>
-      {picture && <TallPicture picture={picture} label={spoken} />}
+      {picture && <LargePicture picture={picture} label={spoken} />}
     </View>
   );
 }
