@@ -195,6 +195,7 @@ test.each([
     raw`\begin{matrix}1&2\\3&4\end{matrix}`,
     'row 1, 1, comma, 2, row 2, 3, comma, 4',
   ],
+  [raw`\mathstrut m`, 'm'],
   [raw`\foo`, raw`\foo`],
 ])('%s is spoken as "%s"', (latex, words) => {
   expect(spokenFormula(latex)).toBe(words);

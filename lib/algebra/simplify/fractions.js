@@ -29,14 +29,17 @@ const addFractions = (a, b) =>
         times(a.bottom, b.bottom),
       );
 
+const isNumber = ({top, bottom}) => Form.isRational(top) && Form.isOne(bottom);
+
 // Cancelled crosswise first, since multiplying roots out can hide a common factor.
 function multiplyFractions(a, b) {
   const left = inLowestTerms(a.top, b.bottom);
   const right = inLowestTerms(b.top, a.bottom);
-  return inLowestTerms(
-    times(left.top, right.top),
-    times(left.bottom, right.bottom),
-  );
+  const top = times(left.top, right.top);
+  const bottom = times(left.bottom, right.bottom);
+  return isNumber(left) || isNumber(right)
+    ? {top, bottom}
+    : inLowestTerms(top, bottom);
 }
 
 function powerAsFraction(form) {

@@ -10,6 +10,7 @@ import {
   isWhole,
   operandsOf,
   opposite,
+  remembered,
   shapeOf,
   unsigned,
   writtenLike,
@@ -160,6 +161,11 @@ const MATCHERS = {
 
 const ARITHMETIC = new Set(['symbol', 'add', 'neg', 'mul', 'div', 'pow']);
 
+const settledUnder = remembered((bound) =>
+  remembered((pattern) => substitute(pattern.written, bound)),
+);
+const settledValue = (pattern, bound) => settledUnder(bound)(pattern);
+
 function match(pattern, node, bound, next) {
   if (isPlaceholder(pattern)) return bind(pattern.name, node, bound, next);
   // Once its letters are known a part fits by value, so that 2ab is found in 6x.
@@ -167,9 +173,7 @@ function match(pattern, node, bound, next) {
     ARITHMETIC.has(pattern.type) &&
     pattern.letters.every((letter) => bound[letter]);
   if (isSettled)
-    return areEqual(substitute(pattern.written, bound), node)
-      ? next(bound)
-      : null;
+    return areEqual(settledValue(pattern, bound), node) ? next(bound) : null;
   const matcher = MATCHERS[pattern.type] ?? matchAlike;
   return matcher(pattern, generalView(node), bound, next);
 }

@@ -26,6 +26,7 @@ const PARAPHRASES = {
   '\\xleftarrow': (node) => `\\leftarrow ${contents(node)}`,
   '\\tag': (node) => `\\text{equation}\\text ${contents(node)}`,
   '\\label': () => '',
+  '\\mathstrut': () => '',
 };
 
 function paraphrase(latex) {
