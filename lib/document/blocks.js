@@ -1,9 +1,8 @@
-import {finish} from '../work';
+import {clamp, finish} from '../work';
 import {createDocument} from './documents';
 import {addItems} from './edits';
 import {newId} from './ids';
 import {createItem} from './items';
-import {clamp} from './limits';
 import {endOfSheet} from './placement';
 import {INDENT, ITEM_GAP, SHEET} from './sheet';
 

@@ -1,5 +1,2 @@
 /** The longest that each text may be, in characters. */
 export const LIMITS = {title: 120, latex: 10000, markdown: 20000};
-
-export const clamp = (value, lowest, highest) =>
-  Math.min(Math.max(value, lowest), highest);

@@ -64,7 +64,7 @@ export function spanOf({anchor, caret}) {
 export const spanOfAtom = ({row, index}) => ({row, from: index, to: index + 1});
 export const spanOfRow = (row) => ({row, from: 0, to: row.atoms.length});
 
-export function rangeOf({row, from, to}) {
+function rangeOf({row, from, to}) {
   const end = offsetOf({row, index: to});
   return {start: from < to ? row.atoms[from].start : end, end};
 }

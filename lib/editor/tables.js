@@ -1,11 +1,10 @@
 // Rows and columns of the matrix or system that the caret is in.
-import {applyEdits} from '../latex';
+import {applyEdits, insertAt} from '../latex';
 import {atomAfter, endOf, placeAt, rowsAround, spanOfAtom} from './places';
 import {moveTo, replace, stateOf} from './state';
 
 const MOST_COLUMNS = {cases: 2, dcases: 2, rcases: 2, split: 2, gathered: 1};
 
-const insertion = (at, text) => ({start: at, end: at, text});
 const removal = (start, end) => ({start, end, text: ''});
 
 export const cellAround = ({caret}) =>
@@ -43,7 +42,7 @@ export const addRow = tableCommand(({line}, grid) => {
   const cells = grid[line];
   const text = `\\\\${'&'.repeat(cells.length - 1)}`;
   return {
-    edits: [insertion(cells.at(-1).end, text)],
+    edits: [insertAt(cells.at(-1).end, text)],
     line: line + 1,
     column: 0,
   };
@@ -62,9 +61,9 @@ export const addColumn = tableCommand(({line, column, owner}, grid) => {
   if (grid[line].length >= MOST_COLUMNS[owner.node.name]) return {edits: []};
   const edits = grid
     .filter((cells) => cells[column])
-    .map((cells) => insertion(cells[column].end, '&'));
+    .map((cells) => insertAt(cells[column].end, '&'));
   const at = alignmentOffsets(owner.node)[column];
-  if (at) edits.push(insertion(at + 1, 'c'));
+  if (at) edits.push(insertAt(at + 1, 'c'));
   return {edits, column: column + 1};
 });
 

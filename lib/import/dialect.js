@@ -26,7 +26,3 @@ export function isTex(source) {
 export const hasGermanShorthands = (source) =>
   count(source, /[a-zA-Z]"[aou][a-z"]/g) > 1 &&
   /\b(?:und|der|die|das|ist|eine?|f"ur)\b/i.test(source);
-
-/** Whether pasted text holds any maths or LaTeX. */
-export const looksLikeLatex = (text) =>
-  /\\[a-zA-Z[(]|\$[^$]+\$|\w ?[=^] ?[\w{(-]|_ ?\{/.test(text);

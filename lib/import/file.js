@@ -1,16 +1,6 @@
 import {Refusal} from '../work';
 import {checkSize} from './limits';
 
-export const FILE_ENDINGS = [
-  'tex',
-  'ltx',
-  'latex',
-  'txt',
-  'md',
-  'mmd',
-  'markdown',
-];
-
 // What people pick by mistake, by the bytes at the start of the file.
 const SIGNATURES = [
   {at: 0, mark: '\x89PNG', code: 'importing.pictureFile'},

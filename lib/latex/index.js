@@ -4,6 +4,7 @@ export {
   applyEdits,
   cellsOf,
   commandSet,
+  insertAt,
   isEmptyGroup,
   isOperandSlot,
   childrenOf,

@@ -1,8 +1,7 @@
-import {message} from '../work';
+import {message, observable} from '../work';
 import {ifPossible} from './failure';
 import {FORMAT} from './format';
 import {fromJson, toJson} from './json';
-import {observable} from './observable';
 import {DOCUMENTS, isPlainName, summaryPath} from './paths';
 import {readVersion} from './slots';
 

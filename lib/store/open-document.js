@@ -1,9 +1,16 @@
 import {newId} from '../document';
-import {Refusal, message, record, redo, startHistory, undo} from '../work';
+import {
+  Refusal,
+  message,
+  observable,
+  record,
+  redo,
+  startHistory,
+  undo,
+} from '../work';
 import {createAlarm} from './alarm';
 import {createDraft} from './draft';
 import {ifPossible, reasonFor} from './failure';
-import {observable} from './observable';
 import {isPlainName} from './paths';
 import {readVersion} from './slots';
 import {createViewport} from './viewport';

@@ -1,7 +1,7 @@
 import {greatest} from 'd3-array';
+import {observable} from '../work';
 import {ifPossible} from './failure';
 import {fromJson, toJson} from './json';
-import {observable} from './observable';
 
 /**
  * A small value in a folder of its own: null until it has been loaded. Saves

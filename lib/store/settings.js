@@ -1,7 +1,7 @@
 import {range} from 'd3-array';
+import {observable} from '../work';
 import {ifPossible, refuseAs} from './failure';
 import {fromJson, toJson} from './json';
-import {observable} from './observable';
 
 const KEY = 'settings';
 

@@ -1,12 +1,11 @@
 import {copyDocument, renameDocument} from '../document';
-import {runInSlices} from '../work';
+import {observable, runInSlices} from '../work';
 import {createCalculator} from './calculator';
 import {createDesk} from './desk';
 import {ifPossible, refuseAs} from './failure';
 import {createImages} from './images';
 import {createJournal} from './journal';
 import {createList} from './list';
-import {observable} from './observable';
 import {LOADING} from './open-document';
 import {DOCUMENTS, folderOf} from './paths';
 import {cleanPhoto} from './photos';

@@ -1,4 +1,6 @@
-export {finish, partOf, runInSlices, isCancelled} from './runner';
-export {Refusal, message} from './message';
-export {record, redo, startHistory, undo} from './history';
 export {joinBytes} from './bytes';
+export {clamp} from './clamp';
+export {record, redo, startHistory, undo} from './history';
+export {Refusal, message} from './message';
+export {observable} from './observable';
+export {finish, partOf, runInSlices, isCancelled} from './runner';

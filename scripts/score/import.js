@@ -21,7 +21,7 @@ const leavesOf = (nodes) =>
   });
 
 /** What a reader sees of some blocks: their prose, their code and every formula. */
-export function shownIn(blocks) {
+function shownIn(blocks) {
   const leaves = blocks.flatMap((block) =>
     block.kind === 'formula'
       ? [block]

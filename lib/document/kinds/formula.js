@@ -1,5 +1,5 @@
 import {placeMarks, typesetFormula, typesetLabel} from '../../typeset';
-import {clamp} from '../limits';
+import {clamp} from '../../work';
 import {INDENT, SHEET} from '../sheet';
 
 const RESULT_COLOR = '#1b5e7b';

@@ -1,5 +1,5 @@
 import {placeMarks, turnedSize} from '../../typeset';
-import {clamp} from '../limits';
+import {clamp} from '../../work';
 import {SHEET} from '../sheet';
 import {captionPicture} from './caption';
 

@@ -1,5 +1,5 @@
 import {typesetText} from '../../typeset';
-import {clamp} from '../limits';
+import {clamp} from '../../work';
 import {PROSE_SIZE, SHEET} from '../sheet';
 
 const NARROWEST = 64;

@@ -1,10 +1,11 @@
 import {groups} from 'd3-array';
 
 import {itemPicture, SHEET} from '../../document';
-import {markBounds, placeMarks, typesetLabel} from '../../typeset';
+import {SOFT_INK, markBounds, placeMarks, typesetLabel} from '../../typeset';
+import {clamp} from '../../work';
 import {MARGIN} from './layout';
 
-const FOOTER = {fontSize: 12, color: '#555555'};
+const FOOTER = {fontSize: 12, color: SOFT_INK};
 const FOOTER_GAP = 24;
 
 /** The marks of an item that belong to these of its pieces, on the canvas. */
@@ -13,7 +14,7 @@ function marksOf(item, pieces) {
   const to = pieces.at(-1).bottom - item.y;
   const isInPieces = (mark) => {
     const {y, height} = markBounds(mark);
-    const middle = Math.min(Math.max(y + height / 2, 0), item.height - 0.01);
+    const middle = clamp(y + height / 2, 0, item.height - 0.01);
     return middle >= from && middle < to;
   };
   const {marks} = itemPicture(item);

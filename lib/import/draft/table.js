@@ -1,3 +1,4 @@
+import {clamp} from '../../work';
 import {STYLE, textRun} from './runs';
 
 const WIDEST_SPAN = 50;
@@ -38,7 +39,7 @@ export class Table {
     const {cells, draft, freeFrom, rowIndex} = this;
     while (freeFrom[cells.length] > rowIndex) cells.push([]);
     const runs = draft.endInline();
-    const span = Math.max(1, Math.min(this.columnSpan, WIDEST_SPAN));
+    const span = clamp(this.columnSpan, 1, WIDEST_SPAN);
     for (let column = 0; column < span; column++) {
       freeFrom[cells.length] = rowIndex + this.rowSpan;
       cells.push(column === 0 ? runs : []);

@@ -1,5 +1,7 @@
 import {ticks} from 'd3-array';
-import {INKS, boxOfLabel, label, numberLatex, rule} from './marks';
+import {ruleMark} from '../../typeset';
+import {clamp} from '../../work';
+import {INKS, boxOfLabel, label, numberLatex} from './marks';
 
 const LEAST_SPACING = 48;
 const MOST_TICKS = 11;
@@ -7,8 +9,6 @@ const DIGIT_WIDTH = 9;
 const TICK = 4;
 const GAP = 5;
 const HALF_LINE = 6;
-
-const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
 const spacingIn = ({width, height}) =>
   Math.max(LEAST_SPACING, Math.min(width, height) / MOST_TICKS);
@@ -41,8 +41,9 @@ export function crossedAxes(frame) {
   const {x, y, width, height, right, bottom, across, down} = frame;
   const [xs, ys] = [ticksAcross(frame), ticksUp(frame.yMin, frame.yMax, frame)];
   const upright = (value, color) =>
-    rule(across(value) - 0.5, y, 1, height, color);
-  const level = (value, color) => rule(x, down(value) - 0.5, width, 1, color);
+    ruleMark(across(value) - 0.5, y, 1, height, color);
+  const level = (value, color) =>
+    ruleMark(x, down(value) - 0.5, width, 1, color);
 
   const row = clamp(
     down(0) + GAP + HALF_LINE,
@@ -88,16 +89,16 @@ export function marginAxes(frame, size, [nameAcross, nameUp]) {
   const row = bottom + TICK + 3 + HALF_LINE;
   const name = {size: 13, color: INKS.text};
   return [
-    rule(0, 0, size.width, y, INKS.paper),
-    rule(0, 0, x, size.height, INKS.paper),
-    rule(right, 0, size.width - right, size.height, INKS.paper),
-    rule(0, bottom, size.width, size.height - bottom, INKS.paper),
+    ruleMark(0, 0, size.width, y, INKS.paper),
+    ruleMark(0, 0, x, size.height, INKS.paper),
+    ruleMark(right, 0, size.width - right, size.height, INKS.paper),
+    ruleMark(0, bottom, size.width, size.height - bottom, INKS.paper),
     ...ticksAcross(frame).flatMap((value) => [
-      rule(across(value) - 0.5, bottom, 1, TICK, INKS.axis),
+      ruleMark(across(value) - 0.5, bottom, 1, TICK, INKS.axis),
       label(numberLatex(value), {x: across(value), y: row, anchor: 0.5}),
     ]),
     ...ticksUp(frame.yMin, frame.yMax, frame).flatMap((value) => [
-      rule(x - TICK, down(value) - 0.5, TICK, 1, INKS.axis),
+      ruleMark(x - TICK, down(value) - 0.5, TICK, 1, INKS.axis),
       label(numberLatex(value), {
         x: x - TICK - 3,
         y: down(value),

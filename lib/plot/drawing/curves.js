@@ -1,3 +1,4 @@
+import {clamp} from '../../work';
 import {INKS, label, paths} from './marks';
 
 const CURVE_WIDTH = 2.25;
@@ -16,8 +17,8 @@ function clipped(line, {yMin, yMax, across, down}) {
     const x1 = line[at];
     const y1 = line[at + 1];
     if ((y0 > yMax && y1 > yMax) || (y0 < yMin && y1 < yMin)) continue;
-    const from = Math.min(Math.max(y0, yMin), yMax);
-    const to = Math.min(Math.max(y1, yMin), yMax);
+    const from = clamp(y0, yMin, yMax);
+    const to = clamp(y1, yMin, yMax);
     const lean = y0 === y1 ? 0 : (x1 - x0) / (y1 - y0);
     if (!isJoined) parts.push([across(x0 + (from - y0) * lean), down(from)]);
     parts[parts.length - 1].push(across(x1 + (to - y1) * lean), down(to));

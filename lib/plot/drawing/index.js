@@ -1,3 +1,4 @@
+import {ruleMark} from '../../typeset';
 import {finish} from '../../work';
 import {graphContent} from '../graphs/content';
 import {prefixOf} from '../graphs/formulas';
@@ -7,7 +8,7 @@ import {crossedAxes, marginAxes} from './axes';
 import {bandColors, contourMarks} from './contours';
 import {curveMarks, legend} from './curves';
 import {domainKey, scaleKey} from './keys';
-import {INKS, outline, pictureOf, rule} from './marks';
+import {INKS, outline, pictureOf} from './marks';
 
 const REAL_AXES = ['x', 'y'];
 const COMPLEX_AXES = ['\\operatorname{Re}z', '\\operatorname{Im}z'];
@@ -69,10 +70,10 @@ export function figurePicture(graph, width) {
   const whole = {x: 0, y: 0, width, height: names.bottom};
   return pictureOf(
     [
-      rule(0, 0, width, whole.height, INKS.paper),
+      ruleMark(0, 0, width, whole.height, INKS.paper),
       ...(snapshotUri ? [{type: 'image', name: snapshotUri, ...box}] : []),
       ...LOOKS[lookOf(graph)]({graph, content, frame, size}),
-      rule(0, size.height, width, 1, INKS.edge),
+      ruleMark(0, size.height, width, 1, INKS.edge),
       ...outline(whole, INKS.edge),
       ...names.marks,
     ],

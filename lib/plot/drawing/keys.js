@@ -1,6 +1,7 @@
+import {ruleMark} from '../../typeset';
 import {brightnessAt, heatColor, mixed, phaseColor} from '../fields/colors';
 import {ticksUp} from './axes';
-import {INKS, label, numberLatex, paths, rule} from './marks';
+import {INKS, label, numberLatex, paths} from './marks';
 
 const BAR = {gap: 12, width: 12};
 const STRIPS = 96;
@@ -22,12 +23,18 @@ function bar({x, y, height}, colors, values) {
     // Each strip runs under the next, so that no seam shows.
     ...colors.map((color, at) => {
       const depth = Math.min(2, colors.length - at) * strip;
-      return rule(x, y + height - at * strip - depth, BAR.width, depth, color);
+      return ruleMark(
+        x,
+        y + height - at * strip - depth,
+        BAR.width,
+        depth,
+        color,
+      );
     }),
     ...values.flatMap(({latex, share}) => {
       const level = y + height * (1 - share);
       return [
-        rule(x + BAR.width, level - 0.5, 3, 1, INKS.axis),
+        ruleMark(x + BAR.width, level - 0.5, 3, 1, INKS.axis),
         label(latex, {x: x + BAR.width + 6, y: level, room: 36}),
       ];
     }),

@@ -1,12 +1,12 @@
-import {placeMarks, typesetFormula} from '../../typeset';
+import {INK, SOFT_INK, placeMarks, typesetFormula} from '../../typeset';
 
 export const INKS = {
   paper: '#ffffff',
   grid: '#e6ebed',
   edge: '#c5ced1',
   axis: '#6f777a',
-  number: '#555555',
-  text: '#222222',
+  number: SOFT_INK,
+  text: INK,
 };
 
 const NUMBER_SIZE = 11.5;
@@ -14,15 +14,6 @@ const NUMBER_SIZE = 11.5;
 const MIDDLE = 0.33;
 
 const short = (value) => Math.round(value * 100) / 100;
-
-export const rule = (x, y, width, height, color) => ({
-  type: 'rule',
-  x,
-  y,
-  width,
-  height,
-  color,
-});
 
 /** One path through lines of the picture's points, each [x, y, x, y…]; or none. */
 export function paths(lines, {fill = null, stroke = null, strokeWidth = 1}) {

@@ -1,4 +1,5 @@
 import {contours} from 'd3-contour';
+import {clamp} from '../../work';
 import {evenSteps, sampleGrid} from '../grid';
 
 const HALVINGS = 10;
@@ -18,8 +19,8 @@ export function* sampleField(
 
 /** The sample at these indices. Past the frame, that is the nearest one. */
 function sampleAt({xs, ys, values}, column, row) {
-  const i = Math.min(Math.max(column, 0), xs.length - 1);
-  const j = Math.min(Math.max(row, 0), ys.length - 1);
+  const i = clamp(column, 0, xs.length - 1);
+  const j = clamp(row, 0, ys.length - 1);
   return {x: xs[i], y: ys[j], value: values[j * xs.length + i]};
 }
 

@@ -1,3 +1,4 @@
+import {clamp} from '../../work';
 import {rangeProblem} from './bounds';
 
 // Curves fill their picture. A field leaves room for its numbers and its key.
@@ -91,5 +92,5 @@ export function evenRanges(reach, box) {
 /** The height over width with which a plot that was seen in this box is placed. */
 export function aspectOf(box) {
   const [width, height] = proportionsOf(box);
-  return Math.min(Math.max(height / width, FLATTEST), TALLEST);
+  return clamp(height / width, FLATTEST, TALLEST);
 }

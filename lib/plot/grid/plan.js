@@ -15,7 +15,7 @@ const flatArgs = (node, type) =>
   node.type === type ? node.args.flatMap((arg) => flatArgs(arg, type)) : [node];
 
 /** The args of a sum or product, with those that lack the same axis joined. */
-export function groupByAxes(node, names) {
+function groupByAxes(node, names) {
   let rest = flatArgs(node, node.type);
   const groups = [];
   for (const name of [names.at(-1), ...names.slice(0, -1)]) {

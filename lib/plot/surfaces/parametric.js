@@ -1,6 +1,6 @@
 import {median, pairs} from 'd3-array';
 
-import {partOf} from '../../work';
+import {clamp, partOf} from '../../work';
 import {evenSteps, sampleGrid} from '../grid';
 import {fillMissingNormals, setNormal} from './normals';
 import {joinPatch} from './patch';
@@ -41,7 +41,7 @@ const nudged = (values) =>
 function inset(values) {
   const nudge = 2 * NUDGE * (values[1] - values[0]);
   const [least, most] = [values[0] + nudge, values.at(-1) - nudge];
-  return values.map((value) => Math.min(Math.max(value, least), most));
+  return values.map((value) => clamp(value, least, most));
 }
 
 function* sampleNormals(functions, us, vs) {

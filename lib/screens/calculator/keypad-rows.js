@@ -1,11 +1,10 @@
 // Beyond the fields of any key: `action` names what the Calculator does for it, `mode` is
 // what it switches, and a key that `continues` goes on from the last answer.
 import {ANSWER} from '../../solver';
-import {KEYS, digitKey, functionKey, inverseKey} from '../../ui';
+import {KEYS, digitKeys, functionKey, inverseKey} from '../../ui';
 
 const {raw} = String;
 
-const digits = (row) => [...row].map(digitKey);
 const continuing = (key) => ({...key, continues: true});
 const actionKey = (name, text, action) => ({name, text, action, look: 'dim'});
 const countingKey = (text, template) =>
@@ -71,13 +70,13 @@ export function keypadRows({isSecond, isHyperbolic}) {
     ],
     [...trigonometry, ...layer.logarithms],
     layer.powers,
-    [KEYS.open, KEYS.close, ...digits('789'), continuing(KEYS.divide)],
-    [...layer.constants, ...digits('456'), continuing(KEYS.times)],
-    [...layer.complex, ...digits('123'), continuing(KEYS.minus)],
+    [KEYS.open, KEYS.close, ...digitKeys('789'), continuing(KEYS.divide)],
+    [...layer.constants, ...digitKeys('456'), continuing(KEYS.times)],
+    [...layer.complex, ...digitKeys('123'), continuing(KEYS.minus)],
     [
       actionKey('calculator.clear', 'AC', 'clear'),
       KEYS.backspace,
-      digitKey('0'),
+      ...digitKeys('0'),
       KEYS.point,
       {...actionKey('keys.equals', '=', 'submit'), look: 'primary'},
       continuing(KEYS.plus),

@@ -1,15 +1,7 @@
-import FileX from 'lucide-react-native/icons/file-x';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDocument} from '../../services';
-import {
-  Button,
-  EmptyState,
-  Header,
-  Progress,
-  Screen,
-  useGoBack,
-} from '../../ui';
+import {Button, UnopenedDocument, useGoBack} from '../../ui';
 import {Workspace} from './Workspace';
 
 export function Canvas({navigation, route}) {
@@ -32,21 +24,12 @@ export function Canvas({navigation, route}) {
       />
     );
   return (
-    <Screen header={<Header title={t('canvas.board')} onBack={goBack} />}>
-      {status === 'failed' ? (
-        <EmptyState
-          icon={FileX}
-          title={t('canvas.unopened')}
-          text={t(problem.code, problem.values)}>
-          <Button
-            label={t('canvas.backToDocuments')}
-            variant="primary"
-            onPress={goBack}
-          />
-        </EmptyState>
-      ) : (
-        <Progress label={t('canvas.opening')} />
-      )}
-    </Screen>
+    <UnopenedDocument title={t('canvas.board')} problem={problem}>
+      <Button
+        label={t('canvas.backToDocuments')}
+        variant="primary"
+        onPress={goBack}
+      />
+    </UnopenedDocument>
   );
 }

@@ -4,7 +4,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Sigma from 'lucide-react-native/icons/sigma';
 import Type from 'lucide-react-native/icons/type';
 
-/** The toolbar. Each `start` gets the canvas: {session, selection, viewport, editing, images}. */
+/** The toolbar. Each `start` gets the `canvas` that Workspace makes. */
 export const TOOLS = [
   {
     icon: Sigma,

@@ -4,8 +4,8 @@ import {TextEditor} from './text/TextEditor';
 
 /**
  * The editor of each kind of item. A draft has the fields of `blank`, and is
- * empty when its `content` field is. `Body` gets {draft, target, error,
- * onChange(fields), onSave(derivedItem)}.
+ * empty when its `content` field is. `Body` gets {draft, target, session,
+ * error, onChange(fields), onSave(derivedItem)}.
  */
 export const EDITORS = {
   formula: {

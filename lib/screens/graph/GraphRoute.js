@@ -1,11 +1,9 @@
 import {useRoute} from '@react-navigation/native';
-import FileX from 'lucide-react-native/icons/file-x';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {findItem} from '../../document';
 import {graphFor} from '../../plot';
 import {useDocument} from '../../services';
-import {EmptyState, Header, Progress, Screen, useGoBack} from '../../ui';
+import {UnopenedDocument} from '../../ui';
 
 function openingOf(document, {itemId, sourceId}) {
   const item = findItem(document, itemId);
@@ -22,25 +20,11 @@ function Opened({Editor, session, params}) {
 
 /** Opens the route's document, and mounts `Editor` with the payload to `start` from, if any. */
 export function GraphRoute({title, Editor}) {
-  const {t} = useTranslation();
   const {params} = useRoute();
-  const goBack = useGoBack();
   const session = useDocument(params.documentId);
   const {status, problem} = session;
 
   if (status === 'ready')
     return <Opened key={params.itemId} {...{Editor, session, params}} />;
-  return (
-    <Screen header={<Header title={title} onBack={goBack} />}>
-      {status === 'failed' ? (
-        <EmptyState
-          icon={FileX}
-          title={t('canvas.unopened')}
-          text={t(problem.code, problem.values)}
-        />
-      ) : (
-        <Progress label={t('canvas.opening')} />
-      )}
-    </Screen>
-  );
+  return <UnopenedDocument title={title} problem={problem} />;
 }

@@ -3,6 +3,7 @@ import {useLayoutEffect, useState} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {movedRanges} from '../../plot';
 import {useKeys, useWheel} from '../../services';
+import {clamp} from '../../work';
 
 // A trackpad's pinch sends small deltas, and a mouse's notch a large one.
 const ZOOM_PER_PIXEL = 0.008;
@@ -76,7 +77,7 @@ export function usePlotInput(viewRef, plot, takesKeys) {
   const zoomBy = (zoom) => move(plot, {from: middle, zoom});
 
   useWheel(viewRef, ({x, y, deltaY}) => {
-    const delta = Math.min(Math.max(deltaY, -LARGEST_DELTA), LARGEST_DELTA);
+    const delta = clamp(deltaY, -LARGEST_DELTA, LARGEST_DELTA);
     move(plot, {from: {x, y}, zoom: Math.exp(-ZOOM_PER_PIXEL * delta)});
   });
 

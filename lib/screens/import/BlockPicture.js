@@ -6,6 +6,7 @@ import {blockSource} from '../../import';
 import {parseMarkdown, plainText} from '../../markdown';
 import {spokenFormula} from '../../typeset';
 import {Icon, Label, LargePicture, colors, radius, space} from '../../ui';
+import {clamp} from '../../work';
 import {blockPicture} from './preview';
 
 const DEEPEST_INDENT = 3;
@@ -32,7 +33,7 @@ const spokenBlock = (block) =>
 
 function indentOf({depth, label, opensItem}) {
   const steps = label || opensItem ? depth - 1 : depth;
-  return space.lg * Math.min(Math.max(steps, 0), DEEPEST_INDENT);
+  return space.lg * clamp(steps, 0, DEEPEST_INDENT);
 }
 
 export function BlockPicture({block, width}) {

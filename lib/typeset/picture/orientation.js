@@ -13,7 +13,7 @@ const MATRICES = {
 };
 
 /** The matrix that takes the unit square of stored pixels, y down, to the upright one. */
-export const uprightMatrix = (orientation = 1) => MATRICES[orientation];
+const uprightMatrix = (orientation = 1) => MATRICES[orientation];
 
 /** A stored size as it is upright, or the other way round. */
 export const turnedSize = ({width, height}, orientation) =>

@@ -1,3 +1,4 @@
+import {clamp} from '../../work';
 import {RULING, SHADE} from '../colors';
 import {ruleMark, shiftMarks} from '../picture/marks';
 import {atomsOf, restyle} from './atoms';
@@ -38,8 +39,7 @@ function columnWidths(rows, {width, style: {size}}) {
   const room = width - (ranges.length * 2 * PADDING_X + RULE_THICKNESS) * size;
   const least = sum(ranges.map((range) => range.least));
   const wanted = sum(ranges.map((range) => range.most)) - least;
-  const share =
-    wanted > 0 ? Math.max(0, Math.min(1, (room - least) / wanted)) : 0;
+  const share = wanted > 0 ? clamp((room - least) / wanted, 0, 1) : 0;
   return ranges.map(
     (range) => range.least + (range.most - range.least) * share,
   );

@@ -2,6 +2,7 @@ import SystemSlider from '@react-native-community/slider';
 import {useId} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+import {clamp} from '../../work';
 import {TARGET, colors, shadows, space} from '../theme';
 import {Label} from './Label';
 
@@ -93,7 +94,7 @@ export function Slider({
     const steps = STEPS_BY_KEY[event.key];
     if (!steps) return;
     event.preventDefault();
-    const next = Math.min(Math.max(value + steps * step, min), max);
+    const next = clamp(value + steps * step, min, max);
     onChange(next);
     onCommit?.(next);
   };

@@ -1,6 +1,6 @@
 import {useLayoutEffect, useState, useSyncExternalStore} from 'react';
 import {runCommand, startEditing} from '../../editor';
-import {observable} from '../../store';
+import {observable} from '../../work';
 
 function createEditor(initial) {
   const history = observable(startEditing(initial));

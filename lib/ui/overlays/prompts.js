@@ -1,24 +1,16 @@
 import {useEffect, useId, useSyncExternalStore} from 'react';
+import {observable} from '../../work';
 
 // The app's one open question and one toast. A phone shows nothing above a
 // sheet that isn't inside it, so each sheet has a host and the newest one draws.
 
 const NOTHING = {question: null, notice: null, hosts: []};
-const listeners = new Set();
-let prompts = NOTHING;
+const prompts = observable(NOTHING);
 
-function change(changes) {
-  prompts = {...prompts, ...changes};
-  listeners.forEach((listener) => listener());
-}
-
-function subscribe(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+const change = (changes) => prompts.set({...prompts.get(), ...changes});
 
 export function answerQuestion(isConfirmed) {
-  prompts.question?.resolve(isConfirmed);
+  prompts.get().question?.resolve(isConfirmed);
   change({question: null});
 }
 
@@ -38,13 +30,13 @@ export const dismissToast = () => change({notice: null});
 export function useHostedPrompts() {
   const id = useId();
   useEffect(() => {
-    change({hosts: [...prompts.hosts, id]});
+    change({hosts: [...prompts.get().hosts, id]});
     return () => {
-      const hosts = prompts.hosts.filter((host) => host !== id);
+      const hosts = prompts.get().hosts.filter((host) => host !== id);
       change(hosts.length > 0 ? {hosts} : NOTHING);
     };
   }, [id]);
-  return useSyncExternalStore(subscribe, () =>
-    prompts.hosts.at(-1) === id ? prompts : NOTHING,
+  return useSyncExternalStore(prompts.subscribe, () =>
+    prompts.get().hosts.at(-1) === id ? prompts.get() : NOTHING,
   );
 }

@@ -1,3 +1,4 @@
+import {INK} from '../../../typeset';
 import {bottomOf, inflate, rightOf} from '../../boxes';
 import {OUTLINES} from './outlines';
 import {boxAround, shifted, stretched} from './points';
@@ -37,7 +38,7 @@ function markOf(payload) {
 
 /** A drawn line or figure. Its box is that of its ink. */
 export const shape = {
-  defaults: {stroke: '#222222', fill: null, strokeWidth: 2},
+  defaults: {stroke: INK, fill: null, strokeWidth: 2},
   sizing: 'free',
   liesOver: true,
 

@@ -2,7 +2,7 @@ import {extent, range} from 'd3-array';
 
 // A shape stores its points flat: x, y, x, y…
 
-export const rounded = (length) => Math.round(length * 100) / 100;
+const rounded = (length) => Math.round(length * 100) / 100;
 
 export const paired = (points) =>
   range(0, points.length, 2).map((at) => ({x: points[at], y: points[at + 1]}));

@@ -1,6 +1,6 @@
 import {pairs, range, sum} from 'd3-array';
 import svgpath from 'svgpath';
-import {clamp} from '../../limits';
+import {clamp} from '../../../work';
 import {paired} from './points';
 
 const CURVE_STEPS = 12;

@@ -1,11 +1,10 @@
 import {memo, useCallback, useRef} from 'react';
-import {ErrorBoundary} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {inflate, overlaps, usedFiles} from '../../../document';
 import {useImageUris} from '../../../services';
-import {colors, radius} from '../../../ui';
+import {ErrorBoundary, colors, radius} from '../../../ui';
 import {Handles} from './Handles';
 import {ItemPictures} from './ItemPictures';
 import {ItemTargets} from './ItemTargets';
@@ -123,7 +122,7 @@ export const Board = memo(
           <CameraLayer camera={camera} drawnZoom={zoom}>
             <View aria-hidden style={styles.scenery}>
               <SheetPaper extent={extent} zoom={zoom} area={area} />
-              <ErrorBoundary fallback={null} resetKeys={[items]}>
+              <ErrorBoundary fallback={null} resetKey={items}>
                 <PageBreaks items={items} zoom={zoom} area={area} />
               </ErrorBoundary>
               {isGroup && !isMoving && (

@@ -1,11 +1,10 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {memo} from 'react';
-import {ErrorBoundary} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import {PixelRatio, StyleSheet, View} from 'react-native';
 import {encloses, itemPicture} from '../../../document';
-import {PictureView} from '../../../ui';
+import {ErrorBoundary, PictureView} from '../../../ui';
 import {MissingPicture} from './MissingPicture';
 import {tilesOf} from './tiles';
 
@@ -85,7 +84,7 @@ const ItemPicture = memo(({item, imageUri, zoom, area}) => {
   return (
     <View style={[styles.placed, {left, top}]}>
       <ErrorBoundary
-        resetKeys={[item.payload]}
+        resetKey={item.payload}
         fallback={<Undrawable item={item} zoom={zoom} />}>
         <Tiles item={item} imageUri={imageUri} zoom={zoom} area={area} />
       </ErrorBoundary>

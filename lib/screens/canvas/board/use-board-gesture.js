@@ -43,8 +43,6 @@ export function useBoardGesture({camera, live, size, extent, actions}) {
       live.set({mode, ...DRAGS[mode](grab.get(), shift, view.zoom)});
     };
 
-    // Zoom comes from the touches themselves, so that what is under each
-    // finger stays under it: a pinch handler drops its first few pixels.
     const pan = Gesture.Pan()
       .withTestId('board-pan')
       .minDistance(DRAG_DISTANCE)

@@ -1,8 +1,9 @@
 import {useMemo} from 'react';
 import {useContextMenu, useShiftKey, useWheel} from '../../../services';
+import {clamp} from '../../../work';
 import {grabAt, pressedItem} from './grabs';
 import {useBoardGesture} from './use-board-gesture';
-import {clamp, scrolledView, toCanvas, zoomedView} from './views';
+import {scrolledView, toCanvas, zoomedView} from './views';
 
 // A trackpad's pinch sends small deltas, and a mouse's notch a large one.
 const ZOOM_PER_PIXEL = 0.01;

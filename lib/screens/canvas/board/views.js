@@ -1,4 +1,5 @@
 import {SHEET, bottomOf, boundsOf, rightOf} from '../../../document';
+import {clamp} from '../../../work';
 
 // A view is {x, y, zoom}: a canvas point shows at point * zoom + (x, y).
 // `size` is the board's, in pixels.
@@ -18,12 +19,6 @@ const COLUMN_TOP = {
   width: SHEET.columnWidth,
   height: 0,
 };
-
-export function clamp(value, lowest, highest) {
-  'worklet';
-
-  return Math.min(Math.max(value, lowest), highest);
-}
 
 export function toCanvas(view, {x, y}) {
   'worklet';

@@ -1,4 +1,5 @@
 import {createShape} from '../../../document';
+import {observable} from '../../../work';
 import {aimBox, aimLine} from './aim';
 
 // These are in pixels.
@@ -20,29 +21,24 @@ function pointsOf(type, {trail, tip, zoom}) {
 
 /** Turns a finger's points on the canvas into shapes of one type and style. */
 export function createPen({type, style, onLower, onDraw}) {
-  const listeners = new Set();
+  const shape = observable(null);
   let stroke = null;
-  let shape = null;
 
   function show(next) {
     stroke = next;
     const points =
       stroke && pointsOf(type, stroke)?.flatMap(({x, y}) => [x, y]);
-    shape = points ? createShape({type, points, ...style}) : null;
-    listeners.forEach((listener) => listener());
+    shape.set(points ? createShape({type, points, ...style}) : null);
   }
 
   function lift() {
-    if (shape) onDraw(shape);
+    if (shape.get()) onDraw(shape.get());
     show(null);
   }
 
   return {
-    shape: () => shape,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    shape: shape.get,
+    subscribe: shape.subscribe,
 
     lower(point, zoom) {
       onLower();

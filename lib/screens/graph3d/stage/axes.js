@@ -14,6 +14,7 @@ import {
 import {valueLatex} from '../../../numbers';
 import {COORDINATES} from '../../../plot';
 import {colors} from '../../../ui';
+import {clamp} from '../../../work';
 import {letteringOf} from './lettering';
 
 // Lengths are in radii of the scene, from its centre.
@@ -64,7 +65,7 @@ export function createAxes(extent) {
   // They cross at the origin, or as near to it as the scene comes.
   const crossing = new Vector3(
     ...extent.centre.map((middle, axis) => {
-      const nearest = Math.min(Math.max(0, extent.min[axis]), extent.max[axis]);
+      const nearest = clamp(0, extent.min[axis], extent.max[axis]);
       const isInView = Math.abs(middle) <= extent.radius;
       return ((isInView ? 0 : nearest) - middle) / extent.radius;
     }),

@@ -5,11 +5,13 @@ import {typesetFormula} from '../../../typeset';
 const SMALLEST_SCALE = 0.6;
 const MARGIN = 8;
 
-const clamp = (value, least, most) => Math.max(least, Math.min(most, value));
+// Unlike `clamp`, it gives the least when the bounds cross, as they do for a formula that fits.
+const scrollWithin = (value, least, most) =>
+  Math.max(least, Math.min(most, value));
 
 /** The scroll along one axis that is nearest to `wanted` and shows the caret. */
 const revealing = (wanted, view, start, length) =>
-  clamp(wanted, start + length + 2 * MARGIN - view, start - 2 * MARGIN);
+  scrollWithin(wanted, start + length + 2 * MARGIN - view, start - 2 * MARGIN);
 
 /**
  * The formula wrapped to its frame, and `view`: the part of it that shows. The
@@ -37,8 +39,8 @@ export function useFieldLayout(state, frame, fontSize) {
   const height = picture.height + 2 * MARGIN;
   const excess = {x: picture.width - maxWidth, y: height - frame.height};
   const bounded = ({x, y}) => ({
-    x: clamp(x, -MARGIN, excess.x - MARGIN),
-    y: excess.y > 0 ? clamp(y, -MARGIN, excess.y - MARGIN) : -MARGIN,
+    x: scrollWithin(x, -MARGIN, excess.x - MARGIN),
+    y: excess.y > 0 ? scrollWithin(y, -MARGIN, excess.y - MARGIN) : -MARGIN,
   });
 
   const [scroll, setScroll] = useState({x: -MARGIN, y: -MARGIN});

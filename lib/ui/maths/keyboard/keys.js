@@ -8,11 +8,13 @@ import {functionNamed} from '../../../numbers';
 
 const {raw} = String;
 
-export const digitKey = (text) => ({
+const digitKey = (text) => ({
   text,
   look: 'paper',
   command: ['enter', text],
 });
+
+export const digitKeys = (digits) => [...digits].map(digitKey);
 
 export const signKey = (name, latex) => ({
   name,

@@ -3,7 +3,7 @@ import Space from 'lucide-react-native/icons/space';
 import {GREEK_LETTERS} from '../../../latex';
 import {
   KEYS,
-  digitKey,
+  digitKeys,
   functionKey,
   inverseKey,
   letterKey,
@@ -18,8 +18,6 @@ const CONTROLS = [KEYS.undo, KEYS.left, KEYS.right, KEYS.backspace];
 const LESS = signKey('keys.less', '<');
 const DOT = signKey('keys.dot', raw`\cdot`);
 
-const digits = (row) => [...row].map(digitKey);
-
 const shiftKey = (selected) => ({
   name: 'keys.shift',
   icon: ArrowBigUp,
@@ -32,12 +30,20 @@ const numbers = () => [
     letterKey('x'),
     letterKey('y'),
     KEYS.fraction,
-    ...digits('789'),
+    ...digitKeys('789'),
     KEYS.divide,
   ],
-  [KEYS.square, KEYS.power, KEYS.squareRoot, ...digits('456'), KEYS.times],
-  [KEYS.open, KEYS.close, KEYS.absolute, ...digits('123'), KEYS.minus],
-  [KEYS.pi, KEYS.e, KEYS.i, digitKey('0'), KEYS.point, KEYS.equals, KEYS.plus],
+  [KEYS.square, KEYS.power, KEYS.squareRoot, ...digitKeys('456'), KEYS.times],
+  [KEYS.open, KEYS.close, KEYS.absolute, ...digitKeys('123'), KEYS.minus],
+  [
+    KEYS.pi,
+    KEYS.e,
+    KEYS.i,
+    ...digitKeys('0'),
+    KEYS.point,
+    KEYS.equals,
+    KEYS.plus,
+  ],
   [KEYS.subscript, LESS, KEYS.comma, ...CONTROLS],
 ];
 
@@ -219,7 +225,7 @@ function latin({isShifted}) {
       command: ['type', letter],
     }));
   return [
-    digits('1234567890').map((key) => ({...key, look: 'plain'})),
+    digitKeys('1234567890').map((key) => ({...key, look: 'plain'})),
     letters('qwertyuiop'),
     [...letters('asdfghjkl'), KEYS.minus],
     [shiftKey(isShifted), ...letters('zxcvbnm'), KEYS.equals, KEYS.plus],

@@ -1,0 +1,5 @@
+export function clamp(value, least, most) {
+  'worklet';
+
+  return Math.min(Math.max(value, least), most);
+}
