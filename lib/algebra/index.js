@@ -4,6 +4,7 @@ import * as Polynomial from './polynomial';
 export {Form, Polynomial};
 export {createBudget, unlessRefused} from './budget';
 export {checkEquivalence} from './equivalence';
+export {createRandom} from './equivalence/points';
 export {evaluate, functionOf, plainValue} from './evaluate';
 export {definitionIn, readVariables} from './evaluate/definitions';
 export {expand, simplify, simplifyForm} from './simplify';

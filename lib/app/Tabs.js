@@ -1,15 +1,17 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, colors, textStyles} from '../ui';
 import {tabs} from './routes';
 
 const styles = StyleSheet.create({
   label: {...textStyles.small, fontWeight: '500'},
+  narrowLabel: {fontSize: 11},
 });
 
 const BAR_HEIGHT = 56;
+const NARROW_BELOW = 360;
 
 const Tab = createBottomTabNavigator();
 
@@ -23,13 +25,14 @@ const tabOptions = ({title, icon}, t) => ({
 export function Tabs() {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW_BELOW;
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: colors.softInk,
-        tabBarLabelStyle: styles.label,
+        tabBarLabelStyle: [styles.label, isNarrow && styles.narrowLabel],
         tabBarStyle: {height: BAR_HEIGHT + insets.bottom},
       }}>
       {tabs.map((tab) => (

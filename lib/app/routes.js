@@ -1,6 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Files from 'lucide-react-native/icons/files';
+import Target from 'lucide-react-native/icons/target';
 import {
   getCalculator,
   getCanvas,
@@ -9,6 +10,7 @@ import {
   getGraph3D,
   getImport,
   getLicences,
+  getPractice,
   getReference,
   getSettings,
 } from '../screens';
@@ -35,6 +37,13 @@ export const tabs = [
     icon: BookOpen,
     getComponent: getReference,
   },
+  {
+    name: 'Practice',
+    path: 'practice',
+    title: 'practice.title',
+    icon: Target,
+    getComponent: getPractice,
+  },
 ];
 
 /** The screens that open above the tabs. */
@@ -46,7 +55,13 @@ export const screens = [
     // A swipe from the edge pans the board.
     options: {gestureEnabled: false},
   },
-  {name: 'Graph2D', path: 'documents/:documentId/graph2d/:itemId', title: 'graph.title2d', getComponent: getGraph2D, options: {gestureEnabled: false}},
+  {
+    name: 'Graph2D',
+    path: 'documents/:documentId/graph2d/:itemId',
+    title: 'graph.title2d',
+    getComponent: getGraph2D,
+    options: {gestureEnabled: false},
+  },
   {
     name: 'Import',
     path: 'import',

@@ -3,6 +3,7 @@ export const getDocuments = () => require('./documents').Documents;
 export const getCanvas = () => require('./canvas').Canvas;
 export const getCalculator = () => require('./calculator').Calculator;
 export const getReference = () => require('./reference').Reference;
+export const getPractice = () => require('./practice').Practice;
 export const getImport = () => require('./import').Import;
 export const getSettings = () => require('./settings').Settings;
 export const getLicences = () => require('./settings').Licences;

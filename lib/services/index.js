@@ -14,6 +14,8 @@ export {
   useWheel,
 } from './input';
 export {useOnline} from './connectivity';
+export {usePracticeRecord} from './practice';
+export {useStayAwake} from './stay-awake';
 export {useSettings} from './settings';
 export {useWork} from './work';
 export {useComputed} from './computed';

@@ -9,6 +9,7 @@ import {createList} from './list';
 import {LOADING} from './open-document';
 import {DOCUMENTS, folderOf} from './paths';
 import {cleanPhoto} from './photos';
+import {createPractice} from './practice';
 import {createSettings} from './settings';
 
 /**
@@ -19,6 +20,7 @@ export function createStore(storage) {
   const {files, tabs} = storage;
   const settings = createSettings(storage);
   const calculator = createCalculator(storage);
+  const practice = createPractice(storage);
   const list = createList(storage);
   const images = createImages(storage);
   const addImage = (id, image) =>
@@ -57,7 +59,7 @@ export function createStore(storage) {
   const takeIn = (id) =>
     Promise.all(
       id === null
-        ? [load(), calculator.refresh(), flush()]
+        ? [load(), calculator.refresh(), practice.refresh(), flush()]
         : [list.reread(id), desk.find(id)?.flush()],
     );
 
@@ -91,6 +93,7 @@ export function createStore(storage) {
       journal.erase(),
       settings.erase(),
       calculator.erase(),
+      practice.erase(),
     ]);
     tabs.announce(null);
   }
@@ -99,6 +102,7 @@ export function createStore(storage) {
     settings: settings.state,
     list: list.state,
     calculator,
+    practice,
     saveProblem,
     changeSettings: settings.change,
     load,

@@ -5,9 +5,9 @@ const BESIDE = 1e-3;
 // Edges nearer than this are one edge found twice, with only rounding between them.
 const SAME_EDGE = 1e-6;
 
-/** Park and Miller's generator, from a fixed seed: a verdict never changes. */
-export function createRandom() {
-  let state = 20270107;
+/** Park and Miller's generator, by default from a fixed seed: a verdict never changes. */
+export function createRandom(seed = 20270107) {
+  let state = seed;
   return (low, high) => {
     state = (state * 48271) % 2147483647;
     return low + ((high - low) * state) / 2147483647;

@@ -7,13 +7,20 @@ import {Formula, Label, colors, space} from '../../ui';
 
 const styles = StyleSheet.create({
   legend: {gap: space.xs},
-  line: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
-  letters: {minWidth: space.xl},
-  meaning: {flex: 1},
+  line: {flexDirection: 'row', alignItems: 'flex-start', gap: space.sm},
+  letters: {minWidth: 52},
+  meaning: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.xs,
+  },
+  words: {flexShrink: 1},
 });
 
-const lettersLatex = ({names, value}) =>
-  `\\mathstrut ${names.map(symbolLatex).join(',')}${value ? `=${value}` : ''}`;
+const lettersLatex = (names) =>
+  `\\mathstrut ${names.map(symbolLatex).join(',')}`;
 
 /** What each letter of a formula stands for, and its unit. */
 export function Legend({entry, style}) {
@@ -24,17 +31,24 @@ export function Legend({entry, style}) {
       {symbols.map((symbol) => (
         <View key={symbol.meaning} role="listitem" style={styles.line}>
           <Formula
-            latex={lettersLatex(symbol)}
+            latex={lettersLatex(symbol.names)}
             size={16}
             color={colors.blueText}
             style={styles.letters}
           />
-          <Label variant="caption" style={styles.meaning}>
-            {t(symbol.meaning)}
-            {symbol.unit && (
-              <Label variant="caption" tone="soft">{` (${symbol.unit})`}</Label>
+          <View style={styles.meaning}>
+            <Label variant="caption" style={styles.words}>
+              {t(symbol.meaning)}
+              {symbol.unit && (
+                <Label
+                  variant="caption"
+                  tone="soft">{` (${symbol.unit})`}</Label>
+              )}
+            </Label>
+            {symbol.value && (
+              <Formula latex={`\\mathstrut=${symbol.value}`} size={14} />
             )}
-          </Label>
+          </View>
         </View>
       ))}
     </View>

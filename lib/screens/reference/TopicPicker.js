@@ -5,7 +5,7 @@ import {Chip, Segmented, space} from '../../ui';
 
 const styles = StyleSheet.create({
   picker: {gap: space.sm},
-  topics: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm},
+  topics: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs},
 });
 
 /** A subject and its topics. `isShown` is false while a search has taken the topic's place. */

@@ -15,6 +15,7 @@ export {default as importScreen} from './importScreen.json';
 export {default as latex} from './latex.json';
 export {default as maths} from './maths.json';
 export {default as online} from './online.json';
+export {default as practice} from './practice.json';
 export {default as reference} from './reference.json';
 export {default as repairs} from './repairs.json';
 export {default as rules} from './rules.json';

@@ -1,0 +1,3 @@
+export {markAnswer} from './marking';
+export {LEVELS, taskAt} from './tasks';
+export {statsAfter} from './scoring';
