@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import {printExpression} from '../../lib/latex';
-import {calculusChoices, runTask} from '../../lib/solver';
+import {runTask} from '../../lib/solver';
+import {calculusChoices} from '../../lib/solver/calculus';
 import {plainFunction} from '../../scripts/score/maths/calculus';
 import {expressions, read} from '../algebra/expressions';
 

@@ -1,4 +1,5 @@
 import {runTask, taskWork} from '../../lib/solver';
+import {rows} from './answers';
 
 const evaluate = (latex, options) => runTask('evaluate', latex, options);
 
@@ -31,6 +32,9 @@ test.each([
   ['5\\angle90^\\circ', '5i'],
   ['\\frac{60^\\circ}{360^\\circ}\\cdot12', '2'],
   ['30^\\circ\\cdot\\frac{\\pi}{180^\\circ}', '0.523599'],
+  ['30^\\circ\\cdot\\frac{\\pi}{180}', '0.523599'],
+  ['\\sin(\\frac{30^\\circ\\pi}{180})', '0.5'],
+  ['\\frac{60^\\circ}{360}\\cdot2\\pi\\cdot5', '5.235988'],
   ['20\\%\\cdot50', '10'],
   ['x=1\\pm2', '3, -1'],
   ['W=pV=2\\cdot3=6', '6'],
@@ -65,6 +69,10 @@ test.each([
   ['a=2,\\quad b=3a', 'needs-statement'],
   ['\\infty-\\infty', 'no-value'],
   ['1-\\cos(10^{-9})', 'imprecise'],
+  ['\\tanh(30)-1', 'imprecise'],
+  ['1-\\operatorname{erf}(7)', 'imprecise'],
+  ['\\frac{1}{1-\\tanh30}', 'imprecise'],
+  ['\\lfloor\\tanh30\\rfloor', 'imprecise'],
   ['\\frac{1}{0}', 'undefined'],
   ['\\sqrt{1-\\cos(10^{-9})}', 'imprecise'],
   ['\\sum_{k=1}^{3}a_k', 'needs-variable'],
@@ -117,6 +125,28 @@ test.each([
   ['\\int_0^{\\pi}\\sin x\\,dx', '2', {angle: 'deg'}],
 ])('%s gives %s with %j', (latex, outcome, options) => {
   const {text, status} = evaluate(latex, options);
+  expect(text ?? status).toBe(outcome);
+});
+
+test.each(rows`
+  \ln(200!) → 863.231987
+  e^{1000}/e^{999} → 2.718282
+  \frac{(-e)^{1001}}{e^{1000}} → -2.718282
+  \log(10^{-400}) → -400
+  e^{-800}\cdot10^{300} → 3.667875e-48
+  \frac{5000!}{4998!} → 24995000
+  \frac{e^{-800}800^{800}}{800!} → 0.014103
+  \frac{e^{1000}}{1+e^{1000}} → 1
+  \sqrt[200]{200!} → 74.900453
+  \binom{20000}{10000}0.5^{20000} → 0.005642
+  \lfloor\log(5000!)\rfloor+1 → 16326
+  \frac{e^{1000}+1-e^{1000}}{2} → overflow
+  \frac{1}{1+e^{1000}} → underflow
+  \frac{e^{1000}}{e^{1000}}-1 → 0
+  \frac{10^{-400}}{0} → undefined
+  \frac{(10^9)!}{(10^9-1)!} → imprecise
+`)('%s, with parts that no Number holds, gives %s', (latex, outcome) => {
+  const {text, status} = evaluate(latex);
   expect(text ?? status).toBe(outcome);
 });
 

@@ -108,3 +108,12 @@ describe('matrices', () => {
     );
   });
 });
+
+test('fractions too long to read are shown as decimals', () => {
+  expect(
+    answerOf(
+      'matrix',
+      String.raw`\begin{pmatrix}0.9&0.1\\0.5&0.5\end{pmatrix}^{50}`,
+    ),
+  ).toContain(String.raw`\approx0.833333&0.166667\\0.833333&0.166667`);
+});

@@ -130,12 +130,39 @@ describe('conditions beside the equation', () => {
   `);
 });
 
+describe('units and degrees', () => {
+  solves(rows`
+    x+3\,\mathrm{cm}=10\,\mathrm{cm} → x=7\,\mathrm{cm}
+    x^2=9\,\mathrm{m}^2 → x=-3\,\mathrm{m},x=3\,\mathrm{m}
+    9.8m=49\,\mathrm{N} → m=5
+    5t^2=20\,\mathrm{m} → t=-2,t=2
+    2x\,\mathrm{m}=10\,\mathrm{m} → x=5
+    2x+30^\circ=180^\circ → x=75^{\circ}
+    7x=180^\circ → x=(\frac{180}{7})^{\circ}\approx25.714286^{\circ}
+    \sin x=\frac12, 0^\circ\le x<360^\circ → x=30^{\circ},x=150^{\circ}
+    \sin x=0.3, 0^\circ<x<90^\circ → x=\arcsin0.3\approx17.457603^{\circ}
+    \sin(x+30^\circ)=1 → x=60^{\circ}+360^{\circ}\cdotk,k\in\mathbb{Z}
+    x\sin40^\circ=5 → x=\frac{5}{\sin40^{\circ}}\approx7.778619
+    (n-2)\cdot180^\circ=1080^\circ → n=8
+    x^\circ+30^\circ=90^\circ → x=60
+  `);
+
+  test.each(rows`
+    x+y=90^\circ, x-y=10^\circ → x=50^{\circ},y=40^{\circ}
+    x+y=10\,\mathrm{m}, x-y=2\,\mathrm{m} → x=6\,\mathrm{m},y=4\,\mathrm{m}
+    x+y=10, 2x+3y=24\,\mathrm{kg} → x=6,y=4
+  `)('the system %s gives %s', (latex, answer) => {
+    expect(answerOf('system', latex)).toBe(answer);
+  });
+});
+
 describe('by search', () => {
   solves(rows`
-    \cos x=x → x\approx0.739085
-    \sin x=x → x=0
-    e^x=x+1 → x=0
-    200=\frac{1-(1+r)^{-360}}{r} → r\approx-1.983511,r\approx0.003656
+    \cos x=x → x\approx0.739085,\ldots?
+    \sin x=x → x=0,\ldots?
+    e^x=x+1 → x=0,\ldots?
+    200=\frac{1-(1+r)^{-360}}{r} → r\approx-1.983511,r\approx0.003656,\ldots?
+    \cos x=x, x<0 → not-solved
   `);
 });
 
@@ -151,7 +178,7 @@ describe('refusals', () => {
 });
 
 test.each(rows`
-  T=2\pi\sqrt{l/g} → g → g=\frac{4\pi^2l}{T^2}
+  T=2\pi\sqrt{l/g} → g → g=\frac{4\pi^2l}{T^2},T\ge0
   1/f=1/u+1/v → u → u=\frac{fv}{v-f}
   E=\frac12mv^2 → v → v=\pm\sqrt{\frac{2E}{m}}
   F=G\frac{m_1m_2}{r^2} → r → r=\pm\sqrt{\frac{Gm_1m_2}{F}}
@@ -159,6 +186,11 @@ test.each(rows`
   ax^2+bx+c=0 → x → x=\frac{-b\pm\sqrt{b^2-4ac}}{2a}
   N=N_0e^{-\lambda t} → t → t=-\frac{\ln(\frac{N}{N_0})}{\lambda}
   F=\frac95C+32 → C → C=\frac{5F-160}{9}
+  \sqrt x=a → x → x=a^2,a\ge0
+  \sqrt{x+a}=x → x → x=\frac{1\pm\sqrt{4a+1}}{2},x\ge0
+  \arccos x=a → x → x=\cosa,0\lea\le\pi
+  |x|+|2x|=-a → x → x=\pm\frac{a}{3},a\le0
+  \sqrt x+\sqrt{x+1}=a → x → x=\frac{a^2}{4}-\frac{1}{2}+\frac{1}{4a^2},\sqrt{x}+\sqrt{x+1}=a
   V=iR → R → R=\frac{V}{i}
   P=i^2R → i → i=\pm\sqrt{\frac{P}{R}}
 `)('%s for %s gives %s', (latex, variable, answer) => {
@@ -167,7 +199,7 @@ test.each(rows`
 
 test('roots that were found by search are not called complete', () => {
   expect(answerOf('solve', '2^x=x^2')).toBe(
-    String.raw`x\approx-0.766665,x=2,x=4`,
+    String.raw`x\approx-0.766665,x=2,x=4,\ldots?`,
   );
   expect(notesOf('2^x=x^2')).toEqual(['solving.maybeMore']);
 });

@@ -7,16 +7,11 @@ export {checkEquivalence} from './equivalence';
 export {createRandom} from './equivalence/points';
 export {evaluate, functionOf, plainValue} from './evaluate';
 export {definitionIn, readVariables} from './evaluate/definitions';
-export {expand, simplify, simplifyForm} from './simplify';
+export {expand, hasDecimals, simplify, simplifyForm} from './simplify';
 export {hasDegreeSign} from './evaluate/angles';
 export {resolveNames} from './evaluate/resolve';
 export {antiderivative, changeBetween} from './integration';
-export {
-  commonUnit,
-  distribute,
-  partsOf,
-  rewriteParts,
-} from './integration/forms';
+export {distribute, partsOf, rewriteParts} from './integration/forms';
 export {eitherRoot} from './integration/rational/coefficients';
 export {
   isTypicallyNegative,
@@ -24,6 +19,7 @@ export {
   typicalValue,
 } from './integration/samples';
 export {asFraction, splitCommonFactor} from './simplify/fractions';
+export {commonUnit} from './simplify/multiples';
 export {solveEquation} from './equations';
 export {membersOf} from './equations/families';
 export {scalarOf} from './evaluate/forms';
@@ -33,6 +29,7 @@ export {
   holdsMatrix,
   isMatrix,
   mapValue,
+  simplifyEach,
   solveLinear,
 } from './matrices';
 export {factorForm} from './polynomial/factor-form';

@@ -5,4 +5,4 @@ export {Complex, Rational};
 export {FUNCTIONS, functionNamed, functionSpelled} from './functions';
 export {realPower} from './functions/powers';
 export {primeFactors} from './integers';
-export {DEFAULT_DECIMALS, valueLatex, valueText} from './format';
+export {DEFAULT_DECIMALS, valueLatex, valueText, writeValue} from './format';

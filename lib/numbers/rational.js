@@ -48,6 +48,7 @@ export const HALF = of(1, 2);
 /** The exact value of decimal digits such as '0.1'. */
 export function fromDecimal(text) {
   const point = text.indexOf('.');
+  if (point < 0 && text.length <= 15) return {num: Number(text), den: 1};
   const digits =
     point < 0 ? text : text.slice(0, point) + text.slice(point + 1);
   const places = point < 0 ? 0 : text.length - point - 1;
@@ -92,6 +93,8 @@ export function inverse(r) {
 }
 
 export function add(a, b) {
+  if (a.den === 1 && b.den === 1 && fits(a.num + b.num))
+    return {num: a.num + b.num, den: 1};
   if (isSmall(a) && isSmall(b)) {
     const left = a.num * b.den;
     const right = b.num * a.den;
@@ -107,10 +110,12 @@ export function add(a, b) {
 }
 
 export function mul(a, b) {
+  if (a.num === 0 || b.num === 0) return ZERO;
   if (isSmall(a) && isSmall(b)) {
     const num = a.num * b.num;
     const den = a.den * b.den;
-    if (fits(num) && den <= SAFE) return of(num, den);
+    if (fits(num) && den <= SAFE)
+      return den === 1 ? {num, den} : reduced(num, den);
   }
   return of(BigInt(a.num) * BigInt(b.num), BigInt(a.den) * BigInt(b.den));
 }

@@ -23,7 +23,8 @@ export function* taskWork(task, latex, options = {}) {
       },
       budget: createBudget(),
     });
-    return {status: 'ok', ...result};
+    result.status ??= 'ok';
+    return result;
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     const {code, values} = error;

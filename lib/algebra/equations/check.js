@@ -28,7 +28,7 @@ const partsThatMayLeaveReals = (node) =>
       ];
 
 /** Tells of a point whether `gap` is zero there: 'holds', 'fails', 'outside' its domain, or 'unsure'. */
-export function judgeOf(gap, names, isComplex = false) {
+function judgeOf(gap, names, isComplex = false) {
   const parts = (isComplex ? [] : partsThatMayLeaveReals(gap)).map((part) =>
     functionOf(part, names),
   );

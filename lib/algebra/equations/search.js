@@ -16,12 +16,13 @@ const COUNTING = new Set(['factorial', 'binom', 'perm']);
  * has a sure change of sign around it, which a value that is only tiny lacks.
  */
 export function* searchRoots(gap, form, name, check) {
-  const {realAt, valueAt} = functionOf(gap, [name]);
+  const {realAt, valueAt, compile, expression} = functionOf(gap, [name]);
   // Around a flat root, as in sin x = x, rounding hides the low point.
   const wholes = SMALL_WHOLES.filter(
     (whole) => Math.abs(realAt(whole)) < WIDTH,
   );
-  const points = [...new Set([...wholes, ...lowPointsOf(realAt)])].sort(
+  const lowPoints = lowPointsOf(realAt, {isSlow: !compile(expression)});
+  const points = [...new Set([...wholes, ...lowPoints])].sort(
     (a, b) => Math.abs(a) - Math.abs(b),
   );
   // Between whole numbers a factorial is the gamma function, whose roots nobody asked for.

@@ -1,14 +1,13 @@
 import {Complex} from '../../numbers';
-import {Refusal, finish} from '../../work';
+import {finish} from '../../work';
 import {createBudget, unlessRefused} from '../budget';
-import * as Form from '../normal';
-import {simplifyForm} from '../simplify';
 import {hasDegreeSign} from './angles';
 import {evaluateNode} from './nodes';
 import {mapValue} from './operations';
 import {resolveNames} from './resolve';
 import {compileIn, scalarAt} from './sampler';
 import * as Scalar from './scalar';
+import {trustedValue} from './trust';
 
 const STEPS_PER_POINT = 2e6;
 
@@ -31,7 +30,13 @@ function* prepare(
     angleNames: new Set(),
     angle,
     budget,
-    used: {angle: null, tinyValue: false, cancellation: false},
+    used: {
+      angle: null,
+      tinyValue: false,
+      cancellation: false,
+      outOfRange: false,
+      nearJump: false,
+    },
   };
   for (const [name, definition] of needed) {
     scope.values.set(name, yield* evaluateNode(definition, scope));
@@ -40,29 +45,13 @@ function* prepare(
   return {expression, scope};
 }
 
-/** What cancelled to nothing may be zero, as √2² - 2 is, or only tiny, as 1 - cos 10⁻⁹ is. */
-function cancelledValue(computed, expression, {used}) {
-  const simplest =
-    used.angle !== 'deg' &&
-    unlessRefused(() => simplifyForm(Form.from(expression)));
-  if (simplest && Form.isZero(simplest)) return Scalar.ZERO;
-  const value = Scalar.trusted(computed);
-  if (used.tinyValue) throw new Refusal('maths.imprecise');
-  return value;
-}
-
 /**
  * Gives the `value`, a scalar or a matrix of them; the `angle` unit if the value
  * depended on it; and `isAngle` if degree signs make it an angle, in radians.
  */
 export function* evaluate(node, options = {}) {
   const {expression, scope} = yield* prepare(node, [], options);
-  const computed = yield* evaluateNode(expression, scope);
-  const hasCancelled =
-    Complex.isZero(computed) && (!computed.exact || scope.used.cancellation);
-  const value = hasCancelled
-    ? cancelledValue(computed, expression, scope)
-    : mapValue(computed, Scalar.trusted);
+  const value = yield* trustedValue(expression, scope);
   return {
     value,
     angle: scope.used.angle,

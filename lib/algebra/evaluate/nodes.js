@@ -1,4 +1,4 @@
-import {printExpression} from '../../latex';
+import {matrixRows, printExpression} from '../../latex';
 import {Rational, functionNamed} from '../../numbers';
 import {Refusal} from '../../work';
 import {COMPARISONS} from '../comparisons';
@@ -25,13 +25,18 @@ export const noValue = (node) =>
   new Refusal('maths.noValue', {latex: printExpression(node)});
 
 function evaluateCall(args, node, scope) {
-  const {angle} = functionNamed(node.name);
+  const {angle, real, discrete} = functionNamed(node.name);
   if (angle === 'takes') {
     return Operations.call(node.name, [
       toRadians(args[0], node.args[0], scope),
     ]);
   }
   const value = Operations.call(node.name, args);
+  if (discrete && !args[0].exact) scope.used.nearJump ||= isAtJump(node, args);
+  // tanh 30 is 1 but for something tiny.
+  if (value.exact === null && args.length === 1 && args[0].re)
+    scope.used.tinyValue ||=
+      Math.abs(real(args[0].re * Infinity) - value.re) < TINY;
   return angle === 'gives' ? fromRadians(value, scope) : value;
 }
 
@@ -51,14 +56,14 @@ function evaluatePolar(args, node, scope) {
 }
 
 const matrixOf = (entries, columns) =>
-  Array.from({length: entries.length / columns}, (_, row) =>
-    entries
-      .slice(row * columns, (row + 1) * columns)
-      .map(Operations.scalarOnly),
-  );
+  matrixRows({
+    rows: entries.length / columns,
+    columns,
+    args: entries.map(Operations.scalarOnly),
+  });
 
 // Each takes the values of the node's children.
-const FROM_CHILDREN = {
+export const FROM_CHILDREN = {
   add: evaluateAddition,
   neg: (args) => Operations.mapValue(args[0], Scalar.neg),
   mul: (args, {sign}) => args.reduce((a, b) => Operations.mul(a, b, sign)),
@@ -147,7 +152,9 @@ function isAtJump({type, name}, args) {
   );
 }
 
-function noteOperand({re, im, exact}, {used, budget}) {
+function noteOperand(scalar, {used, budget}) {
+  const {re, im, exact} = scalar;
+  if (scalar.error > 0 && Scalar.isOutOfRange(scalar)) used.outOfRange = true;
   if (re !== 0 && Math.abs(re) < TINY) used.tinyValue = true;
   if (!exact) used.cancellation ||= re === 0 && im === 0;
   else if (!Rational.isSmall(exact))

@@ -44,7 +44,7 @@ export const compileIn = (scope, node, names, onCost) =>
  * The body of a sum or an integral as a function on Numbers. It runs compiled,
  * and asks the evaluator wherever that gives no finite real value.
  */
-export function createSampler({variable, args: [body]}, scope, part) {
+function createSampler({variable, args: [body]}, scope, part) {
   const inner = innerScope(scope);
   let wide;
   let steps = STEPS_PER_SAMPLE;
@@ -84,6 +84,7 @@ export function createSampler({variable, args: [body]}, scope, part) {
       return part === 're' ? value : 0;
     },
   };
+  sampler.at.isSlow = !sampler.compiled;
   return sampler;
 }
 

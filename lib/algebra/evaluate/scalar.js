@@ -61,6 +61,11 @@ export function inRange(scalar) {
   return scalar;
 }
 
+/** Whether a value is too large or too small for a Number to hold. */
+export const isOutOfRange = ({re, im, error}) =>
+  error === Infinity ||
+  (error > 0 && Math.abs(re) + Math.abs(im) + error < UNDERFLOW);
+
 const sizeOf = (scalar) => Complex.abs(inRange(scalar));
 
 /** Drops each part that rounding alone could have made. */

@@ -81,14 +81,6 @@ export function partsOf(form, isWanted) {
 export const rewriteParts = (form, change) =>
   change(form) || Form.map(form, (part) => rewriteParts(part, change));
 
-/** The largest form of which all are whole multiples, or null if there is none. */
-export function commonUnit(forms) {
-  const ratios = forms.map((form) => Form.div(form, forms[0]));
-  return ratios.every(Form.isRational)
-    ? Form.scale(forms[0], ratios.map(({value}) => value).reduce(Rational.gcd))
-    : null;
-}
-
 export function firstResult(candidates, attempt) {
   for (const candidate of candidates) {
     const result = attempt(candidate);

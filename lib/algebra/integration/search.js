@@ -71,11 +71,26 @@ const DEEPEST = 10;
 // Effort is the total length of the integrands that were tried.
 const BASE_EFFORT = 5000;
 const EFFORT_PER_CHARACTER = 20;
+const EFFORT_BETWEEN_PAUSES = 300;
+
+// Methods can't yield, so a long search unwinds to pause. It finds its way back
+// through the integrals that are `known` and the method that each has `reached`.
+class Pause extends Error {}
 
 /** Tries each method in turn on an integrand, and yields what it finds, or nothing. */
 export function* candidatesFor(whole) {
   const known = new Map();
+  const reached = new Map();
   let effort = BASE_EFFORT + EFFORT_PER_CHARACTER * whole.key.length;
+  let pauseAt = effort - whole.key.length - EFFORT_BETWEEN_PAUSES;
+
+  function begin({key}) {
+    reached.set(key, 0);
+    effort -= key.length;
+    if (effort >= pauseAt) return;
+    pauseAt = effort - EFFORT_BETWEEN_PAUSES;
+    throw new Pause();
+  }
 
   function* attempts(integrand, depth) {
     const {constant, rest} = splitConstant(integrand);
@@ -84,18 +99,25 @@ export function* candidatesFor(whole) {
       yield scaled(Form.isOne(rest) ? X : known.get(rest.key));
       return;
     }
-    effort -= rest.key.length;
+    const {key} = rest;
+    if (!reached.has(key)) begin(rest);
     const integrate = (simpler) =>
       firstResult(attempts(simpler, depth + 1), (found) => found);
-    for (const method of METHODS) {
-      if (effort < 0) return;
+    while (effort >= 0 && reached.get(key) < METHODS.length) {
+      const method = METHODS[reached.get(key)];
       // A method that leads back to this integrand has failed.
-      known.set(rest.key, null);
-      known.set(
-        rest.key,
-        unlessRefused(() => method(rest, integrate)),
-      );
-      yield scaled(known.get(rest.key));
+      known.set(key, null);
+      try {
+        known.set(
+          key,
+          unlessRefused(() => method(rest, integrate)),
+        );
+        reached.set(key, reached.get(key) + 1);
+      } catch (error) {
+        known.delete(key);
+        if (depth > 0 || !(error instanceof Pause)) throw error;
+      }
+      yield scaled(known.get(key));
     }
   }
 

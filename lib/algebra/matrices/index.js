@@ -13,12 +13,23 @@ export {isMatrix, mapValue} from './operations';
 
 const EIGENVALUE = Form.symbol('text:eigenvalue');
 
+/** A form, or a list or a matrix of them, simplified one at a time. */
+export function* simplifyEach(value) {
+  if (!Array.isArray(value)) {
+    yield;
+    return simplifyForm(value);
+  }
+  const parts = [];
+  for (const part of value)
+    parts.push(Form.isRational(part) ? part : yield* simplifyEach(part));
+  return parts;
+}
+
 /** The distinct eigenvalues of rows of forms, as roots. */
 export function* eigenvaluesOf(matrix, budget) {
-  const coefficients = characteristic(
-    matrix,
-    exactField(budget),
-  ).coefficients.map(simplifyForm);
+  const coefficients = yield* simplifyEach(
+    characteristic(matrix, exactField(budget)).coefficients,
+  );
   const roots = yield* polynomialRoots(
     Polynomial.fromCoefficients(coefficients, EIGENVALUE),
     EIGENVALUE.name,
@@ -64,7 +75,7 @@ function rowOf(form, unknowns) {
  * Solves the linear equations form = 0. Gives the `rank` and, if there are solutions,
  * `values` for the unknowns that aren't free, and a `divisor` that they need not to be zero.
  */
-export function solveLinear(forms, unknowns, budget) {
+export function* solveLinear(forms, unknowns, budget) {
   const {rows, pivots, pivotProduct} = eliminate(
     forms.map((form) => rowOf(form, unknowns)),
     unknowns.length,
@@ -84,13 +95,14 @@ export function solveLinear(forms, unknowns, budget) {
       throw new Refusal('solving.notSolved_letters');
     return {rank, values: null};
   }
+  const sides = yield* simplifyEach(rows.map((row) => row.at(-1)));
   const values = pivots.map((column, at) => {
     const free = unknowns.flatMap((name, other) =>
       pivots.includes(other)
         ? []
         : [Form.mul(rows[at][other], Form.symbol(name))],
     );
-    const side = simplifyForm(rows[at].at(-1));
+    const side = sides[at];
     return {
       name: unknowns[column],
       form: free.length > 0 ? Form.sub(side, Form.sumOf(free)) : side,

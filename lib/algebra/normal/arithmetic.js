@@ -8,6 +8,7 @@ import {
   factorsOf,
   isRational,
   likenessOf,
+  rational,
   rawProduct,
   rawSum,
   termsOf,
@@ -85,6 +86,9 @@ export function productOf(forms) {
 
 export const add = (...forms) => sumOf(forms);
 export const mul = (...forms) => productOf(forms);
-export const neg = (form) => scale(form, Rational.MINUS_ONE);
+export const neg = (form) =>
+  isRational(form)
+    ? rational(Rational.neg(form.value))
+    : scale(form, Rational.MINUS_ONE);
 export const sub = (a, b) => sumOf([a, neg(b)]);
 export const div = (a, b) => productOf([a, pow(b, MINUS_ONE)]);

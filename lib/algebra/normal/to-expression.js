@@ -5,6 +5,7 @@ import {
   coefficientOf,
   exponentOf,
   factorsOf,
+  isInteger,
   isOne,
   isRational,
   rational,
@@ -45,11 +46,12 @@ const isDivisor = (factor) =>
   Rational.isNegative(exponentOf(factor).value);
 
 function writeTerm(term, style) {
+  if (isInteger(term)) return build.number(term.key);
   const size = Rational.abs(coefficientOf(term));
   const decimal = style.decimals && decimalOf(size);
   const above = decimal
     ? [decimal]
-    : [size.num].filter((part) => part > 1 || !part).map(wholeNumber);
+    : [size.num].filter((part) => part > 1).map(wholeNumber);
   const below =
     decimal || Rational.isInteger(size) ? [] : [wholeNumber(size.den)];
   const factors = orderFactors(factorsOf(term));

@@ -168,13 +168,13 @@ export const findEdges = (node, compile) =>
   );
 
 /** The points of the whole line, as far as a grid shows them, where a function changes sign or is least in size. */
-export function lowPointsOf(gauge) {
+export function lowPointsOf(gauge, {isSlow}) {
   const small = spaced(-12, 0, GRID_SIZES[0]).flatMap((exponent) => [
     -(10 ** exponent),
     10 ** exponent,
   ]);
   const points = new Set([
-    ...gridOver(-Infinity, Infinity, GRID_SIZES.at(-1)),
+    ...gridOver(-Infinity, Infinity, GRID_SIZES.at(isSlow ? 0 : -1)),
     ...small,
   ]);
   return breaksOnGrid(gauge, new Float64Array([...points]).sort());

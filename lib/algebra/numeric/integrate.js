@@ -27,7 +27,7 @@ function hasSettled(farther, nearer, atEnd) {
  * Spans that shrink from `end + reach` towards `end` until nothing can hide
  * there, or null if the function never calms down.
  */
-function spansTowards(f, end, reach) {
+function* spansTowards(f, end, reach) {
   const atEnd = f(end);
   const sizeAtEnd = Number.isFinite(atEnd) ? Math.abs(atEnd) : 0;
   const closest = Math.max(CLOSEST_TO_ZERO, CLOSEST_SHARE * Math.abs(end));
@@ -35,6 +35,7 @@ function spansTowards(f, end, reach) {
   let farther = f(end + reach);
   let largestArea = Math.abs(farther * reach);
   for (let gap = reach; Math.abs(gap) > closest; gap /= APPROACH) {
+    if (f.isSlow) yield;
     const nearer = f(end + gap / APPROACH);
     if (Math.abs(nearer) === Infinity) return null;
     const width = Math.abs(gap / APPROACH);
@@ -58,29 +59,31 @@ function* plan(f, from, to, breaks) {
   const spans = [];
   const improper = [];
 
-  function approach(end, reach) {
-    const found = spansTowards(f, end, reach);
+  function* approach(end, reach) {
+    const found = yield* spansTowards(f, end, reach);
     if (found) spans.push(...found);
     else improper.push(towardsPoint(f, end, reach));
   }
 
-  function leave(end, direction) {
+  function* leave(end, direction) {
     const start = Math.max(1, Math.abs(end));
-    approach(end, direction * start);
+    yield* approach(end, direction * start);
     // Measured from zero where it can be, since powers of x then shrink evenly.
     const origin = end * direction >= 1 ? 0 : end;
     const distance = start + Math.abs(end - origin);
-    improper.push(towardsInfinity((x) => f(origin + direction * x), distance));
+    const outwards = (x) => f(origin + direction * x);
+    outwards.isSlow = f.isSlow;
+    improper.push(towardsInfinity(outwards, distance));
   }
 
   for (let at = 1; at < points.length; at++) {
     const half = (points[at] - points[at - 1]) / 2;
-    approach(points[at - 1], half);
-    approach(points[at], -half);
+    yield* approach(points[at - 1], half);
+    yield* approach(points[at], -half);
     yield;
   }
-  if (from === -Infinity) leave(points[0], -1);
-  if (to === Infinity) leave(points.at(-1), 1);
+  if (from === -Infinity) yield* leave(points[0], -1);
+  if (to === Infinity) yield* leave(points.at(-1), 1);
   return {spans, improper};
 }
 

@@ -1,4 +1,5 @@
 // Two independent rules for a function that is finite between its limits.
+// One that `isSlow`, as an integral inside an integral is, gets pauses between its samples.
 
 const SIMPSON_INTERVALS = 1000;
 const TOLERANCE = 1e-12;
@@ -31,7 +32,7 @@ export function simpson(f, from, to) {
   return (total * step) / 3;
 }
 
-function panelOver(f, from, to) {
+function* panelOver(f, from, to) {
   const middle = (from + to) / 2;
   const half = (to - from) / 2;
   const centre = f(middle);
@@ -44,6 +45,7 @@ function panelOver(f, from, to) {
     kronrod += KRONROD[at] * (left + right);
     gauss += GAUSS[at] * (left + right);
     size += KRONROD[at] * (Math.abs(left) + Math.abs(right));
+    if (f.isSlow) yield;
   }
   const mass = size * half;
   // Once the two rules nearly agree, the finer is far better than their gap.
@@ -80,10 +82,10 @@ export function totalOf(parts) {
 }
 
 /** A panel's halves, unless they only show the rounding in the function itself. */
-function split(f, panel) {
+function* split(f, panel) {
   const middle = (panel.from + panel.to) / 2;
-  const left = panelOver(f, panel.from, middle);
-  const right = panelOver(f, middle, panel.to);
+  const left = yield* panelOver(f, panel.from, middle);
+  const right = yield* panelOver(f, middle, panel.to);
   const error = left.error + right.error;
   const isNoisy = error > 0.9 * panel.error && error < NOISY * panel.mass;
   return isNoisy ? [{...panel, isNoisy}] : [left, right];
@@ -93,7 +95,7 @@ function split(f, panel) {
 export function* gaussKronrod(f, spans, mostSplits) {
   let panels = [];
   for (const [from, to] of spans) {
-    panels.push(panelOver(f, from, to));
+    panels.push(yield* panelOver(f, from, to));
     yield;
   }
   let total = totalOf(panels);
@@ -107,7 +109,7 @@ export function* gaussKronrod(f, spans, mostSplits) {
         finer.push(panel);
         continue;
       }
-      finer.push(...split(f, panel));
+      finer.push(...(yield* split(f, panel)));
       yield;
     }
     if (finer.length === panels.length) break;

@@ -1,7 +1,7 @@
 // 3^n / (n 3^n) is small long after its parts have overflowed. Here a number is
 // held as {sign, log}, which trades a few digits for a range without end.
 
-const LARGEST_FACTORIAL = 170;
+export const LARGEST_FACTORIAL = 170;
 
 const widen = (value) =>
   Number.isFinite(value)
@@ -20,7 +20,8 @@ function add(a, b) {
 const mul = (a, b) => ({sign: a.sign * b.sign, log: a.log + b.log});
 const div = (a, b) => ({sign: a.sign / b.sign, log: a.log - b.log});
 
-const logFactorial = (n) =>
+/** Stirling's series, for a factorial that is past the range of Numbers. */
+export const logFactorial = (n) =>
   n * (Math.log(n) - 1) +
   Math.log(2 * Math.PI * n) / 2 +
   1 / (12 * n) -

@@ -176,7 +176,7 @@ function* irreducibleFactors(polynomial, budget) {
 }
 
 /** `[{polynomial, multiplicity}]`: primitive, coprime, and each without a repeated root. */
-export function squareFree(polynomial, budget = createBudget(MOST_STEPS)) {
+function squareFree(polynomial, budget = createBudget(MOST_STEPS)) {
   if (degree(polynomial) < 1) return [];
   const whole = primitive(polynomial);
   if (staysSquareFree(whole, modulo(FIRST_PRIME, budget)))

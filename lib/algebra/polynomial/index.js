@@ -17,5 +17,5 @@ export {
   sub,
   valueAt,
 } from './arithmetic';
-export {factor, squareFree} from './factor';
+export {factor} from './factor';
 export {coefficientsIn, fromCoefficients, fromForm, toForm} from './forms';

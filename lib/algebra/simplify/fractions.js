@@ -1,13 +1,25 @@
 import {Rational} from '../../numbers';
 import * as Form from '../normal';
-import {contentOf, divideExactly, gcd} from './multivariate';
+import {commonMonomial, contentOf, divideExactly, gcd} from './multivariate';
 import {asPolynomials} from './polynomials';
 
 const MOST_CONJUGATES = 4;
 
 const times = (a, b) => Form.expand(Form.mul(a, b));
 
+export const hasDivisor = (form) =>
+  Form.termsOf(form)
+    .flatMap(Form.factorsOf)
+    .some((factor) => {
+      const base = Form.baseOf(factor);
+      return (
+        Form.leadsWithMinus(Form.exponentOf(factor)) ||
+        (base.type === 'sum' && hasDivisor(base))
+      );
+    });
+
 function inLowestTerms(top, bottom) {
+  if (Form.isOne(bottom)) return {top, bottom};
   if (Form.isRational(bottom) || Form.isZero(top))
     return {top: Form.div(top, bottom), bottom: Form.ONE};
   const {polynomials, formOf} = asPolynomials([top, bottom]);
@@ -30,6 +42,11 @@ const addFractions = (a, b) =>
       );
 
 const isNumber = ({top, bottom}) => Form.isRational(top) && Form.isOne(bottom);
+
+const sumOfFractions = (fractions) =>
+  fractions.every(({bottom}) => Form.isOne(bottom))
+    ? {top: Form.sumOf(fractions.map(({top}) => top)), bottom: Form.ONE}
+    : fractions.reduce(addFractions);
 
 // Cancelled crosswise first, since multiplying roots out can hide a common factor.
 function multiplyFractions(a, b) {
@@ -58,10 +75,10 @@ function powerAsFraction(form) {
 
 /** A form over one denominator, in lowest terms: `{top, bottom}`, both expanded. */
 export function asFraction(form) {
-  if (form.type === 'sum')
-    return form.args.map(asFraction).reduce(addFractions);
+  if (form.type === 'sum') return sumOfFractions(form.args.map(asFraction));
   if (form.type === 'power') return powerAsFraction(form);
   if (form.type !== 'product') return {top: form, bottom: Form.ONE};
+  if (!hasDivisor(form)) return {top: Form.expand(form), bottom: Form.ONE};
   return [Form.rational(form.coefficient), ...form.args]
     .map(asFraction)
     .reduce(multiplyFractions);
@@ -97,9 +114,7 @@ export function splitCommonFactor(form) {
   } = asPolynomials([form]);
   if (polynomial.length === 0)
     return {content: Rational.ZERO, common: Form.ONE, rest: Form.ONE};
-  const powers = polynomial[0].powers.map((_, at) =>
-    Math.min(...polynomial.map((term) => term.powers[at])),
-  );
+  const [{powers}] = commonMonomial(polynomial);
   const isAllNegative = polynomial.every(({coefficient}) =>
     Rational.isNegative(coefficient),
   );
@@ -122,17 +137,6 @@ export function drawOut(form, candidates) {
     ? Form.mul(candidates[0], drawOut(formOf(quotient), candidates))
     : drawOut(form, candidates.slice(1));
 }
-
-export const hasDivisor = (form) =>
-  Form.termsOf(form)
-    .flatMap(Form.factorsOf)
-    .some((factor) => {
-      const base = Form.baseOf(factor);
-      return (
-        Form.leadsWithMinus(Form.exponentOf(factor)) ||
-        (base.type === 'sum' && hasDivisor(base))
-      );
-    });
 
 /** A form as one expanded fraction in lowest terms, its denominator rational where it can be. */
 export function asOneFraction(form) {

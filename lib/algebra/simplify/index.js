@@ -106,7 +106,10 @@ export function simplifyForm(given) {
   return shortest(distinct([...arranged, ...arranged.map(joinTrigonometry)]));
 }
 
-const isDecimal = ({type, text}) => type === 'number' && text.includes('.');
+/** A question in decimals is answered in decimals. */
+export const hasDecimals = (node) =>
+  findNode(node, ({type, text}) => type === 'number' && text.includes('.')) !==
+  null;
 
 const throughForm = (change) =>
   function rewrite(node, variables = []) {
@@ -114,7 +117,7 @@ const throughForm = (change) =>
       return mapArgs(node, (arg) => rewrite(arg, variables));
     return Form.rewrite(node, change, {
       variables,
-      decimals: findNode(node, isDecimal) !== null,
+      decimals: hasDecimals(node),
     });
   };
 

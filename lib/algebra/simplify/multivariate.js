@@ -1,5 +1,6 @@
 import {Rational} from '../../numbers';
-import {createBudget} from '../budget';
+import {createBudget, unlessRefused} from '../budget';
+import {areSurelyCoprime} from './coprime';
 
 // A polynomial in several unknowns is a list of {powers, coefficient}, highest
 // first, where `powers` holds the exponent of each unknown.
@@ -80,7 +81,10 @@ export function divideExactly(
     };
     quotient.push(term);
     budget.spend(rest.length);
-    rest = sub(rest, mul([term], divisor, budget));
+    rest =
+      divisor.length === 1
+        ? rest.slice(1)
+        : sub(rest, mul([term], divisor, budget));
   }
   return quotient;
 }
@@ -140,8 +144,26 @@ function gcdFrom(unknown, a, b, budget) {
   );
 }
 
+/** The highest product of unknowns that divides every term. */
+export const commonMonomial = (terms) => [
+  {
+    powers: terms[0].powers.map((_, at) =>
+      Math.min(...terms.map(({powers}) => powers[at])),
+    ),
+    coefficient: Rational.ONE,
+  },
+];
+
 /** The greatest common divisor of two polynomials that aren't zero. */
-export const gcd = (a, b) => gcdFrom(0, a, b, createBudget(MOST_STEPS));
+export function gcd(a, b) {
+  if (a.length === 1 || b.length === 1) return commonMonomial([...a, ...b]);
+  const areCoprime = unlessRefused(() =>
+    areSurelyCoprime(primitive(a), primitive(b), createBudget(MOST_STEPS)),
+  );
+  return areCoprime
+    ? commonMonomial([...a, ...b])
+    : gcdFrom(0, a, b, createBudget(MOST_STEPS));
+}
 
 /** The greatest factor that is free of the first unknown. */
 export const factorFreeOfFirst = (polynomial) =>

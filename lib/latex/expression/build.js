@@ -1,7 +1,7 @@
 /** The digits of a magnitude, with any exponent written out. */
 function plainDigits(magnitude) {
+  if (!magnitude.includes('e')) return magnitude;
   const [mantissa, exponent] = magnitude.split('e');
-  if (exponent === undefined) return mantissa;
   const [whole, decimals = ''] = mantissa.split('.');
   const digits = whole + decimals;
   const point = whole.length + Number(exponent);
@@ -50,5 +50,5 @@ export const matrix = (rows) => ({
   type: 'matrix',
   rows: rows.length,
   columns: rows[0].length,
-  args: rows.flat(),
+  args: [].concat(...rows),
 });

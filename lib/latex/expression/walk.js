@@ -30,8 +30,8 @@ export function mapArgs(node, change) {
 /** The first node, outermost and leftmost, that passes the test, or null. */
 export function findNode(node, test) {
   if (test(node)) return node;
-  for (const arg of node.args ?? []) {
-    const found = findNode(arg, test);
+  for (let at = 0; at < node.args?.length; at++) {
+    const found = findNode(node.args[at], test);
     if (found) return found;
   }
   return null;

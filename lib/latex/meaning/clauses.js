@@ -1,4 +1,4 @@
-import {isLoneLabel, undecorated} from './decorations';
+import {isLoneLabel, isOpenEnd, undecorated} from './decorations';
 import {
   LINK_WORDS,
   WIDE_GAP,
@@ -151,7 +151,9 @@ export function clausesOf(row, context) {
   const clauses = split(row, context);
   clauses.forEach((clause, at) => {
     clause.pieces =
-      at > 0 && isLoneLabel(clause.pieces) ? [] : undecorated(clause.pieces);
+      at > 0 && (isLoneLabel(clause.pieces) || isOpenEnd(clause.pieces))
+        ? []
+        : undecorated(clause.pieces);
   });
   checkLinks(clauses);
   return clauses;

@@ -1,7 +1,7 @@
 import {build} from '../expression';
-import {placeFrom, readScript} from './arithmetic';
+import {placeFrom, readScript, readValue} from './arithmetic';
 import {scriptText} from './names';
-import {place} from './pieces';
+import {isPlain, place} from './pieces';
 import {forDisplay} from './trouble';
 
 const COUNTS = new Map([
@@ -24,6 +24,26 @@ export function readPrescripted(piece, cursor) {
     readScript(nodes, cursor.context),
   );
   return placeFrom(build.call(COUNTS.get(letter.text), ...args), piece, cursor);
+}
+
+/** 5C2 and 5P2, as a calculator spells them. Null for anything else. */
+export function readTypedCount(total, cursor) {
+  const {pieces, at, context} = cursor;
+  const [letter, chosen] = pieces.slice(at, at + 2);
+  const isCount =
+    !letter.scripts &&
+    isPlain(chosen, 'number') &&
+    /^\d+$/.test(total.text + chosen.text) &&
+    total.value >= Number(chosen.text) &&
+    !context.variables.includes(letter.text);
+  if (!isCount) return null;
+  cursor.at += 2;
+  const count = build.call(
+    COUNTS.get(letter.text),
+    total,
+    readValue([chosen], context),
+  );
+  return place(count, total, chosen);
 }
 
 /** C_6^3 and C_n^k count choices; C_1^2 is a square. Null for a power. */

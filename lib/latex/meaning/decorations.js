@@ -12,7 +12,8 @@ import {
 } from './pieces';
 import {forDisplay} from './trouble';
 
-const LABEL = /^(\d{1,3}(\.\d+)?[a-z]?|[a-h]|[ivx]{2,4}|i|[IVX]{1,4}|(cdot)+)$/;
+const LABEL =
+  /^(\d{1,3}(\.\d+)?[a-z]?|[a-h]|[ivx]{2,4}|i|[IVX]{1,4}|(cdot|raise)+)$/;
 const WORD_GAP = 5;
 
 const isLabel = (piece) =>
@@ -87,13 +88,31 @@ function curveNameLength(pieces) {
     : 0;
 }
 
+/** A blank alone sets off the label of (a) x+1, but no coefficient of (a) x+(b) y or (2) (x+1). */
+function startsWithTypedLabel(pieces) {
+  const [first, next] = pieces;
+  return (
+    startsOperand(next) &&
+    next.afterBlank &&
+    next.kind !== 'bracket' &&
+    !first.body?.[0].afterBlank &&
+    !pieces.some(
+      (piece, at) => pieces[at - 1]?.kind === 'sign' && isLabel(piece),
+    )
+  );
+}
+
 /** How many pieces make up `(a)\ `, `1.\ ` or a curve's name at the start. */
 function itemLabelLength(pieces) {
   const [first, second, third] = pieces;
   const startsAfterGap = (piece) =>
     piece?.gap >= WORD_GAP &&
     (startsOperand(piece) || (piece.kind === 'sign' && piece.gap >= WIDE_GAP));
-  if (isLabel(first) && startsAfterGap(second)) return 1;
+  if (
+    isLabel(first) &&
+    (startsAfterGap(second) || startsWithTypedLabel(pieces))
+  )
+    return 1;
   if (
     isPlain(first, 'number') &&
     second?.kind === 'point' &&
@@ -114,6 +133,12 @@ export function undecorated(written) {
   if (pieces.length > 1 && pieces[0].kind === 'relation') pieces.shift();
   return pieces;
 }
+
+/** The `\ldots?` that ends a list which may go on. */
+export const isOpenEnd = (pieces) =>
+  pieces.length === 2 &&
+  pieces[0].kind === 'dots' &&
+  pieces[1].kind === 'blank';
 
 export const isLoneLabel = (pieces) =>
   pieces.length === 1 && pieces[0].gap >= WIDE_GAP && isLabel(pieces[0]);

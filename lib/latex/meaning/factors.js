@@ -1,6 +1,12 @@
 import {build} from '../expression';
 import {contentOf} from '../syntax';
-import {descend, placeFrom, readArgument, readValue} from './arithmetic';
+import {
+  descend,
+  placeFrom,
+  readArgument,
+  readSigned,
+  readValue,
+} from './arithmetic';
 import {readOperator} from './big-operators';
 import {readBracket} from './brackets';
 import {readFunction} from './calls';
@@ -107,7 +113,15 @@ export function readFactor(cursor) {
   }
   descend(context, piece);
   cursor.at++;
-  const factor = read(piece, cursor);
+  let factor = read(piece, cursor);
+  if (pieces[cursor.at]?.kind === 'raise') {
+    cursor.at++;
+    factor = placeFrom(
+      build.pow(factor, readSigned(cursor, readFactor)),
+      piece,
+      cursor,
+    );
+  }
   context.depth--;
   return pieces[cursor.at]?.kind === 'postfix'
     ? readPostfix(factor, piece, cursor)

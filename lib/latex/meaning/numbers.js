@@ -1,6 +1,7 @@
 import {build} from '../expression';
 import {contentOf} from '../syntax';
 import {placeFrom} from './arithmetic';
+import {readTypedCount} from './counting';
 import {exactDigits, flatten, isPlain, isRoundBracket, place} from './pieces';
 import {raise} from './powers';
 import {forDisplay} from './trouble';
@@ -152,6 +153,9 @@ export function readNumber(piece, cursor) {
     return readTypedMixed(piece, cursor) ?? number;
   if (next.kind === 'accent' || next.kind === 'point') {
     return readRepeating(piece, cursor) ?? number;
+  }
+  if (next.text === 'C' || next.text === 'P') {
+    return readTypedCount(number, cursor) ?? number;
   }
   if (next.text === 'e' || next.text === 'E') {
     return readExponent(piece, cursor) ?? number;

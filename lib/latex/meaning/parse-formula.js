@@ -3,6 +3,7 @@ import {parseStandard} from '../aliases';
 import {freeSymbols} from '../expression';
 import {readStatements, rowsOf} from './statements';
 import {Trouble, broken, forDisplay} from './trouble';
+import {withTurnsMarked} from './turns';
 
 const LONGEST_TOKEN = 24;
 
@@ -19,6 +20,7 @@ function readFormula(source, options) {
     // An asin with no brackets, which may be the a·sin of a recogniser.
     gluedInverse: null,
     isInEvaluation: false,
+    hasDegrees: false,
     hasUnits: false,
     hasUprightVariables: false,
     hasDecimalCommas: false,
@@ -34,7 +36,7 @@ function readFormula(source, options) {
   if (context.gluedInverse && freeSymbols(ast).includes('a')) {
     throw forDisplay(context.gluedInverse);
   }
-  return ast;
+  return context.hasDegrees ? withTurnsMarked(ast) : ast;
 }
 
 function tokenAt(source, {start, end}) {

@@ -39,6 +39,7 @@ export function applySuperscript(base, piece, context) {
   let node;
   if (sign === '\\circ' || (sign === 'o' && base.type === 'number')) {
     node = {type: 'degrees', args: [base]};
+    context.hasDegrees = true;
   } else if (isTranspose(base, sign, context)) {
     node = build.call('transpose', base);
   } else {

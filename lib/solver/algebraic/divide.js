@@ -4,7 +4,8 @@ import {Rational} from '../../numbers';
 import {Refusal} from '../../work';
 import {pickStatement} from '../statements';
 import {plainLetters, unknownIn} from './letters';
-import {denominatorOf, writerFor} from './writing';
+import {denominatorOf} from './textbook';
+import {writerFor} from './writing';
 
 const termsOf = (node) => (node.type === 'add' ? node.args : [node]);
 

@@ -6,10 +6,10 @@ import {
   isMatrix,
   mapValue,
   scalarOf,
-  simplifyForm,
+  simplifyEach,
 } from '../../algebra';
 import {build, findNode, mapArgs} from '../../latex';
-import {Complex} from '../../numbers';
+import {Complex, Rational, valueLatex} from '../../numbers';
 import {Refusal} from '../../work';
 import {lastWorking} from '../evaluate/working';
 import {pickStatement} from '../statements';
@@ -53,6 +53,7 @@ export function withMatrices(node, definitionOf, path = []) {
 
 /** Beside a square matrix, as in A - λI, I is the identity. */
 export function withIdentity(expression) {
+  if (!findNode(expression, ({name}) => name === 'I')) return expression;
   const size = findNode(
     expression,
     ({type, rows, columns}) => type === 'matrix' && rows === columns,
@@ -83,6 +84,21 @@ function* eigenvalues(matrix, writer, budget) {
   };
 }
 
+const isUnreadable = (form) =>
+  Form.isRational(form) &&
+  !Rational.isSmall(form.value) &&
+  !Form.isInteger(form);
+
+/** What follows the question: the exact entries, or their decimals if a fraction is too long to read. */
+function matrixAnswer(matrix, value, writer, {decimals}) {
+  const isRounded =
+    matrix.some((row) => row.some(isUnreadable)) &&
+    value?.flat(2).every(Number.isFinite);
+  return isRounded
+    ? `\\approx${valueLatex(value, {decimals})}`
+    : `=${writer.print(build.matrix(mapValue(matrix, writer.expression)))}`;
+}
+
 export function* matrixTask(ast, options) {
   const {statement, definitionOf} = pickStatement(ast, options);
   const working = lastWorking(statement);
@@ -97,19 +113,20 @@ export function* matrixTask(ast, options) {
   if (options.operation === 'eigenvalues')
     return yield* eigenvalues(exact, writer, options.budget);
 
-  const result = mapValue(exact, simplifyForm);
+  const result = yield* simplifyEach(exact);
   const values = mapValue(result, scalarOf);
   const subject = applied(
     statement.type === 'relation' ? statement.args[0] : working,
   );
+  const value = [values].flat(2).includes(null)
+    ? null
+    : mapValue(values, Complex.toPair);
   const answer = isMatrix(result)
-    ? `=${writer.print(build.matrix(mapValue(result, writer.expression)))}`
+    ? matrixAnswer(result, value, writer, options)
     : writer.equals({form: result, value: values});
   return {
     latex: writer.print(subject) + answer,
-    value: [values].flat(2).includes(null)
-      ? null
-      : mapValue(values, Complex.toPair),
+    value,
     notes: [],
   };
 }

@@ -19,9 +19,11 @@ import {functionNamed} from '../../numbers';
 import {Refusal, message} from '../../work';
 import {pickStatement, statementsIn} from '../statements';
 import {withinConditions} from './conditions';
+import {isAngleIn} from './degrees';
 import {isEquation, sidesOf} from './equations';
 import {plainLetters, unknownIn, unknownsOf} from './letters';
 import {withIdentity, withMatrices} from './matrix';
+import {provisoOf} from './proviso';
 import {
   coverLine,
   decimalsFor,
@@ -30,9 +32,11 @@ import {
   intervalList,
   rootList,
 } from './root-list';
+import {unitIn, unitOfUnknown} from './units';
 import {listed, writerFor} from './writing';
 
 const COUNTERS = ['k', 'n', 'm', 'k_1'];
+const PERHAPS_MORE = '\\ldots?';
 
 const usesFunction = ({type}) =>
   type === 'apply' || type === 'derivative' || type === 'limit';
@@ -68,6 +72,17 @@ function writtenOut(side, definitionOf, budget) {
   return Form.toExpression(value);
 }
 
+/** One equation that holds for either sign of a ±. */
+function withEitherSign(equation) {
+  const choices = signChoices(equation);
+  return choices.length === 1
+    ? equation
+    : build.equation(
+        build.mul(...choices.map(({args}) => build.sub(...args))),
+        build.number(0),
+      );
+}
+
 function equationIn(ast, options) {
   const equations = statementsIn(ast).flatMap((part, at) =>
     isEquation(part) ? [at] : [],
@@ -81,32 +96,31 @@ function equationIn(ast, options) {
   const sides = twoSides(statement, definitionOf).map((side) =>
     writtenOut(side, definitionOf, options.budget),
   );
-  const choices = signChoices(build.equation(...sides));
-  return choices.length === 1
-    ? choices[0]
-    : build.equation(
-        build.mul(...choices.map(({args}) => build.sub(...args))),
-        build.number(0),
-      );
+  return {
+    equation: withEitherSign(build.equation(...sides)),
+    unit: unitIn(statement),
+  };
 }
 
 const isEmpty = ({roots, intervals}) => roots.length + intervals.length === 0;
+
+const mayHaveMore = ({isComplete, intervals}) =>
+  !isComplete && !coverLine(intervals);
 
 const NOTES = {
   'solving.noSolution': (solution) => isEmpty(solution) && solution.isComplex,
   'solving.noRealSolution': (solution) =>
     isEmpty(solution) && !solution.isComplex,
   'solving.identity': ({intervals}) => coverLine(intervals),
-  'solving.maybeMore': ({isComplete, intervals}) =>
-    !isComplete && !coverLine(intervals),
+  'solving.maybeMore': mayHaveMore,
   'solving.conditional': ({isConditional}) => isConditional,
   'solving.alone': ({isAlone}) => isAlone,
-  'solving.radians': (_, ast, {angle}) =>
-    angle === 'deg' && findNode(ast, usesAngle) !== null,
+  'solving.radians': ({isAngle}, ast, {angle}) =>
+    angle === 'deg' && !isAngle && findNode(ast, usesAngle) !== null,
 };
 
 export function* solveTask(ast, options) {
-  const equation = equationIn(ast, options);
+  const {equation, unit} = equationIn(ast, options);
   const unknown = unknownIn(equation, options);
   const others = unknownsOf(equation).filter((letter) => letter !== unknown);
   // Among other letters, as in V = iR, i is one more of them.
@@ -124,11 +138,18 @@ export function* solveTask(ast, options) {
     ...found,
     roots: allowed ?? found.roots,
     isAlone: ast.type === 'list' && !allowed,
+    isAngle: isAngleIn(ast, unknown),
   };
 
+  if (isEmpty(solution) && mayHaveMore(solution))
+    throw new Refusal('solving.notSolved');
   const writer = writerFor(
     equation,
-    {decimals: decimalsFor(solution.roots, options.decimals)},
+    {
+      decimals: decimalsFor(solution.roots, options.decimals),
+      unit: unitOfUnknown(equation, unit),
+      isAngle: solution.isAngle,
+    },
     letters,
   );
   const name = symbolLatex(unknown);
@@ -151,6 +172,9 @@ export function* solveTask(ast, options) {
     solution.hasUnlistedGaps
       ? equation.args.map(printExpression).join('\\equiv ')
       : intervalList(name, solution.intervals, writer),
+    solution.isConditional &&
+      writer.print(provisoOf(letters.hide(equation), letters.nameOf(unknown))),
+    mayHaveMore(solution) && PERHAPS_MORE,
   ];
   return {
     latex: listed(parts.filter(Boolean)) || `${name}\\in\\varnothing`,

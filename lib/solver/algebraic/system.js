@@ -3,6 +3,7 @@ import {build, findNode, freeSymbols, symbolLatex} from '../../latex';
 import {Complex} from '../../numbers';
 import {Refusal, message} from '../../work';
 import {statementsIn} from '../statements';
+import {isAngleIn} from './degrees';
 import {isEquation, sidesOf} from './equations';
 import {
   isUsualUnknown,
@@ -11,6 +12,7 @@ import {
   runOnLetters,
   unknownsOf,
 } from './letters';
+import {isPlainUnknown, unitIn} from './units';
 import {listed, writerFor} from './writing';
 
 const LARGEST = 10;
@@ -45,6 +47,14 @@ function restricts(node, unknowns) {
   return (
     Boolean(part) && freeSymbols(part).some((name) => unknowns.includes(name))
   );
+}
+
+/** The unit of every unknown, if all the equations have the same one. */
+function sharedUnit(ast) {
+  const [unit, ...others] = new Set(statementsIn(ast).map(unitIn));
+  return unit && others.length === 0 && unknownsOf(ast).every(isPlainUnknown)
+    ? unit
+    : null;
 }
 
 function noUniqueSolution(rank, solutions, latex) {
@@ -87,7 +97,11 @@ export function* systemTask(ast, options) {
     throw new Refusal('solving.notLinear');
   yield;
   const names = unknowns.map(letters.nameOf);
-  const {rank, values, divisor} = solveLinear(forms, names, options.budget);
+  const {rank, values, divisor} = yield* solveLinear(
+    forms,
+    names,
+    options.budget,
+  );
   if (!values) {
     const written = unknowns.map(symbolLatex).join(',');
     return noUniqueSolution(
@@ -97,7 +111,9 @@ export function* systemTask(ast, options) {
     );
   }
 
-  const writer = writerFor(ast, options, letters);
+  const unit = sharedUnit(ast);
+  const isAngle = unknowns.every((name) => isAngleIn(ast, name));
+  const writer = writerFor(ast, {...options, unit, isAngle}, letters);
   const solved = values.map(({name, form}) => ({
     name: unknowns[names.indexOf(name)],
     form,
@@ -109,7 +125,7 @@ export function* systemTask(ast, options) {
   const latex = together([
     ...solved.map((entry) => symbolLatex(entry.name) + writer.equals(entry)),
     ...free.map((name) => `${symbolLatex(name)}\\in\\mathbb{R}`),
-    ...(divisor ? [`${writer.latex(divisor)}\\ne 0`] : []),
+    ...(divisor ? [`${writer.print(writer.expression(divisor))}\\ne 0`] : []),
   ]);
   if (free.length > 0) return noUniqueSolution(rank, 'many', latex);
   return {

@@ -1,179 +1,60 @@
-import {Form, simplifyForm} from '../../algebra';
-import {build, findNode, printExpression, substitute} from '../../latex';
+import {Form, hasDecimals} from '../../algebra';
+import {printExpression} from '../../latex';
 import {Complex, Rational, valueLatex} from '../../numbers';
+import {inDegrees, isWrittenInDegrees, withArgumentsInDegrees} from './degrees';
+import {textbook, withBothSigns, withoutMinus} from './textbook';
 
 // Past this many bits, a fraction says little without its decimal.
 const LONGEST_PLAIN_FRACTION = 10;
 const LONGEST_EXACT = 140;
-const HIGHEST_JOINED_ROOT = 4;
-const RADICAND = Form.symbol('text:radicand');
+const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 export const listed = (parts) => parts.join(',\\quad ');
 
-const isDivisor = (factor) =>
-  Form.leadsWithMinus(Form.exponentOf(factor)) &&
-  Form.isInteger(Form.exponentOf(factor));
-const isSquareRoot = (factor) =>
-  Form.isRational(Form.exponentOf(factor)) &&
-  Form.exponentOf(factor).value.den === 2;
-
-const rootDegreeOf = (factor) => Form.exponentOf(factor).value?.den ?? 1;
-
-/** √2 √h / √g as √(2h/g). */
-function underOneRoot(form, style) {
-  const roots = Form.factorsOf(form).filter(
-    (factor) => rootDegreeOf(factor) > 1,
-  );
-  const [degree, another] = new Set(roots.map(rootDegreeOf));
-  if (roots.length < 2 || another || degree > HIGHEST_JOINED_ROOT) return null;
-  const signed = roots.filter(
-    (root) => !Form.isNeverNegative(Form.baseOf(root)),
-  );
-  if (degree % 2 === 0 && signed.length > 1) return null;
-  // A denominator that was made rational goes back in: √6/2 is √(3/2).
-  const whole = roots.map(Form.baseOf).find(Form.isInteger) ?? Form.ONE;
-  const below = Rational.gcd(
-    whole.value,
-    Rational.denominator(form.coefficient),
-  );
-  const inside = Form.div(Form.productOf(roots), Form.rational(below));
-  const radicand = Form.toExpression(
-    simplifyForm(Form.pow(inside, Form.integer(degree))),
-    style,
-  );
-  const outside = Form.mul(
-    Form.div(form, inside),
-    Form.pow(RADICAND, Form.fraction(1, degree)),
-  );
-  return substitute(Form.toExpression(outside, style), {
-    [RADICAND.name]: radicand,
-  });
-}
-
-/** -fv/(f - v) as fv/(v - f). */
-function withoutMinus(form, style) {
-  const isDifference = (factor) =>
-    Math.abs(Form.approximate(Form.exponentOf(factor))) === 1 &&
-    Form.baseOf(factor).type === 'sum' &&
-    Form.baseOf(factor).args.some(Form.leadsWithMinus);
-  const difference =
-    form.type === 'product' &&
-    Form.leadsWithMinus(form) &&
-    form.args.find(isDifference);
-  if (!difference) return null;
-  const turned = Form.pow(
-    Form.neg(Form.baseOf(difference)),
-    Form.exponentOf(difference),
-  );
-  return Form.toExpression(
-    Form.mul(Form.div(Form.neg(form), difference), turned),
-    style,
-  );
-}
-
-export const denominatorOf = (forms) =>
-  Rational.denominator(
-    forms
-      .flatMap(Form.termsOf)
-      .map(Form.coefficientOf)
-      .reduce(Rational.gcd, Rational.ZERO),
-  );
-
-/** 1/2 + √5/2 as (1 + √5)/2. */
-function overOneDenominator(form, style) {
-  if (
-    form.type !== 'sum' ||
-    Form.dependsOn(form, 'i') ||
-    style.decimals ||
-    style.variable ||
-    form.args.flatMap(Form.factorsOf).some(isDivisor)
-  )
-    return null;
-  const denominator = denominatorOf([form]);
-  if (Rational.isOne(denominator)) return null;
-  return build.div(
-    ...[Form.scale(form, denominator), Form.rational(denominator)].map((part) =>
-      Form.toExpression(part, style),
-    ),
-  );
-}
-
-function textbook(form, style) {
-  return (
-    (form.args &&
-      (underOneRoot(form, style) ?? overOneDenominator(form, style))) ??
-    Form.toExpression(form, style)
-  );
-}
-
-/** Two forms as one with ±, if they differ only in the sign of one term. */
-function withBothSigns(first, second, style) {
-  const middle = simplifyForm(
-    Form.mul(Form.HALF, Form.expand(Form.add(first, second))),
-  );
-  const gap = Form.isZero(middle)
-    ? second
-    : Form.expand(Form.mul(Form.HALF, Form.sub(second, first)));
-  if (
-    gap.type === 'sum' ||
-    !(
-      Form.isZero(middle) ||
-      Form.dependsOn(gap, 'i') ||
-      Form.factorsOf(gap).some(isSquareRoot)
-    )
-  )
-    return null;
-  const size = Form.mul(
-    Form.rational(Rational.abs(Form.coefficientOf(gap))),
-    ...Form.factorsOf(gap).map((factor) =>
-      Form.isCall(factor, 'abs') ? factor.args[0] : factor,
-    ),
-  );
-  const signed = (form) => ({
-    type: 'plusMinus',
-    sign: 'pm',
-    args: [textbook(form, style)],
-  });
-  if (Form.isZero(middle)) return signed(size);
-  const bottom = Form.dependsOn(gap, 'i')
-    ? Form.ONE
-    : Form.div(
-        Form.rational(denominatorOf([middle, size])),
-        Form.productOf(Form.factorsOf(size).filter(isDivisor)),
-      );
-  const above = Form.toExpression(Form.mul(middle, bottom), style);
-  const top = build.add(
-    ...(above.type === 'add' ? above.args : [above]),
-    signed(Form.mul(size, bottom)),
-  );
-  return Form.isOne(bottom)
-    ? top
-    : build.div(top, Form.toExpression(bottom, style));
-}
-
-const isDecimal = ({type, text}) => type === 'number' && text.includes('.');
-
-/** Writes answers in the manner of the question, `ast`: decimals for decimals, and its own letters. */
-export function writerFor(ast, {decimals, variable}, letters) {
-  const style = {variable, decimals: findNode(ast, isDecimal) !== null};
-  const print = (node) => printExpression(letters.restore(node));
+/**
+ * Writes answers in the manner of the question, `ast`: decimals for decimals, degrees
+ * for degrees, and its own letters. A value has the `unit`, or is in degrees if it `isAngle`.
+ */
+export function writerFor(ast, {decimals, variable, unit, isAngle}, letters) {
+  const style = {variable, decimals: hasDecimals(ast)};
+  const usesDegrees = isWrittenInDegrees(ast);
+  const print = (node) =>
+    printExpression(
+      letters.restore(usesDegrees ? withArgumentsInDegrees(node) : node),
+    );
+  const printValue = (node) =>
+    print(unit ? {type: 'unit', unit, args: [node]} : node);
   const expression = (form) => textbook(form, style);
-  const latex = (form) => print(withoutMinus(form, style) ?? expression(form));
-  const decimal = (value) =>
-    valueLatex(Complex.toPair(value), {decimals, error: value.error});
+  const latex = (form) =>
+    printValue(
+      isAngle
+        ? inDegrees(Form.toExpression(form, style))
+        : (withoutMinus(form, style) ?? expression(form)),
+    );
+
+  function decimal(value) {
+    const scale = isAngle ? DEGREES_PER_RADIAN : 1;
+    const digits = valueLatex(Complex.toPair(Complex.scale(value, scale)), {
+      decimals,
+      error: value.error * scale,
+    });
+    if (isAngle) return `${digits}^{\\circ}`;
+    return unit ? `${digits}\\,${unit}` : digits;
+  }
 
   /** The decimal to follow an exact form, where it helps. */
   function approximately({form, value}) {
-    const isPlain = Form.termsOf(form).every(
+    const amount = isAngle ? Form.div(form, Form.PI) : form;
+    const isPlain = Form.termsOf(amount).every(
       (term) =>
         Form.factorsOf(term).every((factor) => Form.equals(factor, Form.I)) &&
         Rational.bits(Rational.denominator(Form.coefficientOf(term))) <=
           LONGEST_PLAIN_FRACTION,
     );
     const isSure = value && value.error < 1e-6 * Complex.abs(value);
-    return isPlain ||
+    return (isPlain && !isAngle) ||
       !isSure ||
-      (Form.isRational(form) && !latex(form).includes('\\frac'))
+      (Form.isRational(amount) && !latex(form).includes('\\frac'))
       ? ''
       : `\\approx ${decimal(value)}`;
   }
@@ -193,7 +74,7 @@ export function writerFor(ast, {decimals, variable}, letters) {
     },
     withBothSigns(first, second) {
       const joined = withBothSigns(first, second, style);
-      return joined && print(joined);
+      return joined && printValue(joined);
     },
   };
 }

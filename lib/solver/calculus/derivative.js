@@ -1,10 +1,9 @@
-import {Form, simplifyForm} from '../../algebra';
+import {Form, hasDecimals, simplifyForm} from '../../algebra';
 import {build, mapArgs, printExpression, substitute} from '../../latex';
 import {Refusal} from '../../work';
 import {pickStatement} from '../statements';
 import {holds, lettersOf, readSubject, variablesOf} from './subject';
 import {tidyDerivative} from './tidy-derivative';
-import {hasDecimals} from './writing';
 
 const HIGHEST_ORDER = 100;
 const MOST_PRIMES = 3;

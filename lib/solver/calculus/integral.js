@@ -1,4 +1,4 @@
-import {Form, antiderivative} from '../../algebra';
+import {Form, antiderivative, hasDecimals} from '../../algebra';
 import {
   build,
   findNode,
@@ -15,7 +15,6 @@ import {holds, lettersOf, plainName, readSubject, variablesOf} from './subject';
 import {
   assumptionsOf,
   constantLetterFor,
-  hasDecimals,
   mustBePositive,
   sideBySide,
 } from './writing';

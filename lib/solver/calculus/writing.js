@@ -1,13 +1,9 @@
 import {Form, partsOf} from '../../algebra';
-import {build, findNode, freeSymbols, printExpression} from '../../latex';
+import {build, freeSymbols, printExpression} from '../../latex';
 import {Rational} from '../../numbers';
 import {lettersOf} from './subject';
 
 const CONSTANT_LETTERS = ['C', 'K', 'c', 'A', 'B'];
-
-export const hasDecimals = (node) =>
-  findNode(node, ({type, text}) => type === 'number' && text.includes('.')) !==
-  null;
 
 /** A letter for the constant of integration that the formula doesn't use. */
 export function constantLetterFor(node) {

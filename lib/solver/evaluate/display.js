@@ -1,6 +1,6 @@
-import {plainValue} from '../../algebra';
+import {isMatrix, plainValue} from '../../algebra';
 import {tokenize} from '../../latex';
-import {valueLatex, valueText} from '../../numbers';
+import {writeValue} from '../../numbers';
 
 const UNIT_SIGNS = {
   '\\circ': '°',
@@ -11,41 +11,42 @@ const UNIT_SIGNS = {
   '^': '^',
 };
 
-const entriesOf = (value) => [value].flat(2);
-
 const unitText = (unit) =>
   tokenize(unit)
     .map(({type, text}) => (type === 'text' ? text : (UNIT_SIGNS[text] ?? '')))
     .join('')
     .replace('^°', '°');
 
-function isRounded({re, im, error, exact}, decimals) {
-  const differs = (part) =>
-    part !== 0 &&
-    Math.abs(Number(valueText([part, 0], {decimals})) - part) > error;
+function isRounded(value, roundedBy) {
+  if (isMatrix(value))
+    return value.some((part, at) => isRounded(part, roundedBy[at]));
   // A zero that is left by cancellation may stand for something tiny.
-  return differs(re) || differs(im) || (!exact && re === 0 && im === 0);
+  return (
+    roundedBy > value.error ||
+    (!value.exact && value.re === 0 && value.im === 0)
+  );
 }
 
-/** Values as the user sees them, each followed by the unit or a degree sign. */
-export function display(values, {decimals, unit, isAngle}) {
-  const written = (write, ending) =>
-    values.map((value) => {
-      const error = value.im === 0 ? value.error : 0;
-      const digits = write(plainValue(value), {decimals, error});
-      return ending && value.re && value.im
-        ? `(${digits})${ending}`
-        : digits + ending;
-    });
-  const latexEnding = isAngle ? '^{\\circ}' : '';
-  const textEnding = isAngle ? '°' : '';
+/** A value as the user sees it, followed by its unit or a degree sign. */
+export function display(value, {decimals, unit, isAngle}) {
+  const error = value.im === 0 ? value.error : 0;
+  const {latex, text, roundedBy} = writeValue(plainValue(value), {
+    decimals,
+    error,
+  });
+  const shown = {latex, text, isRounded: isRounded(value, roundedBy)};
+  if (!unit && !isAngle) return shown;
+  const enclosed = (digits) => (value.re && value.im ? `(${digits})` : digits);
   return {
-    latex: written(valueLatex, unit ? `\\,${unit}` : latexEnding).join(',\\ '),
-    text: written(valueText, unit ? ` ${unitText(unit)}` : textEnding).join(
-      ', ',
-    ),
-    isRounded: values
-      .flatMap(entriesOf)
-      .some((entry) => isRounded(entry, decimals)),
+    ...shown,
+    latex: enclosed(latex) + (unit ? `\\,${unit}` : '^{\\circ}'),
+    text: enclosed(text) + (unit ? ` ${unitText(unit)}` : '°'),
   };
 }
+
+/** The two values of a formula with ±. */
+export const sideBySide = (upper, lower) => ({
+  latex: `${upper.latex},\\ ${lower.latex}`,
+  text: `${upper.text}, ${lower.text}`,
+  isRounded: upper.isRounded || lower.isRounded,
+});

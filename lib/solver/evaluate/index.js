@@ -1,7 +1,7 @@
 import {evaluate, plainValue} from '../../algebra';
 import {build, printExpression, signChoices} from '../../latex';
 import {pickStatement} from '../statements';
-import {display} from './display';
+import {display, sideBySide} from './display';
 import {isPlainNumber, lastWorking, unitOf} from './working';
 
 const inDegrees = (node) =>
@@ -11,28 +11,36 @@ export function* evaluateTask(ast, options) {
   const {statement, definitionOf} = pickStatement(ast, options);
   const working = lastWorking(statement);
   const setting = {definitionOf, angle: options.angle, budget: options.budget};
-  const results = new Map();
+  const results = [];
   for (const choice of signChoices(working)) {
     const result = yield* evaluate(choice, setting);
     const shown = result.isAngle
       ? (yield* evaluate(inDegrees(choice), setting)).value
       : result.value;
     const value = plainValue(result.value);
-    results.set(String(value), {...result, value, shown});
+    if (results.length === 0 || String(value) !== String(results[0].value))
+      results.push({
+        value,
+        shown,
+        angle: result.angle,
+        isAngle: result.isAngle,
+      });
   }
-  const distinct = [...results.values()];
-  const {value, angle, isAngle} = distinct[0];
+  const {value, angle, isAngle} = results[0];
+  const style = {
+    decimals: options.decimals,
+    unit: unitOf(working, statement, value[0]),
+    isAngle,
+  };
+  const {latex, text, isRounded} = results
+    .map(({shown}) => display(shown, style))
+    .reduce(sideBySide);
   return {
-    ...display(
-      distinct.map(({shown}) => shown),
-      {
-        decimals: options.decimals,
-        unit: unitOf(working, statement, value),
-        isAngle,
-      },
-    ),
+    latex,
+    text,
+    isRounded,
     value,
-    values: distinct.map((result) => result.value),
+    values: results.map((result) => result.value),
     angle,
     isAsWritten: (working.type === 'matrix' ? working.args : [working]).every(
       isPlainNumber,

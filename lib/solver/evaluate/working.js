@@ -27,7 +27,7 @@ export function lastWorking(statement) {
 }
 
 /** The working's unit, or that of the answer after it, as in 100/20 = 5 m/s, if the two agree. */
-export function unitOf(working, statement, [value]) {
+export function unitOf(working, statement, value) {
   const answer =
     statement.type === 'relation' ? statement.args.at(-1) : working;
   const agrees =

@@ -1,8 +1,8 @@
 import * as Form from '../../normal';
+import {commonUnit} from '../../simplify/multiples';
 import {
   U,
   X,
-  commonUnit,
   compose,
   derivativeOf,
   distribute,

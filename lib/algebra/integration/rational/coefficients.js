@@ -8,8 +8,11 @@ import {rewriteParts} from '../forms';
 // Arithmetic on constants that may hold surds and letters. Each result is in
 // lowest terms, so that a zero is seen to be one.
 
-// The search counts its own effort, so the field needs no limit.
-export const FIELD = exactField(createBudget(Infinity));
+// The search counts its own effort, so only constants that swell past reading are stopped.
+const STEPS_PER_OPERATION = 5e6;
+export const FIELD = exactField({
+  spend: (steps) => createBudget(STEPS_PER_OPERATION).spend(steps),
+});
 export const {add: plus, sub: minus, mul: times, div: over} = FIELD;
 
 export const withoutBars = (form) =>

@@ -1,8 +1,8 @@
 import {Rational} from '../../../numbers';
 import * as Form from '../../normal';
+import {commonUnit} from '../../simplify/multiples';
 import {
   X,
-  commonUnit,
   partsOf,
   raised,
   rewriteParts,
@@ -45,7 +45,7 @@ function createFamily(ending, sign) {
   };
 }
 
-export const CIRCULAR = createFamily('', Form.MINUS_ONE);
+const CIRCULAR = createFamily('', Form.MINUS_ONE);
 export const HYPERBOLIC = createFamily('h', Form.ONE);
 export const FAMILIES = [CIRCULAR, HYPERBOLIC];
 

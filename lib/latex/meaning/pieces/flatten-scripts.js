@@ -2,7 +2,8 @@ import {contentOf} from '../../syntax';
 import {addNode, addNodes} from './flatten';
 import {enclose, push} from './row';
 import {afterTypedPower} from './typed';
-import {broken} from '../trouble';
+import {broken, forDisplay} from '../trouble';
+import {STRIKES} from './vocabulary';
 
 export const STACKED_SCRIPTS = new Map([
   ['\\underset', 'sub'],
@@ -69,6 +70,8 @@ export function addScripts(row, node) {
     addNode(row, node.base);
     return;
   }
+  // The script of something cancelled may be what is left of it.
+  if (STRIKES.has(node.base?.name)) throw forDisplay(node);
   const count = row.pieces.length;
   const endBefore = row.last?.end;
   if (node.base) addNode(row, baseOf(node));

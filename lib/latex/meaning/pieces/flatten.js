@@ -15,6 +15,7 @@ import {broken} from '../trouble';
 import {
   IGNORED,
   SPACES,
+  STRIKES,
   TEXT_COMMANDS,
   VOCABULARY,
   WIDE_GAP,
@@ -38,6 +39,9 @@ function addKnown(row, {kind, text}, node) {
     last.end = node.end;
   } else if (typed) {
     Object.assign(last, VOCABULARY.get(typed), {end: node.end});
+  } else if (kind === 'root' && node.args[0].name === '(' && !node.option) {
+    push(row, 'function', 'sqrt', node);
+    addNode(row, node.args[0]);
   } else {
     push(row, kind, text, node);
   }
@@ -104,6 +108,17 @@ function addOperatorName(row, node) {
   if (letters.length > 1) row.last.scripts = letters.at(-1).scripts;
 }
 
+/** What is cancelled still counts, but its digits don't join those written beside it. */
+function addCancelled(row, node) {
+  const count = row.pieces.length;
+  row.gap++;
+  addInside(row, node, contentOf(node.args[0]));
+  row.gap++;
+  row.pieces.slice(count).forEach((piece) => {
+    piece.strike = node;
+  });
+}
+
 function addOther(row, node) {
   const {name} = node;
   if (SPACES.has(name)) row.gap += SPACES.get(name);
@@ -120,6 +135,7 @@ function addOther(row, node) {
     addNodes(row, contentOf(node.args[0]));
   } else if (TEXT_COMMANDS.has(name)) addText(row, node);
   else if (STACKED_SCRIPTS.has(name)) addStacked(row, node);
+  else if (STRIKES.has(name)) addCancelled(row, node);
   else if (WRAPPERS.has(name))
     addInside(row, node, contentOf(node.args.at(-1)));
   else if (functionSpelled(name.slice(1))) {

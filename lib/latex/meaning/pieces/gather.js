@@ -10,6 +10,7 @@ const TAKES_NO_SCRIPTS = new Set([
   'sign',
   'times',
   'divide',
+  'raise',
   'relation',
   'separator',
   'claim',

@@ -14,10 +14,12 @@ const FORMATS = [
 ];
 // A thousand and a half in English, one and a half in German.
 const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2},(?!000)\d{3}$/;
+const PLAIN_DECIMAL = /^\d+\.\d+$/;
 const DECIMAL_COMMA = /\b0,\d|\d,(\d{1,2}|\d{4,})(?!\d)/;
 const DECIMAL_POINT = /\d\s*\.\s*\d/;
 
 function digitsOf(written) {
+  if (PLAIN_DECIMAL.test(written)) return written;
   const format = FORMATS.find(({pattern}) => pattern.test(written));
   if (!format) return null;
   const [whole, decimals] = written
@@ -33,6 +35,7 @@ function scanNumeral(pieces, from, isMark) {
   while (at === from || !pieces[at - 1].scripts) {
     const piece = pieces[at];
     const next = pieces[at + 1];
+    if (piece?.strike !== pieces[from].strike) break;
     if (piece?.kind === 'number' && (at === from || piece.gap < WIDE_GAP)) {
       written += (at === from ? '' : ' ') + (piece.written ?? piece.text);
       at += 1;

@@ -14,6 +14,8 @@ const TYPED_SIGNS = new Map([
 /** The one sign that `text` spells with the piece before it, if any. */
 export function typedSign({last, pieces}, text, node) {
   if (!last || last.scripts) return null;
+  if (node.name === '*' && last.node.name === '*' && last.kind === 'times')
+    return '**';
   const pair = last.text + text;
   // x != 3, but 3!=6.
   if (pair === '!=' && last.afterBlank && !node.lead) return '\\ne';
@@ -37,12 +39,27 @@ function afterDigits(nodes, from) {
 function afterBracket(nodes, from) {
   let depth = 1;
   for (let at = from; at < nodes.length; at++) {
-    const {name, base, sup} = nodes[at];
+    const {name, base, sup, args} = nodes[at];
     if ((name ?? base?.name) === ')' && --depth === 0)
       return base ? from : at + 1;
-    if ((name ?? sup?.name) === '(') depth++;
+    if ((args?.[0]?.name ?? name ?? sup?.name) === '(') depth++;
   }
   return from;
+}
+
+const isTightLetter = (node) =>
+  /^[a-z]$/i.test((node?.base ?? node)?.name) && !node.lead;
+
+/** Past the x of e^-x and e^-x^2, or the bracket of e^-(x+1). The p of e^-p is a particle. */
+function afterNegated(nodes, from) {
+  const {name} = nodes[from].base ?? nodes[from];
+  if (name === '(') {
+    const after = afterBracket(nodes, from + 1);
+    return after > from + 1 ? after : from;
+  }
+  return /^[knt-z]$/.test(name) && !isTightLetter(nodes[from + 1])
+    ? from + 1
+    : from;
 }
 
 /**
@@ -58,10 +75,8 @@ export function afterTypedPower(nodes, from) {
     (/^[-01]$/.test(sup.name) || (isDigit(sup) && nodes[from]?.name === '0'));
   if (!runsOn) return from;
   const after = afterDigits(nodes, from);
+  if (after === from && sup.name === '-' && nodes[from]?.lead === '')
+    return afterNegated(nodes, from);
   // Nothing says whether the x of e^-2x is raised.
-  return /^[a-z]$/i.test(nodes[after]?.name) &&
-    !nodes[after].lead &&
-    base.name === 'e'
-    ? from
-    : after;
+  return isTightLetter(nodes[after]) && base.name === 'e' ? from : after;
 }

@@ -11,6 +11,7 @@ const SPELLINGS = {
     cdot: raw`\cdot * \ast \bullet \cdotp \centerdot`,
   },
   divide: {'/': '/', div: raw`\div`, ':': raw`: \colon`, mod: raw`\bmod`},
+  raise: {raise: '**'},
   relation: {
     '=': raw`= \coloneqq \triangleq`,
     '<': raw`< \lt`,
@@ -144,6 +145,8 @@ export const WRAPPERS = commandSet(`mathit mathbf mathsf mathtt mathnormal
   mathpunct mathinner boxed underbrace overbrace
   textcolor smash big Big bigg Bigg bigl Bigl biggl
   Biggl bigr Bigr biggr Biggr bigm Bigm biggm Biggm middle right`);
+
+export const STRIKES = commandSet('cancel bcancel xcancel');
 
 export const TEXT_COMMANDS = commandSet(`text textrm textit textbf textsf texttt
   textup textnormal emph mbox hbox`);

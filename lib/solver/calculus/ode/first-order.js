@@ -40,8 +40,8 @@ function linearParts(slope, y) {
 }
 
 /** y' = rate·y + source, by an integrating factor. */
-function solveLinear(rate, source, {x, y, constant, conditions}) {
-  const growth = exponentialOf(integralOf(rate, x));
+function* solveLinear(rate, source, {x, y, constant, conditions}) {
+  const growth = exponentialOf(yield* integralOf(rate, x));
   // A solution through a given point stays on that side of each pole.
   const onItsSide = (factor) => {
     const base = Form.baseOf(factor);
@@ -53,14 +53,14 @@ function solveLinear(rate, source, {x, y, constant, conditions}) {
     return pow(isNegative ? neg(inner) : inner, Form.exponentOf(factor));
   };
   const basic = Form.productOf(Form.factorsOf(growth).map(onItsSide));
-  const varied = integralOf(div(source, basic), x);
+  const varied = yield* integralOf(div(source, basic), x);
   return {left: y, right: distribute(basic, add(varied, constant))};
 }
 
 /** ∫dy/h = ∫g dx + C, with logarithms undone and C taking in any constant factor. */
-function solveSeparable({ofX, ofY}, {x, y, constant}) {
-  const left = integralOf(inverseOf(ofY), y);
-  const right = integralOf(ofX, x);
+function* solveSeparable({ofX, ofY}, {x, y, constant}) {
+  const left = yield* integralOf(inverseOf(ofY), y);
+  const right = yield* integralOf(ofX, x);
   const terms = Form.termsOf(left).map((term) => splitFactors(term, y));
   const unit = commonUnit(terms.map(({fixed}) => fixed));
   const scaled = (form) => distribute(inverseOf(unit), form);
@@ -80,7 +80,7 @@ function solveSeparable({ofX, ofY}, {x, y, constant}) {
   return {left: level, right: add(rise, constant)};
 }
 
-export function solveFirstOrder(problem) {
+export function* solveFirstOrder(problem) {
   const {residual, y, constant} = problem;
   const slope = slopeIn(residual);
   if (!slope) return null;
@@ -98,8 +98,8 @@ export function solveFirstOrder(problem) {
     type,
     formula: FORMULAS[type],
     general: source
-      ? solveLinear(rate, source, problem)
-      : solveSeparable(factors, problem),
+      ? yield* solveLinear(rate, source, problem)
+      : yield* solveSeparable(factors, problem),
     constants: [constant],
     divisor: source ? ONE : factors.ofY,
   };

@@ -1,4 +1,4 @@
-import {Form, partsOf, unlessRefused} from '../../../algebra';
+import {Form, hasDecimals, partsOf, unlessRefused} from '../../../algebra';
 import {
   build,
   freeSymbols,
@@ -7,12 +7,7 @@ import {
   substitute,
 } from '../../../latex';
 import {Refusal, message} from '../../../work';
-import {
-  assumptionsOf,
-  constantLetterFor,
-  hasDecimals,
-  sideBySide,
-} from '../writing';
+import {assumptionsOf, constantLetterFor, sideBySide} from '../writing';
 import {satisfies} from './check';
 import {fitConstants, withValues} from './conditions';
 import {solveFirstOrder} from './first-order';
@@ -23,7 +18,10 @@ import {solveSecondOrder} from './second-order';
 
 // A solver gives null, or the `type`, its `formula`, the `constants`, the `general`
 // solution {left, right}, which is linear in them, and any `divisor` in y that it used.
-const BY_ORDER = {1: solveFirstOrder, 2: solveSecondOrder};
+function* solveByOrder(problem) {
+  if (problem.order === 1) return yield* solveFirstOrder(problem);
+  return problem.order === 2 ? solveSecondOrder(problem) : null;
+}
 
 const TYPE_NAMES = {
   separable: 'calculus.separable',
@@ -72,7 +70,7 @@ export function* odeTask(ast, options) {
     constant: Form.symbol(constantLetterFor(ast)),
   };
   const {residual, x, y, conditions} = problem;
-  const solved = !hasIntegral(residual) && BY_ORDER[problem.order]?.(problem);
+  const solved = !hasIntegral(residual) && (yield* solveByOrder(problem));
   if (!solved) throw notRecognised();
   yield;
   const {type, formula, general, constants} = solved;

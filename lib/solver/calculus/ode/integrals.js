@@ -1,10 +1,9 @@
 import {Form, antiderivative} from '../../../algebra';
 import {Rational} from '../../../numbers';
-import {finish} from '../../../work';
 
 /** An antiderivative, or the integral left standing if it has no closed form. */
-export function integralOf(form, {name}) {
-  const found = finish(antiderivative(form, name));
+export function* integralOf(form, {name}) {
+  const found = yield* antiderivative(form, name);
   return found?.positive.length === 0
     ? found.integral
     : Form.from({

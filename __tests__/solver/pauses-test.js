@@ -1,0 +1,14 @@
+import {taskWork} from '../../lib/solver';
+import {rows} from './answers';
+
+// Cancel can reach a task only where it pauses.
+test.each(rows`
+  matrix → \begin{pmatrix}a&b&c\\p&q&r\\u&v&w\end{pmatrix}^{-1} → 9
+  integral → \int\frac{\sin^5x}{(\cos^7x+2)\cos x}dx → 25
+  ode → y'=e^{x^2} → 20
+  evaluate → \int_0^1\int_0^x xy\,dy\,dx → 14
+`)('%s of %s pauses at least %s times', (task, latex, least) => {
+  expect([...taskWork(task, latex)].length).toBeGreaterThanOrEqual(
+    Number(least),
+  );
+});

@@ -1,0 +1,55 @@
+import {Complex} from '../../numbers';
+import {Refusal} from '../../work';
+import {unlessRefused} from '../budget';
+import * as Form from '../normal';
+import {simplifyForm} from '../simplify';
+import {evaluateByLogarithms, isDueToRange} from './logarithms';
+import {evaluateNode} from './nodes';
+import {mapValue} from './operations';
+import * as Scalar from './scalar';
+
+const imprecise = () => new Refusal('maths.imprecise');
+
+/** What cancelled to nothing may be zero, as √2² - 2 is, or only tiny, as 1 - cos 10⁻⁹ is. */
+function cancelledValue(computed, expression, used) {
+  const simplest =
+    used.angle !== 'deg' &&
+    unlessRefused(() => simplifyForm(Form.from(expression)));
+  if (simplest && Form.isZero(simplest)) return Scalar.ZERO;
+  const value = Scalar.trusted(computed);
+  if (used.tinyValue || used.outOfRange) throw imprecise();
+  return value;
+}
+
+function vouchedFor(computed, expression, used) {
+  if (used.tinyValue && used.nearJump) throw imprecise();
+  const hasCancelled =
+    Complex.isZero(computed) && (!computed.exact || used.cancellation);
+  return hasCancelled
+    ? cancelledValue(computed, expression, used)
+    : mapValue(computed, Scalar.trusted);
+}
+
+function* valueDespite(refusal, expression, scope) {
+  try {
+    const computed = yield* evaluateByLogarithms(expression, scope);
+    return vouchedFor(computed, expression, {...scope.used, outOfRange: true});
+  } catch (error) {
+    // A part that is zero has no logarithm, which says nothing of the whole.
+    throw error.code === 'maths.undefined' ? refusal : error;
+  }
+}
+
+/** An expression's value, unless rounding or the range of Numbers may have made it up. */
+export function* trustedValue(expression, scope) {
+  const {used} = scope;
+  try {
+    return vouchedFor(yield* evaluateNode(expression, scope), expression, used);
+  } catch (error) {
+    if (isDueToRange(error, scope))
+      return yield* valueDespite(error, expression, scope);
+    const mayDivideByTiny =
+      error.code === 'maths.undefined' && used.tinyValue && used.cancellation;
+    throw mayDivideByTiny ? imprecise() : error;
+  }
+}
