@@ -1,4 +1,5 @@
 export {ServicesProvider} from './ServicesProvider';
+export {useBack} from './back';
 export {useCalculatorRecord} from './calculator';
 export {OnlineService} from './OnlineService';
 export {useOnlineService, usePlatform, useStore} from './context';

@@ -5,7 +5,7 @@ import {
   configure,
   fetch as fetchNetworkState,
 } from '@react-native-community/netinfo';
-import {AppState, Linking} from 'react-native';
+import {AppState, BackHandler, Linking} from 'react-native';
 import {createQueues} from '../queues';
 
 export const preferences = {
@@ -25,6 +25,15 @@ export function watchForeground(listener) {
   const subscription = AppState.addEventListener('change', (state) =>
     listener(state === 'active'),
   );
+  return () => subscription.remove();
+}
+
+/** Takes Android's Back away from the navigator, until it is unsubscribed. */
+export function watchBack(listener) {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    listener();
+    return true;
+  });
   return () => subscription.remove();
 }
 

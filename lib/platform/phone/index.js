@@ -7,6 +7,7 @@ import {
   preferences,
   tabs,
   textureImage,
+  watchBack,
   watchForeground,
 } from './device';
 import {makePdf, share} from './exporting';
@@ -20,6 +21,7 @@ export const phonePlatform = {
   tabs,
   preferences,
   language: new Intl.DateTimeFormat().resolvedOptions().locale,
+  watchBack,
   watchForeground,
   connectivity,
   clipboard,

@@ -7,6 +7,7 @@ import {
   Label,
   MathField,
   Screen,
+  TAB_EDGES,
   colors,
   radius,
   shadows,
@@ -21,7 +22,6 @@ import {Readout} from './Readout';
 import {Result} from './Result';
 import {useCalculator} from './use-calculator';
 
-const EDGES = ['top', 'left', 'right'];
 const CONTINUING_KEYS = new Set('+-*/^!%');
 
 const styles = StyleSheet.create({
@@ -73,7 +73,7 @@ export function Calculator() {
 
   return (
     <Screen
-      edges={EDGES}
+      edges={TAB_EDGES}
       header={
         <CalculatorHeader
           hasHistory={history.length > 0}

@@ -1,5 +1,5 @@
 import {SHEET} from '../../document';
-import {useKeys} from '../../services';
+import {useBack, useKeys} from '../../services';
 
 const ZOOM_STEP = 1.25;
 const SCROLL_STEP = 48;
@@ -50,8 +50,9 @@ const selectionKeys = ({commands}) => ({
   ...arrowKeys('shift+', SHEET.grid, commands.nudge),
 });
 
-/** A hardware keyboard on the canvas. Tab and Enter belong to the focused item. */
+/** Android's Back and a hardware keyboard. Tab and Enter belong to the focused item. */
 export function useShortcuts(canvas, isEnabled) {
+  useBack(canvas.commands.deselect, isEnabled && canvas.selection.isGroup);
   useKeys(({key, command, shift, alt, inField, inDialog, onSlider}) => {
     if (inField || inDialog || alt) return false;
     if (onSlider && !command && key !== 'Escape') return false;

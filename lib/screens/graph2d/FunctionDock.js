@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {prefixOf} from '../../plot';
-import {useKeys} from '../../services';
+import {useBack, useKeys} from '../../services';
 import {
   Button,
   LatexLine,
@@ -37,6 +37,7 @@ export function FunctionDock({graph, index, onChange, onDone}) {
   const latex = graph.functions[index];
   const editor = useMathEditor(latex, onChange);
 
+  useBack(onDone);
   useKeys(({key, inDialog}) => {
     const isLeaving = key === 'Escape' && !inDialog;
     if (isLeaving) onDone();
