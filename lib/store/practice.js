@@ -1,7 +1,7 @@
 import {newId} from '../document';
+import {observable} from '../work';
 import {ifPossible, refuseAs} from './failure';
 import {fromJson, toJson} from './json';
-import {observable} from './observable';
 import {createRecord} from './record';
 
 const KEY = 'practice';
