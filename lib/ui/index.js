@@ -36,7 +36,6 @@ export {MathInput} from './maths/MathInput';
 export {MathSheet} from './maths/MathSheet';
 export {useEditorState, useMathEditor} from './maths/use-math-editor';
 export {confirmDiscard, useGoBack, useLeaveGuard} from './navigation';
-export {Dialog} from './overlays/Dialog';
 export {Menu} from './overlays/Menu';
 export {MenuButton} from './overlays/MenuButton';
 export {PromptHost} from './overlays/PromptHost';
