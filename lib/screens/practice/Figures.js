@@ -18,6 +18,7 @@ const styles = StyleSheet.create({
   },
   compact: {
     justifyContent: 'center',
+    paddingHorizontal: space.sm,
     paddingVertical: 0,
     backgroundColor: colors.control,
   },

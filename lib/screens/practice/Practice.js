@@ -20,7 +20,7 @@ import {Figures} from './Figures';
 const LEVEL_OPTIONS = LEVELS.map((value) => ({value, label: String(value)}));
 
 const styles = StyleSheet.create({
-  figures: {width: 280, marginRight: space.lg},
+  figures: {width: '35%', minWidth: 244, marginRight: space.lg},
   levels: {marginHorizontal: space.sm},
   loading: {margin: 'auto'},
 });
