@@ -71,3 +71,7 @@ test.each(rows`
 `)('dividing %s gives %s', (latex, answer) => {
   expect(answerOf('divide', latex, {variable: 'x'})).toBe(answer);
 });
+
+test('like factors go in the order of their letters', () => {
+  expect(answerOf('factor', 'xy+x+y+1')).toBe('xy+x+y+1=(x+1)(y+1)');
+});

@@ -60,3 +60,4 @@ export {
 export {removeVariable, setVariable} from './variables';
 export {answerItems} from './answers';
 export {graphSnapshot, staleGraphIn} from './graphs';
+export {withResult} from './kinds/formula';

@@ -1,4 +1,4 @@
-import {Rational} from '../../numbers';
+import {Rational, functionNamed} from '../../numbers';
 import {Refusal} from '../../work';
 import {createBudget} from '../budget';
 import {productOf, sumOf} from './arithmetic';
@@ -20,13 +20,22 @@ const isExpandable = (factor) =>
   isInteger(exponentOf(factor)) &&
   !Rational.isNegative(exponentOf(factor).value);
 
-// With a letter in the sum, its nth power takes at least n² products.
-const isSureToBeTooLong = (factor) =>
-  exponentOf(factor).value.num > Math.sqrt(MOST_PRODUCTS) &&
-  termsOf(baseOf(factor))
-    .flatMap(factorsOf)
-    .map(baseOf)
-    .some(({type, name}) => type === 'symbol' && name !== 'i');
+const isLetter = ({type, name}) => type === 'symbol' && name !== 'i';
+
+/** With k terms whose products never join, an nth power takes k·C(n + k - 1, k) products. */
+function isSureToBeTooLong(factor) {
+  const terms = termsOf(baseOf(factor)).map(factorsOf);
+  if (!terms.flat().map(baseOf).some(isLetter)) return false;
+  const plain = terms.filter(
+    (factors) => factors.length < 2 && factors.every(isLetter),
+  );
+  const count = Math.max(2, plain.length);
+  const power = Rational.toNumber(exponentOf(factor).value);
+  return (
+    count * functionNamed('binom').real(power + count - 1, count) >
+    MOST_PRODUCTS
+  );
+}
 
 function multiplyOut(a, b, budget) {
   budget.spend(termsOf(a).length * termsOf(b).length);

@@ -1,3 +1,4 @@
+import {parseSyntax} from '../../latex';
 import {placeMarks, typesetFormula, typesetLabel} from '../../typeset';
 import {clamp} from '../../work';
 import {INDENT, SHEET} from '../sheet';
@@ -8,11 +9,28 @@ const NUMBER_GAP = 24;
 const SMALLEST_SCALE = 0.25;
 const LARGEST_SCALE = 8;
 
-// The line break ends any comment at the end of the formula.
-const withResult = ({latex, lastResult}) =>
-  lastResult
-    ? `${latex}\n\\textcolor{${RESULT_COLOR}}{${lastResult.latex}}`
-    : latex;
+const INFIX = /\\(over|choose|atop|above|brace|brack)(?![a-zA-Z])/;
+
+/** 1\over2 in braces, since it would take in whatever follows it. */
+function closedOff(latex) {
+  if (!INFIX.test(latex)) return latex;
+  const {body} = parseSyntax(latex);
+  const cell = body.slice(
+    body.findLastIndex(({name}) => name === '&' || name === '\\\\') + 1,
+  );
+  if (!cell.some(({name}) => INFIX.test(name))) return latex;
+  return `${latex.slice(0, cell[0].start)}{${latex.slice(cell[0].start)}}`;
+}
+
+/** A formula's LaTeX followed by that of its result, which `dress` may change. */
+export function withResult({latex, lastResult}, dress = (result) => result) {
+  if (!lastResult) return latex;
+  // A line break ends any comment.
+  const blank = latex.includes('%') ? '\n' : ' ';
+  return closedOff(latex + blank) + dress(lastResult.latex);
+}
+
+const inResultColor = (latex) => `\\textcolor{${RESULT_COLOR}}{${latex}}`;
 
 /** Joins pictures, each at its own x, on one baseline. */
 function onOneBaseline(parts, scale) {
@@ -44,7 +62,10 @@ function draw(payload) {
 
   const parts = [
     {picture: label, x: 0},
-    {picture: typesetFormula(withResult(payload), {maxWidth}), x: before},
+    {
+      picture: typesetFormula(withResult(payload, inResultColor), {maxWidth}),
+      x: before,
+    },
     {picture: number, x: before + maxWidth + NUMBER_GAP},
   ];
   // A very long label or number makes the whole smaller rather than too wide.

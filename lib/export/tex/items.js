@@ -1,9 +1,9 @@
-import {itemPicture} from '../../document';
+import {itemPicture, withResult} from '../../document';
 import {parseMarkdown} from '../../markdown';
 import {asComment} from '../comment';
 import {writeImage} from './image';
 import {environment} from './layout';
-import {withResult, writeTikz} from './tikz-items';
+import {writeTikz} from './tikz-items';
 
 const centred = (latex) => ({
   type: 'written',

@@ -1,4 +1,4 @@
-import {itemPicture, readingOrder} from '../../document';
+import {itemPicture, readingOrder, withResult} from '../../document';
 import {parseMarkdown} from '../../markdown';
 import {placeMarks} from '../../typeset';
 import {writeBlocks} from './blocks';
@@ -10,9 +10,6 @@ import {TikzPicture} from './tikz';
 // In units: LaTeX's 12 pt, and the size of a formula on the canvas.
 const TEX_SIZE = 16;
 const FORMULA_SIZE = 18;
-
-export const withResult = ({latex, lastResult}) =>
-  lastResult ? `${latex} ${lastResult.latex}` : latex;
 
 function drawFormula(tikz, item) {
   const {preamble} = tikz.context;

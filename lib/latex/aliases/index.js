@@ -1,3 +1,3 @@
 export {COMMAND_ALIASES} from './commands';
-export {parseStandard, standardLatex} from './standard';
+export {parseStandard, standardLatex, withoutAliases} from './standard';
 export {ANSWER_BLANK} from './worksheets';

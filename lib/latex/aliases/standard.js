@@ -8,6 +8,7 @@ import {
   replaceRange,
   walkSyntax,
 } from '../syntax';
+import {MAY_LACK_BRACES, calculatorEdits} from './calculator';
 import {Call} from './call';
 import {ACCENTS, characterAlias} from './characters';
 import {COMMAND_ALIASES} from './commands';
@@ -35,7 +36,7 @@ function mayHaveAliases(latex) {
     if (name === '\\begin' && namesAliasedEnvironment(latex, end)) return true;
     at = latex.indexOf('\\', end);
   }
-  return UNUSUAL_CHARACTER.test(latex);
+  return UNUSUAL_CHARACTER.test(latex) || MAY_LACK_BRACES.test(latex);
 }
 
 function aliasEdits(alias, node, parent, {source, inner}) {
@@ -75,10 +76,12 @@ function standardEdits(source, nesting) {
   const tree = parseSyntax(source);
   if (tree.tooDeep) return [];
   const context = {source, inner: (part) => standardise(part, nesting + 1)};
+  const addsBraces = nesting === 0 && MAY_LACK_BRACES.test(source);
   const edits = [];
   const replaced = new Uint8Array(source.length);
   walkSyntax(tree, (node, parent) => {
     if (replaced[node.start] && node.type !== 'text') return;
+    if (addsBraces && node.body) edits.push(...calculatorEdits(node.body));
     EDITS[node.type]?.(node, parent, context).forEach((edit) => {
       edits.push(edit);
       replaced.fill(1, edit.start, edit.end);
@@ -94,6 +97,9 @@ function standardise(latex, nesting) {
 }
 
 /** A formula with its shorthands and Unicode signs spelled as usual LaTeX. */
+export const withoutAliases = (latex) => standardise(latex, 1);
+
+/** As `withoutAliases`, and with the braces that 2^10 and \sqrt(16) lack. */
 export const standardLatex = (latex) => standardise(latex, 0);
 
 /** The tree of `standardLatex(latex)`, with ranges that point into `latex`. */

@@ -1,4 +1,4 @@
-import {standardLatex} from '../aliases';
+import {withoutAliases} from '../aliases';
 import {replaceNode} from '../syntax';
 import * as braces from './braces';
 import * as commands from './commands';
@@ -16,7 +16,7 @@ import * as wrappers from './wrappers';
 const standardSpelling = {
   on: ['root'],
   mend({node}, source) {
-    const latex = standardLatex(source);
+    const latex = withoutAliases(source);
     return latex !== source && replaceNode(node, latex);
   },
 };

@@ -10,7 +10,7 @@ import {Rational} from '../../numbers';
 import {Refusal, message} from '../../work';
 import {pickStatement} from '../statements';
 import {isEquation, sidesOf} from './equations';
-import {plainLetters} from './letters';
+import {plainLetters, unknownsOf} from './letters';
 import {writerFor} from './writing';
 
 /** What to factor, and the formula that its factors make: y = … keeps its name, and P = Q becomes (…)(…) = 0. */
@@ -40,6 +40,8 @@ function subjectOf(statement) {
 const constantTerm = ({form}) =>
   Form.approximate(Form.termsOf(form).find(Form.isRational) ?? Form.ZERO);
 
+const lettersIn = ({form}) => unknownsOf(Form.toExpression(form)).join();
+
 // Single letters come first, in the order in which their product is written.
 function inReadingOrder(factors) {
   const singles = factors
@@ -53,7 +55,8 @@ function inReadingOrder(factors) {
       placeOf(a) - placeOf(b) ||
       a.degree - b.degree ||
       Math.abs(constantTerm(a)) - Math.abs(constantTerm(b)) ||
-      constantTerm(a) - constantTerm(b),
+      constantTerm(a) - constantTerm(b) ||
+      Number(lettersIn(a) > lettersIn(b)) - Number(lettersIn(a) < lettersIn(b)),
   );
 }
 

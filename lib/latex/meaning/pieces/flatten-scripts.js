@@ -1,7 +1,6 @@
 import {contentOf} from '../../syntax';
 import {addNode, addNodes} from './flatten';
 import {enclose, push} from './row';
-import {afterTypedPower} from './typed';
 import {broken, forDisplay} from '../trouble';
 import {STRIKES} from './vocabulary';
 
@@ -95,19 +94,6 @@ export function addScripts(row, node) {
   const operator = node.sup && LETTER_OPERATORS.get(row.last.text);
   if (operator && row.last.scripts?.sub?.some(({name}) => name === '='))
     Object.assign(row.last, {kind: 'operator', text: operator});
-}
-
-/** Adds the scripts at `at`, and gives the index after their exponent. */
-export function addPower(row, nodes, at) {
-  const node = nodes[at];
-  const after = afterTypedPower(nodes, at + 1);
-  if (after === at + 1) addScripts(row, node);
-  else {
-    const {end} = nodes[after - 1];
-    const body = [node.sup, ...nodes.slice(at + 1, after)];
-    addScripts(row, {...node, end, sup: {type: 'group', body, close: '}'}});
-  }
-  return after;
 }
 
 /** Word processors write the limits of a sum with \underset and \overset. */

@@ -3,7 +3,6 @@ import {contentOf, parseSyntax} from '../../syntax';
 import {
   STACKED_SCRIPTS,
   addEscapedSubscript,
-  addPower,
   addStacked,
   addScripts,
   scriptsOf,
@@ -39,9 +38,6 @@ function addKnown(row, {kind, text}, node) {
     last.end = node.end;
   } else if (typed) {
     Object.assign(last, VOCABULARY.get(typed), {end: node.end});
-  } else if (kind === 'root' && node.args[0].name === '(' && !node.option) {
-    push(row, 'function', 'sqrt', node);
-    addNode(row, node.args[0]);
   } else {
     push(row, kind, text, node);
   }
@@ -197,7 +193,6 @@ export function addNodes(row, nodes) {
     for (let at = 0; at < nodes.length; at++) {
       if (nodes[at].name === '\\_' && addEscapedSubscript(row, nodes[at + 1]))
         at++;
-      else if (nodes[at].sup) at = addPower(row, nodes, at) - 1;
       else addNode(row, nodes[at]);
     }
     return;
