@@ -1,10 +1,9 @@
-import {useKeepAwake} from 'expo-keep-awake';
 import Box from 'lucide-react-native/icons/box';
 import MonitorX from 'lucide-react-native/icons/monitor-x';
 import Shapes from 'lucide-react-native/icons/shapes';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
-import {useComputed} from '../../services';
+import {useComputed, useStayAwake} from '../../services';
 import {
   Button,
   EmptyState,
@@ -49,16 +48,12 @@ const NO_SURFACES = {
 
 const checkGl = () => hasGl;
 
-function StayAwake() {
-  useKeepAwake(undefined, {suppressDeactivateWarnings: true});
-  return null;
-}
-
 /** The scene with its buttons, and the progress of `meshing` it. */
 export function Viewer({scene, meshing, isPlacing, actions, onSamples}) {
   const {t} = useTranslation();
   const hasRoom = useWindowDimensions().height >= ROOMY_HEIGHT;
   const {value: canDraw} = useComputed(checkGl);
+  useStayAwake(meshing.busy || isPlacing);
   const blank =
     canDraw === false ? NO_GL : scene.surfaces.length === 0 && NO_SURFACES;
   return (
@@ -103,7 +98,6 @@ export function Viewer({scene, meshing, isPlacing, actions, onSamples}) {
           </>
         )}
       </View>
-      {(meshing.busy || isPlacing) && <StayAwake />}
       {meshing.busy && !isPlacing && (
         <FloatingProgress
           label={t('graph3d.meshing')}
