@@ -1,4 +1,11 @@
-import {addFormula, boxOf, formulas, latexField, texts} from './board';
+import {
+  addFormula,
+  boxOf,
+  formulas,
+  latexField,
+  texts,
+  zoomReadout,
+} from './board';
 import {button, createDocument, expect, test} from './helpers';
 
 test.beforeEach(({page}) => createDocument(page));
@@ -67,4 +74,18 @@ test('beside the canvas, choosing another item asks before an edit is lost', asy
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await latexField(page).press('Enter');
   await expect(formulas(page).last()).toHaveAccessibleName(/b,? equals,? 20/);
+});
+
+test('beside the canvas, keys zoom the board but edit only the draft', async ({
+  page,
+}) => {
+  await page.setViewportSize({width: 1280, height: 800});
+  await addFormula(page, 'a=12');
+  await formulas(page).click();
+  const zoom = await zoomReadout(page).textContent();
+  await page.keyboard.press('ControlOrMeta+=');
+  await expect(zoomReadout(page)).not.toHaveText(zoom);
+  await page.keyboard.press('Backspace');
+  await expect(latexField(page)).toHaveValue('a=1');
+  await expect(formulas(page)).toHaveAccessibleName(/12/);
 });

@@ -7,8 +7,9 @@ import {
   createShape,
   documentFromBlocks,
 } from '../../lib/document';
-
+import {paginate} from '../../lib/export';
 import {createSurface} from '../../lib/plot';
+import {finish} from '../../lib/work';
 
 export const formula = (latex, more) => ({kind: 'formula', latex, ...more});
 export const text = (markdown, more) => ({kind: 'text', markdown, ...more});
@@ -78,3 +79,6 @@ export function graphsDocument() {
     ),
   );
 }
+
+export const pagesOf = (document, options) =>
+  finish(paginate(document, options));

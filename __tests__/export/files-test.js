@@ -1,11 +1,5 @@
-import {
-  fileName,
-  paginate,
-  pngSize,
-  writeHtmlPages,
-  writePdf,
-} from '../../lib/export';
-import {documentOf, formula, formulasAt, text} from './documents';
+import {fileName, pngSize, writeHtmlPages, writePdf} from '../../lib/export';
+import {documentOf, formula, formulasAt, pagesOf, text} from './documents';
 
 test.each([
   ['Week 3: limits / sums?', 'Week 3 limits sums.pdf'],
@@ -37,7 +31,7 @@ test.each([
 ])('both ways to a PDF give the previewed %s pages', async (page, size) => {
   const document = formulasAt([200, 0], [200, 2000], [200, 4000]);
   const pdf = Buffer.from(await writePdf(document, {page})).toString('latin1');
-  expect(paginate(document, {page})).toHaveLength(3);
+  expect(pagesOf(document, {page})).toHaveLength(3);
   expect(pdf.split(`/MediaBox[0 0 ${size}]`)).toHaveLength(4);
   expect((await writeHtmlPages(document, {page})).match(/<svg/g)).toHaveLength(
     3,

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import {itemPicture} from '../../lib/document';
-import {pagePicture, paginate} from '../../lib/export';
+import {pagePicture} from '../../lib/export';
 import {markBounds} from '../../lib/typeset';
-import {documentOf, formula, formulasAt, text} from './documents';
+import {documentOf, formula, formulasAt, pagesOf, text} from './documents';
 
 const countOf = (char, marks) =>
   marks.filter((mark) => mark.char === char).length;
@@ -18,13 +18,13 @@ function marksOffPaper(page) {
 }
 
 test('an item on the sheet keeps its size and its distance from the edge', () => {
-  const [{placement}] = paginate(formulasAt([200, 64]));
+  const [{placement}] = pagesOf(formulasAt([200, 64]));
   expect(placement).toEqual({x: expect.closeTo(0, 0), y: 0, scale: 1});
 });
 
 test('a long text breaks between lines, and each glyph is printed once', () => {
   const document = documentOf(text('A lazy dog. '.repeat(600)));
-  const pages = paginate(document);
+  const pages = pagesOf(document);
   expect(pages.length).toBeGreaterThan(2);
   expect(pages.map(({placement}) => placement.scale)).toEqual(
     pages.map(() => 1),
@@ -39,11 +39,11 @@ test('a long text breaks between lines, and each glyph is printed once', () => {
 });
 
 test('an empty stretch makes no blank page', () => {
-  expect(paginate(formulasAt([200, 0], [200, 9000]))).toHaveLength(2);
+  expect(pagesOf(formulasAt([200, 0], [200, 9000]))).toHaveLength(2);
 });
 
 test('what lies far beside the sheet is printed after it, at full size', () => {
-  const pages = paginate(formulasAt([-9000, 0], [200, 0]));
+  const pages = pagesOf(formulasAt([-9000, 0], [200, 0]));
   expect(
     pages.map(({pieces, placement}) => [pieces[0].item.x, placement.scale]),
   ).toEqual([
@@ -56,7 +56,7 @@ test('a formula taller than a page is shrunk onto one', () => {
   const document = documentOf(
     formula(`\\begin{matrix}${'1\\\\'.repeat(80)}\\end{matrix}`),
   );
-  const pages = paginate(document);
+  const pages = pagesOf(document);
   expect(itemPicture(document.items[0]).height).toBeGreaterThan(
     pages[0].height,
   );
@@ -69,7 +69,7 @@ test('a page does not end on a heading', () => {
     text('## Task'),
     formula('\\int_0^1\\frac{a}{b}'),
   ]);
-  const ends = paginate(documentOf(...sections.flat())).map(
+  const ends = pagesOf(documentOf(...sections.flat())).map(
     ({pieces}) => pieces.at(-1).item.kind,
   );
   expect(new Set(ends)).toEqual(new Set(['formula']));
@@ -84,7 +84,7 @@ test('wherever formulas lie, each is printed once and whole', () => {
   });
   fc.assert(
     fc.property(places, fc.constantFrom('a4', 'letter'), (all, page) => {
-      const pages = paginate(formulasAt(...all), {page});
+      const pages = pagesOf(formulasAt(...all), {page});
       expect(
         countOf(
           'b',
@@ -95,4 +95,11 @@ test('wherever formulas lie, each is printed once and whole', () => {
     }),
     {seed: 1, numRuns: 50},
   );
+});
+
+test('pages can be found only as far down as they are needed', () => {
+  const document = documentOf(text('A lazy dog. '.repeat(1200)));
+  const topsOf = (options) => pagesOf(document, options).map(({top}) => top);
+  expect(topsOf().length).toBeGreaterThan(3);
+  expect(topsOf({downTo: 1500})).toEqual(topsOf().slice(0, 3));
 });

@@ -3,6 +3,7 @@ import {chromium} from '@playwright/test';
 
 import {documentFromBlocks} from '../../lib/document';
 import {paginate, writeHtmlPages, writePdf, writeTex} from '../../lib/export';
+import {finish} from '../../lib/work';
 import {readSource} from '../../lib/import';
 import {parseMarkdown} from '../../lib/markdown';
 import {typesetFormula} from '../../lib/typeset';
@@ -87,7 +88,7 @@ const formulasOf = (blocks) =>
       async (_, write) => {
         const {pages, text} = readPdf(await write(document));
         const joined = text.replace(/\s/g, '');
-        expect(pages).toBe(paginate(document).length);
+        expect(pages).toBe(finish(paginate(document)).length);
         expect(
           wordsOf(source.blocks).filter((word) => !joined.includes(word)),
         ).toEqual([]);

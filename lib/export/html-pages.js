@@ -58,7 +58,7 @@ svg + svg { page-break-before: always }
 `;
 
 function* htmlPages(document, {page, images}) {
-  const pages = paginate(document, {page});
+  const pages = yield* paginate(document, {page});
   const drawings = [];
   for (const each of pages) {
     const picture = pagePicture(each);

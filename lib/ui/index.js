@@ -47,6 +47,7 @@ export {LargePicture} from './pictures/LargePicture';
 export {Marks, PictureView} from './pictures/PictureView';
 export {Prose} from './pictures/Prose';
 export {TARGET, colors, radius, shadows, space, textStyles} from './theme';
+export {useDeferredMount} from './use-deferred-mount';
 export {usePhotoPicker} from './use-photo-picker';
 export {useSettled} from './use-settled';
 export {useStableCallback} from './use-stable-callback';

@@ -8,9 +8,15 @@ const wholeItem = (item) => ({
   whole: true,
 });
 
+// These outlast the pictures, of which a long document has too many to keep.
+const keptLines = new WeakMap();
+
 function linesOf(item) {
-  const tops = itemPicture(item)
-    .lines.slice(1)
+  if (!keptLines.has(item.payload))
+    keptLines.set(item.payload, itemPicture(item).lines);
+  const tops = keptLines
+    .get(item.payload)
+    .slice(1)
     .map(({top}) => item.y + top);
   return [item.y, ...tops].map((top, index) => ({
     item,
@@ -39,13 +45,12 @@ function lastGap(pieces, from, limit) {
 }
 
 /**
- * Deals items out to pages `height` units tall, as lists of pieces. A page
+ * Yields the items as pages `height` units tall, each a list of pieces. A page
  * starts at its first piece, so an empty stretch makes no page. Only a text
  * that crosses the end of a page is typeset.
  */
-export function breakIntoPages(items, height) {
+export function* breakIntoPages(items, height) {
   const waiting = items.map(wholeItem).sort(byTop).reverse();
-  const pages = [];
   let pieces = [];
   while (pieces.length + waiting.length > 0) {
     const top = Math.min(
@@ -72,8 +77,7 @@ export function breakIntoPages(items, height) {
     const end = isLast
       ? limit
       : (lastGap(pieces, top + height / 4, limit) ?? limit);
-    pages.push(pieces.filter(({bottom}) => bottom <= end));
+    yield pieces.filter(({bottom}) => bottom <= end);
     pieces = pieces.filter(({bottom}) => bottom > end);
   }
-  return pages;
 }

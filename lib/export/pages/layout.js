@@ -68,20 +68,26 @@ function placeOnPaper(pieces, paper) {
 }
 
 /**
- * Cuts a document into pages of 'a4' or 'letter'. A page has its size in canvas
- * units, and the `top` and `bottom` of the stretch of canvas that it shows.
+ * Work that cuts a document into pages of 'a4' or 'letter', as far as the first
+ * that starts below `downTo`. A page has its size in canvas units, and the
+ * `top` and `bottom` of the stretch of canvas that it shows.
  */
-export function paginate(document, {page = 'a4'} = {}) {
+export function* paginate(document, {page = 'a4', downTo = Infinity} = {}) {
   const paper = paperOf(page);
-  return stripsOf(document.items, paper.width / SMALLEST_SHARED_SCALE)
-    .flatMap((items) =>
-      breakIntoPages(items, paper.height - MARGIN.top - MARGIN.bottom),
-    )
-    .map((pieces) => placeOnPaper(pieces, paper))
-    .map((placed, index, all) => ({
-      ...placed,
-      title: document.title,
-      number: index + 1,
-      count: all.length,
-    }));
+  const height = paper.height - MARGIN.top - MARGIN.bottom;
+  const strips = stripsOf(document.items, paper.width / SMALLEST_SHARED_SCALE);
+  const pages = [];
+  for (const items of strips) {
+    for (const pieces of breakIntoPages(items, height)) {
+      pages.push(placeOnPaper(pieces, paper));
+      if (pages.at(-1).top > downTo) break;
+      yield;
+    }
+  }
+  return pages.map((placed, index) => ({
+    ...placed,
+    title: document.title,
+    number: index + 1,
+    count: pages.length,
+  }));
 }

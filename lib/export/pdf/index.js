@@ -11,7 +11,7 @@ function* pdf(document, {page, images, drawCharacter}) {
   const resources = new Resources({images, drawCharacter});
 
   const leaves = [];
-  for (const each of paginate(document, {page})) {
+  for (const each of yield* paginate(document, {page})) {
     const content = file.addText(writeContent(pagePicture(each), resources));
     const size = [each.width, each.height].map((units) =>
       decimal(units * POINTS_PER_UNIT),

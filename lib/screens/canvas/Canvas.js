@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDocument} from '../../services';
-import {Button, UnopenedDocument, useGoBack} from '../../ui';
+import {Button, UnopenedDocument, useDeferredMount, useGoBack} from '../../ui';
 import {Workspace} from './Workspace';
 
 export function Canvas({navigation, route}) {
@@ -9,13 +9,14 @@ export function Canvas({navigation, route}) {
   const goBack = useGoBack();
   const session = useDocument(route.params.documentId);
   const {status, problem, document} = session;
+  const isReady = useDeferredMount(status === 'ready');
 
   const title = document?.title;
   useEffect(() => {
     if (title) navigation.setOptions({title});
   }, [navigation, title]);
 
-  if (status === 'ready')
+  if (isReady)
     return (
       <Workspace
         key={document.id}
@@ -24,7 +25,7 @@ export function Canvas({navigation, route}) {
       />
     );
   return (
-    <UnopenedDocument title={t('canvas.board')} problem={problem}>
+    <UnopenedDocument title={title ?? t('canvas.board')} problem={problem}>
       <Button
         label={t('canvas.backToDocuments')}
         variant="primary"

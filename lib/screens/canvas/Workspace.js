@@ -91,7 +91,7 @@ export function Workspace({session, firstItemId}) {
   const open = drawing.mode ? selectOnly : editing.open;
   const isCovered = Boolean(target) && !isWide;
   const isInFront = useIsFocused() && !exportScope && !menuAnchor;
-  useShortcuts(canvas, isInFront && !target);
+  useShortcuts(canvas, isInFront && !isCovered);
   useImportOnPasteOrDrop({documentId, enabled: isInFront && !isCovered});
 
   const onPress = useCallback(

@@ -61,8 +61,11 @@ export function useEditing({edit, select, viewport, openers}) {
     open,
     add: (kind) => switchTo({id: newId(), kind}),
     close: () => setTarget(null),
-    /** No draft removes the item. `derived`, an item or several, goes below it. */
-    save(draft, derived = []) {
+    /**
+     * No draft removes the item. `derived`, an item or several, goes below it.
+     * `awaitedId` is of an item that is to be selected once it has been placed.
+     */
+    save(draft, derived = [], awaitedId = null) {
       const below = [derived].flat();
       edit((document) =>
         below.reduceRight(
@@ -71,7 +74,7 @@ export function useEditing({edit, select, viewport, openers}) {
         ),
       );
       const answer = below.find(({kind}) => kind === 'formula') ?? below[0];
-      select([(answer ?? target).id]);
+      select([awaitedId ?? (answer ?? target).id]);
       setTarget(null);
     },
   };

@@ -20,26 +20,35 @@ const arrowKeys = (prefix, step, action) =>
     ]),
   );
 
-function boardKeys({session, viewport, commands, drawing}) {
-  const scrollDown = (y) => () => viewport.scrollBy({x: 0, y});
+const scrollDown = (viewport, y) => () => viewport.scrollBy({x: 0, y});
+
+const zoomKeys = ({viewport}) => ({
+  'command+0': viewport.fit,
+  'command+=': () => viewport.zoomBy(ZOOM_STEP),
+  'command++': () => viewport.zoomBy(ZOOM_STEP),
+  'command+shift++': () => viewport.zoomBy(ZOOM_STEP),
+  'command+-': () => viewport.zoomBy(1 / ZOOM_STEP),
+});
+
+function viewKeys({viewport}) {
   const page = PAGE_SHARE * viewport.size.height;
   return {
-    escape: drawing.mode && drawing.stepBack,
-    'command+z': session.undo,
-    'command+shift+z': session.redo,
-    'command+y': session.redo,
-    'command+a': commands.selectAll,
-    'command+0': viewport.fit,
-    'command+=': () => viewport.zoomBy(ZOOM_STEP),
-    'command++': () => viewport.zoomBy(ZOOM_STEP),
-    'command+-': () => viewport.zoomBy(1 / ZOOM_STEP),
-    pageup: scrollDown(-page),
-    pagedown: scrollDown(page),
-    home: scrollDown(-Infinity),
-    end: scrollDown(Infinity),
-    ...arrowKeys('', SCROLL_STEP, viewport.scrollBy),
+    ...zoomKeys({viewport}),
+    pageup: scrollDown(viewport, -page),
+    pagedown: scrollDown(viewport, page),
   };
 }
+
+const boardKeys = ({session, viewport, commands, drawing}) => ({
+  escape: drawing.mode && drawing.stepBack,
+  'command+z': session.undo,
+  'command+shift+z': session.redo,
+  'command+y': session.redo,
+  'command+a': commands.selectAll,
+  home: scrollDown(viewport, -Infinity),
+  end: scrollDown(viewport, Infinity),
+  ...arrowKeys('', SCROLL_STEP, viewport.scrollBy),
+});
 
 const selectionKeys = ({commands}) => ({
   escape: commands.deselect,
@@ -50,19 +59,26 @@ const selectionKeys = ({commands}) => ({
   ...arrowKeys('shift+', SHEET.grid, commands.nudge),
 });
 
+/** An open editor keeps the keys that edit or move a caret. */
+function keysOf(canvas) {
+  if (canvas.editing.target) return viewKeys(canvas);
+  return {
+    ...viewKeys(canvas),
+    ...boardKeys(canvas),
+    ...(canvas.selection.ids.length > 0 && selectionKeys(canvas)),
+  };
+}
+
 /** Android's Back and a hardware keyboard. Tab and Enter belong to the focused item. */
 export function useShortcuts(canvas, isEnabled) {
   useBack(canvas.commands.deselect, isEnabled && canvas.selection.isGroup);
   useKeys(({key, command, shift, alt, inField, inDialog, onSlider}) => {
-    if (inField || inDialog || alt) return false;
+    if (inDialog || alt) return false;
     if (onSlider && !command && key !== 'Escape') return false;
     const chord = [command && 'command', shift && 'shift', key.toLowerCase()]
       .filter(Boolean)
       .join('+');
-    const hasSelection = canvas.selection.ids.length > 0;
-    const action =
-      (hasSelection && selectionKeys(canvas)[chord]) ||
-      boardKeys(canvas)[chord];
+    const action = (inField ? zoomKeys(canvas) : keysOf(canvas))[chord];
     action?.();
     return Boolean(action);
   }, isEnabled);

@@ -67,8 +67,9 @@ export function ItemEditor({target, session, onSave, onClose, style, ref}) {
   const mayLeave = async () => !isChanged || confirmDiscard();
   const leaveBy = async (leave) => (await mayLeave()) && leave();
   const close = useStableCallback(() => leaveBy(onClose));
-  const save = useStableCallback((derived) => {
-    if (!error) onSave(draft[content].trim() ? draft : null, derived);
+  const save = useStableCallback((derived, awaitedId) => {
+    if (!error)
+      onSave(draft[content].trim() ? draft : null, derived, awaitedId);
   });
 
   useImperativeHandle(ref, () => ({id: target.id, mayLeave}));

@@ -1,9 +1,15 @@
-import {useMemo, useRef, useState} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {paginate, pngSize} from '../../export';
-import {usePlatform, useSettings, useStore, useWork} from '../../services';
+import {
+  useComputed,
+  usePlatform,
+  useSettings,
+  useStore,
+  useWork,
+} from '../../services';
 import {Notice, Sheet, space, toastError} from '../../ui';
 import {BoardPreview} from './BoardPreview';
 import {ExportChoices} from './ExportChoices';
@@ -51,9 +57,11 @@ export function OpenExportSheet({
     }),
     [angleUnit, store, whole.id],
   );
-  const pages = useMemo(
-    () => paginate(document, {page: choices.page}),
-    [document, choices.page],
+  const {latest: pages} = useComputed(
+    useCallback(
+      () => paginate(document, {page: choices.page}),
+      [document, choices.page],
+    ),
   );
 
   const format = FORMATS[choices.format];
@@ -85,7 +93,7 @@ export function OpenExportSheet({
       name={name}
       measure={
         isPdf
-          ? t('exporting.pages', {count: pages.length})
+          ? pages && t('exporting.pages', {count: pages.length})
           : png && t('exporting.pixels', png)
       }
       disabled={isEmpty || png?.fits === false}

@@ -39,17 +39,19 @@ const Page = memo(({documentId, page}) => {
 export function PagesPreview({documentId, pages}) {
   return (
     <PreviewFrame>
-      <FlatList
-        horizontal
-        tabIndex={0}
-        data={pages}
-        keyExtractor={({number}) => String(number)}
-        renderItem={({item}) => <Page documentId={documentId} page={item} />}
-        contentContainerStyle={styles.row}
-        initialNumToRender={2}
-        maxToRenderPerBatch={1}
-        windowSize={2}
-      />
+      {pages && (
+        <FlatList
+          horizontal
+          tabIndex={0}
+          data={pages}
+          keyExtractor={({number}) => String(number)}
+          renderItem={({item}) => <Page documentId={documentId} page={item} />}
+          contentContainerStyle={styles.row}
+          initialNumToRender={2}
+          maxToRenderPerBatch={1}
+          windowSize={2}
+        />
+      )}
     </PreviewFrame>
   );
 }

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {findItem} from '../../document';
 import {graphFor} from '../../plot';
 import {useDocument} from '../../services';
-import {UnopenedDocument} from '../../ui';
+import {UnopenedDocument, useDeferredMount} from '../../ui';
 
 function openingOf(document, {itemId, sourceId}) {
   const item = findItem(document, itemId);
@@ -23,8 +23,9 @@ export function GraphRoute({title, Editor}) {
   const {params} = useRoute();
   const session = useDocument(params.documentId);
   const {status, problem} = session;
+  const isReady = useDeferredMount(status === 'ready');
 
-  if (status === 'ready')
+  if (isReady)
     return <Opened key={params.itemId} {...{Editor, session, params}} />;
   return <UnopenedDocument title={title} problem={problem} />;
 }

@@ -21,10 +21,11 @@ export function openGraph(navigation, {documentId, id, kind, item, view}) {
 
 /** Saves the formula that is being edited, and opens a graph of it that will go below it. */
 export function graphFormula({latex, document, itemId, navigation, save}) {
-  save();
+  const graphId = newId();
+  save([], graphId);
   navigation.navigate(ROUTES[graphFor(latex, document.variables).kind], {
     documentId: document.id,
-    itemId: newId(),
+    itemId: graphId,
     sourceId: itemId,
   });
 }

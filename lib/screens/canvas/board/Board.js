@@ -4,7 +4,7 @@ import {Platform, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {inflate, overlaps, usedFiles} from '../../../document';
 import {useImageUris} from '../../../services';
-import {ErrorBoundary, colors, radius} from '../../../ui';
+import {colors, radius} from '../../../ui';
 import {Handles} from './Handles';
 import {ItemPictures} from './ItemPictures';
 import {ItemTargets} from './ItemTargets';
@@ -122,9 +122,7 @@ export const Board = memo(
           <CameraLayer camera={camera} drawnZoom={zoom}>
             <View aria-hidden style={styles.scenery}>
               <SheetPaper extent={extent} zoom={zoom} area={area} />
-              <ErrorBoundary fallback={null} resetKey={items}>
-                <PageBreaks items={items} zoom={zoom} area={area} />
-              </ErrorBoundary>
+              <PageBreaks items={items} zoom={zoom} area={area} />
               {isGroup && !isMoving && (
                 <Tints
                   items={near.filter((item) => chosen.has(item))}

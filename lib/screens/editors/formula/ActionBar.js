@@ -1,4 +1,4 @@
-import {memo, useState} from 'react';
+import {memo, startTransition, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {Toolbar, useStableCallback} from '../../../ui';
@@ -22,7 +22,7 @@ export function ActionBar({formula, disabled, style}) {
   const start = useStableCallback(({run, getPanel}) => {
     Keyboard.dismiss();
     run?.(formula);
-    if (getPanel) setOpened({Panel: getPanel()});
+    if (getPanel) startTransition(() => setOpened({Panel: getPanel()}));
   });
 
   return (

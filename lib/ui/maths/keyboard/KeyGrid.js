@@ -4,6 +4,7 @@ import {Platform, StyleSheet, View, useWindowDimensions} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useLayoutSize} from '../../layout/sizes';
 import {space} from '../../theme';
+import {useDeferredMount} from '../../use-deferred-mount';
 import {KEY_GAP, Key} from './Key';
 import {createKeyTouches} from './key-touches';
 
@@ -36,6 +37,7 @@ export function KeyGrid({rows, onPress, style}) {
   const height = rows.length * ROW_HEIGHTS[isShort ? 'short' : 'tall'];
   const [measured, onLayout] = useLayoutSize();
   const size = measured ?? UNMEASURED;
+  const hasKeys = useDeferredMount();
   const [pressed, setPressed] = useState([]);
   const [touches] = useState(() => createKeyTouches(setPressed));
   useLayoutEffect(() =>
@@ -59,20 +61,21 @@ export function KeyGrid({rows, onPress, style}) {
         onLayout={onLayout}
         {...KEEPS_FOCUS}
         style={[styles.grid, {height}, style]}>
-        {rows.map((row) => (
-          <View key={idOf(row[0])} style={styles.row}>
-            {row.map((key) => (
-              <Key
-                key={idOf(key)}
-                spec={key}
-                width={size.width / row.length}
-                height={size.height / rows.length}
-                isPressed={pressed.includes(key)}
-                onPress={touches.activate}
-              />
-            ))}
-          </View>
-        ))}
+        {hasKeys &&
+          rows.map((row) => (
+            <View key={idOf(row[0])} style={styles.row}>
+              {row.map((key) => (
+                <Key
+                  key={idOf(key)}
+                  spec={key}
+                  width={size.width / row.length}
+                  height={size.height / rows.length}
+                  isPressed={pressed.includes(key)}
+                  onPress={touches.activate}
+                />
+              ))}
+            </View>
+          ))}
       </View>
     </GestureDetector>
   );
