@@ -29,6 +29,14 @@ test.each([
   ['\\binom{1/2}{2}', '-0.125'],
   ['\\binom{365}{3}', '8038030'],
   ['180^\\circ-40^\\circ-60^\\circ', '80°'],
+  ['180^\\circ-40-60', '80°'],
+  ['3\\cdot180^\\circ-(2\\cdot100+90)', '250°'],
+  ['\\sin(30^\\circ+15)', '0.707107'],
+  ['30^\\circ+\\frac{\\pi}{2}', '120°'],
+  ['90^\\circ-\\arcsin0.5', '60°'],
+  ['1-\\frac{90^\\circ}{360^\\circ}', '0.75'],
+  ['1+30^\\circ\\cdot\\frac{\\pi}{180}', '1.523599'],
+  ['22\\frac12^\\circ+10', '32.5°'],
   ['5\\angle90^\\circ', '5i'],
   ['\\frac{60^\\circ}{360^\\circ}\\cdot12', '2'],
   ['30^\\circ\\cdot\\frac{\\pi}{180^\\circ}', '0.523599'],
@@ -122,6 +130,7 @@ test.each([
     'mixed-units',
     {variables: {a: '1\\,\\mathrm{km}', b: '2\\,\\mathrm{cm}'}},
   ],
+  ['1/a', 'step-too-large', {variables: {a: 'e^{1000}'}}],
   ['\\int_0^{\\pi}\\sin x\\,dx', '2', {angle: 'deg'}],
 ])('%s gives %s with %j', (latex, outcome, options) => {
   const {text, status} = evaluate(latex, options);
@@ -140,7 +149,27 @@ test.each(rows`
   \sqrt[200]{200!} → 74.900453
   \binom{20000}{10000}0.5^{20000} → 0.005642
   \lfloor\log(5000!)\rfloor+1 → 16326
-  \frac{e^{1000}+1-e^{1000}}{2} → overflow
+  \frac{e^{1000}+1-e^{1000}}{2} → step-too-large
+  \sin(e^{1000}) → step-too-large
+  5000!\bmod7 → step-too-large
+  \frac{\cosh 800}{e^{800}} → 0.5
+  \cosh 800/e^{800} → 0.5
+  \frac{\sinh(-800)}{e^{800}} → -0.5
+  \frac{|-e^{1000}|}{e^{999}} → 2.718282
+  3^{100000}\bmod 7 → 4
+  (5-2\cdot3^{100000})\bmod 7 → 4
+  7^{7^{100}}\bmod 1000 → 7
+  0\cdot e^{1000} → 0
+  \frac{0}{5000!}+2 → 2
+  \sqrt[3]{-200!} → -9.239097e124
+  \frac{(-e^{900})^{2/3}}{e^{600}} → 1
+  \sum_{k=1}^{300}\ln(k!) → 190860.158033
+  \ln\prod_{k=1}^{50}e^k → 1275
+  \sum_{k=1}^{200}k! → overflow
+  \sum_{k=1}^{800}e^k → overflow
+  \cosh 800 → overflow
+  1-e^{1000} → overflow
+  e^{1000}\,\mathrm{m} → overflow
   \frac{1}{1+e^{1000}} → underflow
   \frac{e^{1000}}{e^{1000}}-1 → 0
   \frac{10^{-400}}{0} → undefined

@@ -138,6 +138,8 @@ describe('units and degrees', () => {
     5t^2=20\,\mathrm{m} → t=-2,t=2
     2x\,\mathrm{m}=10\,\mathrm{m} → x=5
     2x+30^\circ=180^\circ → x=75^{\circ}
+    2x+30^\circ=180 → x=75^{\circ}
+    x+40+60=180^\circ → x=80^{\circ}
     7x=180^\circ → x=(\frac{180}{7})^{\circ}\approx25.714286^{\circ}
     \sin x=\frac12, 0^\circ\le x<360^\circ → x=30^{\circ},x=150^{\circ}
     \sin x=0.3, 0^\circ<x<90^\circ → x=\arcsin0.3\approx17.457603^{\circ}

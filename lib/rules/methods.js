@@ -4,6 +4,7 @@ import {
   asFraction,
   createBudget,
   expand,
+  hasDecimals,
   nodeCount,
   simplify,
   splitCommonFactor,
@@ -19,7 +20,6 @@ import {
   formOf,
   hasComplexLetter,
   isCall,
-  isDecimal,
   isNumeric,
   isStatement,
   isWhole,
@@ -81,7 +81,9 @@ function exactValue(node) {
 }
 
 const decimalAsFraction = (node) =>
-  isDecimal(node) && Form.toExpression(formOf(node));
+  node.type === 'number' &&
+  hasDecimals(node) &&
+  Form.toExpression(formOf(node));
 
 const combineLikeTerms = (node) =>
   node.type === 'add' &&
@@ -94,7 +96,7 @@ function commonFactor(node) {
     terms.length > 1 &&
     terms.length === Form.termsOf(formOf(node)).length &&
     !terms.some(isFraction) &&
-    !findNode(node, isDecimal);
+    !hasDecimals(node);
   if (!isPlainSum) return null;
   const {content, common, rest} = splitCommonFactor(formOf(node));
   const shared = Form.scale(common, content);

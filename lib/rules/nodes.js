@@ -1,5 +1,5 @@
 // What the rules need to know about an expression.
-import {Form, unlessRefused} from '../algebra';
+import {Form, hasDecimals, unlessRefused} from '../algebra';
 import {build, findNode, mapArgs} from '../latex';
 
 /** Remembers what `compute` gave for each object. */
@@ -20,8 +20,6 @@ export const opposite = (node) =>
   isNegated(node) || node.value === 0 ? unsigned(node) : build.neg(node);
 
 export const isWhole = (node) => Number.isSafeInteger(node.value);
-export const isDecimal = ({type, text}) =>
-  type === 'number' && text.includes('.');
 export const isCall = (node, name) =>
   node.type === 'call' && node.name === name;
 export const isAntiderivative = ({type, args}) =>
@@ -49,7 +47,7 @@ export const formOf = remembered((node) =>
 
 /** A form as an expression, with decimals if `source` was written with them. */
 export const writtenLike = (form, source) =>
-  Form.toExpression(form, {decimals: findNode(source, isDecimal) !== null});
+  Form.toExpression(form, {decimals: hasDecimals(source)});
 
 /** Whether a node is a plain number or a fraction of two, with any sign. */
 export function isNumeric(node) {

@@ -1,5 +1,11 @@
 // Builds a rule's result as one would write it: 12x, and not 2·3x·2.
-import {Form, Polynomial, nodeCount, unlessRefused} from '../algebra';
+import {
+  Form,
+  Polynomial,
+  hasDecimals,
+  nodeCount,
+  unlessRefused,
+} from '../algebra';
 import {build, findNode} from '../latex';
 import {Rational, functionNamed} from '../numbers';
 import {unknownsOf} from '../solver';
@@ -9,7 +15,6 @@ import {
   ZERO,
   formOf,
   isCall,
-  isDecimal,
   isNegated,
   isNumeric,
   isWhole,
@@ -128,7 +133,7 @@ export function quotient(parts) {
     if (Rational.isZero(below.number)) return written;
     if (isNumeric(top) && isNumeric(bottom)) return workedOut(written);
     if (bottom.value === 1 || top.value === 0) return top;
-    if (findNode(written, isDecimal)) return written;
+    if (hasDecimals(written)) return written;
     const ratio = Rational.div(above.number, below.number);
     const upper = product([build.number(ratio.num), ...above.rest]);
     const lower = product([build.number(ratio.den), ...below.rest]);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {build, parseFormula, printExpression} from '../../../lib/latex';
+import {withBareDegreesMarked} from '../../../lib/latex/meaning/bare-degrees';
 import {outline} from './outline';
 
 const SETTINGS = {seed: 20, numRuns: 500};
@@ -57,10 +58,13 @@ function reading(latex) {
   return ast ? outline(ast) : `${latex} refused near ${error.values.token}`;
 }
 
+// The generator can make 30° + 1, which means 30° + 1°.
+const meaningOf = (ast) => outline(withBareDegreesMarked(ast));
+
 test('a printed expression reads back the same', () => {
   fc.assert(
     fc.property(expression, (ast) => {
-      expect(reading(printExpression(ast))).toBe(outline(ast));
+      expect(reading(printExpression(ast))).toBe(meaningOf(ast));
     }),
     SETTINGS,
   );
@@ -85,7 +89,7 @@ test('a formula means the same as a recogniser spells it', () => {
         (text, respell) => respell(text),
         printExpression(ast),
       );
-      expect(reading(latex)).toBe(outline(ast));
+      expect(reading(latex)).toBe(meaningOf(ast));
     }),
     SETTINGS,
   );

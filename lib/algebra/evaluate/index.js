@@ -7,7 +7,7 @@ import {mapValue} from './operations';
 import {resolveNames} from './resolve';
 import {compileIn, scalarAt} from './sampler';
 import * as Scalar from './scalar';
-import {trustedValue} from './trust';
+import {blamedOnStep, trustedValue} from './trust';
 
 const STEPS_PER_POINT = 2e6;
 
@@ -39,7 +39,11 @@ function* prepare(
     },
   };
   for (const [name, definition] of needed) {
-    scope.values.set(name, yield* evaluateNode(definition, scope));
+    try {
+      scope.values.set(name, yield* evaluateNode(definition, scope));
+    } catch (error) {
+      throw blamedOnStep(error);
+    }
     if (hasDegreeSign(definition, scope)) scope.angleNames.add(name);
   }
   return {expression, scope};

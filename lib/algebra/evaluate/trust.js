@@ -3,12 +3,20 @@ import {Refusal} from '../../work';
 import {unlessRefused} from '../budget';
 import * as Form from '../normal';
 import {simplifyForm} from '../simplify';
-import {evaluateByLogarithms, isDueToRange} from './logarithms';
+import {
+  evaluateByLogarithms,
+  isDueToRange,
+  isKnownToOverflow,
+} from './logarithms';
 import {evaluateNode} from './nodes';
 import {mapValue} from './operations';
 import * as Scalar from './scalar';
 
 const imprecise = () => new Refusal('maths.imprecise');
+
+/** A step that overflows says nothing of the size of the result. */
+export const blamedOnStep = (error) =>
+  error.code === 'maths.overflow' ? new Refusal('maths.stepTooLarge') : error;
 
 /** What cancelled to nothing may be zero, as √2² - 2 is, or only tiny, as 1 - cos 10⁻⁹ is. */
 function cancelledValue(computed, expression, used) {
@@ -35,17 +43,24 @@ function* valueDespite(refusal, expression, scope) {
     const computed = yield* evaluateByLogarithms(expression, scope);
     return vouchedFor(computed, expression, {...scope.used, outOfRange: true});
   } catch (error) {
-    // A part that is zero has no logarithm, which says nothing of the whole.
-    throw error.code === 'maths.undefined' ? refusal : error;
+    // A part that cancels to zero has no logarithm, which says nothing of the whole.
+    const reason = error.code === 'maths.undefined' ? refusal : error;
+    const isResultTooLarge =
+      reason.code === 'maths.overflow' &&
+      (yield* isKnownToOverflow(expression, scope));
+    throw isResultTooLarge ? reason : blamedOnStep(reason);
   }
 }
 
 /** An expression's value, unless rounding or the range of Numbers may have made it up. */
 export function* trustedValue(expression, scope) {
   const {used} = scope;
+  let computed = null;
   try {
-    return vouchedFor(yield* evaluateNode(expression, scope), expression, used);
+    computed = yield* evaluateNode(expression, scope);
+    return vouchedFor(computed, expression, used);
   } catch (error) {
+    if (computed && error.code === 'maths.overflow') throw error;
     if (isDueToRange(error, scope))
       return yield* valueDespite(error, expression, scope);
     const mayDivideByTiny =

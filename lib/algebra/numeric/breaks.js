@@ -68,12 +68,19 @@ function gridOver(from, to, size) {
           .concat(spaced(-NEARBY, NEARBY, size))
       : [];
   const margin = Math.min(high - low, 1) * 1e-9;
-  const inside = even
-    .concat(wide, 0, low + margin, high - margin)
-    .filter((x) => x > low && x < high);
-  return new Float64Array(inside.concat(low, high))
-    .sort()
-    .filter((x, at, all) => x !== all[at - 1]);
+  const sorted = new Float64Array(
+    even.concat(wide, 0, low + margin, high - margin),
+  ).sort();
+  const grid = [low];
+  let last = low;
+  for (let at = 0; at < sorted.length && sorted[at] < high; at++) {
+    if (sorted[at] > last) {
+      last = sorted[at];
+      grid.push(last);
+    }
+  }
+  if (high > low) grid.push(high);
+  return grid;
 }
 
 function signChange(gauge, from, to) {
@@ -91,12 +98,13 @@ function signChange(gauge, from, to) {
 }
 
 function leastSize(gauge, from, to) {
-  const size = (x) => Math.abs(gauge(x));
+  const {abs} = Math;
+  const size = (x) => abs(gauge(x));
   let low = from;
   let high = to;
   for (let step = 0; step < SAMPLES_PER_SEARCH / 2; step++) {
     const third = (high - low) / 3;
-    if (size(low + third) < size(high - third)) high -= third;
+    if (abs(gauge(low + third)) < abs(gauge(high - third))) high -= third;
     else low += third;
   }
   // A minimum is flat, so prefer the round number that it most likely is.
@@ -105,22 +113,25 @@ function leastSize(gauge, from, to) {
 }
 
 function breaksOnGrid(gauge, grid) {
-  const values = grid.map((x) => gauge(x));
+  const {length} = grid;
+  const values = new Float64Array(length + 2).fill(NaN);
+  for (let at = 0; at < length; at++) values[at] = gauge(grid[at]);
   const found = [];
-  for (let at = 1; at < grid.length; at++) {
-    const before = values[at - 1] / values[at];
-    const after = values[at + 1] / values[at];
-    if (values[at] === 0) {
+  for (let at = 1; at < length; at++) {
+    const value = values[at];
+    const before = values[at - 1] / value;
+    if (value === 0) {
       if (values[at - 1] !== 0 && values[at + 1] !== 0) found.push(grid[at]);
     } else if (before < 0) {
       found.push(signChange(gauge, grid[at - 1], grid[at]));
-    } else if (
-      before > 1 &&
-      after >= 1 &&
-      before + after > 2 + SAME_POINT &&
-      values[at + 2] !== values[at]
-    ) {
-      found.push(leastSize(gauge, grid[at - 1], grid[at + 1]));
+    } else if (before > 1) {
+      const after = values[at + 1] / value;
+      if (
+        after >= 1 &&
+        before + after > 2 + SAME_POINT &&
+        values[at + 2] !== value
+      )
+        found.push(leastSize(gauge, grid[at - 1], grid[at + 1]));
     }
   }
   return found;

@@ -3,7 +3,7 @@ import {contentOf} from '../syntax';
 import {placeFrom} from './arithmetic';
 import {readTypedCount} from './counting';
 import {exactDigits, flatten, isPlain, isRoundBracket, place} from './pieces';
-import {raise} from './powers';
+import {endsInDegrees, raise} from './powers';
 import {forDisplay} from './trouble';
 
 const numberAt = (text, range) =>
@@ -148,6 +148,14 @@ export function readNumber(piece, cursor) {
   if (!next) return number;
   if (isPlain(next, 'fraction') && !piece.text.includes('.')) {
     return readMixed(number, cursor) ?? number;
+  }
+  if (
+    next.kind === 'fraction' &&
+    endsInDegrees(next) &&
+    !piece.text.includes('.')
+  ) {
+    const mixed = readMixed(number, cursor);
+    return mixed ? raise(mixed, next, cursor) : number;
   }
   if (piece.blankAt && next.text === '/')
     return readTypedMixed(piece, cursor) ?? number;

@@ -1,6 +1,7 @@
 import {message} from '../../work';
 import {parseStandard} from '../aliases';
 import {freeSymbols} from '../expression';
+import {withBareDegreesMarked} from './bare-degrees';
 import {readStatements, rowsOf} from './statements';
 import {Trouble, broken, forDisplay} from './trouble';
 import {withTurnsMarked} from './turns';
@@ -36,7 +37,7 @@ function readFormula(source, options) {
   if (context.gluedInverse && freeSymbols(ast).includes('a')) {
     throw forDisplay(context.gluedInverse);
   }
-  return context.hasDegrees ? withTurnsMarked(ast) : ast;
+  return context.hasDegrees ? withBareDegreesMarked(withTurnsMarked(ast)) : ast;
 }
 
 function tokenAt(source, {start, end}) {

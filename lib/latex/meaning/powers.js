@@ -31,6 +31,9 @@ function isTranspose(base, sign, context) {
   );
 }
 
+export const endsInDegrees = ({scripts}) =>
+  Boolean(scripts?.sup) && soleSign(scripts.sup) === '\\circ';
+
 /** Applies a piece's superscript alone: a power, degrees or a transpose. */
 export function applySuperscript(base, piece, context) {
   const sup = piece.scripts?.sup;

@@ -2,7 +2,7 @@ import {mapArgs} from '../expression';
 import {place} from './pieces';
 
 /** The factors `above` and `below` the line of a product or a quotient. */
-function factorsOf(node, above = [], below = []) {
+export function factorsOf(node, above = [], below = []) {
   if (node.type === 'mul' || node.type === 'neg') {
     node.args.forEach((arg) => factorsOf(arg, above, below));
   } else if (node.type === 'div') {

@@ -11,10 +11,10 @@ import {
   operandsOf,
   opposite,
   remembered,
-  shapeOf,
   unsigned,
   writtenLike,
 } from '../nodes';
+import {areEqual} from './equality';
 import {isCoefficient, isPlaceholder} from './patterns';
 import {exactRoot, generalView, withoutMultiple} from './views';
 
@@ -29,10 +29,6 @@ const RESTRICTIONS = {
 };
 
 const without = (list, at) => list.filter((_, index) => index !== at);
-
-const areEqual = (one, other) =>
-  shapeOf(one) === shapeOf(other) ||
-  (formOf(one) !== null && formOf(one).key === formOf(other)?.key);
 
 function bind(name, node, bound, next) {
   if (bound[name]) return areEqual(bound[name], node) ? next(bound) : null;
