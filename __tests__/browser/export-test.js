@@ -45,11 +45,7 @@ test('a board too large for one image offers a smaller scale', async ({
   await expect(button(page, 'Download')).toBeEnabled();
 });
 
-test('an empty document says that there is nothing to export', async ({
-  page,
-}) => {
+test('an empty document offers no export', async ({page}) => {
   await createDocument(page);
-  await button(page, 'Export').click();
-  await expect(page.getByText('nothing to export yet')).toBeVisible();
-  await expect(button(page, 'Download')).toBeDisabled();
+  await expect(button(page, 'Export')).toBeDisabled();
 });

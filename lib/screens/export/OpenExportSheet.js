@@ -10,7 +10,7 @@ import {
   useStore,
   useWork,
 } from '../../services';
-import {Notice, Sheet, space, toastError} from '../../ui';
+import {Sheet, space, toastError} from '../../ui';
 import {BoardPreview} from './BoardPreview';
 import {ExportChoices} from './ExportChoices';
 import {ExportFooter} from './ExportFooter';
@@ -66,12 +66,9 @@ export function OpenExportSheet({
 
   const format = FORMATS[choices.format];
   const {name, mime} = format.file(document);
-  const isEmpty = document.items.length === 0;
-  const isPdf = !isEmpty && choices.format === 'pdf';
+  const isPdf = choices.format === 'pdf';
   const png =
-    !isEmpty && choices.format === 'png'
-      ? pngSize(document, choices.scale)
-      : null;
+    choices.format === 'png' ? pngSize(document, choices.scale) : null;
 
   async function write() {
     const bytes = await work.run((control) =>
@@ -96,7 +93,7 @@ export function OpenExportSheet({
           ? pages && t('exporting.pages', {count: pages.length})
           : png && t('exporting.pixels', png)
       }
-      disabled={isEmpty || png?.fits === false}
+      disabled={png?.fits === false}
       work={work}
       onExport={() => write().catch(toastError)}
     />
@@ -110,7 +107,6 @@ export function OpenExportSheet({
       onClose={onClose}
       onClosed={shareWritten}>
       <View style={styles.body}>
-        {isEmpty && <Notice tone="info" text={t('exporting.empty')} />}
         {isPdf && <PagesPreview documentId={document.id} pages={pages} />}
         {png?.fits && <BoardPreview document={document} />}
         {png?.fits === false && (
@@ -120,7 +116,7 @@ export function OpenExportSheet({
             onChange={choose}
           />
         )}
-        {!isEmpty && format.source && (
+        {format.source && (
           <SourcePreview
             document={document}
             source={format.source}

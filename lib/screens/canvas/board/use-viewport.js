@@ -48,9 +48,14 @@ export function useViewport({items, size, firstItem, saved, save}) {
     [camera, size],
   );
 
+  // A view is saved once it rests, by when an editor may have opened or closed.
+  const boardWidth = useRef(size.width);
+  useEffect(() => {
+    boardWidth.current = size.width;
+  }, [size.width]);
   const saveView = useCallback(
-    (view) => save({...view, boardWidth: size.width}),
-    [save, size.width],
+    (view) => save({...view, boardWidth: boardWidth.current}),
+    [save],
   );
 
   const lastItems = useRef(items);
