@@ -3,30 +3,47 @@
 const {spawnSync} = require('node:child_process');
 const {rmSync} = require('node:fs');
 const path = require('node:path');
-const {buildSync} = require('esbuild');
+const {pathToFileURL} = require('node:url');
+const {build} = require('esbuild');
 
 const words = process.argv.slice(2);
 const scriptAt = words.findIndex((word) => !word.startsWith('--'));
 const script = words[scriptAt];
-
-// Beside the script, so that it finds the same packages.
 const outfile = path.join(
   path.dirname(script),
   'generated',
   `${process.pid}.mjs`,
 );
 
-buildSync({
+// Packages stay out of the bundle, and each file gets its own copy of one: the
+// benchmarks' peers bring other versions of some that lib/ uses.
+const installedPackages = {
+  name: 'installed-packages',
+  setup({onResolve, resolve}) {
+    onResolve(
+      {filter: /^[@\w]/},
+      async ({path: name, kind, resolveDir, pluginData}) => {
+        if (pluginData || kind === 'entry-point') return undefined;
+        const found = await resolve(name, {kind, resolveDir, pluginData: true});
+        if (found.external || !found.path) return found;
+        return {path: pathToFileURL(found.path).href, external: true};
+      },
+    );
+  },
+};
+
+build({
   entryPoints: [script],
   outfile,
   bundle: true,
   format: 'esm',
   platform: 'node',
-  packages: 'external',
+  conditions: [],
+  plugins: [installedPackages],
+}).then(() => {
+  const {status} = spawnSync(process.execPath, words.with(scriptAt, outfile), {
+    stdio: 'inherit',
+  });
+  rmSync(outfile);
+  process.exit(status ?? 1);
 });
-
-const {status} = spawnSync(process.execPath, words.with(scriptAt, outfile), {
-  stdio: 'inherit',
-});
-rmSync(outfile);
-process.exit(status ?? 1);
