@@ -1,4 +1,3 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

@@ -3,8 +3,8 @@ import {formulaPage} from '../../lib/typeset';
 const {raw} = String;
 const pageOf = (latex) => formulaPage(latex, {language: 'en'});
 
-test('a page has MathML, and refers to no file', async () => {
-  const page = await pageOf('α²');
+test('a page has MathML, and refers to no file', () => {
+  const page = pageOf('α²');
   expect(page).toContain('<msup><mi>α</mi><mn>2</mn></msup>');
   expect(page.match(/url\((?!data:)/g)).toBeNull();
 });
@@ -15,8 +15,8 @@ test.each([
   raw`\includegraphics{https://example.com/a.png}`,
   raw`\frac{<img src=x>`,
   '{'.repeat(300),
-])('%s stays text', async (latex) => {
-  const [, body] = (await pageOf(latex)).split('<body>');
+])('%s stays text', (latex) => {
+  const [, body] = pageOf(latex).split('<body>');
   expect(body).toContain('<math');
   expect(body).not.toMatch(/<(script|a|img)\b/);
 });

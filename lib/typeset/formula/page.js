@@ -20,8 +20,8 @@ function markupOf(latex) {
 }
 
 /** A web page of one formula, as KaTeX's HTML and MathML. It holds its own fonts, and no script. */
-export async function formulaPage(latex, {language}) {
-  const {KATEX_STYLESHEET} = await import('../generated/stylesheet');
+export function formulaPage(latex, {language}) {
+  const {KATEX_STYLESHEET} = require('../generated/stylesheet');
   return `<!doctype html>
 <html lang="${language}">
 <meta charset="utf-8">

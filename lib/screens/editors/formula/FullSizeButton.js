@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {usePlatform} from '../../../services';
 import {formulaPage} from '../../../typeset';
-import {IconButton, Sheet, toastError} from '../../../ui';
+import {IconButton, Sheet} from '../../../ui';
 
 const styles = StyleSheet.create({
   sheet: {maxWidth: 960},
@@ -18,10 +18,7 @@ export const FullSizeButton = memo(({editor, style}) => {
   const [html, setHtml] = useState(null);
   const title = t('formula.fullSize');
   const open = () =>
-    formulaPage(editor.state().latex, {language: i18n.language}).then(
-      setHtml,
-      toastError,
-    );
+    setHtml(formulaPage(editor.state().latex, {language: i18n.language}));
   return (
     <>
       <IconButton
