@@ -62,6 +62,7 @@ test.each([
     formula('\\gdef\\par{\\input{notes}}1'),
     ['\\gdef'],
   ],
+  ['double scripts', formula("f' '+a_1^2_3+58"), ['58']],
   ['a broken formula', formula('\\frac{1}{x+\\vO'), ['\\vO']],
   [
     'a display environment',

@@ -135,15 +135,16 @@ const PRINTERS = {
   environment: printEnvironment,
 };
 
+/** LaTeX takes a bracket or a star for a row break's option, and refuses a second script. */
+const wouldJoin = (before, text) =>
+  (isRowBreak(before) && /^[[*]/.test(text)) ||
+  (before.type === 'scripts' && /^['^_]/.test(text));
+
 export function printPortable(nodes, preamble) {
   return nodes
     .map((node, index) => {
       const text = (PRINTERS[node.type] ?? printAsWritten)(node, preamble);
-      // After a row break LaTeX would read a bracket or a star as its option.
-      const guard =
-        index > 0 && isRowBreak(nodes[index - 1]) && /^[[*]/.test(text)
-          ? '{}'
-          : '';
+      const guard = index > 0 && wouldJoin(nodes[index - 1], text) ? '{}' : '';
       return (node.lead && ' ') + guard + text;
     })
     .join('');
