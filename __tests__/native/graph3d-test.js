@@ -1,5 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {useKeepAwake} from 'expo-keep-awake';
+import {activateKeepAwakeAsync} from 'expo-keep-awake';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {Quadrille} from '../../lib/app';
 import {addAtEnd, createDocument, createItem} from '../../lib/document';
@@ -11,7 +11,7 @@ import {disk} from './phone';
 import {GLView, contexts, createContext} from './phone/gl';
 
 jest.mock('expo-gl', () => jest.requireActual('./phone/gl'));
-jest.mock('expo-keep-awake', () => ({useKeepAwake: jest.fn()}));
+jest.mock('expo-keep-awake');
 jest.useFakeTimers();
 
 const settle = () => act(() => jest.advanceTimersByTimeAsync(600));
@@ -56,7 +56,7 @@ test('a sample is drawn, turned, textured and placed, and its GL memory freed', 
   await openSample();
   await layOut('scene', 390, 320);
   await send(screen.getByTestId('gl'), 'contextCreate', gl);
-  expect(useKeepAwake).toHaveBeenCalled();
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
   expect(gl.viewport).toHaveBeenLastCalledWith(0, 0, 1170, 960);
   expect(callsOf(gl.endFrameEXP)).toBe(1);
 
