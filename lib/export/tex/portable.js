@@ -128,7 +128,17 @@ const PRINTERS = {
   command: printCommand,
   group: (node, preamble) =>
     node.open + printChildren(node, preamble) + (node.tail && ' ') + node.close,
-  scripts: printChildren,
+  // After a prime, a blank would end its superscript.
+  scripts: ({base, marks}, preamble) =>
+    printPortable(
+      [
+        base ?? [],
+        marks.map((mark, at) =>
+          marks[at - 1]?.name === "'" ? {...mark, lead: ''} : mark,
+        ),
+      ].flat(),
+      preamble,
+    ),
   mark: ({name, arg}, preamble) =>
     name + (arg ? printArgument(arg, preamble) : ''),
   fence: printChildren,
