@@ -4,6 +4,7 @@ import {ruleSteps} from '../../lib/rules/apply';
 import {GENERAL_METHODS, METHODS} from '../../lib/rules/methods';
 import {shapeOf} from '../../lib/rules/nodes';
 import {READINGS, RULES} from '../../lib/rules/notation';
+import {finish} from '../../lib/work';
 import {isSound} from '../../lib/rules/steps';
 import {instancesOf, renamingsOf} from './instances';
 
@@ -44,7 +45,7 @@ test.each(byId(RULES))('%s holds under its conditions', (_, rule) => {
 
 test.each(byId(READINGS))('%s rewrites an instance of itself', (_, rule) => {
   const verdicts = instancesOf(rule)
-    .flatMap(({before}) => ruleSteps(before))
+    .flatMap(({before}) => finish(ruleSteps(before)))
     .filter((step) => step.rule === rule)
     .map(isSound);
   expect(new Set(verdicts)).toEqual(new Set([true]));

@@ -173,10 +173,13 @@ function stepBy({rule, pattern}, node) {
 const withoutSigns = ({rule}) => rule.pattern.replaceAll('-', '+');
 
 /** The steps that the library's rules make on a node itself. */
-export function ruleSteps(node) {
-  const steps = patternsFor(node)
-    .map((entry) => stepBy(entry, node))
-    .filter(Boolean);
+export function* ruleSteps(node) {
+  const steps = [];
+  for (const entry of yield* patternsFor(node)) {
+    const step = stepBy(entry, node);
+    if (step) steps.push(step);
+    yield;
+  }
   // (x-1)² is the square of a difference, and not also that of a sum.
   const direct = steps.filter((step) => !step.hidesSign).map(withoutSigns);
   return steps.filter(

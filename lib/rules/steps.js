@@ -69,7 +69,7 @@ function* candidatesFor(selection, matrices) {
     candidates.push({...step, depth, cost: costOf(step, depth)});
   for (const {node, depth} of placesIn(selection)) {
     if (!isStatement(node) && obeysRules(node, matrices)) {
-      [...(node.mixed ? [] : ruleSteps(node)), ...methodSteps(node)]
+      [...(node.mixed ? [] : yield* ruleSteps(node)), ...methodSteps(node)]
         .filter(
           ({rule, isPartial}) =>
             rule.tier !== 'rare' || (depth === 0 && !isPartial),

@@ -1,5 +1,4 @@
 // The library's patterns, parsed once and indexed by what they begin with.
-import {group} from 'd3-array';
 import {isConstantName, mapArgs, parseFormula} from '../../latex';
 import {isNegated, operandsOf, remembered, shapeOf, unsigned} from '../nodes';
 import {READINGS} from '../notation';
@@ -73,16 +72,25 @@ const headsIn = remembered(
     ]),
 );
 
-const BY_HEAD = group(
-  READINGS.map((rule) => {
+const BY_HEAD = new Map();
+let indexed = 0;
+
+/** Reading the whole library takes many frames, so it pauses, and picks up where cancelled work left off. */
+function* indexLibrary() {
+  while (indexed < READINGS.length) {
+    const rule = READINGS[indexed++];
     const pattern = prepared(parsed(rule.pattern));
-    return {rule, pattern, landmarks: [...new Set(landmarksOf(pattern))]};
-  }),
-  ({pattern}) => headOf(generalView(pattern.written)),
-);
+    const head = headOf(generalView(pattern.written));
+    const landmarks = [...new Set(landmarksOf(pattern))];
+    if (!BY_HEAD.has(head)) BY_HEAD.set(head, []);
+    BY_HEAD.get(head).push({rule, pattern, landmarks});
+    yield;
+  }
+}
 
 /** The `{rule, pattern}` pairs that are worth trying on a node. */
-export function patternsFor(node) {
+export function* patternsFor(node) {
+  yield* indexLibrary();
   const heads = headsIn(node);
   return (BY_HEAD.get(headOf(generalView(node))) ?? []).filter(({landmarks}) =>
     landmarks.every((landmark) => heads.has(landmark)),
