@@ -81,7 +81,7 @@ describe('maths', () => {
         entry.when ?? (entry.latex.includes('\\sum_{n=0}') ? '|x|<5' : null);
       const conditions = when?.split(',\\ ').map(read);
       const integers = lettersWhere(entry, ({meaning}) =>
-        /whole|Count|rootIndex/.test(meaning),
+        /whole|natural|Count|rootIndex/.test(meaning),
       );
       expect(
         checkEquivalence(...read(entry.latex).args, {conditions, integers}),

@@ -137,7 +137,7 @@ export const algebra = [
       },
       binomialTheorem: {
         latex: '(a+b)^n=\\sum_{k=0}^{n}\\binom{n}{k}a^{n-k}b^k',
-        meanings: {n: 'wholeExponent', k: 'index'},
+        meanings: {n: 'naturalExponent', k: 'index'},
       },
     },
   },

@@ -44,6 +44,7 @@ export const calculus = [
       quotientRule: {
         latex:
           "\\frac{d}{dx}\\frac{f(x)}{g(x)}=\\frac{f'(x)g(x)-f(x)g'(x)}{g(x)^2}",
+        when: 'g(x)\\ne0',
       },
       chainRule: {latex: "\\frac{d}{dx}f(g(x))=f'(g(x))\\,g'(x)"},
       powerRule: {latex: '\\frac{d}{dx}x^n=nx^{n-1}'},
@@ -155,9 +156,9 @@ export const calculus = [
     },
     formulas: {
       fundamentalTheorem: {latex: "\\int_a^b f'(x)\\,dx=f(b)-f(a)"},
-      meanValue: {latex: 'M=\\frac{1}{b-a}\\int_a^b f(x)\\,dx'},
-      curveLength: {latex: "l=\\int_a^b\\sqrt{1+f'(x)^2}\\,dx"},
-      revolutionVolume: {latex: 'V=\\pi\\int_a^b f(x)^2\\,dx'},
+      meanValue: {latex: 'M=\\frac{1}{b-a}\\int_a^b f(x)\\,dx', when: 'a<b'},
+      curveLength: {latex: "l=\\int_a^b\\sqrt{1+f'(x)^2}\\,dx", when: 'a<b'},
+      revolutionVolume: {latex: 'V=\\pi\\int_a^b f(x)^2\\,dx', when: 'a<b'},
       gaussianIntegral: {
         latex: '\\int_{-\\infty}^{\\infty}e^{-x^2}\\,dx=\\sqrt{\\pi}',
       },

@@ -115,7 +115,7 @@ export const electricity = [
       W: 'storedEnergy',
     },
     formulas: {
-      lorentz: {latex: 'F=qvB\\sin\\theta'},
+      lorentz: {latex: 'F=|q|vB\\sin\\theta'},
       wireForce: {latex: 'F=BIl\\sin\\theta'},
       wireField: {latex: 'B=\\frac{\\mu_0I}{2\\pi r}'},
       solenoid: {latex: 'B=\\frac{\\mu_0NI}{l}'},

@@ -47,11 +47,14 @@ export const mechanics = [
       secondLaw: {latex: 'F=ma', meanings: {F: 'netForce'}},
       weight: {latex: 'F=mg'},
       friction: {latex: 'F=\\mu N'},
-      hooke: {latex: 'F=-kx'},
+      hooke: {latex: 'F=-kx', meanings: {F: 'restoringForce'}},
       incline: {latex: 'F=mg\\sin\\theta'},
       momentum: {latex: 'p=mv'},
       impulse: {latex: 'J=F\\Delta t'},
-      inelasticCollision: {latex: 'v=\\frac{m_1v_1+m_2v_2}{m_1+m_2}'},
+      inelasticCollision: {
+        latex: 'v=\\frac{m_1v_1+m_2v_2}{m_1+m_2}',
+        meanings: {v: 'velocityAfter'},
+      },
     },
   },
   {
@@ -80,7 +83,7 @@ export const mechanics = [
       potentialEnergy: {latex: 'E_p=mgh'},
       springEnergy: {latex: 'E_p=\\frac{kx^2}{2}'},
       power: {latex: 'P=\\frac{W}{t}'},
-      efficiency: {latex: '\\eta=\\frac{W}{E}'},
+      efficiency: {latex: '\\eta=\\frac{W}{E}', meanings: {W: 'usefulWork'}},
     },
   },
   {

@@ -57,7 +57,7 @@ export const optics = [
     },
     formulas: {
       thinLens: {latex: '\\frac{1}{f}=\\frac{1}{u}+\\frac{1}{v}'},
-      imageDistance: {latex: 'v=\\frac{uf}{u-f}'},
+      imageDistance: {latex: 'v=\\frac{uf}{u-f}', when: 'u\\ne f'},
       magnification: {latex: 'M=-\\frac{v}{u}'},
       imageHeight: {latex: 'h_2=Mh_1'},
       lensPower: {latex: 'P=\\frac{1}{f}'},
@@ -92,7 +92,10 @@ export const optics = [
       telescope: {latex: 'M=-\\frac{f_1}{f_2}'},
       fNumber: {latex: 'N=\\frac{f}{D}'},
       rayleigh: {latex: '\\theta=1.22\\cdot\\frac{\\lambda}{D}'},
-      abbe: {latex: 's=\\frac{\\lambda}{2n\\sin\\alpha}'},
+      abbe: {
+        latex: 's=\\frac{\\lambda}{2n\\sin\\alpha}',
+        meanings: {lambda: 'vacuumWavelength'},
+      },
     },
   },
   {
@@ -119,14 +122,20 @@ export const optics = [
     },
     formulas: {
       waveSpeed: {latex: 'v=\\lambda f'},
-      doubleSlit: {latex: 'y=\\frac{\\lambda L}{d}'},
+      doubleSlit: {
+        latex: 'y=\\frac{\\lambda L}{d}',
+        when: '\\lambda\\ll d\\ll L',
+      },
       grating: {latex: '\\sin\\theta=\\frac{m\\lambda}{d}'},
       singleSlit: {latex: '\\sin\\theta=\\frac{m\\lambda}{a}', when: 'm\\ne0'},
       bragg: {
         latex: '\\sin\\theta=\\frac{m\\lambda}{2d}',
         meanings: {d: 'planeDistance', theta: 'glancingAngle'},
       },
-      coating: {latex: 't=\\frac{\\lambda}{4n}'},
+      coating: {
+        latex: 't=\\frac{\\lambda}{4n}',
+        meanings: {lambda: 'vacuumWavelength', n: 'coatingIndex'},
+      },
       newtonRings: {latex: 'r=\\sqrt{m\\lambda R}'},
       malus: {
         latex: 'I=I_0\\cos^2\\theta',
@@ -159,9 +168,12 @@ export const optics = [
     },
     formulas: {
       photonEnergy: {latex: 'E=hf'},
-      photonWavelength: {latex: 'E=\\frac{hc}{\\lambda}'},
+      photonWavelength: {
+        latex: 'E=\\frac{hc}{\\lambda}',
+        meanings: {lambda: 'vacuumWavelength'},
+      },
       photonMomentum: {latex: 'p=\\frac{h}{\\lambda}'},
-      photoelectric: {latex: 'E_k=hf-W'},
+      photoelectric: {latex: 'E_k=hf-W', when: 'hf\\ge W'},
       inverseSquare: {latex: 'I=\\frac{P}{4\\pi r^2}'},
       illuminance: {
         latex: 'E=\\frac{I\\cos\\theta}{r^2}',
