@@ -13,8 +13,11 @@ $$\frac{1}{2$$
 
 $$v=\sqrt{2gh}+\vO$$`;
 
-/** Works the app in a language, finding each control by the key of its name. */
-export function userOf(page, language) {
+/**
+ * Works the app in a language, finding each control by the key of its name.
+ * `clicking` holds Playwright's options for a click.
+ */
+export function userOf(page, language, clicking = {}) {
   const translator = createInstance();
   translator.init({
     lng: language,
@@ -25,17 +28,18 @@ export function userOf(page, language) {
   return {
     page,
     find,
-    press: (key) => find('button', key).click(),
-    pick: (key) => find('radio', key).click(),
-    choose: (key) => find('menuitem', key).click(),
+    press: (key) => find('button', key).click(clicking),
+    pick: (key) => find('radio', key).click(clicking),
+    choose: (key) => find('menuitem', key).click(clicking),
     fill: (key, text) => find('textbox', key).fill(text),
-    openTab: (key) => page.getByRole('tab', {name: translator.t(key)}).click(),
+    openTab: (key) =>
+      page.getByRole('tab', {name: translator.t(key)}).click(clicking),
     openRow: (key) =>
       page
         .getByRole('dialog')
         .getByRole('button', {name: translator.t(key)})
         .first()
-        .click(),
+        .click(clicking),
   };
 }
 
