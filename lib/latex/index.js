@@ -10,6 +10,7 @@ export {
   childrenOf,
   closingBrace,
   contentOf,
+  mathsInText,
   parseSyntax,
   printSyntax,
   tableOf,

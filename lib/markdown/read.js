@@ -148,28 +148,30 @@ export const parseInlines = (text) =>
   inlinesOf(tokenizer.parseInline(text, {})[0]);
 
 const PLAIN_BLOCKS = {
-  paragraph: ({children}) => plainText(children),
-  heading: ({children}) => plainText(children),
-  list: ({items}) =>
-    items.map(({label, blocks}) => `${label} ${plainText(blocks)}`).join('\n'),
-  quote: ({blocks}) => plainText(blocks),
+  paragraph: ({children}, maths) => plainText(children, maths),
+  heading: ({children}, maths) => plainText(children, maths),
+  list: ({items}, maths) =>
+    items
+      .map(({label, blocks}) => `${label} ${plainText(blocks, maths)}`)
+      .join('\n'),
+  quote: ({blocks}, maths) => plainText(blocks, maths),
   codeBlock: ({text}) => text,
-  mathBlock: ({latex}) => latex,
+  mathBlock: ({latex}, maths) => maths(latex),
   rule: () => '',
-  table: ({header, rows}) =>
+  table: ({header, rows}, maths) =>
     [header, ...rows]
-      .map((cells) => cells.map(plainText).join('\t'))
+      .map((cells) => cells.map((cell) => plainText(cell, maths)).join('\t'))
       .join('\n'),
 };
 
-const plainInline = (node) =>
-  node.children
-    ? plainText(node.children)
-    : (node.text ?? node.latex ?? node.alt ?? '\n');
+function plainInline({children, text, latex, alt}, maths) {
+  if (children) return plainText(children, maths);
+  return latex === undefined ? (text ?? alt ?? '\n') : maths(latex);
+}
 
-/** The words of some blocks or inlines, with maths as its LaTeX. */
-export function plainText(nodes) {
+/** The words of some blocks or inlines, with each formula as `maths` writes it. */
+export function plainText(nodes, maths = (latex) => latex) {
   return PLAIN_BLOCKS[nodes[0]?.type]
-    ? nodes.map((block) => PLAIN_BLOCKS[block.type](block)).join('\n')
-    : nodes.map(plainInline).join('');
+    ? nodes.map((block) => PLAIN_BLOCKS[block.type](block, maths)).join('\n')
+    : nodes.map((node) => plainInline(node, maths)).join('');
 }

@@ -46,6 +46,8 @@ export {Formula} from './pictures/Formula';
 export {LargePicture} from './pictures/LargePicture';
 export {Marks, PictureView} from './pictures/PictureView';
 export {Prose} from './pictures/Prose';
+export {spokenFormula} from './speech/formula';
+export {spokenProse} from './speech/prose';
 export {TARGET, colors, radius, shadows, space, textStyles} from './theme';
 export {useDeferredMount} from './use-deferred-mount';
 export {usePhotoPicker} from './use-photo-picker';

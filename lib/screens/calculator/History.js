@@ -3,8 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSettings} from '../../services';
 import {operandOf} from '../../solver';
-import {spokenFormula} from '../../typeset';
-import {Formula, Label, TARGET, Touchable, colors, space} from '../../ui';
+import {
+  Formula,
+  Label,
+  TARGET,
+  Touchable,
+  colors,
+  space,
+  spokenFormula,
+} from '../../ui';
 import {Result} from './Result';
 
 const styles = StyleSheet.create({
@@ -42,7 +49,7 @@ const Entry = memo(({entry, editor}) => {
   return (
     <View role="listitem" style={styles.entry}>
       <Touchable
-        aria-label={t('calculator.useInput', {input: spokenFormula(input)})}
+        aria-label={t('calculator.useInput', {input: spokenFormula(t, input)})}
         onPress={() =>
           editor.run(
             editor.state().latex ? 'insertValue' : 'insertFactor',
@@ -63,7 +70,9 @@ const Entry = memo(({entry, editor}) => {
         )}
       </Touchable>
       <Touchable
-        aria-label={t('calculator.useResult', {result: spokenFormula(result)})}
+        aria-label={t('calculator.useResult', {
+          result: spokenFormula(t, result),
+        })}
         onPress={() =>
           editor.run('insertValue', operandOf(entry, settings.angleUnit))
         }

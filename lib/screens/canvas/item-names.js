@@ -1,27 +1,26 @@
-import {parseMarkdown, plainText} from '../../markdown';
-import {spokenFormula} from '../../typeset';
-import {colorName} from '../../ui';
+import {colorName, spokenFormula, spokenProse} from '../../ui';
 import {graphName} from '../graph2d';
-
-const spokenProse = (markdown) => plainText(parseMarkdown(markdown));
 
 const NAMES = {
   formula: (t, {label, latex, lastResult, number}) => {
-    const result = lastResult && spokenFormula(lastResult.latex);
-    const parts = [label, spokenFormula(latex), result, number];
+    const result = lastResult && spokenFormula(t, lastResult.latex);
+    const parts = [label, spokenFormula(t, latex), result, number];
     return t('canvas.formulaName', {words: parts.filter(Boolean).join(' ')});
   },
   graph2d: graphName,
-  text: (t, {markdown}) => t('canvas.textName', {words: spokenProse(markdown)}),
+  text: (t, {markdown}) =>
+    t('canvas.textName', {words: spokenProse(t, markdown)}),
   graph3d: (t, {title, surfaces}) =>
     t('graph3d.itemName', {
       words:
         title ||
-        surfaces.flatMap(({exprs}) => exprs.map(spokenFormula)).join(', '),
+        surfaces
+          .flatMap(({exprs}) => exprs.map((latex) => spokenFormula(t, latex)))
+          .join(', '),
     }),
   image: (t, {caption}) =>
     caption
-      ? t('drawing.imageName', {words: spokenProse(caption)})
+      ? t('drawing.imageName', {words: spokenProse(t, caption)})
       : t('drawing.image'),
   shape: (t, {type, stroke}) =>
     t('drawing.shapeName', {
@@ -29,7 +28,7 @@ const NAMES = {
       color: colorName(t, stroke),
     }),
   figure: (t, {caption, name}) =>
-    t('canvas.figureName', {words: spokenProse(caption) || name}),
+    t('canvas.figureName', {words: spokenProse(t, caption) || name}),
 };
 
 /** What a screen reader says for an item. */

@@ -3,8 +3,15 @@ import {range} from 'd3-array';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {MODES, rangesOf} from '../../plot';
-import {spokenFormula} from '../../typeset';
-import {Button, Chip, Formula, Label, Segmented, space} from '../../ui';
+import {
+  Button,
+  Chip,
+  Formula,
+  Label,
+  Segmented,
+  space,
+  spokenFormula,
+} from '../../ui';
 import {RangeRow} from '../graph';
 import {FunctionCard} from './FunctionCard';
 import {Problem} from './Problem';
@@ -99,7 +106,7 @@ export function Panel({graph, content, draft, session}) {
           </Label>
           {examples.map((latex) => (
             <Chip
-              accessibilityLabel={spokenFormula(latex)}
+              accessibilityLabel={spokenFormula(t, latex)}
               key={latex}
               onPress={() => draft.add(latex)}>
               <Formula

@@ -3,9 +3,16 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {blockSource} from '../../import';
-import {parseMarkdown, plainText} from '../../markdown';
-import {spokenFormula} from '../../typeset';
-import {Icon, Label, LargePicture, colors, radius, space} from '../../ui';
+import {
+  Icon,
+  Label,
+  LargePicture,
+  colors,
+  radius,
+  space,
+  spokenFormula,
+  spokenProse,
+} from '../../ui';
 import {clamp} from '../../work';
 import {blockPicture} from './preview';
 
@@ -26,10 +33,10 @@ const styles = StyleSheet.create({
   figureName: {flex: 1},
 });
 
-const spokenBlock = (block) =>
+const spokenBlock = (t, block) =>
   block.kind === 'formula'
-    ? spokenFormula(block.latex)
-    : plainText(parseMarkdown(blockSource(block)));
+    ? spokenFormula(t, block.latex)
+    : spokenProse(t, blockSource(block));
 
 function indentOf({depth, label, opensItem}) {
   const steps = label || opensItem ? depth - 1 : depth;
@@ -43,7 +50,7 @@ export function BlockPicture({block, width}) {
     () => blockPicture(block, width - indent),
     [block, width, indent],
   );
-  const spoken = useMemo(() => spokenBlock(block), [block]);
+  const spoken = useMemo(() => spokenBlock(t, block), [t, block]);
   return (
     <View style={[styles.block, {marginLeft: indent}]}>
       {block.kind === 'figure' && (

@@ -4,7 +4,6 @@ import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {readingOrder} from '../../document';
 import {useComputed} from '../../services';
 import {equationsAmong} from '../../solver';
-import {spokenFormula} from '../../typeset';
 import {
   Button,
   Checkbox,
@@ -14,6 +13,7 @@ import {
   colors,
   radius,
   space,
+  spokenFormula,
 } from '../../ui';
 
 const SHOWN_AT_A_TIME = 20;
@@ -82,7 +82,7 @@ export function EquationPicker({choices, question, formula, onChange}) {
         {equations.slice(0, count).map((equation) => (
           <View key={equation.id} style={styles.row}>
             <Checkbox
-              label={spokenFormula(equation.latex)}
+              label={spokenFormula(t, equation.latex)}
               checked={isTicked(equation)}
               onChange={() => toggle(equation)}
             />

@@ -1,7 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {spokenFormula} from '../../typeset';
 import {
   Chip,
   Formula,
@@ -10,6 +9,7 @@ import {
   Touchable,
   colors,
   space,
+  spokenFormula,
 } from '../../ui';
 import {previewOf} from './preview';
 
@@ -42,8 +42,8 @@ export function OfferRow({offer, width, onPress}) {
       <PictureView
         picture={preview}
         label={t('transform.becomes', {
-          before: spokenFormula(before),
-          after: spokenFormula(after),
+          before: spokenFormula(t, before),
+          after: spokenFormula(t, after),
         })}
       />
       {condition !== '' && (

@@ -2,7 +2,7 @@ import {useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {partAt, widerPart} from '../../rules';
-import {spokenFormula, typesetFormula} from '../../typeset';
+import {typesetFormula} from '../../typeset';
 import {
   Button,
   Label,
@@ -12,6 +12,7 @@ import {
   colors,
   radius,
   space,
+  spokenFormula,
   useLayoutSize,
 } from '../../ui';
 import {boxNear, highlightsOf} from './boxes';
@@ -70,6 +71,7 @@ function TappableFormula({subject, part, width, onPick}) {
   }
 
   const spoken = spokenFormula(
+    t,
     part ? latex.slice(part.start, part.end) : latex,
   );
   return (

@@ -3,7 +3,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {entryName, warningFor} from '../../solver';
-import {spokenFormula} from '../../typeset';
 import {
   Chip,
   Formula,
@@ -12,6 +11,7 @@ import {
   Touchable,
   colors,
   space,
+  spokenFormula,
 } from '../../ui';
 
 const styles = StyleSheet.create({
@@ -43,7 +43,7 @@ export function VariableRow({entry, check = {}, onEdit, onRemove}) {
         <IconButton
           icon={Trash}
           tone="soft"
-          label={t('variables.remove', {words: spokenFormula(name)})}
+          label={t('variables.remove', {words: spokenFormula(t, name)})}
           onPress={onRemove}
           style={styles.remove}
         />

@@ -29,7 +29,7 @@ for (const [font, metrics] of Object.entries(KATEX_METRICS)) {
 }
 
 /** KaTeX counts expansions and not their length, which a macro with a parameter can double each time. */
-export function expansionLimit(latex) {
+function expansionLimit(latex) {
   if (!DEFINES_MACRO.test(latex)) {
     return MAX_EXPANSIONS;
   }

@@ -1,7 +1,9 @@
 import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {spokenFormula, typesetFormula} from '../../typeset';
+import {typesetFormula} from '../../typeset';
 import {useLayoutSize} from '../layout/sizes';
+import {spokenFormula} from '../speech/formula';
 import {LargePicture} from './LargePicture';
 
 const styles = StyleSheet.create({
@@ -23,12 +25,13 @@ export function Formula({
   minScale = 0.6,
   style,
 }) {
+  const {t} = useTranslation();
   const [frame, onLayout] = useLayoutSize();
   const picture = useMemo(
     () => typesetFormula(latex, {fontSize: size, color}),
     [latex, size, color],
   );
-  const spoken = useMemo(() => spokenFormula(latex), [latex]);
+  const spoken = useMemo(() => spokenFormula(t, latex), [t, latex]);
   const isTooWide = frame !== null && picture.width > frame.width + ROUNDING;
   const scale = isTooWide ? frame.width / picture.width : 1;
   return (

@@ -1,12 +1,14 @@
 import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {parseMarkdown, plainText} from '../../markdown';
 import {typesetText} from '../../typeset';
 import {useLayoutSize} from '../layout/sizes';
+import {spokenProse} from '../speech/prose';
 import {LargePicture} from './LargePicture';
 
 /** Typeset Markdown with inline maths, wrapped to the width that it is given. */
 export function Prose({markdown, size = 16, color, style}) {
+  const {t} = useTranslation();
   const [frame, onLayout] = useLayoutSize();
   const width = frame?.width;
   const picture = useMemo(
@@ -14,7 +16,7 @@ export function Prose({markdown, size = 16, color, style}) {
       width ? typesetText(markdown, {width, fontSize: size, color}) : null,
     [markdown, width, size, color],
   );
-  const spoken = useMemo(() => plainText(parseMarkdown(markdown)), [markdown]);
+  const spoken = useMemo(() => spokenProse(t, markdown), [t, markdown]);
   return (
     <View onLayout={onLayout} style={style}>
       {picture && <LargePicture picture={picture} label={spoken} />}

@@ -23,6 +23,7 @@ export {default as settings} from './settings.json';
 export {default as solveSheet} from './solveSheet.json';
 export {default as solving} from './solving.json';
 export {default as sheets} from './sheets.json';
+export {default as speech} from './speech.json';
 export {default as store} from './store.json';
 export {default as transform} from './transform.json';
 export {default as typeset} from './typeset.json';

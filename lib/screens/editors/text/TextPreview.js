@@ -3,7 +3,7 @@ import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {inflate} from '../../../document';
-import {spokenFormula, typesetText} from '../../../typeset';
+import {typesetText} from '../../../typeset';
 import {
   Label,
   PictureView,
@@ -11,6 +11,7 @@ import {
   colors,
   radius,
   space,
+  spokenFormula,
   useLayoutSize,
 } from '../../../ui';
 
@@ -27,10 +28,11 @@ const styles = StyleSheet.create({
 });
 
 function InlineMaths({formula, isChosen, onChoose}) {
+  const {t} = useTranslation();
   const {x: left, y: top, width, height} = inflate(formula, 3);
   return (
     <Touchable
-      aria-label={spokenFormula(formula.latex)}
+      aria-label={spokenFormula(t, formula.latex)}
       hitSlop={space.md}
       onPress={() => onChoose(isChosen ? null : formula.latex)}
       style={[

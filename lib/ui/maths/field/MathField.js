@@ -6,15 +6,16 @@ import {
   useRef,
   useState,
 } from 'react';
+import {useTranslation} from 'react-i18next';
 import {Keyboard, Platform, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {hasSelection, spanOf, spanOfRow} from '../../../editor';
 import {useWheel} from '../../../services';
-import {spokenFormula} from '../../../typeset';
 import {Label} from '../../controls/Label';
 import {useLayoutSize} from '../../layout/sizes';
 import {Formula} from '../../pictures/Formula';
 import {PictureView} from '../../pictures/PictureView';
+import {spokenFormula} from '../../speech/formula';
 import {TARGET, colors} from '../../theme';
 import {useSettled} from '../../use-settled';
 import {useEditorState} from '../use-math-editor';
@@ -100,6 +101,7 @@ export function MathField({
   onFocus,
   style,
 }) {
+  const {t} = useTranslation();
   const state = useEditorState(editor);
   const fieldRef = useRef(null);
   const [hasFocus, setHasFocus] = useState(false);
@@ -108,7 +110,7 @@ export function MathField({
   const {picture, geometry, caretBox, view} = layout;
   const origin = [styles.layer, {left: -view.x, top: -view.y}];
   const settled = useSettled(state.latex);
-  const spoken = useMemo(() => spokenFormula(settled), [settled]);
+  const spoken = useMemo(() => spokenFormula(t, settled), [t, settled]);
 
   const gesture = useFieldGesture(editor, layout);
   useFieldKeys(editor, {active, hasFocus, inDialog, onSubmit});
