@@ -1,5 +1,7 @@
 import {hideBars, showBars} from './rules/maths';
-import {tokenizer} from './tokenizer';
+
+// markdown-it is slow to load, and a page of formulas never needs it.
+const tokenizer = () => require('./tokenizer').tokenizer;
 
 const textNode = (text) => ({type: 'text', text: showBars(text)});
 
@@ -142,10 +144,10 @@ function blocksOf(branches) {
 
 /** For a part of a longer text, `capitalLabels` are those of the whole. */
 export const parseMarkdown = (text, capitalLabels) =>
-  blocksOf(nest(tokenizer.parse(hideBars(text), {capitalLabels})));
+  blocksOf(nest(tokenizer().parse(hideBars(text), {capitalLabels})));
 
 export const parseInlines = (text) =>
-  inlinesOf(tokenizer.parseInline(text, {})[0]);
+  inlinesOf(tokenizer().parseInline(text, {})[0]);
 
 const PLAIN_BLOCKS = {
   paragraph: ({children}, maths) => plainText(children, maths),

@@ -62,18 +62,24 @@ function proseFonts() {
   });
 }
 
-const exportOf = (name, entries) =>
-  `export const ${name} = ${JSON.stringify(Object.fromEntries(entries))};\n`;
-
 const textMetrics = Object.entries(katexMetrics).filter(([name]) =>
   /^(Main-|Math-Italic|Typewriter-)/.test(name),
 );
 
-mkdirSync(OUTPUT, {recursive: true});
+const fonts = [...mathsFonts(), ...proseFonts()];
+
+// Each font is a module of its own, which loads when a glyph of it is first drawn.
+const getterOf = ([name]) =>
+  `get '${name}'() { return require('./faces/${name}.json'); }`;
+
+mkdirSync(path.join(OUTPUT, 'faces'), {recursive: true});
+for (const [name, font] of fonts) {
+  writeFileSync(path.join(OUTPUT, `faces/${name}.json`), JSON.stringify(font));
+}
 writeFileSync(
   path.join(OUTPUT, 'fonts.js'),
-  exportOf('FONTS', [...mathsFonts(), ...proseFonts()]) +
-    exportOf('KATEX_METRICS', textMetrics),
+  `export const FONTS = {${fonts.map(getterOf)}};
+export const KATEX_METRICS = ${JSON.stringify(Object.fromEntries(textMetrics))};\n`,
 );
 writeFileSync(
   path.join(OUTPUT, 'stylesheet.js'),

@@ -1,5 +1,4 @@
 // Damage done on the way here, by Markdown, HTML, JSON or a chat's Copy button.
-import {decodeHTMLStrict} from 'entities';
 import {
   commandSet,
   insertAt,
@@ -59,8 +58,9 @@ export const htmlEntity = {
   code: 'repairs.htmlEntity',
   on: ['&'],
   mend({node}, source) {
-    const [written] = matchAt(ENTITY, source, node.start) ?? [''];
-    const text = decodeHTMLStrict(written);
+    const [written] = matchAt(ENTITY, source, node.start) ?? [];
+    if (!written) return null;
+    const text = require('./entities').decodeHTMLStrict(written);
     return (
       text !== written &&
       replaceRange(node.start, node.start + written.length, text)

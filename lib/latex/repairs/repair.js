@@ -3,6 +3,7 @@ import {applyEdits, parseSyntax} from '../syntax';
 import {DOUBTS} from './doubts';
 import {RULES} from './rules';
 import {oneForEachRow, siteFinder} from './sites';
+import {withoutIdleBlanks} from './tidy';
 
 const MAX_PASSES = 100;
 /** The most characters that are read for one formula, over all its passes. */
@@ -56,7 +57,7 @@ function distinct(messages) {
  */
 export function repairFormula(original) {
   const found = {repairs: [], labels: [], keys: []};
-  let latex = original;
+  let latex = withoutIdleBlanks(original);
   let work = latex.length;
   for (let pass = 0; pass < MAX_PASSES && work <= MAX_WORK; pass++) {
     const tree = parseSyntax(latex);

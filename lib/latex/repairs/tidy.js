@@ -59,10 +59,23 @@ export const spacedTokens = {
   },
 };
 
+const onOneLine = (source) =>
+  LOOSE_BLANKS.test(source) ? source.replace(/\s+/g, ' ').trim() : source;
+
+// Comments, halved row breaks and lost backslashes are found by the kind of blank.
+const TELLING_BLANKS = /%|\\\s|[^\S \n]/;
+
+/** Most displays run over lines, and this spares them a pass of `looseBlanks`. */
+export const withoutIdleBlanks = (source) =>
+  TELLING_BLANKS.test(source.replaceAll('\\\\', '&'))
+    ? source
+    : onOneLine(source);
+
 /** Other formulas keep their author's spacing, on one line. */
 export const looseBlanks = {
   on: ['root'],
-  mend: ({node}, source) =>
-    LOOSE_BLANKS.test(source) &&
-    replaceNode(node, source.replace(/\s+/g, ' ').trim()),
+  mend({node}, source) {
+    const line = onOneLine(source);
+    return line !== source && replaceNode(node, line);
+  },
 };

@@ -25,7 +25,7 @@ function fallbackMetrics(font, code) {
 // Without this, a character that KaTeX's fonts lack has no height.
 for (const [font, metrics] of Object.entries(KATEX_METRICS)) {
   const others = new Proxy({}, {get: (_, code) => fallbackMetrics(font, code)});
-  katex.__setFontMetrics(font, Object.setPrototypeOf({...metrics}, others));
+  katex.__setFontMetrics(font, Object.setPrototypeOf(metrics, others));
 }
 
 /** KaTeX counts expansions and not their length, which a macro with a parameter can double each time. */

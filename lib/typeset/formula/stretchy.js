@@ -1,11 +1,12 @@
 // KaTeX's inline SVGs (roots, wide accents, arrows, tall brackets, cancel lines) as path marks.
 import svgpath from 'svgpath';
+import {clamp} from '../../work';
 import {createMemory} from '../remember';
 import {ems} from './stylesheet';
 
 const ANCHORS = {xMin: 0, xMid: 0.5, xMax: 1};
 
-const rememberSegments = createMemory(500);
+const rememberShape = createMemory(200);
 
 const twoThirds = (from, to) => (from + 2 * to) / 3;
 
@@ -36,29 +37,38 @@ function readSegments(pathNode) {
   return segments;
 }
 
-function outlineMark(pathNode, {viewBox, preserveAspectRatio = ''}, frame) {
-  const [, , viewWidth, viewHeight] = viewBox.split(' ');
-  const scale = frame.height / viewHeight;
-  const visibleWidth = frame.width / scale;
+function fittedOutline(segments, {viewWidth, aspectRatio}, visibleWidth) {
   // A sliced shape is 400 ems long. Its tails are straight, so clamping clips them.
-  const isSliced = preserveAspectRatio.endsWith('slice');
+  const isSliced = aspectRatio.endsWith('slice');
   const stretch = isSliced ? 1 : visibleWidth / viewWidth;
   const offset = isSliced
-    ? (visibleWidth - viewWidth) * ANCHORS[preserveAspectRatio.slice(0, 4)]
+    ? (visibleWidth - viewWidth) * ANCHORS[aspectRatio.slice(0, 4)]
     : 0;
 
   let d = '';
-  const name = pathNode.alternate ?? pathNode.pathName;
-  for (const segment of rememberSegments(name, () => readSegments(pathNode))) {
+  for (const segment of segments) {
     d += segment[0];
     for (let at = 1; at < segment.length; at += 2) {
-      const x = Math.max(
-        0,
-        Math.min(segment[at] * stretch + offset, visibleWidth),
-      );
+      const x = clamp(segment[at] * stretch + offset, 0, visibleWidth);
       d += `${at > 1 ? ' ' : ''}${Math.round(x)} ${Math.round(segment[at + 1])}`;
     }
   }
+  return d;
+}
+
+function outlineMark(pathNode, {viewBox, preserveAspectRatio = ''}, frame) {
+  const [, , viewWidth, viewHeight] = viewBox.split(' ');
+  const scale = frame.height / viewHeight;
+  const visibleWidth = Math.round(frame.width / scale);
+  const {segments, rememberFit} = rememberShape(
+    pathNode.alternate ?? pathNode.pathName,
+    () => ({segments: readSegments(pathNode), rememberFit: createMemory(100)}),
+  );
+  const view = {viewWidth, aspectRatio: preserveAspectRatio};
+  const d = rememberFit(
+    `${visibleWidth} ${viewWidth} ${view.aspectRatio}`,
+    () => fittedOutline(segments, view, visibleWidth),
+  );
   return {d, scale, fill: frame.color, stroke: null, strokeWidth: 0};
 }
 

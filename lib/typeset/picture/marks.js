@@ -4,6 +4,7 @@ import {
   SYSTEM_DESCENT,
   UNITS_PER_EM,
 } from '../fonts/glyphs';
+import {createMemory} from '../remember';
 
 const SCALED_FIELDS = {
   glyph: ['size'],
@@ -77,6 +78,24 @@ function cover(ink, left, top, right, bottom) {
 const coverBox = (ink, {x, y, width, height}) =>
   cover(ink, x, y, x + width, y + height);
 
+const NO_EDGES = {
+  left: Infinity,
+  top: Infinity,
+  right: -Infinity,
+  bottom: -Infinity,
+};
+
+const rememberEdges = createMemory(500);
+
+function pathEdges(d) {
+  const numbers = d.match(/-?[\d.]+(?:e[-+]?\d+)?/g)?.map(Number) ?? [];
+  const edges = {...NO_EDGES};
+  for (let at = 0; at < numbers.length; at += 2) {
+    cover(edges, numbers[at], numbers[at + 1], numbers[at], numbers[at + 1]);
+  }
+  return edges;
+}
+
 const COVER_MARK = {
   glyph(ink, {font, char, x, y, size}) {
     const {box} = glyphOf(font, char);
@@ -100,19 +119,15 @@ const COVER_MARK = {
     );
   },
   path(ink, {d, x, y, scale, stroke, strokeWidth}) {
-    const numbers = d.match(/-?[\d.]+(?:e[-+]?\d+)?/g) ?? [];
+    const {left, top, right, bottom} = rememberEdges(d, pathEdges);
     const reach = stroke ? (strokeWidth * scale) / 2 : 0;
-    for (let at = 0; at < numbers.length; at += 2) {
-      const pointX = x + numbers[at] * scale;
-      const pointY = y + numbers[at + 1] * scale;
-      cover(
-        ink,
-        pointX - reach,
-        pointY - reach,
-        pointX + reach,
-        pointY + reach,
-      );
-    }
+    cover(
+      ink,
+      x + left * scale - reach,
+      y + top * scale - reach,
+      x + right * scale + reach,
+      y + bottom * scale + reach,
+    );
   },
 };
 
@@ -124,13 +139,6 @@ export function inkEdges(marks, {left, top, right, bottom}) {
   }
   return ink;
 }
-
-const NO_EDGES = {
-  left: Infinity,
-  top: Infinity,
-  right: -Infinity,
-  bottom: -Infinity,
-};
 
 export function markBounds(mark) {
   const {left, top, right, bottom} = inkEdges([mark], NO_EDGES);

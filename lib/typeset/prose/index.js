@@ -40,11 +40,14 @@ export function typesetText(markdown, options = {}) {
   const context = contextOf(options);
   const lines = linesOfBlocks(parseMarkdown(markdown), context);
   const stack = stackLines(lines);
+  const hasMaths = markdown.includes('$');
   return {
     ...stack,
     width: context.width,
-    marks: stack.marks.filter(({type}) => type !== 'box'),
-    formulas: lines.flatMap(formulaBoxes),
+    marks: hasMaths
+      ? stack.marks.filter(({type}) => type !== 'box')
+      : stack.marks,
+    formulas: hasMaths ? lines.flatMap(formulaBoxes) : [],
     errors: context.errors,
   };
 }

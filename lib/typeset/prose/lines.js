@@ -18,9 +18,8 @@ const isSystemText = (atom) => atom?.glyph?.font === null;
 const isUnderscore = (atom) => atom?.glyph?.char === '_';
 
 /** A row of underscores is a line to write on, and is drawn unbroken. */
-const isAnswerLine = (atoms, at) =>
-  isUnderscore(atoms[at]) &&
-  (isUnderscore(atoms[at - 1]) || isUnderscore(atoms[at + 1]));
+const isInAnswerLine = (atoms, at) =>
+  isUnderscore(atoms[at - 1]) || isUnderscore(atoms[at + 1]);
 
 function drawMath(line, atom, x) {
   const {marks, formula, width, style} = atom;
@@ -56,12 +55,13 @@ export function drawRow(atoms, fontSize, left = 0) {
   };
   const rules = [];
   let x = left;
-  atoms.forEach((atom, at) => {
+  for (let at = 0; at < atoms.length; at++) {
+    const atom = atoms[at];
     const {kind, glyph, width} = atom;
     const {size, color, isStruck} = atom.style;
     if (kind === 'math') {
       drawMath(line, atom, x);
-    } else if (isAnswerLine(atoms, at)) {
+    } else if (glyph?.char === '_' && isInAnswerLine(atoms, at)) {
       rules.push(
         ruleMark(
           x,
@@ -92,7 +92,7 @@ export function drawRow(atoms, fontSize, left = 0) {
       );
     }
     x += width;
-  });
+  }
   line.marks.push(...rules);
   line.width = x;
   return line;
@@ -133,7 +133,7 @@ export function stackLines(lines) {
   return {
     height: bottom,
     baseline: lines[0].ascent,
-    marks: lines.flatMap(({marks}) => marks),
+    marks: [].concat(...lines.map(({marks}) => marks)),
     lines: extents,
   };
 }

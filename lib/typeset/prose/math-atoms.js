@@ -17,8 +17,8 @@ const SHORT_SHARE = 0.4;
 const DISPLAY_MARGIN = 0.35;
 
 // Prose names the same few symbols again and again.
-const LONGEST_SYMBOL = 24;
-const rememberSymbol = createMemory(100);
+const LONGEST_SYMBOL = 40;
+const rememberSymbol = createMemory(500);
 
 function readInline(latex) {
   const read = () => readFormula(latex, {display: false});

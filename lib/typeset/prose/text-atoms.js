@@ -43,26 +43,28 @@ export function addTextAtoms(atoms, text, style) {
     .normalize('NFC')
     .replace(/[ \t\r\n]+/g, ' ')
     .replaceAll('\u00ad', '');
-  for (const char of clean.match(
-    style.family === 'Mono' ? CHARACTERS : CLUSTERS,
-  ) ?? []) {
-    const last = atoms[atoms.length - 1];
-    const glyph = glyphOf(style.font, char);
+  const chars =
+    clean.match(style.family === 'Mono' ? CHARACTERS : CLUSTERS) ?? [];
+  const {font} = style;
+  let last = atoms[atoms.length - 1];
+  let isInWord = false;
+  for (let at = 0; at < chars.length; at++) {
+    const char = chars[at];
+    const glyph = glyphOf(font, char);
     const width = glyph.advance * unit;
+    const isLetter = char >= 'a' && char <= 'z';
     if (char !== ' ') {
       const kerning = last?.style === style && last.glyph?.kerning?.[char];
       if (kerning) {
         last.width += kerning * unit;
       }
-      atoms.push({
-        kind: 'glyph',
-        width,
-        canBreak: canBreakBefore(atoms, char),
-        style,
-        glyph,
-      });
+      const canBreak = !(isInWord && isLetter) && canBreakBefore(atoms, char);
+      last = {kind: 'glyph', width, canBreak, style, glyph};
+      atoms.push(last);
     } else if (last?.kind !== 'space') {
-      atoms.push({kind: 'space', width, canBreak: false, style, glyph});
+      last = {kind: 'space', width, canBreak: false, style, glyph};
+      atoms.push(last);
     }
+    isInWord = isLetter;
   }
 }

@@ -22,7 +22,8 @@ export function wrapAtoms(atoms, width) {
   let wordStart = 0;
   let used = 0;
   let wordText = 0;
-  atoms.forEach((atom, at) => {
+  for (let at = 0; at < atoms.length; at++) {
+    const atom = atoms[at];
     if (atom.canBreak) {
       wordStart = at;
       wordText = 0;
@@ -50,7 +51,7 @@ export function wrapAtoms(atoms, width) {
       start++;
       used = 0;
     }
-  });
+  }
   const last = trimmed(atoms, start, atoms.length);
   return last.length > 0 || rows.length === 0 ? [...rows, last] : rows;
 }
