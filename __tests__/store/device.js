@@ -41,6 +41,7 @@ export function createDevice() {
     isFull: false,
   };
   const listeners = new Map();
+  const claims = new Set();
   let inTurn = createQueues();
   let life = {bytesLeft: Infinity};
 
@@ -50,6 +51,7 @@ export function createDevice() {
     life = {bytesLeft: Infinity};
     inTurn = createQueues();
     listeners.clear();
+    claims.clear();
   };
 
   /** Kills in the middle of a write, once this many more bytes are stored. */
@@ -77,7 +79,13 @@ export function createDevice() {
 
     const tabs = {
       exclusively: inTurn,
-      isAlone: async () => listeners.size === 1,
+      claim(name) {
+        const claim = {name, tabs};
+        claims.add(claim);
+        return async () => claims.delete(claim);
+      },
+      isClaimedElsewhere: async (name) =>
+        [...claims].some((claim) => claim.name === name && claim.tabs !== tabs),
       announce: (news) =>
         listeners.forEach(
           (hear, tab) => isAlive() && tab !== tabs && hear(news),

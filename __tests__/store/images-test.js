@@ -57,6 +57,56 @@ test("deleting a document removes its files, and not its duplicate's", async () 
   expect(await store.readImage(copyId, name)).toEqual(bytes);
 });
 
+test('a file stays while edits in the journal may use it', async () => {
+  const {device, store, id, canvas, name} = await startWithPhoto();
+  canvas.edit(emptying);
+  device.journal.set(`journal/${id}.closed-tab.json`, '[]');
+  await canvas.close();
+  expect(await store.readImage(id, name)).toEqual(bytes);
+});
+
+describe.each([
+  ['deleting', (store, id) => store.remove(id)],
+  ['deleting all data', (store) => store.eraseAll()],
+])('%s in another tab', (_, remove) => {
+  test('leaves the images to edits that bring the document back', async () => {
+    const {device, id, canvas, name} = await startWithPhoto();
+    const other = await device.launch();
+    canvas.edit((document) => ({...document, title: 'Still wanted'}));
+    await remove(other, id);
+    await wait(1000);
+    const store = await device.restart();
+    expect(linesOf(store)).toMatchObject([{title: 'Still wanted'}]);
+    expect(await store.readImage(id, name)).toEqual(bytes);
+  });
+
+  test('takes the images once the open tab has heard of it', async () => {
+    const {device, id} = await startWithPhoto();
+    await remove(await device.launch(), id);
+    await wait(0);
+    expect([...device.files.keys()]).toEqual([]);
+  });
+
+  test('takes the images at the next start if that tab never hears', async () => {
+    const {device, store, id} = await startWithPhoto();
+    await open(await device.launch({isAsleep: true}), id);
+    await remove(store, id);
+    await device.restart();
+    expect([...device.files.keys()]).toEqual([]);
+  });
+});
+
+test('a duplicate that a crash cut short leaves no files', async () => {
+  const {device, store, id} = await startWithPhoto();
+  const before = new Map(device.files);
+  device.killAfter(bytes.length);
+  store.duplicate(id, 'Copy');
+  await wait(0);
+  expect(device.files.size).toBe(before.size + 1);
+  await device.restart();
+  expect(device.files).toEqual(before);
+});
+
 test('with storage full, an image or a duplicate is refused and leaves nothing', async () => {
   const {device, store, id, canvas} = await startWithPhoto();
   const before = new Map(device.files);

@@ -14,7 +14,7 @@ export function createDesk(parts) {
     const entry = entries.get(id);
     if (!entry || !isIdle(entry)) return;
     entries.delete(id);
-    await entry.opened.sweep(() => !entries.has(id));
+    await entry.opened.close();
   }
 
   function onSaveResult(id, problem) {

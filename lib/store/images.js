@@ -1,11 +1,11 @@
 import {newId, usedFiles} from '../document';
 import {Refusal} from '../work';
-import {imageFolder, imagePath, isPlainName} from './paths';
+import {imagePath, isPlainName} from './paths';
 
 const ENDINGS = {'image/jpeg': 'jpg', 'image/png': 'png'};
 
 /** The image files of documents. Each is written once, under a new name. */
-export function createImages({files, tabs}) {
+export function createImages({files}) {
   const read = async (id, name) =>
     isPlainName(name) ? files.readBytes(imagePath(id, name)) : null;
 
@@ -28,17 +28,5 @@ export function createImages({files, tabs}) {
         await earlier;
         await files.copy(imagePath(originalId, name), imagePath(copy.id, name));
       }, Promise.resolve()),
-
-    /** Removes unused files, unless another tab's undo may still want them. */
-    async sweep(document, isStillClosed) {
-      const used = new Set(usedFiles(document));
-      const names = await files.list(imageFolder(document.id));
-      const unused = names.filter((name) => !used.has(name));
-      if (unused.length > 0 && (await tabs.isAlone()) && isStillClosed()) {
-        await Promise.all(
-          unused.map((name) => files.remove(imagePath(document.id, name))),
-        );
-      }
-    },
   };
 }

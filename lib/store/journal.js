@@ -13,6 +13,9 @@ export function createJournal({files, journal, tabs}) {
   const ownEnding = `.${newId()}.json`;
   const noted = new Set();
 
+  const entryNames = async () =>
+    (await ifPossible(journal.list(JOURNAL))) ?? [];
+
   async function recoverEntry(id, path) {
     const steps = fromJson(await journal.read(path));
     if (steps) {
@@ -42,9 +45,12 @@ export function createJournal({files, journal, tabs}) {
         await ifPossible(journal.remove(`${JOURNAL}/${id}${ownEnding}`));
     },
 
+    mentions: async (id) =>
+      (await entryNames()).some((name) => name.startsWith(`${id}.`)),
+
     /** Stores what other pages left, and gives the ids of those documents. */
     async recover() {
-      const names = (await ifPossible(journal.list(JOURNAL))) ?? [];
+      const names = await entryNames();
       return Promise.all(
         names
           .filter((name) => !name.endsWith(ownEnding))

@@ -44,7 +44,7 @@ function newestFirst(one, other) {
  * The list of documents, read from a small summary beside each. A summary is
  * only a cache: one that is missing or cut short is made again.
  */
-export function createList({files, tabs}) {
+export function createList({files, tabs}, folders) {
   const state = observable({status: 'loading', documents: []});
   const lines = new Map();
   // What this page has shown but not yet stored is newer than any file.
@@ -64,7 +64,10 @@ export function createList({files, tabs}) {
     if (format === FORMAT && line?.problem === null) return line;
     return tabs.exclusively(id, async () => {
       const {version, problem} = await readVersion(files, id);
-      if (problem === 'store.missing') return null;
+      if (problem === 'store.missing') {
+        await ifPossible(folders.removeRemains(id));
+        return null;
+      }
       if (problem) return troubledLine(id, problem, line);
       const rebuilt = lineOf(version.document);
       await writeLine(rebuilt);

@@ -28,7 +28,8 @@ export const LOADING = {
 
 /** A document while it is in use: its history, and the saving of its edits. */
 export function openDocument(id, parts, created) {
-  const {files, tabs, list, journal, images, onSaveResult} = parts;
+  const {files, tabs, list, journal, folders, onSaveResult} = parts;
+  const releaseImages = folders.claim(id);
   const state = observable(LOADING);
   const viewport = createViewport(id, parts);
   const autosave = createAlarm(save);
@@ -60,6 +61,7 @@ export function openDocument(id, parts, created) {
     viewport.discard();
     state.set({...LOADING, status: 'failed', problem: message(code)});
     onSaveResult(id, null);
+    return releaseImages();
   }
 
   async function load() {
@@ -85,7 +87,8 @@ export function openDocument(id, parts, created) {
     if (merged) show(startHistory(draft.document()));
     if (problem === 'store.damaged') draft.revise(history.present);
     if (draft.isSaved()) {
-      if (problem) abandon(problem);
+      if (problem) await abandon(problem);
+      if (problem === 'store.missing') await folders.removeRemains(id);
       return;
     }
     if (problem === 'store.newer') throw new Refusal('store.savedByNewer');
@@ -155,9 +158,10 @@ export function openDocument(id, parts, created) {
       if (steps.length > 0) journal.note(id, steps);
     },
 
-    async sweep(isStillClosed) {
+    async close() {
+      await releaseImages();
       if (isReady())
-        await ifPossible(images.sweep(draft.document(), isStillClosed));
+        await ifPossible(folders.removeUnusedImages(draft.document()));
     },
   };
 }

@@ -22,13 +22,15 @@ async function readNewestFirst(id, read) {
     .sort((one, other) => other.sequence - one.sequence);
 }
 
+const readHeaders = (files, id) =>
+  readNewestFirst(id, (path) => files.readStart(path, HEADER_LENGTH));
+
+export const hasSlots = async (files, id) =>
+  (await readHeaders(files, id)).length > 0;
+
 /** The stamp of the last save that was begun, without reading the document. */
-export async function newestStamp(files, id) {
-  const [newest] = await readNewestFirst(id, (path) =>
-    files.readStart(path, HEADER_LENGTH),
-  );
-  return newest?.stamp;
-}
+export const newestStamp = async (files, id) =>
+  (await readHeaders(files, id))[0]?.stamp;
 
 /** Gives `{version}`, the newest that is whole, or `{problem}`, a code. */
 export async function readVersion(files, id) {

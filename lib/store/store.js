@@ -3,11 +3,12 @@ import {observable, runInSlices} from '../work';
 import {createCalculator} from './calculator';
 import {createDesk} from './desk';
 import {ifPossible, refuseAs} from './failure';
+import {createFolders} from './folders';
 import {createImages} from './images';
 import {createJournal} from './journal';
 import {createList} from './list';
 import {LOADING} from './open-document';
-import {DOCUMENTS, folderOf} from './paths';
+import {DOCUMENTS} from './paths';
 import {cleanPhoto} from './photos';
 import {createPractice} from './practice';
 import {createSettings} from './settings';
@@ -21,11 +22,12 @@ export function createStore(storage) {
   const settings = createSettings(storage);
   const calculator = createCalculator(storage);
   const practice = createPractice(storage);
-  const list = createList(storage);
+  const journal = createJournal(storage);
+  const folders = createFolders(storage, journal);
+  const list = createList(storage, folders);
   const images = createImages(storage);
   const addImage = (id, image) =>
     images.add(id, image).catch(refuseAs('store.imageNotSaved'));
-  const journal = createJournal(storage);
   const recovered = journal.recover();
 
   const saveProblem = observable(null);
@@ -41,7 +43,7 @@ export function createStore(storage) {
     files,
     tabs,
     list,
-    images,
+    folders,
     journal,
     recovered,
     onSaveResult,
@@ -70,26 +72,31 @@ export function createStore(storage) {
 
   const removeFolder = (id) =>
     tabs.exclusively(id, async () => {
-      await files.remove(folderOf(id));
+      await folders.remove(id);
       desk.find(id)?.abandon('store.missing');
     });
 
   async function duplicate(original, title) {
     const copy = copyDocument(original, title);
-    await images.copy(original.id, copy).catch(async (error) => {
+    const releaseImages = folders.claim(copy.id);
+    try {
+      await images.copy(original.id, copy);
+      await create(copy);
+      return copy.id;
+    } catch (error) {
       await ifPossible(removeFolder(copy.id));
-      refuseAs('store.notDuplicated')(error);
-    });
-    await create(copy);
-    return copy.id;
+      throw error;
+    } finally {
+      await releaseImages();
+    }
   }
 
   async function eraseAll() {
     const ids = list.state.get().documents.map(({id}) => id);
-    await Promise.all(ids.map(removeFolder));
+    const stored = await files.list(DOCUMENTS);
+    await Promise.all([...new Set([...ids, ...stored])].map(removeFolder));
     list.drop(ids);
     await Promise.all([
-      files.remove(DOCUMENTS),
       journal.erase(),
       settings.erase(),
       calculator.erase(),
@@ -112,7 +119,9 @@ export function createStore(storage) {
     rename: (id, title) =>
       update(id, (document) => renameDocument(document, title)),
     duplicate: (id, title) =>
-      desk.borrow(id, ({state}) => duplicate(state.get().document, title)),
+      desk
+        .borrow(id, ({state}) => duplicate(state.get().document, title))
+        .catch(refuseAs('store.notDuplicated')),
     eraseAll: () => eraseAll().catch(refuseAs('store.notErased')),
 
     async remove(id) {

@@ -1,22 +1,44 @@
+import {newId} from '../../document';
 import {createQueues} from '../queues';
-
-const PRESENCE = 'quadrille-tab';
 
 // Browsers offer locks only over HTTPS and on localhost.
 const {locks} = navigator;
 const channel = new BroadcastChannel('quadrille');
+const thisTab = newId();
 
-// Held for as long as the page lives, so that tabs can count each other.
-locks?.request(PRESENCE, {mode: 'shared'}, () => new Promise(() => {}));
+const claimOn = (name, tab = '') => `quadrille-claim/${name}/${tab}`;
 
 export const tabs = {
   exclusively: locks
     ? (name, task) => locks.request(`quadrille/${name}`, task)
     : createQueues(),
 
-  async isAlone() {
-    const {held = []} = (await locks?.query()) ?? {};
-    return held.filter(({name}) => name === PRESENCE).length === 1;
+  /** Tells other tabs that `name` is in use, until what it gives is called or the tab closes. */
+  claim(name) {
+    let end;
+    const ended = new Promise((resolve) => {
+      end = resolve;
+    });
+    const released = locks?.request(
+      claimOn(name, thisTab),
+      {mode: 'shared'},
+      () => ended,
+    );
+    return async () => {
+      end();
+      await released;
+    };
+  },
+
+  /** Null where the browser can't tell. */
+  async isClaimedElsewhere(name) {
+    if (!locks) return null;
+    const {held} = await locks.query();
+    return held.some(
+      (lock) =>
+        lock.name.startsWith(claimOn(name)) &&
+        lock.name !== claimOn(name, thisTab),
+    );
   },
 
   announce: (news) => channel.postMessage(news),

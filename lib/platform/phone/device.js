@@ -54,7 +54,8 @@ const hearNothing = () => () => {};
 /** A phone runs one copy of the app. */
 export const tabs = {
   exclusively: createQueues(),
-  isAlone: async () => true,
+  claim: () => async () => {},
+  isClaimedElsewhere: async () => false,
   announce() {},
   subscribe: hearNothing,
 };
