@@ -38,6 +38,12 @@ export function readPdf(bytes) {
   };
 }
 
+/** A PDF's first page as a PNG, with one pixel for each unit of the canvas. */
+export const pictureOfPdf = (bytes) =>
+  execFileSync('pdftoppm', ['-png', '-r', '96', '-singlefile', '-'], {
+    input: bytes,
+  });
+
 /** Compiles what `writeTex` gave, with the engine that it names. */
 export function compileTex({text, files}) {
   const cwd = folderWith([{name: 'file.tex', bytes: text}, ...files]);

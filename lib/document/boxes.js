@@ -26,7 +26,10 @@ export const inflate = ({x, y, width, height}, by) => ({
 /** The smallest box around all of these, or null for none. */
 export function boundsOf(boxes) {
   if (boxes.length === 0) return null;
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
   for (const box of boxes) {
     left = Math.min(left, box.x);
     top = Math.min(top, box.y);

@@ -28,8 +28,16 @@ export const copyDocument = ({variables, items}, title) => ({
   items,
 });
 
-/** The names of the files in the document's folder that its items show. */
-export const usedFiles = (document) =>
+const filesOf = (document, role) =>
   document.items.flatMap(
-    ({kind, payload}) => KINDS[kind].files?.(payload) ?? [],
+    ({kind, payload}) => KINDS[kind][role]?.(payload) ?? [],
   );
+
+/** The names of the files in the document's folder that its items show. */
+export const usedFiles = (document) => filesOf(document, 'files');
+
+/** Those, and the files that only an item's editor needs. */
+export const keptFiles = (document) => [
+  ...usedFiles(document),
+  ...filesOf(document, 'sourceFiles'),
+];

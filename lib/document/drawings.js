@@ -2,39 +2,64 @@ import {bottomOf, boundsOf, inflate, overlaps} from './boxes';
 import {KINDS} from './kinds';
 import {ITEM_GAP} from './sheet';
 
+// A whole is a box with the `items` in it, and the box of its shapes' `ink`.
+
+// An arrow that stops this short of an item still points at it.
+const MARKING_REACH = 4;
+
 export const liesOver = (item) => Boolean(KINDS[item.kind].liesOver);
 
-const wholeOf = (item) => ({...boundsOf([item]), ids: [item.id]});
+function wholeOf(item) {
+  const {x, y, width, height} = item;
+  return {
+    x,
+    y,
+    width,
+    height,
+    items: [item],
+    ink: liesOver(item) ? item : null,
+  };
+}
 
-const joined = (wholes) => ({
-  ...boundsOf(wholes),
-  ids: wholes.flatMap(({ids}) => ids),
-});
+function joined(wholes) {
+  // The longest list takes in the others, so a large drawing is not copied at each stroke.
+  const [{items}, ...others] = wholes.sort(
+    (a, b) => b.items.length - a.items.length,
+  );
+  others.forEach((other) => other.items.forEach((item) => items.push(item)));
+  const {x, y, width, height} = boundsOf(wholes);
+  const ink = boundsOf(wholes.flatMap((whole) => whole.ink ?? []));
+  return {x, y, width, height, items, ink};
+}
 
 const byTop = (a, b) => a.y - b.y;
 
-function drawingsOf(shapes) {
+/** Joins each whole with those that its ink comes within `reach` of, or whose ink does. */
+function gather(wholes, reach) {
+  const touches = ({ink}, other) => ink && overlaps(inflate(ink, reach), other);
   const finished = [];
   let open = [];
-  for (const stroke of shapes.map(wholeOf).sort(byTop)) {
-    const around = inflate(stroke, ITEM_GAP);
-    const near = open.filter((drawing) => overlaps(drawing, around));
-    const apart = open.filter((drawing) => !near.includes(drawing));
-    finished.push(...apart.filter((drawing) => bottomOf(drawing) <= around.y));
-    open = [
-      ...apart.filter((drawing) => bottomOf(drawing) > around.y),
-      joined([stroke, ...near]),
-    ];
+  for (const whole of wholes.sort(byTop)) {
+    const [near, apart] = [[], []];
+    for (const other of open) {
+      if (touches(whole, other) || touches(other, whole)) near.push(other);
+      else (bottomOf(other) + reach > whole.y ? apart : finished).push(other);
+    }
+    open = [...apart, near.length > 0 ? joined([whole, ...near]) : whole];
   }
   return [...finished, ...open];
 }
 
 /**
- * What placing never pulls apart, from the top down, as boxes with `ids`: each
- * item, and each drawing, which is shapes that stand close together.
+ * What placing never pulls apart, from the top down: each item, and each
+ * drawing, which is shapes that stand close together.
  */
 export const wholesOf = (items) =>
-  [
-    ...items.filter((item) => !liesOver(item)).map(wholeOf),
-    ...drawingsOf(items.filter(liesOver)),
-  ].sort(byTop);
+  items
+    .filter((item) => !liesOver(item))
+    .map(wholeOf)
+    .concat(gather(items.filter(liesOver).map(wholeOf), ITEM_GAP))
+    .sort(byTop);
+
+/** Like `wholesOf`, but a drawing also holds the items that it marks. */
+export const markedWholesOf = (items) => gather(wholesOf(items), MARKING_REACH);

@@ -16,9 +16,11 @@ export {
 export {
   copyDocument,
   createDocument,
+  keptFiles,
   renameDocument,
   usedFiles,
 } from './documents';
+export {markedWholesOf} from './drawings';
 export {
   addItems,
   bringToFront,
@@ -39,6 +41,7 @@ export {
   sizingOf,
 } from './items';
 export {LIMITS} from './limits';
+export {cleanPhoto, isPhotoFile, readJpeg, readPng} from './photos';
 export {
   addAtEnd,
   addBelow,

@@ -1,4 +1,11 @@
-import {bottomOf, boundsOf, overlaps, overlapsAcross, rightOf} from './boxes';
+import {
+  bottomOf,
+  boundsOf,
+  encloses,
+  overlaps,
+  overlapsAcross,
+  rightOf,
+} from './boxes';
 import {liesOver, wholesOf} from './drawings';
 import {addItems, findItem, findItems, moveItems} from './edits';
 import {newId} from './ids';
@@ -36,7 +43,7 @@ function makeRoom(document, box, source) {
   for (const whole of wholesOf(document.items.filter(mayMove))) {
     const push = pushFor(whole);
     if (push > ROUNDING || (lane && overlapsAcross(whole, lane))) {
-      pushed.push(...whole.ids);
+      whole.items.forEach(({id}) => pushed.push(id));
       lane = boundsOf([lane ?? whole, whole]);
       distance = Math.max(distance, push);
     }
@@ -124,6 +131,14 @@ export function duplicateItems(document, ids) {
   return addItems(document, copies.map(aside));
 }
 
+/** Whether an item can take another's place with no room being made. */
+function fitsInPlace({items}, original, replacement) {
+  if (liesOver(replacement) || encloses(original, replacement)) return true;
+  const isCovered = (item) =>
+    overlaps(item, replacement) && !overlaps(item, original);
+  return bottomOf(replacement) <= bottomOf(original) && !items.some(isCovered);
+}
+
 /** Puts an item in place of the one with its id, making room if it has grown. */
 export function replaceItem(document, replacement) {
   const original = findItem(document, replacement.id);
@@ -132,7 +147,7 @@ export function replaceItem(document, replacement) {
     replacement.height > original.height
       ? boundsOf([original, replacement])
       : replacement;
-  const {items} = liesOver(replacement)
+  const {items} = fitsInPlace(document, original, replacement)
     ? document
     : makeRoom(document, {...replacement, x, width}, original);
   return {

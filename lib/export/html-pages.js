@@ -1,6 +1,7 @@
 import {glyphOutline} from '../typeset';
-import {pagePicture, paginate, POINTS_PER_UNIT} from './pages';
-import {escapeXml, writeSvg} from './svg';
+import {partOf} from '../work';
+import {drawPage, paginate, POINTS_PER_UNIT} from './pages';
+import {escapeXml, onPaper, writeElement, writeMarks} from './svg';
 import {writerOf} from './writer';
 
 // Glyphs further apart than this, in ems, start a new run.
@@ -57,20 +58,24 @@ svg + svg { page-break-before: always }
 .unseen { font-family: serif; font-variant-ligatures: none; fill: #ffffff; fill-opacity: 0.01 }
 `;
 
+function* writePage(page, images) {
+  const picture = yield* drawPage(page);
+  const drawn = yield* writeMarks(picture.marks, images);
+  const unseen = searchableText(picture.marks).map((run) => writeElement(run));
+  return onPaper(picture, drawn + unseen.join(''));
+}
+
 function* htmlPages(document, {page, images}) {
   const pages = yield* paginate(document, {page});
-  const drawings = [];
+  let body = '';
   for (const each of pages) {
-    const picture = pagePicture(each);
-    drawings.push(
-      writeSvg(picture, {images, overlay: searchableText(picture.marks)}),
-    );
-    yield each.number / each.count;
+    const progress = (each.number - 1) / each.count;
+    body += yield* partOf(writePage(each, images), progress, progress);
   }
   return `<!DOCTYPE html>
 <html><head><meta charset="utf-8"><title>${escapeXml(document.title)}</title>
 <style>${styleFor(pages[0])}</style></head>
-<body>${drawings.join('')}</body></html>`;
+<body>${body}</body></html>`;
 }
 
 /** The pages as script-free HTML, which the phone prints to PDF. */

@@ -1,6 +1,6 @@
 import {boundsOf, itemPicture} from '../document';
 import {placeMarks} from '../typeset';
-import {writeSvg} from './svg';
+import {onPaper, writeMarks} from './svg';
 import {writerOf} from './writer';
 
 export const PNG_SCALES = [1, 2, 3];
@@ -46,7 +46,8 @@ export function* drawBoard(document) {
 }
 
 function* boardSvg(document, {scale, images}) {
-  return writeSvg(yield* drawBoard(document), {scale, images});
+  const board = yield* drawBoard(document);
+  return onPaper(board, yield* writeMarks(board.marks, images), scale);
 }
 
 /** The SVG that a browser turns into the PNG. */

@@ -7,7 +7,9 @@ async function readImages(document, readImage) {
     if (!bytes) throw new Refusal('exporting.imageMissing');
     return [name, bytes];
   };
-  return new Map(await Promise.all([...usedFiles(document)].map(read)));
+  return new Map(
+    await Promise.all([...new Set(usedFiles(document))].map(read)),
+  );
 }
 
 /**

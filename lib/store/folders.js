@@ -1,4 +1,4 @@
-import {usedFiles} from '../document';
+import {keptFiles} from '../document';
 import {folderOf, imageFolder, imagePath} from './paths';
 import {hasSlots} from './slots';
 
@@ -45,7 +45,7 @@ export function createFolders({files, tabs}, journal) {
 
     async removeUnusedImages(document) {
       const {id} = document;
-      const used = new Set(usedFiles(document));
+      const used = new Set(keptFiles(document));
       const names = await files.list(imageFolder(id));
       const unused = names.filter((name) => !used.has(name));
       if (unused.length === 0 || (await journal.mentions(id))) return;

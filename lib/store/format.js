@@ -36,6 +36,14 @@ function encodeItem(item) {
   return encoded;
 }
 
+/** Work that leaves a save of these items little to do. */
+export function* encodeAhead(items) {
+  for (const item of items) {
+    encodeItem(item);
+    yield;
+  }
+}
+
 const withoutComma = (line) => (line.endsWith(',') ? line.slice(0, -1) : line);
 
 export function encodeVersion({sequence, stamp, document}) {

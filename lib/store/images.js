@@ -1,4 +1,4 @@
-import {newId, usedFiles} from '../document';
+import {newId, keptFiles} from '../document';
 import {Refusal} from '../work';
 import {imagePath, isPlainName} from './paths';
 
@@ -24,7 +24,7 @@ export function createImages({files}) {
 
     /** Gives `copy` its own files, one at a time since photos are large. */
     copy: (originalId, copy) =>
-      [...new Set(usedFiles(copy))].reduce(async (earlier, name) => {
+      [...new Set(keptFiles(copy))].reduce(async (earlier, name) => {
         await earlier;
         await files.copy(imagePath(originalId, name), imagePath(copy.id, name));
       }, Promise.resolve()),

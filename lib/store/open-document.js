@@ -5,12 +5,14 @@ import {
   observable,
   record,
   redo,
+  runInSlices,
   startHistory,
   undo,
 } from '../work';
 import {createAlarm} from './alarm';
 import {createDraft} from './draft';
 import {ifPossible, reasonFor} from './failure';
+import {encodeAhead} from './format';
 import {isPlainName} from './paths';
 import {readVersion} from './slots';
 import {createViewport} from './viewport';
@@ -32,7 +34,7 @@ export function openDocument(id, parts, created) {
   const releaseImages = folders.claim(id);
   const state = observable(LOADING);
   const viewport = createViewport(id, parts);
-  const autosave = createAlarm(save);
+  const autosave = createAlarm(saveInSlices);
   let history = null;
   let draft = null;
 
@@ -111,6 +113,12 @@ export function openDocument(id, parts, created) {
         autosave.request(RETRY_MS);
       }
     });
+  }
+
+  // Unlike `save`, this waits for timers, which stop in the background.
+  async function saveInSlices() {
+    await runInSlices(encodeAhead(history.present.items));
+    await save();
   }
 
   function step(move) {

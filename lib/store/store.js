@@ -1,4 +1,4 @@
-import {copyDocument, renameDocument} from '../document';
+import {cleanPhoto, copyDocument, renameDocument} from '../document';
 import {observable, runInSlices} from '../work';
 import {createCalculator} from './calculator';
 import {createDesk} from './desk';
@@ -9,7 +9,6 @@ import {createJournal} from './journal';
 import {createList} from './list';
 import {LOADING} from './open-document';
 import {DOCUMENTS} from './paths';
-import {cleanPhoto} from './photos';
 import {createPractice} from './practice';
 import {createSettings} from './settings';
 

@@ -23,8 +23,7 @@ export const graph3d = {
 
   resize: (item) => item.payload,
 
-  files: ({snapshotUri, surfaces}) =>
-    [snapshotUri, ...surfaces.map(({photo}) => photo?.localUri)].filter(
-      Boolean,
-    ),
+  files: ({snapshotUri}) => (snapshotUri ? [snapshotUri] : []),
+  sourceFiles: ({surfaces}) =>
+    surfaces.flatMap(({photo}) => photo?.localUri ?? []),
 };

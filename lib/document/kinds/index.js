@@ -17,5 +17,6 @@ import {text} from './text';
  * - `hit(item, point, slop)`, if only part of its box can be touched.
  * - `liesOver`, if it marks other items and so never pushes them away.
  * - `files(payload)`, if it shows files from the document's folder.
+ * - `sourceFiles(payload)`, if its editor needs others.
  */
 export const KINDS = {figure, formula, graph2d, graph3d, image, shape, text};

@@ -1,2 +1,2 @@
 export {paginate, POINTS_PER_UNIT} from './layout';
-export {pagePicture} from './picture';
+export {drawPage, pagePicture} from './picture';

@@ -2,7 +2,7 @@ import {groups} from 'd3-array';
 
 import {itemPicture, SHEET} from '../../document';
 import {SOFT_INK, markBounds, placeMarks, typesetLabel} from '../../typeset';
-import {clamp} from '../../work';
+import {clamp, finish} from '../../work';
 import {MARGIN} from './layout';
 
 const FOOTER = {fontSize: 12, color: SOFT_INK};
@@ -41,14 +41,22 @@ function footerMarks({width, height, title, number, count}) {
   ];
 }
 
-/** The picture of one of `paginate`'s pages, with the title and its number at the foot. */
-export function pagePicture(page) {
-  const content = groups(page.pieces, ({item}) => item)
-    .sort(([a], [b]) => a.z - b.z)
-    .flatMap(([item, pieces]) => marksOf(item, pieces));
+/** Work that gives the picture of one of `paginate`'s pages, with the title and its number at the foot. */
+export function* drawPage(page) {
+  const inPaintOrder = groups(page.pieces, ({item}) => item).sort(
+    ([a], [b]) => a.z - b.z,
+  );
+  const marks = [];
+  for (const [item, pieces] of inPaintOrder) {
+    for (const mark of placeMarks(marksOf(item, pieces), page.placement))
+      marks.push(mark);
+    yield;
+  }
   return {
     width: page.width,
     height: page.height,
-    marks: placeMarks(content, page.placement).concat(footerMarks(page)),
+    marks: marks.concat(footerMarks(page)),
   };
 }
+
+export const pagePicture = (page) => finish(drawPage(page));

@@ -101,14 +101,17 @@ class Painter {
   }
 }
 
-/** The content stream that draws a page's picture, in canvas units with y down. */
-export function writeContent({height, marks}, resources) {
+/** Work that gives the content stream that draws a page's picture, in canvas units with y down. */
+export function* writeContent({height, marks}, resources) {
   const painter = new Painter(resources);
   const unit = POINTS_PER_UNIT;
   painter.write(
     `q ${decimals(unit, 0, 0, -unit, 0, height * unit)} cm 1 J 1 j`,
   );
-  for (const mark of marks) painter[mark.type](mark);
+  for (const mark of marks) {
+    painter[mark.type](mark);
+    if (mark.type !== 'glyph') yield;
+  }
   painter.write('Q');
   return painter.output;
 }

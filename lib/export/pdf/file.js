@@ -1,6 +1,9 @@
 import {strToU8, zlibSync} from 'fflate';
 
-const bytesOf = (text) => strToU8(text, true);
+import {joinBytes} from '../../work';
+import {createPacker, PACKING} from './packer';
+
+export const bytesOf = (text) => strToU8(text, true);
 
 /** A number as PDF takes it: short, and never with an exponent. */
 export const decimal = (value) => Math.round(value * 1000) / 1000;
@@ -40,23 +43,29 @@ export class PdfFile {
     return reference;
   }
 
-  addBytes(bytes, entries = '') {
-    return this.addEncoded(zlibSync(bytes, {level: 3}), 'FlateDecode', entries);
+  addText(text, entries = '') {
+    return this.addEncoded(
+      zlibSync(bytesOf(text), PACKING),
+      'FlateDecode',
+      entries,
+    );
   }
 
-  addText(text) {
-    return this.addBytes(bytesOf(text));
+  *addBytes(bytes, entries = '') {
+    const packer = createPacker();
+    yield* packer.push(bytes);
+    return this.addEncoded(packer.end(), 'FlateDecode', entries);
   }
 
   toBytes(trailer) {
     const chunks = [];
     let length = 0;
     const append = (bytes) => {
-      chunks.push({bytes, at: length});
+      chunks.push(bytes);
       length += bytes.length;
     };
 
-    append(bytesOf('%PDF-1.4\n%\xe2\xe3\xcf\xd3\n'));
+    append(bytesOf('%PDF-1.5\n%\xe2\xe3\xcf\xd3\n'));
     const index = ['0000000000 65535 f \n'];
     for (const parts of this.objects.values()) {
       const number = index.length;
@@ -71,8 +80,6 @@ export class PdfFile {
       ),
     );
 
-    const file = new Uint8Array(length);
-    chunks.forEach(({bytes, at}) => file.set(bytes, at));
-    return file;
+    return joinBytes(chunks);
   }
 }

@@ -21,14 +21,16 @@ const unicodeMap = (
 ${glyphs.map(({code, text}) => `1 beginbfchar <${code}> <${hexText(text)}> endbfchar`).join('\n')}
 endcmap CMapName currentdict /CMap defineresource pop end end`;
 
-function writeFont(file, glyphs) {
+function* writeFont(file, glyphs) {
   const union = [min, min, max, max].map((extreme, side) =>
     extreme(glyphs, ({box}) => box[side]),
   );
-  const procedures = glyphs.map(
-    ({code, advance, box, paint}) =>
-      `/q${code} ${file.addText(`${advance} 0 ${box.join(' ')} d1\n${paint}`)}`,
-  );
+  const procedures = [];
+  for (const {code, advance, box, paint} of glyphs) {
+    const procedure = `${advance} 0 ${box.join(' ')} d1\n${paint}`;
+    procedures.push(`/q${code} ${file.addText(procedure)}`);
+    yield;
+  }
   return file.add(
     [
       '/Type/Font/Subtype/Type3/FontMatrix[.001 0 0 .001 0 0]',
@@ -69,9 +71,10 @@ export class FontSet {
   }
 
   /** Writes the fonts, and gives their entries for a resource dictionary. */
-  write(file) {
-    return this.fonts
-      .map((glyphs, index) => `/F${index} ${writeFont(file, glyphs)}`)
-      .join('');
+  *write(file) {
+    let entries = '';
+    for (const [index, glyphs] of this.fonts.entries())
+      entries += `/F${index} ${yield* writeFont(file, glyphs)}`;
+    return entries;
   }
 }

@@ -1,8 +1,16 @@
-import {pagePicture, paginate, POINTS_PER_UNIT} from '../pages';
+import {partOf} from '../../work';
+import {drawPage, paginate, POINTS_PER_UNIT} from '../pages';
 import {writerOf} from '../writer';
 import {writeContent} from './content';
-import {decimal, hexText, PdfFile} from './file';
+import {bytesOf, decimal, hexText, PdfFile} from './file';
 import {Resources} from './resources';
+
+const PAGES_SHARE = 0.9;
+
+function* addContent(file, page, resources) {
+  const operators = yield* writeContent(yield* drawPage(page), resources);
+  return yield* file.addBytes(bytesOf(operators));
+}
 
 function* pdf(document, {page, images, drawCharacter}) {
   const file = new PdfFile();
@@ -12,7 +20,12 @@ function* pdf(document, {page, images, drawCharacter}) {
 
   const leaves = [];
   for (const each of yield* paginate(document, {page})) {
-    const content = file.addText(writeContent(pagePicture(each), resources));
+    const progress = (PAGES_SHARE * leaves.length) / each.count;
+    const content = yield* partOf(
+      addContent(file, each, resources),
+      progress,
+      progress,
+    );
     const size = [each.width, each.height].map((units) =>
       decimal(units * POINTS_PER_UNIT),
     );
@@ -21,9 +34,8 @@ function* pdf(document, {page, images, drawCharacter}) {
         `/Type/Page/Parent ${pageTree}/MediaBox[0 0 ${size.join(' ')}]/Resources ${shared}/Contents ${content}`,
       ),
     );
-    yield each.number / each.count;
   }
-  yield* resources.write(file, shared);
+  yield* partOf(resources.write(file, shared), PAGES_SHARE, PAGES_SHARE);
 
   file.add(
     `/Type/Pages/Kids[${leaves.join(' ')}]/Count ${leaves.length}`,

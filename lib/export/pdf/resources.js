@@ -26,14 +26,13 @@ export class Resources {
   *write(file, reference) {
     let images = '';
     for (const [image, name] of this.imageNames) {
-      images += `${name} ${addImage(file, image, this.images.get(image))}`;
-      yield;
+      images += `${name} ${yield* addImage(file, image, this.images.get(image))}`;
     }
     const opacities = [...this.opacityNames].map(
       ([value, name]) => `${name}<</ca ${value}/CA ${value}>>`,
     );
     file.add(
-      `/Font<<${this.fonts.write(file)}>>/XObject<<${images}>>/ExtGState<<${opacities.join('')}>>`,
+      `/Font<<${yield* this.fonts.write(file)}>>/XObject<<${images}>>/ExtGState<<${opacities.join('')}>>`,
       reference,
     );
   }

@@ -1,9 +1,8 @@
-import {readingOrder} from '../../document';
+import {markedWholesOf, readingOrder} from '../../document';
 import {plainText} from '../../markdown';
 import {writerOf} from '../writer';
 import {writeBlock} from './blocks';
 import {CJK, escapeText} from './characters';
-import {withDrawings} from './drawings';
 import {writeInlines} from './inlines';
 import {blocksOf} from './items';
 import {outlineOf} from './outline';
@@ -16,8 +15,8 @@ function* tex({title, items}, {images}) {
   const context = {preamble, images, figures: new Map(), depth: 0};
 
   const parts = [];
-  for (const item of readingOrder(withDrawings(items))) {
-    parts.push({...item, blocks: blocksOf(item, context)});
+  for (const whole of readingOrder(markedWholesOf(items))) {
+    parts.push({...whole, blocks: yield* blocksOf(whole, context)});
     yield 0;
   }
   const blocks = outlineOf(parts);

@@ -41,12 +41,13 @@ const BLOCKS_BY_KIND = {
   text: ({payload}) => parseMarkdown(payload.markdown),
   figure: imageBlocks,
   image: imageBlocks,
-  graph2d: (item, context) => [centred(writeTikz(item, [item], context))],
   graph3d: imageBlocks,
-  drawing: (drawing, context) => [
-    centred(writeTikz(drawing, drawing.items, context)),
-  ],
 };
 
-export const blocksOf = (item, context) =>
-  BLOCKS_BY_KIND[item.kind](item, context);
+/** Work that gives the blocks of one of `markedWholesOf`'s wholes. */
+export function* blocksOf(whole, context) {
+  const [first] = whole.items;
+  return whole.ink || first.kind === 'graph2d'
+    ? [centred(yield* writeTikz(whole, context))]
+    : BLOCKS_BY_KIND[first.kind](first, context);
+}

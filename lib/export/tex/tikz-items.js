@@ -73,17 +73,18 @@ function drawPicture(tikz, item) {
 
 const DRAWERS_BY_KIND = {formula: drawFormula, text: drawText};
 
-/** Items as they lie in a box of the canvas, as one TikZ picture. */
-export function writeTikz(box, items, context) {
+/** Work that gives items as they lie in their box, as one TikZ picture. */
+export function* writeTikz({items, ...box}, context) {
   const tikz = new TikzPicture(box, context);
   // Words come last, in reading order, so that no fill hides them.
   const pictures = items
     .filter(({kind}) => !DRAWERS_BY_KIND[kind])
     .sort((a, b) => a.z - b.z);
   const words = readingOrder(items.filter(({kind}) => DRAWERS_BY_KIND[kind]));
-  [...pictures, ...words].forEach((item) =>
-    (DRAWERS_BY_KIND[item.kind] ?? drawPicture)(tikz, item),
-  );
+  for (const item of [...pictures, ...words]) {
+    (DRAWERS_BY_KIND[item.kind] ?? drawPicture)(tikz, item);
+    yield 0;
+  }
   // Import takes the contents of `item` nodes for items of their own.
   if (items.length > 1)
     context.preamble.definitions.add('\\tikzset{item/.style={}}');

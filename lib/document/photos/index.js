@@ -1,28 +1,38 @@
 import {Refusal, joinBytes} from '../../work';
 import {textAt} from './bytes';
 import {orientationIn} from './exif';
-import {siftJpeg} from './jpeg';
-import {siftPng} from './png';
+import {readJpeg} from './jpeg';
+import {readPng} from './png';
 
-// A PNG is unpacked whole for a PDF, while a JPEG goes in as it is.
+export {readJpeg, readPng};
+
+// Some PNG files are unpacked whole for a PDF, while a JPEG goes in as it is.
 const FORMATS = [
   {
     mime: 'image/jpeg',
     signature: '\xff\xd8\xff',
-    sift: siftJpeg,
+    read: readJpeg,
     megapixels: 210,
   },
   {
     mime: 'image/png',
     signature: '\x89PNG\r\n\x1a\n\0\0\0\rIHDR',
-    sift: siftPng,
+    read: readPng,
     megapixels: 50,
   },
 ];
 
-function* sifted(bytes, {sift}) {
+const formatOf = (bytes) =>
+  FORMATS.find(
+    ({signature}) => textAt(bytes, 0, signature.length) === signature,
+  );
+
+/** Whether a file is a JPEG or a PNG, whatever its name says. */
+export const isPhotoFile = (bytes) => Boolean(formatOf(bytes));
+
+function* partsOf(bytes, {read}) {
   try {
-    return yield* sift(bytes);
+    return yield* read(bytes);
   } catch {
     throw new Refusal('store.imageDamaged');
   }
@@ -33,12 +43,10 @@ function* sifted(bytes, {sift}) {
  * camera reaches an export. Gives `{bytes, mime, widthPx, heightPx, orientation}`.
  */
 export function* cleanPhoto(bytes) {
-  const format = FORMATS.find(
-    ({signature}) => textAt(bytes, 0, signature.length) === signature,
-  );
+  const format = formatOf(bytes);
   if (!format) throw new Refusal('store.imageUnreadable');
   const {mime, megapixels} = format;
-  const {kept, exif, widthPx, heightPx} = yield* sifted(bytes, format);
+  const {kept, exif, widthPx, heightPx} = yield* partsOf(bytes, format);
   if (widthPx * heightPx === 0) throw new Refusal('store.imageDamaged');
   if (widthPx * heightPx > megapixels * 1e6)
     throw new Refusal('store.imageTooManyPixels', {megapixels});

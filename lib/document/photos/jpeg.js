@@ -1,3 +1,4 @@
+import {joinBytes} from '../../work';
 import {textAt, viewOf} from './bytes';
 
 const MARKER = 0xff;
@@ -9,7 +10,8 @@ const FRAMES = [0xc0, 0xc1, 0xc2];
 // Huffman and quantisation tables, and the restart interval.
 const TABLES = [0xc4, 0xdb, 0xdd];
 const PIXEL_SEGMENTS = [...FRAMES, ...TABLES, SCAN, END];
-const COLOR_LABELS = {0xe2: 'ICC_PROFILE', 0xee: 'Adobe'};
+const PROFILE = {code: 0xe2, label: 'ICC_PROFILE', numberAt: 16, dataAt: 18};
+const COLOR_LABELS = {[PROFILE.code]: PROFILE.label, 0xee: 'Adobe'};
 const EXIF = {code: 0xe1, label: 'Exif\0\0'};
 
 // After 0xff, these are an escaped 0xff, padding, and the restarts within a scan.
@@ -34,8 +36,16 @@ function segmentEnd(bytes, start) {
 const isLabelled = (segment, label) =>
   Boolean(label) && textAt(segment, HEADER_LENGTH, label.length) === label;
 
-/** Work that gives the parts of a JPEG file that make its picture, and its Exif block. */
-export function* siftJpeg(bytes) {
+function profileIn(segments) {
+  const pieces = segments
+    .filter(([, code]) => code === PROFILE.code)
+    .sort((one, other) => one[PROFILE.numberAt] - other[PROFILE.numberAt])
+    .map((segment) => segment.subarray(PROFILE.dataAt));
+  return pieces.length > 0 ? joinBytes(pieces) : null;
+}
+
+/** Work that gives the parts of a JPEG file that make its picture, and what they say of it. */
+export function* readJpeg(bytes) {
   const kept = [bytes.subarray(0, 2)];
   let exif = null;
   let at = 2;
@@ -61,5 +71,12 @@ export function* siftJpeg(bytes) {
   const [heightPx, widthPx] = [5, 7].map((field) =>
     viewOf(frame).getUint16(field),
   );
-  return {kept, exif, widthPx, heightPx};
+  return {
+    kept,
+    exif,
+    widthPx,
+    heightPx,
+    channels: frame[9],
+    profile: profileIn(kept),
+  };
 }

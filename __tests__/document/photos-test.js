@@ -1,6 +1,6 @@
 import {range} from 'd3-array';
 import sharp from 'sharp';
-import {cleanPhoto} from '../../lib/store/photos';
+import {cleanPhoto} from '../../lib/document';
 import {finish} from '../../lib/work';
 import {SECRET, photo, quarters} from '../photos';
 
