@@ -2,6 +2,7 @@ import {range} from 'd3-array';
 import {checkEquivalence} from '../../lib/algebra';
 import {parseFormula} from '../../lib/latex';
 import {LEVELS, markAnswer, taskAt} from '../../lib/practice';
+import {runTask} from '../../lib/solver';
 import {typesetFormula} from '../../lib/typeset';
 
 const read = (latex) => parseFormula(latex).ast;
@@ -44,6 +45,16 @@ describe.each(LEVELS)('334 tasks of level %i', (level) => {
     expect(
       failing(isMarked('reducible', ({steps}) => steps.at(-2).latex)),
     ).toEqual([]);
+  });
+
+  test('are not done by putting the target under one root', () => {
+    const asRoot = ({target}) => {
+      const [value] = runTask('evaluate', `(${target})^2`).value ?? [];
+      return value
+        ? `\\sqrt{${Math.round(value)}}`
+        : `\\sqrt[3]{(${target})^3}`;
+    };
+    expect(failing(isMarked('reducible', asRoot))).toEqual([]);
   });
 
   test('refuse a target that is slightly off', () => {

@@ -53,18 +53,14 @@ export const level2 = {
     const radicand = dice.pick([2, 3, 5, 7]);
     const [a, b] = dice.distinct(2, 6);
     const surd = root(radicand);
+    // The surd has to cancel: √72 has fewer nodes than a target of 6√2.
+    const overSurd = (...terms) => fraction(sum(...terms), surd);
     return {
-      latex: sum(
-        root(a * a * radicand),
-        root(b * b * radicand),
-        term(-1, surd),
-      ),
+      latex: overSurd(root(a * a * radicand), root(b * b * radicand)),
       steps: [
-        [
-          'rules.extractSquare',
-          sum(term(a, surd), term(b, surd), term(-1, surd)),
-        ],
-        ['rules.combineLikeTerms', term(a + b - 1, surd)],
+        ['rules.extractSquare', overSurd(term(a, surd), term(b, surd))],
+        ['rules.combineLikeTerms', overSurd(term(a + b, surd))],
+        ['rules.cancelFactor', String(a + b)],
       ],
     };
   },
