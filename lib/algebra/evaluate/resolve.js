@@ -27,6 +27,8 @@ const VALUELESS = new Set([
   'in',
   'perpendicular',
   'parallel',
+  'muchLess',
+  'muchGreater',
 ]);
 
 const namesIn = (node) => [

@@ -1,7 +1,7 @@
 import {symbolLatex} from './names';
 import {isNamedCall, printCall} from './print-call';
 import {bracket, environment, join, script} from './print-parts';
-import {freeSymbols, matrixRows} from './walk';
+import {findNode, freeSymbols, matrixRows} from './walk';
 
 const RELATION_SIGNS = {
   '<=': '\\le',
@@ -99,11 +99,13 @@ function needsSign(left, right, rightLatex) {
   return inner.type !== 'add' || /^[fgh](_|$)/.test(letter.name);
 }
 
-function printProduct({args, sign}) {
+function printProduct({args, sign, isOfVectors}) {
   // Between vectors the sign says which product it is.
   const isVector = ({type, name}) =>
     type === 'matrix' || type === 'tuple' || name?.startsWith('vec:');
-  const keepsSign = sign && args.filter(isVector).length > 1;
+  const keepsSign =
+    sign &&
+    (isOfVectors || args.filter((arg) => findNode(arg, isVector)).length > 1);
   const written = keepsSign ? `\\${sign}` : '\\cdot';
   return join(
     ...args.flatMap((factor, index) => {
@@ -193,7 +195,8 @@ const PRINTERS = {
   number: ({text}) => text,
   symbol: ({name}) => symbolLatex(name),
   add: printSum,
-  neg: ({args}) => `-${printAsTerm(args[0])}`,
+  neg: ({args: [operand]}) =>
+    `-${(operand.name === 'mod' ? printBracketed : printAsTerm)(operand)}`,
   plusMinus: ({sign, args}) => join(`\\${sign}`, printAsTerm(args[0])),
   mul: printProduct,
   div: ({args}) => `\\frac{${printEach(args).join('}{')}}`,
@@ -232,6 +235,8 @@ const PRINTERS = {
   in: joinedBy('\\in '),
   perpendicular: joinedBy('\\perp '),
   parallel: joinedBy('\\parallel '),
+  muchLess: joinedBy('\\ll '),
+  muchGreater: joinedBy('\\gg '),
   list: ({joiner, args}) => printEach(args).join(JOINERS[joiner] ?? ',\\quad '),
 };
 

@@ -42,20 +42,27 @@ export function readSigned(cursor, read) {
   }, read(cursor));
 }
 
+/** Whether a number runs on from a script or an argument that is one digit with no braces. */
+export const runsOnFrom = (node, number) =>
+  node?.end === number.start && /^\d$/.test(node.name);
+
 function isSuspectBefore(before, number) {
   if (before.scripts) {
     const {sub, sup} = before.scripts;
-    const touches = (script) =>
-      script?.[0].end === number.start && /^\d$/.test(script[0].name);
-    return !number.scripts && (touches(sub) || touches(sup));
+    return (
+      !number.scripts &&
+      (runsOnFrom(sub?.[0], number) || runsOnFrom(sup?.[0], number))
+    );
   }
+  if (before.kind === 'root' || before.kind === 'fraction')
+    return !number.scripts && runsOnFrom(before.node.args.at(-1), number);
   if (before.kind !== 'letter')
     return before.kind === 'number' || before.text === '%';
   if (number.scripts) return /^x$/i.test(before.text) && number.text === '10';
   return !LEADING_CONSTANTS.has(before.text);
 }
 
-/** Refuses `2\,3`, `2^32`, `x2` and `3x10^2`, where braces, a script or a sign were lost. */
+/** Refuses `2\,3`, `2^32`, `\sqrt25`, `x2` and `3x10^2`, where braces, a script or a sign were lost. */
 export function checkAdjacent(before, piece) {
   // This far apart, they may be two formulas. Recognisers put one quad before brackets.
   if (piece.gap >= (piece.kind === 'bracket' ? 2 * QUAD : QUAD))
@@ -110,6 +117,14 @@ export function productOf(factors, first, last, sign) {
 }
 
 const isArray = ({type}) => type === 'matrix' || type === 'tuple';
+
+const mayBeVector = (node) => isArray(node) || node.type === 'symbol';
+
+/** In a·b×c the cross comes first, since a·b is no vector. */
+const isTripleProduct = (sign, operator, factors, run) =>
+  sign === 'cdot' &&
+  operator.text === 'times' &&
+  [factors.at(-1), run.factors.at(-1)].every(mayBeVector);
 
 /** A product of matrices stays whole beside a dot or a cross. */
 function factorsBesideSign({factors, first, last}) {
@@ -179,6 +194,10 @@ export function readTerm(cursor) {
         place(quotientOf(dividend, operator, before, run), first, run.last),
       ];
       sign = null;
+    } else if (isTripleProduct(sign, operator, factors, run)) {
+      descend(context, operator);
+      const crossed = [factors.pop(), ...factorsBesideSign(run)];
+      factors.push(productOf(crossed, crossed[0], run.last, operator.text));
     } else {
       if (sign && sign !== operator.text) {
         descend(context, operator);
@@ -194,10 +213,24 @@ export function readTerm(cursor) {
   return placeFrom({type: 'unit', unit: run.unit, args: [term]}, first, cursor);
 }
 
+/** The minus of -17 mod 5 belongs to the 17. */
+function readFirstTerm(cursor) {
+  const from = cursor.at;
+  const term = readSigned(cursor, readTerm);
+  const negatesRemainder =
+    term.type === 'neg' &&
+    term.args[0].name === 'mod' &&
+    cursor.pieces.slice(from, cursor.at).some(({text}) => text === 'mod');
+  if (!negatesRemainder) return term;
+  const [dividend, divisor] = term.args[0].args;
+  const negated = place(build.neg(dividend), term, dividend);
+  return place(build.call('mod', negated, divisor), term);
+}
+
 function readSum(cursor) {
   const {pieces} = cursor;
   const first = pieces[cursor.at];
-  const term = readSigned(cursor, readTerm);
+  const term = readFirstTerm(cursor);
   if (pieces[cursor.at]?.kind !== 'sign') return term;
   const args = [term];
   while (pieces[cursor.at]?.kind === 'sign') {

@@ -1,4 +1,4 @@
-import {build, findNode} from '../expression';
+import {build, findNode, freeSymbols, isConstantName} from '../expression';
 import {readValue} from './arithmetic';
 import {readEvaluated} from './evaluation-bars';
 import {leadingPoints} from './names';
@@ -78,6 +78,16 @@ function readBars({body}, context) {
   return build.call(isSquare ? 'det' : 'abs', inner);
 }
 
+/** ⟨1,2⟩ and ⟨a,b,c⟩ are vectors, but ⟨u,v⟩ is an inner product and ⟨x⟩ a mean. */
+function readAngled(bracket, context) {
+  const tuple = readTuple(bracket, context);
+  const isVector =
+    tuple.args.length > 2 ||
+    (tuple.args.length === 2 && freeSymbols(tuple).every(isConstantName));
+  if (!isVector) throw forDisplay(bracket);
+  return tuple;
+}
+
 function readEnclosingFunction({text, body}, context) {
   return build.call(text, readValue(body, context));
 }
@@ -86,6 +96,7 @@ const READERS = {
   '(': readGrouping,
   '[': readGrouping,
   '{': readBraces,
+  vector: readAngled,
   abs: readBars,
   norm: readEnclosingFunction,
   floor: readEnclosingFunction,

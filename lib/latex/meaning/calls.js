@@ -7,6 +7,7 @@ import {
   readScript,
   readSigned,
   readValue,
+  runsOnFrom,
 } from './arithmetic';
 import {readBracket, readItems} from './brackets';
 import {readFactor} from './factors';
@@ -15,13 +16,8 @@ import {hasKind, isPlain, isUnitName, place, startsOperand} from './pieces';
 import {applySuperscript, isDegreeSign, raise} from './powers';
 import {forDisplay} from './trouble';
 
-const ENDS_ARGUMENT = new Set([
-  'function',
-  'operator',
-  'words',
-  'table',
-  'angle',
-]);
+const ENDS_ARGUMENT = new Set(['function', 'operator', 'words', 'angle']);
+const TAKE_MATRICES = new Set(['det', 'rank', 'trace']);
 
 const isConstant = (node) => freeSymbols(node).every(isConstantName);
 
@@ -32,8 +28,9 @@ const isFunctionOfItsOwn = ({type, args}) =>
   (type === 'pow' && args[0].name === 'e');
 
 /** Vectors, differentials and units stand outside a bare argument. */
-function mayJoinArgument({pieces, at, context}) {
+function mayJoinArgument(row, {pieces, at, context}) {
   const [before, piece, after] = pieces.slice(at - 1, at + 2);
+  if (piece?.kind === 'table') return TAKE_MATRICES.has(row.name);
   if (!startsOperand(piece) || ENDS_ARGUMENT.has(piece.kind)) return false;
   const isVector = piece.kind === 'accent' && /^(vec|hat)$/.test(piece.text);
   const isDifferential =
@@ -67,7 +64,7 @@ function readBareArgument(row, cursor) {
   const isClosed = first.kind === 'bracket' || first.kind === 'table';
   while (
     !isClosed &&
-    mayJoinArgument(cursor) &&
+    mayJoinArgument(row, cursor) &&
     factors.at(-1).type !== 'degrees'
   ) {
     const {at} = cursor;
@@ -167,6 +164,9 @@ export function readFunction(piece, cursor) {
   const hasArgument = startsOperand(next) || next?.kind === 'sign';
   if (!hasArgument || primes > 0 || (sub && row.name !== 'log'))
     throw forDisplay(piece);
+  // TeX lowers only the 1 of \log_10, which is no base.
+  if (sub?.[0].name === '1' && runsOnFrom(sub[0], next))
+    throw forDisplay({start: piece.start, end: next.end});
   const isInverse = sup && /^\(?-1\)?$/.test(scriptText(sup));
   if (isInverse && !row.inverse) throw forDisplay(piece);
 

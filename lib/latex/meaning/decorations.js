@@ -72,6 +72,17 @@ function dropQuestion(pieces) {
   if (at > 0 && /^(=|approx)$/.test(pieces[at].text)) pieces.length = at;
 }
 
+/** In x=2/3=0.66…, the dots only say that the answer goes on. */
+function dropRunningOn(pieces) {
+  const [sign, answer, dots] = pieces.slice(-3);
+  const runsOn =
+    dots?.kind === 'dots' &&
+    answer.written?.includes('.') &&
+    sign.kind === 'relation' &&
+    hasKind(pieces.slice(0, -3), 'relation');
+  if (runsOn) pieces.pop();
+}
+
 /** The C: of C: y²=4x, which names a curve and is no ratio. */
 function curveNameLength(pieces) {
   const colonAt = pieces.findIndex(({text}) => text === ':');
@@ -102,15 +113,26 @@ function startsWithTypedLabel(pieces) {
   );
 }
 
-/** How many pieces make up `(a)\ `, `1.\ ` or a curve's name at the start. */
+/** The minus of (a) -2+3 stands apart from the label and close to its number, unlike that of (a) - 2. */
+const startsWithSignedItem = ([label, sign, operand]) =>
+  label.body?.[0].kind === 'letter' &&
+  sign?.text === '-' &&
+  (sign.afterBlank || sign.gap > 0) &&
+  operand?.gap === 0 &&
+  !operand.afterBlank;
+
+/** How many pieces make up `(a)\ `, `1.\ `, ∀, ∃ or a curve's name at the start. */
 function itemLabelLength(pieces) {
   const [first, second, third] = pieces;
   const startsAfterGap = (piece) =>
     piece?.gap >= WORD_GAP &&
     (startsOperand(piece) || (piece.kind === 'sign' && piece.gap >= WIDE_GAP));
+  if (first?.kind === 'quantifier' && second) return 1;
   if (
     isLabel(first) &&
-    (startsAfterGap(second) || startsWithTypedLabel(pieces))
+    (startsAfterGap(second) ||
+      startsWithTypedLabel(pieces) ||
+      startsWithSignedItem(pieces))
   )
     return 1;
   if (
@@ -129,6 +151,7 @@ export function undecorated(written) {
   if (pieces.at(-1)?.kind === 'point' && !isLeader(pieces.at(-2))) pieces.pop();
   dropEquationNumber(pieces);
   dropQuestion(pieces);
+  dropRunningOn(pieces);
   // A leading relation continues the formula before this one.
   if (pieces.length > 1 && pieces[0].kind === 'relation') pieces.shift();
   return pieces;

@@ -1,4 +1,4 @@
-import {build, findNode} from '../expression';
+import {build, findNode, freeSymbols} from '../expression';
 import {readScript} from './arithmetic';
 import {flatten} from './pieces';
 import {forDisplay} from './trouble';
@@ -31,10 +31,18 @@ function isTranspose(base, sign, context) {
   );
 }
 
+/** On anything but a complex number, a star may be a mere mark. */
+const isConjugate = (base, sup) =>
+  /^(\*|\\ast)$/.test(sup[0].name) &&
+  sup.length === 1 &&
+  base.type !== 'symbol' &&
+  freeSymbols(base).includes('i') &&
+  !holdsArray(base);
+
 export const endsInDegrees = ({scripts}) =>
   Boolean(scripts?.sup) && soleSign(scripts.sup) === '\\circ';
 
-/** Applies a piece's superscript alone: a power, degrees or a transpose. */
+/** Applies a piece's superscript alone: a power, degrees, a transpose or a conjugate. */
 export function applySuperscript(base, piece, context) {
   const sup = piece.scripts?.sup;
   if (!sup) return base;
@@ -45,6 +53,8 @@ export function applySuperscript(base, piece, context) {
     context.hasDegrees = true;
   } else if (isTranspose(base, sign, context)) {
     node = build.call('transpose', base);
+  } else if (isConjugate(base, sup)) {
+    node = build.call('conj', base);
   } else {
     node = build.pow(base, readScript(sup, context));
   }

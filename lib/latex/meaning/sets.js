@@ -101,7 +101,7 @@ function readDirection(pieces, context) {
 
 const isVector = ({name}) => name?.startsWith('vec:');
 
-/** A statement made with ∈, →, ⊥ or ∥, whose sign is at `at`. */
+/** A statement made with ∈, →, ≪, ⊥ or ∥, whose sign is at `at`. */
 export function readClaim(pieces, at, context) {
   const sign = pieces[at];
   const sides = [pieces.slice(0, at), pieces.slice(at + 1)];

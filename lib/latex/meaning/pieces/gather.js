@@ -22,8 +22,10 @@ const TAKES_NO_SCRIPTS = new Set([
 const isBar = ({text}) => text === 'abs' || text === 'norm';
 const isIntervalEnd = ({text}) => text === '(' || text === '[';
 
-// A lone bar is "such that" or "evaluated at"; any other lone bracket is a slip.
-const unpaired = (piece) => (isBar(piece) ? forDisplay(piece) : broken(piece));
+// A lone bar is "such that" or "evaluated at", and a lone angle is part of a ket. Any other lone bracket is a slip.
+const mayStandAlone = (piece) => isBar(piece) || piece.text === 'vector';
+const unpaired = (piece) =>
+  mayStandAlone(piece) ? forDisplay(piece) : broken(piece);
 
 /** The bar or colon after the x of {x | x>0} or {x∈ℝ : x>0}. */
 const isSuchThat = ({kind, text}, open, row) =>
@@ -86,7 +88,7 @@ function pairBrackets(pieces) {
       const fits =
         open?.text === piece.text ||
         (open && isIntervalEnd(open) && isIntervalEnd(piece));
-      if (!fits) throw unpaired(open && isBar(open) ? open : piece);
+      if (!fits) throw unpaired(open && mayStandAlone(open) ? open : piece);
       const bracket = open;
       bracket.kind = 'bracket';
       bracket.body = row;
