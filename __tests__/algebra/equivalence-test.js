@@ -14,6 +14,7 @@ test.each([
   '\\sum_{k=1}^nk=\\frac{n(n+1)}2',
   '\\int x\\,dx=\\frac{x^2}2+C',
   "\\frac{d}{dx}(f(x)g(x))=f'(x)g(x)+f(x)g'(x)",
+  '\\sin x=\\sum_{n=0}^\\infty\\frac{(-1)^nx^{2n+1}}{(2n+1)!}',
   '\\frac{x}{x}=1',
   'x^{a}x^{b}=x^{a+b}',
 ])('%s is accepted', (equation) => {

@@ -76,10 +76,7 @@ describe('maths', () => {
   test.each(maths.filter((entry) => !exampleOf(entry) && !hasLimit(entry)))(
     '$id is an identity',
     (entry) => {
-      // Far from zero, rounding swamps a power series.
-      const when =
-        entry.when ?? (entry.latex.includes('\\sum_{n=0}') ? '|x|<5' : null);
-      const conditions = when?.split(',\\ ').map(read);
+      const conditions = entry.when?.split(',\\ ').map(read);
       const integers = lettersWhere(entry, ({meaning}) =>
         /whole|natural|Count|rootIndex/.test(meaning),
       );

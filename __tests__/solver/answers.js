@@ -18,3 +18,10 @@ export const rows = (...template) =>
     .trim()
     .split('\n')
     .map((line) => line.trim().split(' → '));
+
+/** How far a formula's value is from that of a closed form, as a share of it. */
+export function relativeGap(latex, closedForm) {
+  const [re, im] = runTask('evaluate', closedForm).value;
+  const {value} = runTask('evaluate', latex);
+  return Math.hypot(value[0] - re, value[1] - im) / Math.hypot(re, im);
+}

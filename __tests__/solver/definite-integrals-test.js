@@ -1,4 +1,5 @@
 import {runTask} from '../../lib/solver';
+import {relativeGap} from './answers';
 
 const evaluate = (latex) => runTask('evaluate', latex);
 
@@ -32,11 +33,7 @@ test.each([
   ['\\int_0^{\\sqrt2}\\sqrt{2-x^2}dx', '\\pi/2'],
   ['\\int_0^{\\sqrt2}\\frac{1}{\\sqrt{2-x^2}}dx', '\\pi/2'],
 ])('%s equals %s', (latex, closedForm) => {
-  const [re, im] = evaluate(closedForm).value;
-  const {value} = evaluate(latex);
-  expect(Math.hypot(value[0] - re, value[1] - im)).toBeLessThan(
-    1e-7 * Math.hypot(re, im),
-  );
+  expect(relativeGap(latex, closedForm)).toBeLessThan(1e-7);
 });
 
 test.each([

@@ -5,6 +5,7 @@ import {runTask} from '../../lib/solver';
 import {calculusChoices} from '../../lib/solver/calculus';
 import {plainFunction} from '../../scripts/score/maths/calculus';
 import {expressions, read} from '../algebra/expressions';
+import {answerOf, rows} from './answers';
 
 test.each([
   ['f(x)=x^2', {}, "f'(x)=2x"],
@@ -67,4 +68,16 @@ test.each([
   ['x^2=4', 'ode', null],
 ])('for %s, the %s offers %j', (latex, task, choice) => {
   expect(calculusChoices(read(latex))[task]).toEqual(choice);
+});
+
+test.each(rows`
+  \frac{d}{dx}y^2 → \frac{d}{dx}(y^2)=2y\frac{dy}{dx}
+  \frac{d}{dt}(x^2+y) → \frac{d}{dt}(x^2+y)=2x\frac{dx}{dt}+\frac{dy}{dt}
+  \frac{d}{dx}(ax) → \frac{d}{dx}(ax)=a
+  x^2y → \frac{\partial}{\partialx}(x^2y)=2xy
+  y=\begin{cases}x^2&x<1\\x+5&x\ge1\end{cases} → y'=\begin{cases}2x&x<1\\1&x>1\end{cases}
+  y=\begin{cases}x^2&x\le1\\x&\text{else}\end{cases} → y'=\begin{cases}2x&x<1\\1&x>1\end{cases}
+  y=\begin{cases}x&x\ne0\\0&x=0\end{cases} → y'=\begin{cases}1&x\ne0\end{cases}
+`)('%s gives only what holds: %s', (latex, answer) => {
+  expect(answerOf('derivative', latex)).toBe(answer);
 });

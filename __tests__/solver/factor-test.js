@@ -15,6 +15,7 @@ test.each(rows`
   y=a^3+b^3+c^3-3abc → y=(a+b+c)(a^2-ab-ac+b^2-bc+c^2)
   y=x^2e^x-e^x → y=e^x(x-1)(x+1)
   y=x^2a → y=ax^2
+  y=x^{n+2}-x^n → y=x^n(x-1)(x+1)
   x^2+1 → x^2+1
   (x+1)^{5000}-1 → too-long
 `)('factoring %s gives %s', (latex, answer) => {
@@ -74,4 +75,11 @@ test.each(rows`
 
 test('like factors go in the order of their letters', () => {
   expect(answerOf('factor', 'xy+x+y+1')).toBe('xy+x+y+1=(x+1)(y+1)');
+});
+
+test.each(rows`
+  x^2+1 → solving.irreducible
+  4^x-1 → solving.noFactorsFound
+`)('%s is handed back with %s', (latex, code) => {
+  expect(runTask('factor', latex).notes).toMatchObject([{code}]);
 });

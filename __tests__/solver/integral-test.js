@@ -1,5 +1,6 @@
 import {runTask} from '../../lib/solver';
 import {plainFunction} from '../../scripts/score/maths/calculus';
+import {rows} from './answers';
 import integrands from './integrands.json';
 
 const LETTERS = {a: 1.7, b: 0.6, c: 2.3, k: 0.4, m: 1.3, n: 2.4};
@@ -104,4 +105,12 @@ test('an integral with no closed form is computed between the limits given', () 
   const result = runTask('integral', '\\int e^{-x^2}dx', {from: '0', to: '1'});
   expect(result.latex).toBe('\\int_{0}^{1}e^{-x^2}\\,dx\\approx 0.746824');
   expect(result.isExact).toBe(false);
+});
+
+test.each(rows`
+  x\int x\,dx → x(\frac{x^2}{2}+C)
+  e^{\int2\,dx} → e^{C+2x}
+  x\sin x-2\int\sin x\,dx → x\sin x+2\cos x+C
+`)('the constant of %s stands where it belongs: %s', (latex, answer) => {
+  expect(answerTo(latex)).toBe(answer);
 });

@@ -117,3 +117,14 @@ test('fractions too long to read are shown as decimals', () => {
     ),
   ).toContain(String.raw`\approx0.833333&0.166667\\0.833333&0.166667`);
 });
+
+test.each(rows`
+  (1,0,0)\cdot(0,1,0)\times(0,0,1) → (1,0,0)\cdot((0,1,0)\times(0,0,1))=1
+  a\times b\cdot a → (a\timesb)\cdota=0
+  \langle1,2\rangle\cdot\langle3,4\rangle → (1,2)\cdot(3,4)=11
+  \det2\begin{pmatrix}1&2\\3&4\end{pmatrix} → \det(21&2\\3&4)=-8
+  \operatorname{rank}\begin{pmatrix}1&k\\2&4\end{pmatrix} → \operatorname{rank}1&k\\2&4=2,4-2k\ne0
+`)('%s is written and worked out as %s', (latex, answer) => {
+  const variables = {a: '(1,2,3)', b: '(0,1,0)'};
+  expect(answerOf('matrix', latex, {variables})).toBe(answer);
+});

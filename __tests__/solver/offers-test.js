@@ -40,6 +40,7 @@ test.each([
 test.each([
   ['solve', 'x+y=3', {variable: 'y'}, 'y=3-x'],
   ['divide', 'x^2-1=0', {divisor: 'x-1'}, '\\frac{x^2-1}{x-1}=x+1'],
+  ['divide', '\\frac{x^2-a^2}{x-a}', {}, '\\frac{x^2-a^2}{x-a}=x+a'],
   ['divide', 'x^2-1', {}, 'needs-choice'],
   ['system', 'x+y=3.', {others: [{latex: 'x-y=1,'}]}, 'x=2,\\quad y=1'],
   ['system', 'x+y=3', {}, 'needs-choice'],

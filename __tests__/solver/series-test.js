@@ -1,4 +1,5 @@
 import {runTask} from '../../lib/solver';
+import {relativeGap} from './answers';
 
 const evaluate = (latex) => runTask('evaluate', latex);
 
@@ -12,11 +13,7 @@ test.each([
   ['\\sum_{n=-\\infty}^\\infty\\frac1{1+n^2}', '\\pi\\coth\\pi'],
   ['\\prod_{n=1}^\\infty\\frac{4n^2}{4n^2-1}', '\\pi/2'],
 ])('%s equals %s', (latex, closedForm) => {
-  const [re, im] = evaluate(closedForm).value;
-  const {value} = evaluate(latex);
-  expect(Math.hypot(value[0] - re, value[1] - im)).toBeLessThan(
-    1e-7 * Math.hypot(re, im),
-  );
+  expect(relativeGap(latex, closedForm)).toBeLessThan(1e-7);
 });
 
 test.each([

@@ -211,3 +211,51 @@ test('a root that needs another letter to be positive says so', () => {
     'solving.conditional',
   ]);
 });
+
+describe('the set that the unknown belongs to', () => {
+  solves(rows`
+    x^2+1=0,x\in\mathbb{R} → x\in\varnothing
+    x^3=2x,x\in\mathbb{Z} → x=0
+    n^2+n=30,n\in\mathbb{N} → n=5
+    \exists x\in\mathbb{Z},2x=3 → x\in\varnothing
+    \log_x1=0 → 0<x<1\lorx>1
+  `);
+});
+
+test('a branch that is never real is left out, with no claim that the rest is all', () => {
+  expect(
+    answerOf('solve', String.raw`y=\frac{e^x-e^{-x}}2`, {variable: 'x'}),
+  ).toBe(String.raw`x=\ln(\sqrt{y^2+1}+y),\ldots?`);
+});
+
+describe('with the angle unit set to degrees', () => {
+  const options = {angle: 'deg'};
+
+  test.each(rows`
+    \frac{x}{\sin30}=\frac{10}{\sin45} → x=5\sqrt{2}\approx7.071068
+    \tan35=\frac{h}{20} → h=20\tan35^{\circ}\approx14.004151
+    \sin x=0.5,0\le x\le360 → x=30^{\circ},x=150^{\circ}
+    \sin(2x+30)=1 → x=30^{\circ}+180^{\circ}\cdotk,k\in\mathbb{Z}
+    \tan x=2 → x=\arctan2+180^{\circ}\cdotk\approx63.434949^{\circ}+180^{\circ}\cdotk,k\in\mathbb{Z}
+    2\arcsin x=60 → x=\frac{1}{2}
+    x=\arctan1 → x=45^{\circ}
+    2x=4 → x=2
+  `)('%s gives %s', (latex, answer) => {
+    expect(answerOf('solve', latex, options)).toBe(answer);
+    expect(notesOf(latex, options)).toEqual([]);
+  });
+
+  test.each([String.raw`\sin x=1,0\le x\le2\pi`, String.raw`\cos x=x`])(
+    '%s is solved in radians, and says so',
+    (latex) => {
+      expect(notesOf(latex, options)).toContain('solving.radians');
+    },
+  );
+
+  test.each(rows`
+    system → a\cos60=b,a\sin30=5 → a=10,b=5
+    matrix → (\cos60,1)\cdot(4,1) → (\cos60,1)\cdot(4,1)=3
+  `)('the %s %s gives %s', (task, latex, answer) => {
+    expect(answerOf(task, latex, options)).toBe(answer);
+  });
+});

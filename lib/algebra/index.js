@@ -24,6 +24,7 @@ export {solveEquation} from './equations';
 export {membersOf} from './equations/families';
 export {scalarOf} from './evaluate/forms';
 export {
+  divisorOfRank,
   eigenvaluesOf,
   exactValue,
   holdsMatrix,

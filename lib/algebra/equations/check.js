@@ -25,6 +25,10 @@ const partsThatMayLeaveReals = (node) =>
     : [
         ...(node.args ?? []).flatMap(partsThatMayLeaveReals),
         ...(mayLeaveReals(node) ? [node] : []),
+        // A logarithm to a negative base can come out real.
+        ...(node.name === 'log' && node.args?.[1]
+          ? [build.call('ln', node.args[1])]
+          : []),
       ];
 
 /** Tells of a point whether `gap` is zero there: 'holds', 'fails', 'outside' its domain, or 'unsure'. */
@@ -89,10 +93,11 @@ function verdictWithLetters(root, judge, letters) {
   }
   if (verdicts.includes('holds'))
     return verdicts.includes('fails') ? 'sometimes' : 'holds';
+  if (verdicts.length === 0) return 'unreal';
   return verdicts.every((verdict) => verdict === 'unsure') ? 'unsure' : 'fails';
 }
 
-/** Tells of a root how it fares in the equation as written: as `judgeOf`, or 'sometimes' if that depends on other letters. */
+/** Tells of a root how it fares in the equation as written: as `judgeOf`, 'sometimes' if that depends on other letters, or 'unreal' if none of their values that were tried made it real. */
 export function checkerOf(gap, name, isComplex) {
   const letters = freeSymbols(gap).filter(
     (letter) => letter !== name && !isConstantName(letter),

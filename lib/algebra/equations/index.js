@@ -164,6 +164,7 @@ export function* solveEquation(sides, name, {domain, budget}) {
     const verdict = check(root);
     if (verdict === 'unsure')
       throw hasLetters ? notSolved() : new Refusal('maths.imprecise');
+    if (verdict === 'unreal') findings.isComplete = false;
     findings.isConditional ||= verdict === 'sometimes';
     return verdict === 'holds' || verdict === 'sometimes';
   }

@@ -9,6 +9,8 @@ import * as Scalar from './scalar';
 
 const STEPS_PER_SAMPLE = 2;
 const WIDE_COST = 5;
+// The relative error of a value that was worked out from logarithms up to 10^5.
+const WIDE_ROUNDING = 1e5 * Number.EPSILON;
 const COSTLY_STEPS = 500;
 const OUT_OF_DOMAIN = new Set([
   'maths.undefined',
@@ -55,6 +57,8 @@ function createSampler({variable, args: [body]}, scope, part) {
     isCostly: () => !sampler.compiled || steps > COSTLY_STEPS,
     isComplex: false,
     refusal: null,
+    // The rounding that the points so far have had beyond the usual, added up.
+    doubt: 0,
     carefully(point, otherwise = NaN) {
       inner.values.set(variable, scalarAt(point));
       try {
@@ -75,6 +79,7 @@ function createSampler({variable, args: [body]}, scope, part) {
       scope.budget.spend(WIDE_COST * steps);
       const value = sampler.compiled ? wide(point) : NaN;
       if (!Number.isFinite(value)) return sampler.carefully(point, otherwise);
+      sampler.doubt += WIDE_ROUNDING * Math.abs(value);
       return part === 're' ? value : 0;
     },
     at(point) {

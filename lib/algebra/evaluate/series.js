@@ -69,13 +69,15 @@ function termsFrom(sampler, from) {
 }
 
 const longSum = (node, scope, from, to) =>
-  totalByParts(node, scope, (sampler) => {
+  totalByParts(node, scope, function* total(sampler) {
     if (scope.angle === 'deg' && usesAngleUnit(node.args[0]))
       sampler.compiled = null;
     const terms = {at: termsFrom(sampler, from), isCostly: sampler.isCostly()};
-    if (to === Infinity) return sumToInfinity(terms, from);
-    scope.budget.spend(4 * (to - from));
-    return sumRange(terms, from, to);
+    if (to < Infinity) scope.budget.spend(4 * (to - from));
+    const {value, error} = yield* to < Infinity
+      ? sumRange(terms, from, to)
+      : sumToInfinity(terms, from);
+    return {value, error: error + sampler.doubt};
   });
 
 const withBody = (node, body) => ({

@@ -47,6 +47,19 @@ export function* eigenvaluesOf(matrix, budget) {
 const withoutSign = (form) =>
   Form.termsOf(form).every(Form.leadsWithMinus) ? Form.neg(form) : form;
 
+/** What must not be zero for an elimination with letters to hold, or null. */
+function divisorOf(pivotProduct) {
+  const divisor =
+    hasLetters(pivotProduct) && simplifyForm(asFraction(pivotProduct).top);
+  return divisor && hasLetters(divisor) ? withoutSign(divisor) : null;
+}
+
+/** What must not be zero for rows of forms to have their usual rank, or null. */
+export const divisorOfRank = (matrix, budget) =>
+  divisorOf(
+    eliminate(matrix, matrix[0].length, exactField(budget)).pivotProduct,
+  );
+
 /** The coefficients of form = 0, and last its right side. */
 function rowOf(form, unknowns) {
   const row = new Array(unknowns.length + 1).fill(Form.ZERO);
@@ -87,11 +100,9 @@ export function* solveLinear(forms, unknowns, budget) {
     .map((row) => row.at(-1))
     .filter((side) => !vanishes(side));
 
-  const divisor = hasLetters(pivotProduct)
-    ? simplifyForm(asFraction(pivotProduct).top)
-    : Form.ONE;
+  const divisor = divisorOf(pivotProduct);
   if (contradictions.length > 0) {
-    if (hasLetters(divisor) || contradictions.every(hasLetters))
+    if (divisor || contradictions.every(hasLetters))
       throw new Refusal('solving.notSolved_letters');
     return {rank, values: null};
   }
@@ -111,6 +122,6 @@ export function* solveLinear(forms, unknowns, budget) {
   return {
     rank,
     values,
-    divisor: hasLetters(divisor) ? withoutSign(divisor) : null,
+    divisor,
   };
 }

@@ -1,4 +1,10 @@
-import {build, mapArgs, parseFormula, printExpression} from '../../latex';
+import {
+  build,
+  freeSymbols,
+  mapArgs,
+  parseFormula,
+  printExpression,
+} from '../../latex';
 import {functionNamed} from '../../numbers';
 import {Refusal} from '../../work';
 import {add, div, mul, productOf, sub, sumOf} from './arithmetic';
@@ -85,6 +91,56 @@ function deriveDerivative(node, variable) {
   );
 }
 
+const STRICT_SIGNS = {'<=': '<', '>=': '>'};
+const OPPOSITE_SIGNS = {'<': '>', '<=': '>', '>': '<', '>=': '<'};
+
+const comparisonsIn = (condition) =>
+  condition.type === 'list'
+    ? condition.args.flatMap(comparisonsIn)
+    : (condition.operators ?? []).map((sign, at) =>
+        build.relation([sign], condition.args.slice(at, at + 2)),
+      );
+
+const strictly = (condition) =>
+  condition.operators
+    ? {
+        ...condition,
+        operators: condition.operators.map(
+          (sign) => STRICT_SIGNS[sign] ?? sign,
+        ),
+      }
+    : mapArgs(condition, strictly);
+
+/** "Otherwise", without the points where the other pieces end. */
+function betweenPieces(conditions) {
+  const ends = conditions.flatMap(comparisonsIn);
+  const signs = ends.length === 1 ? OPPOSITE_SIGNS : {};
+  const apart = ends.map(({operators: [sign], args}) =>
+    build.relation([signs[sign] ?? '!='], args),
+  );
+  return apart.length === 1 ? apart[0] : build.list(apart);
+}
+
+/** A piece's derivative holds only inside the piece: where two meet, there may be a jump or a corner. */
+function derivePieces(node, variable) {
+  const varies = (condition) => freeSymbols(condition).includes(variable);
+  const conditions = node.args.filter((arg, at) => at % 2 === 1 && varies(arg));
+  const args = [];
+  for (let at = 0; at < node.args.length; at += 2) {
+    const [value, condition] = node.args.slice(at, at + 2);
+    if (!condition && conditions.length > 0)
+      args.push(value, betweenPieces(conditions));
+    else if (!conditions.includes(condition))
+      args.push(...node.args.slice(at, at + 2));
+    else if (!condition.operators?.includes('='))
+      args.push(value, strictly(condition));
+  }
+  return (
+    args.length > 0 &&
+    deriveChildren((at) => at % 2 === 0)({...node, args}, variable)
+  );
+}
+
 const hasFixedLimits = ({args}, variable) =>
   !dependsOn(toForm(build.list(args.slice(1))), variable);
 
@@ -93,7 +149,7 @@ const BY_NODE = {
   matrix: deriveChildren(() => true),
   tuple: deriveChildren(() => true),
   plusMinus: deriveChildren(() => true),
-  piecewise: deriveChildren((at) => at % 2 === 0),
+  piecewise: derivePieces,
   sum: (node, variable) =>
     hasFixedLimits(node, variable) &&
     deriveChildren((at) => at === 0)(node, variable),

@@ -4,6 +4,16 @@ import {collect} from './multivariate';
 
 const HIGHEST_DEGREE = 1000;
 
+/** A term's factors, with x^(n+1) as x^n and x. */
+const separateFactors = (term) =>
+  Form.factorsOf(term).flatMap((factor) => {
+    const base = Form.baseOf(factor);
+    const exponent = Form.exponentOf(factor);
+    return exponent.type === 'sum' && base.type === 'symbol'
+      ? exponent.args.map((part) => Form.pow(base, part))
+      : factor;
+  });
+
 /** A factor as a rational power of its kernel: e^(2x) is (e^x)². */
 function splitFactor(factor) {
   const base = Form.baseOf(factor);
@@ -25,7 +35,7 @@ export function asPolynomials(forms) {
   const unknowns = new Map();
   forms
     .flatMap(Form.termsOf)
-    .flatMap(Form.factorsOf)
+    .flatMap(separateFactors)
     .map(splitFactor)
     .forEach(({key, base, step, power}) => {
       // With x and √x the unknown is √x.
@@ -38,7 +48,7 @@ export function asPolynomials(forms) {
 
   function readTerm(term) {
     const powers = ordered.map(() => 0);
-    Form.factorsOf(term)
+    separateFactors(term)
       .map(splitFactor)
       .forEach(({key, power}) => {
         const unknown = unknowns.get(key);

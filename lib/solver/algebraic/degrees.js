@@ -1,22 +1,112 @@
 import {Form, hasDegreeSign} from '../../algebra';
 import {build, findNode, freeSymbols, mapArgs} from '../../latex';
 import {functionNamed} from '../../numbers';
+import {unknownsOf} from './letters';
 
 const DEGREE = Form.div(Form.PI, Form.integer(180));
 
 const takesAngle = ({type, name}) =>
   type === 'call' && functionNamed(name).angle === 'takes';
 
+export const givesAngle = ({type, name}) =>
+  type === 'call' && functionNamed(name).angle === 'gives';
+
+const holdsPi = (node) => freeSymbols(node).includes('pi');
+
 const holdsDegrees = (ast) =>
   findNode(ast, ({type}) => type === 'degrees') !== null;
 
-export const isWrittenInDegrees = (ast) =>
-  holdsDegrees(ast) && !freeSymbols(ast).includes('pi');
+export const isWrittenInDegrees = (ast) => holdsDegrees(ast) && !holdsPi(ast);
+
+const isMarked = (node, ...names) =>
+  hasDegreeSign(node, {angleNames: new Set(names)});
+
+const isConstant = (node) => unknownsOf(node).length === 0;
+
+/** An angle with a degree sign on each plain number that it adds up. */
+function asAngle(node) {
+  const {type, args} = node;
+  if (type === 'neg' || (type === 'add' && !node.mixed))
+    return mapArgs(node, asAngle);
+  if (isConstant(node)) {
+    const isPlain =
+      !holdsPi(node) && !isMarked(node) && !findNode(node, givesAngle);
+    return isPlain ? {type: 'degrees', args: [node]} : node;
+  }
+  const varying = args?.filter((arg) => !isConstant(arg));
+  const isScaled =
+    varying?.length === 1 &&
+    (type === 'mul' || (type === 'div' && varying[0] === args[0]));
+  return isScaled
+    ? mapArgs(node, (arg) => (arg === varying[0] ? asAngle(arg) : arg))
+    : node;
+}
+
+const asMarked = (node) =>
+  givesAngle(node) ? {type: 'degrees', args: [node]} : mapArgs(node, asMarked);
+
+/** A side that is an angle whatever it is compared with: 2 arctan x, or the x of sin x. */
+const isAngleSide = (side, ast) =>
+  isMarked(asMarked(side)) ||
+  (side.type === 'symbol' &&
+    findNode(
+      ast,
+      (node) => takesAngle(node) && freeSymbols(node).includes(side.name),
+    ) !== null);
+
+/** With the angle unit set to degrees, sin 30, arctan x = 45 and the limits of an angle get their degree signs. */
+export function withAngleUnit(ast, {angle}) {
+  function marked(written) {
+    const node = mapArgs(written, marked);
+    if (takesAngle(node)) return mapArgs(node, asAngle);
+    const comparesAngles =
+      node.type === 'relation' &&
+      !holdsPi(node) &&
+      node.args.some((side) => isAngleSide(side, ast));
+    return comparesAngles
+      ? mapArgs(node, (side) =>
+          isConstant(side) || isMarked(asMarked(side)) ? asAngle(side) : side,
+        )
+      : node;
+  }
+  return angle === 'deg' ? marked(ast) : ast;
+}
+
+/** Whether a letter stands nowhere but in angles, as in sin 2x = 1, or alone against angles, as in x = arctan 2. */
+function isOnlyAngle(ast, name) {
+  const isAngleOrLimit = (side) => isMarked(asMarked(side), name);
+  const standsElsewhere = (node) =>
+    node.args
+      ? !takesAngle(node) &&
+        !(
+          node.type === 'relation' &&
+          node.args.some((side) => side.name === name) &&
+          node.args.every(isAngleOrLimit)
+        ) &&
+        node.args.some(standsElsewhere)
+      : node.name === name;
+  const isScaledOtherwise = (node) =>
+    takesAngle(node) &&
+    freeSymbols(node).includes(name) &&
+    (holdsPi(node) || holdsDegrees(node) || !isAngleOrLimit(node.args[0]));
+  return !standsElsewhere(ast) && !findNode(ast, isScaledOtherwise);
+}
+
+/** Whether an answer rests on an angle that was taken to be in radians. */
+export function leavesRadians(node, isAmongDegrees = false) {
+  const {type, args = []} = node;
+  if (takesAngle(node)) return !holdsDegrees(node);
+  if (givesAngle(node)) return !isAmongDegrees;
+  const comparesDegrees =
+    type === 'relation' && args.some((side) => isMarked(side));
+  return args.some((arg) =>
+    leavesRadians(arg, isAmongDegrees || comparesDegrees),
+  );
+}
 
 /** Whether a formula in degrees uses a letter as an angle, as 2x + 30° and sin x do, and x° doesn't. */
-export function isAngleIn(ast, name) {
-  const isMarked = (node, ...names) =>
-    hasDegreeSign(node, {angleNames: new Set(names)});
+export function isAngleIn(ast, name, angle) {
+  if (angle === 'deg' && isOnlyAngle(ast, name)) return true;
   const isBare = (node) => isMarked(node, name) && !isMarked(node);
   function usesAsAngle(node) {
     const {type, args} = node;
@@ -49,7 +139,5 @@ export function inDegrees(angle) {
 export const withArgumentsInDegrees = (node) =>
   mapArgs(
     node,
-    takesAngle(node) && freeSymbols(node).includes('pi')
-      ? inDegrees
-      : withArgumentsInDegrees,
+    takesAngle(node) && holdsPi(node) ? inDegrees : withArgumentsInDegrees,
   );

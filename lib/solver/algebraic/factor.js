@@ -5,7 +5,7 @@ import {
   factorForm,
   isMatrix,
 } from '../../algebra';
-import {build, sameExpression} from '../../latex';
+import {build, findNode, sameExpression} from '../../latex';
 import {Rational} from '../../numbers';
 import {Refusal, message} from '../../work';
 import {pickStatement} from '../statements';
@@ -83,6 +83,17 @@ export function* factoredExpression(form, budget) {
   return productOf(constant, inReadingOrder(factors));
 }
 
+// Only for a polynomial is the search complete: 4^x - 1 has factors that it misses.
+const whyNoFactors = (subject) =>
+  findNode(
+    subject,
+    ({type, args}) =>
+      (type === 'call' && unknownsOf(args[0]).length > 0) ||
+      (type === 'pow' && unknownsOf(args[1]).length > 0),
+  )
+    ? message('solving.noFactorsFound')
+    : message('solving.irreducible');
+
 export function* factorTask(ast, options) {
   const letters = plainLetters(options);
   const {subject, answer} = subjectOf(
@@ -103,6 +114,6 @@ export function* factorTask(ast, options) {
       degree,
       multiplicity,
     })),
-    notes: isIrreducible ? [message('solving.irreducible')] : [],
+    notes: isIrreducible ? [whyNoFactors(subject)] : [],
   };
 }

@@ -1,5 +1,6 @@
 import {
   Form,
+  divisorOfRank,
   eigenvaluesOf,
   exactValue,
   holdsMatrix,
@@ -13,9 +14,10 @@ import {Complex, Rational, valueLatex} from '../../numbers';
 import {Refusal} from '../../work';
 import {lastWorking} from '../evaluate/working';
 import {pickStatement} from '../statements';
+import {withAngleUnit} from './degrees';
 import {plainLetters, runOnLetters} from './letters';
 import {rootList} from './root-list';
-import {writerFor} from './writing';
+import {listed, writerFor} from './writing';
 
 const calling = (name, ...alike) => ({
   isWritten: (node) =>
@@ -72,6 +74,15 @@ export function withIdentity(expression) {
   return size ? replace(expression) : expression;
 }
 
+/** Marks the products of letters that stand for vectors, so that a×b isn't written ab. */
+function withSignsKept(node, definitionOf) {
+  const inner = mapArgs(node, (arg) => withSignsKept(arg, definitionOf));
+  const isVector = (arg) => holdsMatrix(withMatrices(arg, definitionOf));
+  return node.type === 'mul' && node.args.filter(isVector).length > 1
+    ? {...inner, isOfVectors: true}
+    : inner;
+}
+
 function* eigenvalues(matrix, writer, budget) {
   if (!isMatrix(matrix)) throw new Refusal('solving.notMatrix');
   const roots = yield* eigenvaluesOf(matrix, budget);
@@ -99,17 +110,31 @@ function matrixAnswer(matrix, value, writer, {decimals}) {
     : `=${writer.print(build.matrix(mapValue(matrix, writer.expression)))}`;
 }
 
+/** A rank with letters is the usual one, which special values lower. */
+function rankConditions(node, writer, budget) {
+  const within = (node.args ?? []).flatMap((arg) =>
+    rankConditions(arg, writer, budget),
+  );
+  const matrix = node.name === 'rank' && exactValue(node.args[0], budget);
+  const divisor = isMatrix(matrix) && divisorOfRank(matrix, budget);
+  return divisor ? [...within, writer.notZero(divisor)] : within;
+}
+
 export function* matrixTask(ast, options) {
   const {statement, definitionOf} = pickStatement(ast, options);
   const working = lastWorking(statement);
-  const expression = withIdentity(withMatrices(working, definitionOf));
+  const expression = withAngleUnit(
+    withIdentity(withMatrices(working, definitionOf)),
+    options,
+  );
   if (!holdsMatrix(expression)) throw new Refusal('solving.notMatrix');
   const operation = OPERATIONS[options.operation];
   const applied =
     operation && !operation.isWritten(working) ? operation.of : (node) => node;
   const letters = plainLetters({definitionOf}, runOnLetters(expression));
   const writer = writerFor(expression, options, letters);
-  const exact = exactValue(letters.hide(applied(expression)), options.budget);
+  const question = letters.hide(applied(expression));
+  const exact = exactValue(question, options.budget);
   if (options.operation === 'eigenvalues')
     return yield* eigenvalues(exact, writer, options.budget);
 
@@ -125,7 +150,10 @@ export function* matrixTask(ast, options) {
     ? matrixAnswer(result, value, writer, options)
     : writer.equals({form: result, value: values});
   return {
-    latex: writer.print(subject) + answer,
+    latex: listed([
+      writer.print(withSignsKept(subject, definitionOf)) + answer,
+      ...rankConditions(question, writer, options.budget),
+    ]),
     value,
     notes: [],
   };

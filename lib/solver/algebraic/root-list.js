@@ -1,5 +1,7 @@
 import {Form} from '../../algebra';
+import {findNode} from '../../latex';
 import {Complex, DEFAULT_DECIMALS} from '../../numbers';
+import {givesAngle} from './degrees';
 import {listed} from './writing';
 
 // The abbreviation reads the same in each of the app's languages.
@@ -69,6 +71,16 @@ export function familyLatex(family, counter, writer) {
   const steps = writer.latex(Form.mul(family.period, Form.symbol(counter)));
   if (family.form && Form.isZero(family.form)) return steps;
   return `${describeRoot(family, writer).latex}${steps.startsWith('-') ? '' : '+'}${steps}`;
+}
+
+/** What follows a family's name. Its decimal is added where it starts at an arcsine or the like. */
+export function familyEquals(family, counter, writer) {
+  const {form, value} = family;
+  const rounded = () =>
+    `\\approx ${familyLatex({...family, form: null}, counter, writer)}`;
+  if (!form) return rounded();
+  const isHardToPlace = value && findNode(Form.toExpression(form), givesAngle);
+  return `=${familyLatex(family, counter, writer)}${isHardToPlace ? rounded() : ''}`;
 }
 
 function intervalLatex(name, {from, to, hasFrom, hasTo}, endLatex) {

@@ -15,11 +15,10 @@ import {
   signChoices,
   symbolLatex,
 } from '../../latex';
-import {functionNamed} from '../../numbers';
 import {Refusal, message} from '../../work';
 import {pickStatement, statementsIn} from '../statements';
 import {withinConditions} from './conditions';
-import {isAngleIn} from './degrees';
+import {isAngleIn, leavesRadians, withAngleUnit} from './degrees';
 import {isEquation, sidesOf} from './equations';
 import {plainLetters, unknownIn, unknownsOf} from './letters';
 import {withIdentity, withMatrices} from './matrix';
@@ -28,6 +27,7 @@ import {
   coverLine,
   decimalsFor,
   describeRoot,
+  familyEquals,
   familyLatex,
   intervalList,
   rootList,
@@ -42,8 +42,6 @@ const usesFunction = ({type}) =>
   type === 'apply' || type === 'derivative' || type === 'limit';
 const takesMatrix = ({type, name}) =>
   type === 'call' && ['det', 'abs', 'norm', 'trace'].includes(name);
-const usesAngle = ({type, name}) =>
-  type === 'call' && Boolean(functionNamed(name).angle);
 
 /** Of y = x² - 4 = 0 the last two sides, and of a new function f(x) = x² - 4 its zeros. */
 function twoSides(statement, definitionOf) {
@@ -116,10 +114,11 @@ const NOTES = {
   'solving.conditional': ({isConditional}) => isConditional,
   'solving.alone': ({isAlone}) => isAlone,
   'solving.radians': ({isAngle}, ast, {angle}) =>
-    angle === 'deg' && !isAngle && findNode(ast, usesAngle) !== null,
+    angle === 'deg' && !isAngle && leavesRadians(ast),
 };
 
-export function* solveTask(ast, options) {
+export function* solveTask(question, options) {
+  const ast = withAngleUnit(question, options);
   const {equation, unit} = equationIn(ast, options);
   const unknown = unknownIn(equation, options);
   const others = unknownsOf(equation).filter((letter) => letter !== unknown);
@@ -138,7 +137,7 @@ export function* solveTask(ast, options) {
     ...found,
     roots: allowed ?? found.roots,
     isAlone: ast.type === 'list' && !allowed,
-    isAngle: isAngleIn(ast, unknown),
+    isAngle: isAngleIn(ast, unknown, options.angle),
   };
 
   if (isEmpty(solution) && mayHaveMore(solution))
@@ -157,17 +156,10 @@ export function* solveTask(ast, options) {
     (letter) => !freeSymbols(equation).includes(letter),
   );
   const lone = solution.roots.filter(({period}) => !period);
-  const families = solution.roots
-    .filter(({period}) => period)
-    .map((family) => ({
-      ...describeRoot(family, writer),
-      latex: familyLatex(family, counter, writer),
-    }));
+  const families = solution.roots.filter(({period}) => period);
   const parts = [
     rootList(name, lone, writer),
-    ...families.map(
-      ({latex, isExact}) => `${name}${isExact ? '=' : '\\approx '}${latex}`,
-    ),
+    ...families.map((family) => name + familyEquals(family, counter, writer)),
     families.length > 0 && `${counter}\\in\\mathbb{Z}`,
     solution.hasUnlistedGaps
       ? equation.args.map(printExpression).join('\\equiv ')
@@ -183,7 +175,10 @@ export function* solveTask(ast, options) {
       : {
           roots: [
             ...lone.map((root) => describeRoot(root, writer)),
-            ...families,
+            ...families.map((family) => ({
+              ...describeRoot(family, writer),
+              latex: familyLatex(family, counter, writer),
+            })),
           ],
         }),
     isComplete: solution.isComplete,

@@ -3,7 +3,7 @@ import {build, findNode, freeSymbols, symbolLatex} from '../../latex';
 import {Complex} from '../../numbers';
 import {Refusal, message} from '../../work';
 import {statementsIn} from '../statements';
-import {isAngleIn} from './degrees';
+import {isAngleIn, withAngleUnit} from './degrees';
 import {isEquation, sidesOf} from './equations';
 import {
   isUsualUnknown,
@@ -79,7 +79,8 @@ const together = (lines) =>
     ? listed(lines)
     : `\\begin{cases}${lines.join('\\\\ ')}\\end{cases}`;
 
-export function* systemTask(ast, options) {
+export function* systemTask(question, options) {
+  const ast = withAngleUnit(question, options);
   const gaps = gapsIn(ast);
   // A list under `variables` names the unknowns; a table there gives values.
   const chosen = Array.isArray(options.variables)
@@ -125,7 +126,7 @@ export function* systemTask(ast, options) {
   const latex = together([
     ...solved.map((entry) => symbolLatex(entry.name) + writer.equals(entry)),
     ...free.map((name) => `${symbolLatex(name)}\\in\\mathbb{R}`),
-    ...(divisor ? [`${writer.print(writer.expression(divisor))}\\ne 0`] : []),
+    ...(divisor ? [writer.notZero(divisor)] : []),
   ]);
   if (free.length > 0) return noUniqueSolution(rank, 'many', latex);
   return {

@@ -64,6 +64,7 @@ export function writerFor(ast, {decimals, variable, unit, isAngle}, letters) {
     expression,
     latex,
     decimal,
+    notZero: (form) => `${print(expression(form))}\\ne 0`,
     /** What follows a name: =√2≈1.414214, or only ≈1.167304 if there is no exact form that can be read. */
     equals(root) {
       if (!root.form) return `\\approx ${decimal(root.value)}`;

@@ -25,6 +25,40 @@ function definedBody({name}, variable, definitionOf) {
   return body;
 }
 
+// Under a written d/dx or d/dt, as opposed to ∂, these letters vary too.
+const DEPENDENT_LETTERS = {x: ['y'], t: ['x', 'y']};
+
+const dependentsIn = (body, variable) =>
+  lettersOf(body).filter((name) => DEPENDENT_LETTERS[variable]?.includes(name));
+
+const asFunctions = (body, names, variable) =>
+  substitute(
+    body,
+    Object.fromEntries(
+      names.map((name) => [
+        name,
+        {type: 'apply', name, order: 0, args: [build.symbol(variable)]},
+      ]),
+    ),
+  );
+
+const derivativesLast = (a, b) =>
+  holds(a, 'derivative') - holds(b, 'derivative');
+
+/** y(x) as y again, and y'(x) as dy/dx. */
+function asLetters(node, names, variable) {
+  if (node.type !== 'apply' || !names.includes(node.name)) {
+    const inner = mapArgs(node, (arg) => asLetters(arg, names, variable));
+    return inner.type === 'mul' && inner !== node
+      ? build.mul(...[...inner.args].sort(derivativesLast))
+      : inner;
+  }
+  const letter = build.symbol(node.name);
+  return node.order
+    ? {type: 'derivative', variable, order: node.order, args: [letter]}
+    : letter;
+}
+
 /** An expression with each derivative in it worked out, from the inside. */
 function* workedOut(node, context) {
   if (!holds(node, 'derivative')) return node;
@@ -40,6 +74,9 @@ function* workedOut(node, context) {
       ? definedBody(args[0], node.variable, context.definitionOf)
       : args[0];
   const variable = node.variable ?? context.variable ?? variablesOf({body})[0];
+  const dependents =
+    node.partial || context.isPlain ? [] : dependentsIn(body, variable);
+  body = asFunctions(body, dependents, variable);
   const once = (form, nameOf) => {
     const derivative = tidyDerivative(form, nameOf(variable));
     context.budget.spend(STEPS_PER_CHARACTER * derivative.key.length);
@@ -53,7 +90,7 @@ function* workedOut(node, context) {
       decimals: context.decimals,
     });
   }
-  return body;
+  return asLetters(body, dependents, variable);
 }
 
 /** f'(x) for f(x), y' for y in x, and ∂z/∂x or ds/dt where primes would not say by what. */
@@ -101,7 +138,15 @@ export function* derivativeTask(ast, options) {
     budget,
   } = options;
   const asked = (node) =>
-    isPlain ? {type: 'derivative', variable, order, args: [node]} : node;
+    isPlain
+      ? {
+          type: 'derivative',
+          variable,
+          order,
+          partial: dependentsIn(node, variable).length > 0,
+          args: [node],
+        }
+      : node;
   const decimals = hasDecimals(expression);
   const question = asked(expression);
   const worked = yield* workedOut(question, {

@@ -21,6 +21,36 @@ import {
 
 const isIndefinite = ({type, args}) => type === 'integral' && args.length === 1;
 
+/** Whether the constants of an expression's integrals add up to one at its end. That of x∫x dx doesn't. */
+function addsConstants(node, variable) {
+  const holdsIndefinite = (part) => findNode(part, isIndefinite) !== null;
+  if (isIndefinite(node) || !holdsIndefinite(node)) return true;
+  const {type, args} = node;
+  const varying = args.filter(
+    (arg) => holdsIndefinite(arg) || lettersOf(arg).includes(variable),
+  );
+  const isLinear =
+    type === 'add' ||
+    type === 'neg' ||
+    (varying.length === 1 &&
+      (type === 'mul' || (type === 'div' && varying[0] === args[0])));
+  return isLinear && varying.every((arg) => addsConstants(arg, variable));
+}
+
+/** An expression with a constant of its own beside each indefinite integral. */
+function withOwnConstants(question) {
+  const letter = constantLetterFor(question);
+  let count = 0;
+  const withConstant = (node) =>
+    isIndefinite(node)
+      ? build.add(node, build.symbol(`${letter}_${++count}`))
+      : mapArgs(node, withConstant);
+  const numbered = withConstant(question);
+  return count > 1
+    ? numbered
+    : substitute(numbered, {[`${letter}_1`]: build.symbol(letter)});
+}
+
 /** An expression with each integral in it worked out, from the inside, or null. */
 function* workedOut(node, context) {
   if (!holds(node, 'integral')) return node;
@@ -102,13 +132,18 @@ export function* integralTask(ast, options) {
   const left = printExpression(name && !isPlain ? name : asked(name ?? body));
   const assumptions = [];
   const letters = lettersOf(question);
-  const answer = yield* workedOut(question, {
-    assumptions,
-    letters,
-    budget: options.budget,
-    style: {decimals: hasDecimals(question)},
-  });
   const indefinite = findNode(question, isIndefinite);
+  const endsInConstant =
+    indefinite && addsConstants(question, indefinite.variable);
+  const answer = yield* workedOut(
+    endsInConstant ? question : withOwnConstants(question),
+    {
+      assumptions,
+      letters,
+      budget: options.budget,
+      style: {decimals: hasDecimals(question)},
+    },
+  );
   const valueOf = (node) =>
     evaluateTask(node, {...options, definitionOf, angle: 'rad'});
   if (!answer) {
@@ -125,7 +160,7 @@ export function* integralTask(ast, options) {
     };
   }
   const written = printExpression(answer);
-  const constant = indefinite && build.symbol(constantLetterFor(question));
+  const constant = endsInConstant && build.symbol(constantLetterFor(question));
   const terms = [
     written === '0' && constant ? '' : written,
     constant && printExpression(constant),

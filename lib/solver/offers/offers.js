@@ -53,11 +53,18 @@ const OFFERS = {
       fits: {likely: possible && isPolynomial && !isDefinition, possible},
     };
   },
-  divide: ({isPolynomial, isFraction, isExpression, isDefinition}) => ({
+  divide: ({
+    isPolynomial,
+    isFraction,
+    isExpression,
+    isDefinition,
+    unknowns,
+  }) => ({
     fits: {
       asked: isFraction && (isExpression || isDefinition),
       open: isPolynomial,
     },
+    variables: unknowns,
     asks: isPolynomial && 'divisor',
   }),
   system: ({isSystem, isEquation, matrix}) => ({
