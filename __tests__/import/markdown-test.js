@@ -76,3 +76,42 @@ test.each([
 ])('reads %j', (source, expected) => {
   expect(outline(source)).toEqual(expected);
 });
+
+test.each([
+  [
+    '|a|b|\n|-|-|\n|1|2|3|',
+    ['| a | b |  |\n| --- | --- | --- |\n| 1 | 2 | 3 |'],
+  ],
+  ['The volume is w*h*d here', [tex`The volume is w\*h\*d here`]],
+  ['The *n*th and *m*th terms', ['The *n*th and *m*th terms']],
+  ['Take 5%% now and 6%% later', ['Take 5%% now and 6%% later']],
+  [
+    '---\nTask: add them\n\n---\nNext',
+    ['***', 'Task: add them', '***', 'Next'],
+  ],
+  [
+    '---\ntitle: Sums\nlayout: post\nabstract: >\n  Two\n  lines\n---\nText',
+    ['# Sums', 'Two lines', 'Text'],
+  ],
+  ['<ol type="a">Choose<li>one</li></ol>', ['Choose', '> a. one']],
+  ['<table><td>a</td><td>b</td></table>', ['a\\\nb']],
+  [
+    '<math><mfrac linethickness="0"><mi>n</mi><mi>k</mi></mfrac></math>',
+    [tex`⟦{{n}\atop{k}}⟧`],
+  ],
+  [
+    '<math><msup><msup><mi>x</mi><mn>2</mn></msup><mn>3</mn></msup></math>',
+    ['⟦{x^{2}}^{3}⟧'],
+  ],
+])('nothing is lost from %s', (source, expected) => {
+  expect(outline(source)).toEqual(expected);
+});
+
+test.each([
+  '\ue200cite\ue202turn0search1\ue201',
+  ':contentReference[oaicite:0]{index=0}',
+  '[cite: 1, 2]',
+  '【4:0†source】',
+])('a chat’s citation mark %s is left out', (mark) => {
+  expect(outline(`It is prime${mark}.`)).toEqual(['It is prime.']);
+});

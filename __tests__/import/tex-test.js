@@ -163,3 +163,27 @@ test('reads both of two documents in one file', () => {
     outline(`${texFile('One')}\n${texFile('Two', tex`\odd{setting}`)}`),
   ).toEqual(['One', 'Two']);
 });
+
+test.each([
+  [
+    tex`Run \lstinline[language=C]|a[0]| or \mintinline{c}{b}`,
+    ['Run `a[0]` or `b`'],
+  ],
+  [
+    tex`\[1+\underline{\makebox[1cm]{}}=3\]`,
+    [tex`⟦1+\underline{\hspace{1cm}}=3⟧`],
+  ],
+  [
+    tex`\begin{multicols}{2}[Part one]Sums\end{multicols}`,
+    ['Part one', 'Sums'],
+  ],
+  [tex`\zihao{5}\ding{172} or \ding{51}`, ['> ① or ✓']],
+  [tex`\[\ds\int f\ds\]`, [tex`⟦\displaystyle\int f\,\mathrm{d}s⟧`]],
+  [tex`\[a=1\qc b=2\]`, [tex`⟦a=1,\quad b=2⟧`]],
+  [
+    tex`\[\begin{gmatrix}[b]1&2\end{gmatrix}\]`,
+    [tex`⟦\begin{bmatrix}1&2\end{bmatrix}⟧`],
+  ],
+])('a package’s %s leaves no settings behind', (body, expected) => {
+  expect(outline(texFile(body))).toEqual(expected);
+});

@@ -31,6 +31,9 @@ export class Job {
   /** Runs of the title, subtitle, author and date. */
   frontMatter = {};
 
+  /** Those of its fields that wait for \maketitle. */
+  unshownFields = new Set();
+
   /** What a \label would now refer to. */
   currentNumber = '';
 

@@ -1,5 +1,6 @@
 export {isKnownCommand, repairFormula} from './repairs';
 export {
+  COMMAND_SIGNATURES,
   MAX_DEPTH,
   applyEdits,
   cellsOf,

@@ -112,5 +112,8 @@ export function inlinesOf(runs, latexOf, applied = 0, linked = false) {
 }
 
 /** Raised ('^') or lowered ('_') words, which Markdown can only show as maths. */
-export const scriptLatex = (mark, words) =>
-  `{}${mark}{\\text{${words.replace(/[\\^~]/g, ' ').replace(/[#$%&_{}]/g, '\\$&')}}}`;
+export function scriptLatex(mark, words) {
+  const [, maths, negative] = /^\$([^$]+)\$$|^([-−][\d.]+)$/.exec(words) ?? [];
+  const text = words.replace(/[\\^~]/g, ' ').replace(/[#$%&_{}]/g, '\\$&');
+  return `{}${mark}{${maths ?? negative ?? `\\text{${text}}`}}`;
+}

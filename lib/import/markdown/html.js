@@ -3,7 +3,10 @@ import {STYLE, Table, scriptLatex} from '../draft';
 import {checkNesting} from '../limits';
 import {normalise} from '../normalise';
 import {each, rowsFrom} from '../rows';
+import {NUMERALS} from '../tex';
 import {latexOfMathMl, textOf} from './mathml';
+
+const CELLS = ['td', 'th'];
 
 function writeChildren({children}, reader) {
   for (const child of children) {
@@ -28,13 +31,22 @@ const elementsIn = ({children}, names) =>
     )
     .filter(({name}) => name);
 
+/** What an element holds outside these parts: words that lack their cell or item. */
+const without = (element, names) => ({
+  ...element,
+  children: element.children
+    .filter(({name}) => !names.includes(name))
+    .flatMap((child) => (child.name ? without(child, names).children : child)),
+});
+
 function writeTable(element, reader) {
   elementsIn(element, ['caption']).forEach((caption) =>
     writeBlock(caption, reader),
   );
+  writeBlock(without(element, ['caption', ...CELLS]), reader);
   const table = new Table(reader.draft);
-  for (const row of elementsIn(element, ['tr'])) {
-    for (const cell of elementsIn(row, ['td', 'th'])) {
+  for (const row of elementsIn(element, ['tr', ...CELLS])) {
+    for (const cell of row.name === 'tr' ? elementsIn(row, CELLS) : [row]) {
       reader.styled(cell.name === 'th' ? STYLE.strong : 0, () =>
         writeChildren(cell, reader),
       );
@@ -48,10 +60,15 @@ function writeTable(element, reader) {
 }
 
 function writeList(element, reader) {
-  const first = Number(element.attributes.start) || 1;
+  const {start, type} = element.attributes;
+  const first = Number(start) || 1;
+  const numeral = NUMERALS[/^[aAiI]$/.test(type) ? type : 1];
+  writeBlock(without(element, ['li']), reader);
   elementsIn(element, ['li']).forEach((item, at) =>
-    reader.listItem(element.name === 'ol' ? `${first + at}.` : '•', 1, () =>
-      writeChildren(item, reader),
+    reader.listItem(
+      element.name === 'ol' ? `${numeral(first + at)}.` : '•',
+      1,
+      () => writeChildren(item, reader),
     ),
   );
 }
@@ -102,7 +119,7 @@ const WHOLE = {
 // Tags that mean something alone, and so may have Markdown between them.
 const LONE = {
   ...each(
-    'p div center body section article blockquote figure figcaption details summary text doctag',
+    'p div center body section article blockquote figure figcaption details summary text doctag think',
     writeBlock,
   ),
   ...each(

@@ -1,3 +1,4 @@
+// Where Markdown would read a text otherwise than its writer meant it.
 const WRAPPED = {shortest: 55, longest: 130};
 const ONLY_AN_ISLAND = /^\s*\ufdd4\d+\ufdd5[.,;]?$/;
 const ENDS_SENTENCE = /[.:!?。：\ufdd5][*_)”]{0,3}$/;
@@ -30,24 +31,29 @@ export const withLineBreaks = (text, page) =>
     })
     .join('\n');
 
-function numeralOf(counter, previous) {
-  if (/\d/.test(counter)) return '1';
-  const followsLetter =
-    previous?.counter.charCodeAt(0) === counter.charCodeAt(0) - 1;
-  const numeral = /^[ivx]+$/i.test(counter) && !followsLetter ? 'i' : 'a';
-  return counter < 'a' ? numeral.toUpperCase() : numeral;
+const PRODUCT = /(?<=[^\W_]|\))\*\*?(?=[\w(])(?:[^*\n]*[\w)]\*\*?(?=[\w(]))+/g;
+
+/** The stars of x*y*z and x**2 + y**2 are no emphasis. */
+export const withProducts = (text) =>
+  text.replace(PRODUCT, (product) => product.replaceAll('*', '\\*'));
+
+const TABLE = /^(?=.*\|)(.+)\n(?=.*-)([ \t>|:-]+)$((?:\n.+)*)/gm;
+
+const withoutLastBar = (row) => row.trimEnd().replace(/(?<!\\)\|$/, '');
+const cellsIn = (row) =>
+  withoutLastBar(row)
+    .replace(/^[ \t>]*\|?|\\\|/g, '')
+    .split('|').length;
+
+function widened(table, header, rule, body) {
+  const most = body
+    .split('\n')
+    .reduce((count, row) => Math.max(count, cellsIn(row)), 0);
+  const missing = most - cellsIn(rule);
+  if (missing <= 0 || cellsIn(header) !== cellsIn(rule)) return table;
+  return `${withoutLastBar(header)}|${' |'.repeat(missing)}\n${withoutLastBar(rule)}|${'-|'.repeat(missing)}${body}`;
 }
 
-/**
- * Recognisers write "1.", "a)", "b)", "2." with no indents. A new kind of label
- * goes a level deeper; `open` holds the kinds met so far.
- */
-export function labelLevel(label, open) {
-  const [counter] = /\w+/.exec(label) ?? [];
-  if (!counter) return 1;
-  const style = label.replace(counter, numeralOf(counter, open.at(-1)));
-  const known = open.findIndex((entry) => entry.style === style);
-  if (known >= 0) open.length = known;
-  else if (style === '1.' && counter !== '1') open.length = 0;
-  return open.push({style, counter});
-}
+/** Markdown drops the cells of a row that is longer than its table's header. */
+export const withWholeRows = (text) =>
+  text.includes('|') ? text.replace(TABLE, widened) : text;

@@ -128,6 +128,13 @@ export const MARKUP_ISLANDS = [
       /<\|(ref|det)\|>[^<\n]*(?:<\|\/\1\|>)?|<[|｜][^<>\n]{1,30}[|｜]>|<--- Page Split --->|<loc_\d+>/y,
     find: dropped,
   },
+  // The marks that chat apps leave where they cited something
+  {
+    starts: '\ue200:[【',
+    opening:
+      /\ue200cite[^\ue200\ue201]{1,200}\ue201|:contentReference\[oaicite:\d+\]\{index=\d+\}|\[cite(?:_start|: ?\d[\d, -]{0,80})\]|【[\d:]+†[^【】]{1,80}】/y,
+    find: dropped,
+  },
   // pandoc
   {
     starts: '[',
@@ -159,7 +166,7 @@ export const MARKUP_ISLANDS = [
   },
   {
     starts: '[',
-    opening: /\[\[(?:[^[\]|\n]+\|)?([a-zA-Z][^[\]\n]{2,})\]\]/y,
+    opening: /\[\[(?:[^[\]|\n]+\|)?([a-zA-Z][^[\],\n]{2,})\]\]/y,
     find: (page, [, words]) => ({text: words}),
   },
   {
@@ -169,7 +176,11 @@ export const MARKUP_ISLANDS = [
       text: `**${first.toUpperCase()}${rest.toLowerCase()}.**`,
     }),
   },
-  {starts: '%', opening: /%%[^%]+%%/y, find: dropped},
+  {
+    starts: '%',
+    opening: /(?<![\d%])%%[^%\n]+%%(?!%)|^%%\n[^%]+\n%%$/my,
+    find: dropped,
+  },
   {
     starts: '=',
     opening: /^(={2,5}) ([^=\n]+) \1 *$/my,

@@ -17,19 +17,39 @@ export const textOf = (node) =>
 
 const escaped = (element) => textOf(element).replace(/[#$%&_{}]/g, '\\$&');
 
+const FONTS = new Map([
+  ['bold', '\\mathbf'],
+  ['double-struck', '\\mathbb'],
+  ['script', '\\mathcal'],
+  ['fraktur', '\\mathfrak'],
+]);
+
+/** A base that has a power of its own takes the next as a whole. */
+const whole = (base) =>
+  base.includes('^') && base.endsWith('}') ? `{${base}}` : base;
+
 // Each row takes the LaTeX of the element's children, and the element.
 const LAYOUTS = new Map(
   Object.entries({
     ...each('mn mo', (_, element) => escaped(element)),
-    mi: (_, element) =>
-      escaped(element)
-        .trim()
-        .replace(/^[a-zA-Z]{2,}$/, '\\operatorname{$&}'),
+    mi(_, element) {
+      const name = escaped(element).trim();
+      const font = FONTS.get(element.attributes.mathvariant);
+      if (font) return `${font}{${name}}`;
+      return name.replace(/^[a-zA-Z]{2,}$/, '\\operatorname{$&}');
+    },
     mtext: (_, element) => `\\text{${escaped(element)}}`,
-    mfrac: ([above = '', below = '']) => `\\frac{${above}}{${below}}`,
+    mfrac: ([above = '', below = ''], {attributes}) =>
+      parseFloat(attributes.linethickness) === 0
+        ? `{{${above}}\\atop{${below}}}`
+        : `\\frac{${above}}{${below}}`,
+    menclose: (parts, {attributes: {notation = 'longdiv'}}) =>
+      notation === 'radical'
+        ? `\\sqrt{${parts.join('')}}`
+        : `\\enclose{${notation}}{${parts.join('')}}`,
     msqrt: (parts) => `\\sqrt{${parts.join('')}}`,
     mroot: ([base = '', degree = '']) => `\\sqrt[${degree}]{${base}}`,
-    msup: ([base = '', above = '']) => `${base}^{${above}}`,
+    msup: ([base = '', above = '']) => `${whole(base)}^{${above}}`,
     mover: ([base = '', above = '']) =>
       `${ACCENTS.get(above) ?? `\\overset{${above}}`}{${base}}`,
     ...each('msub munder', ([base = '', below = '']) => `${base}_{${below}}`),
@@ -45,7 +65,7 @@ const LAYOUTS = new Map(
     },
     mtable: (rows) => `\\begin{matrix}${rows.join('\\\\')}\\end{matrix}`,
     mtr: (cells) => cells.join('&'),
-    ...each('annotation annotation-xml', () => ''),
+    ...each('annotation annotation-xml mphantom', () => ''),
   }),
 );
 

@@ -28,7 +28,7 @@ const ROWS_BY_START = new Map(
   ]),
 );
 const ANY_START = new RegExp(
-  `[${STARTS.map((start) => `\\${start}`).join('')}]`,
+  `[${STARTS.join('').replace(/[\\^[\]-]/g, '\\$&')}]`,
   'g',
 );
 

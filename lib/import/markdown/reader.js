@@ -4,12 +4,15 @@ import {STYLE, textRun} from '../draft';
 import {checkNesting} from '../limits';
 import {each} from '../rows';
 import {readTex} from '../tex';
-import {labelLevel, withLineBreaks} from './lines';
+import {labelLevel} from './labels';
+import {withLineBreaks, withProducts, withWholeRows} from './lines';
 import {Page} from './page';
 
 const PART_SIZE = 4000;
 const FRONT_MATTER =
-  /^--- *\n(?=[\w-]+:)((?:.*\n){1,60}?)(?:---|\.\.\.) *(?:\n|$)/;
+  /^--- *\n(?=[a-z][\w-]*:)((?:.*\n){1,60}?)(?:---|\.\.\.) *(?:\n|$)/;
+const SHOWN_FIELD =
+  /^(title|subtitle|author|date|abstract|description|summary): *(?:[|>]-?$)?(.*(?:\n +.*)*)/gm;
 const SOFT_BREAK = /([a-z]-)\n|[\n\t]/g;
 const FILE_NAME = /^(?:image|img|figure|picture|\S+\.(?:png|jpe?g))?$/i;
 
@@ -145,7 +148,25 @@ class Reader {
     this.job.spend(source.length);
     const inner = new Reader(source, this.job, this.nesting + 1);
     for (const {text} of inner.page.maskedParts(source.length))
-      inner.inlines(parseInlines(text));
+      inner.inlines(parseInlines(withProducts(text)));
+  }
+}
+
+function writeFrontMatter(fields, reader) {
+  const {job, draft} = reader;
+  for (const [, field, value] of fields.matchAll(SHOWN_FIELD)) {
+    const words = value
+      .replace(/\s+/g, ' ')
+      .trim()
+      .replace(/^(["'])(.*)\1$/, '$2');
+    const runs = draft.capture(() => reader.inlineMarkdown(words));
+    if (field === 'title') {
+      job.frontMatter.title = runs;
+      draft.heading(1, runs);
+    } else {
+      draft.append(runs);
+      draft.endParagraph();
+    }
   }
 }
 
@@ -153,16 +174,15 @@ export function* readMarkdown(source, job, nesting = 0) {
   const [frontMatter = '', fields = ''] = FRONT_MATTER.exec(source) ?? [];
   const body = source.slice(frontMatter.length).replace(/^[ \t]+$/gm, '');
   const reader = new Reader(body, job, nesting);
-  const title = /^title: *(["']?)(\S.{0,500}?)\1 *$/m.exec(fields)?.[2];
-  if (title) {
-    job.frontMatter.title = job.draft.capture(() =>
-      reader.inlineMarkdown(title),
-    );
-    job.draft.heading(1, job.frontMatter.title);
-  }
+  writeFrontMatter(fields, reader);
   const labels = capitalLabelsIn(body);
   for (const {text, end} of reader.page.maskedParts(PART_SIZE)) {
-    reader.blocks(parseMarkdown(withLineBreaks(text, reader.page), labels));
+    reader.blocks(
+      parseMarkdown(
+        withLineBreaks(withWholeRows(withProducts(text)), reader.page),
+        labels,
+      ),
+    );
     yield end / body.length;
   }
 }

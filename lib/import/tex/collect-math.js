@@ -1,12 +1,17 @@
 // Gathers one formula's source, with the file's macros expanded and its
 // comments, labels and references taken out, so that it stands alone.
+import {COMMAND_SIGNATURES} from '../../latex';
+import {plainTextOf} from '../draft';
 import {commands as DEFINITIONS} from './constructs/definitions';
+import {stepCounter} from './numbering';
 import {readShorthand} from './constructs/symbols';
 import {applyMacro, expand} from './expansion';
 import {byCommand, each} from '../rows';
 import {isBlankLine} from './scanner';
 
 const PLAIN_MATH = /[^\\{}$%\n]+/y;
+
+const NO_ARGUMENT = /\s|\[[^[\]]*\]?/g;
 
 const LETTER = /[a-zA-Z]/;
 const QUOTE_IN_WORD = /[a-zA-Z]"[a-z]{2}/;
@@ -19,11 +24,12 @@ function write(formula, text) {
 }
 
 /** Gives the row that has just ended its number, and its labels with it. */
-function endRow(formula, {job}) {
+function endRow(formula, reader) {
+  const {job} = reader;
   const {row} = formula;
   const counts =
     formula.numbering && !row.tag && !row.isUnnumbered && row.isFilled;
-  const number = counts ? job.counters.step('equation') : row.tag;
+  const number = counts ? stepCounter(reader, 'equation') : row.tag;
   if (counts) formula.numbers.push(number);
   if (number) row.keys.forEach((key) => job.references.define(key, number));
   formula.row = {keys: number ? [] : row.keys};
@@ -79,11 +85,17 @@ const IN_MATH = byCommand({
       /^\*? ?\{\$?([^{}$]*)/.exec(scanner.ahead(40))?.[1] ?? '*';
     return openText(formula, null, name);
   },
-  '\\': (formula, reader, name) => {
+  ...each('\\ cr', (formula, reader) => {
     const isOutermost = formula.environments === 0 && formula.depth === 0;
     if (isOutermost && formula.numbering !== 'whole') endRow(formula, reader);
-    return name;
-  },
+    return '\\\\';
+  }),
+  ...each('cite footnote', (formula, reader, name) => {
+    const {scanner} = reader;
+    const option = scanner.option();
+    const call = `${name}${option ? `[${option}]` : ''}{${scanner.argument()}}`;
+    return `\\text{${plainTextOf(reader.runsOf(call))}}`;
+  }),
   begin(formula, {scanner, job}) {
     const name = scanner.name();
     const own = job.environments.get(name);
@@ -115,9 +127,27 @@ const IN_MATH = byCommand({
   },
 });
 
+/** Counts off the arguments that the last command at this depth waits for. */
+function supply({awaited, depth}, count) {
+  awaited[depth] = Math.max(0, (awaited[depth] ?? 0) - count);
+}
+
 function readCommand(formula, reader, written) {
+  const {awaited, depth} = formula;
+  // The whole of \ten is the argument in \sqrt\ten, not the 1 of its 10.
+  if (
+    awaited[depth] &&
+    reader.job.macros.get(written)?.parameters?.length === 0
+  ) {
+    reader.scanner.insert(`{${written}}`, written);
+    return;
+  }
   const name = expand(reader, written);
   if (!name) return;
+  supply(formula, 1);
+  awaited[depth] ||= /^o?(m+)$/.exec(
+    COMMAND_SIGNATURES.get(name) ?? '',
+  )?.[1].length;
   const row = IN_MATH.get(name);
   const text = row ? row(formula, reader, name) : name;
   if (!text) return;
@@ -155,9 +185,12 @@ function readToken(formula, reader, token) {
     reader.scanner.at = token.start;
     formula.hasEnded = true;
   } else {
-    if (text === '{') formula.depth++;
-    else if (text === '}' && --formula.depth < formula.textDepth)
+    if (text === '{') {
+      supply(formula, 1);
+      formula.awaited[++formula.depth] = 0;
+    } else if (text === '}' && --formula.depth < formula.textDepth) {
       formula.textDepth = Infinity;
+    }
     write(formula, text);
   }
 }
@@ -181,6 +214,7 @@ export function collectMath(
     numbers: [],
     row: {keys: []},
     depth: 0,
+    awaited: [],
     textDepth: Infinity,
     environments: 0,
     endsInCommand: false,
@@ -192,8 +226,11 @@ export function collectMath(
     const plain = scanner.take(PLAIN_MATH);
     const isProse =
       formula.depth >= formula.textDepth || QUOTE_IN_WORD.test(plain ?? '');
-    if (plain)
+    if (plain) {
+      if (formula.awaited[formula.depth])
+        supply(formula, plain.replace(NO_ARGUMENT, '').length);
       write(formula, isProse ? readShorthand(plain, reader.job) : plain);
+    }
     const token = scanner.next();
     if (!token) break;
     readToken(formula, reader, token);

@@ -56,18 +56,23 @@ export class Counters {
     return names.reverse();
   }
 
-  /** Adds one, and gives the number as it is shown. */
   step(name) {
     this.set(name, this.value(name) + 1);
     this.parents.forEach((parent, child) => {
       if (parent === name) this.set(child, 0);
     });
-    return this.shown(name);
   }
 
   shown(name) {
     const values = this.lineage(name).map((each) => this.value(each));
     return values.slice(values.findIndex(Boolean)).join('.');
+  }
+
+  /** What \the… stands for: the parent's number, once it has one, and then its own. */
+  usualFormat(name) {
+    const parent = this.parents.get(name);
+    const hasParent = this.lineage(parent).some((each) => this.value(each));
+    return `${hasParent ? `\\the${parent}.` : ''}${this.value(name)}`;
   }
 
   /** The value of a number as TeX writes it: 3, or \value{part}. */

@@ -88,6 +88,9 @@ class Reader {
 
   inMath = false;
 
+  /** Whether a branch of an \ifcase is being read. */
+  isInCase = false;
+
   constructor(source, job, {hasComments = true, context = {}, nesting = 0}) {
     checkNesting(nesting);
     this.job = job;
@@ -122,6 +125,14 @@ class Reader {
   /** Runs `ending` when the innermost scope closes. */
   atClose(ending) {
     this.scopes.at(-1).endings.unshift(ending);
+  }
+
+  /** Defines a macro until the innermost scope closes. */
+  defineLocally(name, macro) {
+    const {macros} = this.job;
+    const outer = macros.get(name);
+    macros.set(name, macro);
+    this.atClose(() => macros.set(name, outer));
   }
 
   within(context) {

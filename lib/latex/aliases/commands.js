@@ -121,6 +121,10 @@ const SYMBOLS = rows`
   \idotsint => \int\cdots\int
   \iddots \adots \udots \rddots => \mathinner{\raisebox{0.1em}{.}\mkern2mu\raisebox{0.4em}{.}\mkern2mu\raisebox{0.7em}{.}}
   \longrightleftharpoons => \rightleftharpoons
+  \divides => \mid
+  \ndivides => \nmid
+  \mapsfrom => \leftarrow\!\shortmid
+  \bigO => \mathcal{O}
   \mathdollar => \$
   \ratio => :
   \defeq => :=
@@ -147,7 +151,7 @@ const STYLES = rows`
   \bfseries => \bf
   \bm \mathbfit \symbf \mathbold => \boldsymbol
   \bold => \mathbf
-  \Bbb \mathds \mathbbm \symbb => \mathbb
+  \Bbb \mathds \mathbbm \bb \symbb => \mathbb
   \frak => \mathfrak
   \mathup \symup => \mathrm
   \nicefrac \sfrac \flatfrac \slfrac => \frac
@@ -163,7 +167,7 @@ const STYLES = rows`
   \underaccent => \underset
   \circled => \textcircled
   \overbar \widebar => \overline
-  \uline \uwave \uuline => \underline
+  \ul \uline \uwave \uuline => \underline
   \operatornamewithlimits => \operatorname*
 `;
 
@@ -202,6 +206,8 @@ const REARRANGED = Object.entries({
     call.take(/\*/y) ? '\\overrightarrow{#}_{#}' : '\\overrightarrow',
 });
 
+const BEFORE_LARGE_SIGN = /(?=[\s{]*\\(?:frac|i*int|sum|prod|lim))/y;
+
 const EDITORS = Object.entries({
   '\\placeholder': (call) => {
     call.option();
@@ -232,7 +238,17 @@ export const COMMAND_ALIASES = new Map([
   ...EDITORS,
   ...PLAIN_TEX,
   ...WORKSHEETS,
-  ...each('dx dy dz dt du ds', (name) => `\\,\\mathrm{d}${name[1]}`),
+  ...each('dx dy dz dt du', (name) => `\\,\\mathrm{d}${name[1]}`),
+  // A preamble that isn't here makes \ds either of these.
+  ...each(
+    'ds',
+    () => (call) =>
+      call.node.start === 0 || call.take(BEFORE_LARGE_SIGN)
+        ? '\\displaystyle'
+        : '\\,\\mathrm{d}s',
+  ),
+  ...each('dj dbar', () => '\\text{đ}'),
+  ...each('lightning', () => '\\text{↯}'),
   ...each('degree textdegree', () => degrees('')),
   ...each('celsius degreeCelsius textcelsius', () => degrees('\\mathrm{C}')),
   ...each('permil textperthousand', () => '\\text{‰}'),

@@ -21,14 +21,15 @@ const IGNORED = each(
   `nonumber notag qedhere pause protect boldmath unboldmath displaybreak
   allowdisplaybreaks noindent centering smallskip medskip bigskip newpage
   pagebreak linebreak nolinebreak par strut xspace hfil hss vspace vskip noalign
-  tabcolsep arraycolsep raise lower displaylimits mathlarger mathsmaller`,
+  tabcolsep arraycolsep raise lower displaylimits mathlarger mathsmaller
+  numberthis adjustlimits nobreakdash cramped null`,
   () => whole(''),
 );
 
 export const LAYOUT = [
   ...IGNORED,
   ...each('toprule midrule bottomrule cline', () => whole('\\hline')),
-  ...each('require leftroot uproot skew class style cssId', () =>
+  ...each('require leftroot uproot skew class style cssId tikzmark', () =>
     afterSettings(1, ''),
   ),
   ...Object.entries({
@@ -36,9 +37,16 @@ export const LAYOUT = [
     '\\dotfill': '\\ldots',
     '\\scalebox': afterSettings(1, '\\text'),
     '\\resizebox': afterSettings(2, '\\text'),
-    '\\makebox': afterSettings(0, '\\text'),
+    '\\makebox': (call) => {
+      const width = call.option();
+      call.option();
+      return width && call.take(/\{\s*\}/y) ? `\\hspace{${width}}` : '\\text';
+    },
     '\\parbox': afterSettings(1, '\\text'),
     '\\mathmakebox': afterSettings(0, ''),
+    '\\smashoperator': afterSettings(0, '#'),
+    '\\MoveEqLeft': afterSettings(0, '&'),
+    '\\vdotswithin': afterSettings(1, '\\vdots'),
     '\\framebox': afterSettings(0, '\\boxed{\\text{#}}'),
     '\\bbox': afterSettings(0, '\\boxed{#}'),
     '\\setlength': afterSettings(2, ''),

@@ -1,4 +1,4 @@
-import {rows} from './rows';
+import {each, rows} from './rows';
 import {quantity} from './siunitx';
 
 const TEMPLATES = rows`
@@ -15,8 +15,11 @@ const TEMPLATES = rows`
   \acomm \anticommutator => \left\{#,#\right\}
   \bra \Bra => \left\langle#\right|
   \ket \Ket => \left|#\right\rangle
-  \expval \ev \Braket => \left\langle#\right\rangle
-  \ketbra => \left|#\right\rangle\left\langle#\right|
+  \expval \expectationvalue \ev \Braket => \left\langle#\right\rangle
+  \ip \innerproduct => \left\langle#\middle|#\right\rangle
+  \qc \qcomma => ,\quad
+  \qq \qqtext => \quad\text{#}\quad
+  \ketbra \dyad \outerproduct => \left|#\right\rangle\left\langle#\right|
   \mel \matrixel => \left\langle#\middle|#\middle|#\right\rangle
   \pmqty => \begin{pmatrix}#\end{pmatrix}
   \bmqty => \begin{bmatrix}#\end{bmatrix}
@@ -64,6 +67,10 @@ function quantityOrBrackets(call) {
 
 export const PHYSICS = [
   ...TEMPLATES,
+  ...each(
+    'qif qthen qelse qotherwise qfor qand qor qsince qwhere qgiven',
+    (name) => `\\quad\\text{${name.slice(1)}}\\quad`,
+  ),
   ...Object.entries({
     '\\dv': derivative('\\mathrm{d}'),
     '\\odv': derivative('\\mathrm{d}'),
@@ -72,6 +79,7 @@ export const PHYSICS = [
     '\\partialderivative': derivative('\\partial'),
     '\\dd': (call) => `\\mathrm{d}${orderOf(call)}`,
     '\\qty': quantityOrBrackets,
+    '\\quantity': quantityOrBrackets,
     '\\mqty': (call) => {
       const {matrix} = bracketsOf(call);
       return `\\begin{${matrix}}#\\end{${matrix}}`;

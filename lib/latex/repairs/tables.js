@@ -53,9 +53,17 @@ const isSetting = (node) =>
   node.type === 'group' && !node.lead && node.body.every(isDigit);
 
 /** Home-made augmented matrices are told the columns left of their bar. */
-function nearestEnvironment(node, settings) {
+function nearestEnvironment(node, settings, source) {
   if (/case/i.test(node.name)) return renameEnvironment(node, 'cases');
   if (!/mat/i.test(node.name)) return renameEnvironment(node, '');
+  // The gauss package names the brackets in an option.
+  const [option, kind] =
+    matchAt(/\[([pbBvV])\]/y, source, node.begin.end) ?? [];
+  if (kind)
+    return [
+      ...renameEnvironment(node, `${kind}matrix`),
+      replaceRange(node.begin.end, node.begin.end + option.length, ''),
+    ];
   const columns = node.name[0] === 'a' && settings[0]?.body[0]?.name;
   if (!columns) return renameEnvironment(node, 'pmatrix');
   return [
@@ -68,14 +76,14 @@ export const unknownEnvironment = {
   code: 'repairs.unknownEnvironment',
   on: ['environment'],
   values: ({node}) => ({name: node.name}),
-  mend({node}) {
+  mend({node}, source) {
     if (ENVIRONMENTS.has(node.name)) return null;
     const firstContent = node.body.findIndex((inner) => !isSetting(inner));
     const isAllSettings =
       firstContent < 0 || isSeparator(node.body[firstContent]);
     const settings = isAllSettings ? [] : node.body.slice(0, firstContent);
     return [
-      ...nearestEnvironment(node, settings),
+      ...nearestEnvironment(node, settings, source),
       ...settings.map((setting) => replaceNode(setting, '')),
     ];
   },

@@ -8,6 +8,12 @@ const VERBATIM = {
   ...each('Verbatim lstlisting', '['),
   minted: '[{',
 };
+// What may stand between the command and its code.
+const INLINE_CODE = {
+  verb: /\*/y,
+  lstinline: /\[[^\]\n]*\]/y,
+  mintinline: /(?:\[[^\]\n]*\])?\{[\w+#-]+\}/y,
+};
 const ALLTT_ESCAPE = /\\textbackslash(?:\{\})?|\\[{}]/g;
 
 const STATEMENTS = {
@@ -56,8 +62,8 @@ export const commands = {
   ),
   ...each('Return RETURN', (reader) => reader.read('\\textbf{return} ')),
   ...each('Comment COMMENT', ({draft}) => draft.text(' ▷ ')),
-  ...each('verb lstinline', ({scanner, draft}) => {
-    scanner.take(/\*/y);
+  ...rowsFrom(INLINE_CODE, (settings) => ({scanner, draft}) => {
+    scanner.take(settings);
     const delimiter = scanner.take(/[^{]/y);
     const code = delimiter ? scanner.until(delimiter) : scanner.argument(false);
     draft.append([textRun(code, STYLE.code)]);

@@ -1,5 +1,7 @@
-import {isKnownCommand} from '../../../latex';
+import {closingBrace, isKnownCommand} from '../../../latex';
 import {each} from '../../rows';
+import {spaced} from '../expansion';
+import {stepCounter} from '../numbering';
 import {isKnownEnvironment, isTextCommand} from '.';
 
 const NAME = /\\(?:[a-zA-Z@]+|[^])/y;
@@ -16,14 +18,28 @@ function definedName(scanner) {
   return scanner.take(NAME) ?? scanner.name();
 }
 
-function define({macros}, name, macro) {
-  const callsItself = macro.body
+const callsItself = (name, body) =>
+  body
     .split(name)
     .slice(1)
     .some((rest) => !/^[a-zA-Z]/.test(rest));
+
+// What these define lasts. So does a new name, since unknown commands open groups too.
+const LASTING_SCOPES = new Set([undefined, 'source', 'document']);
+
+function define(reader, name, macro, isGlobal = false) {
+  const {macros} = reader.job;
   const keepsOurs =
-    isBuiltIn(name) && (callsItself || PLUMBING.test(macro.body));
-  if (!keepsOurs) macros.set(name, {parameters: [], ...macro});
+    isBuiltIn(name) &&
+    (callsItself(name, macro.body) || PLUMBING.test(macro.body));
+  if (keepsOurs) return;
+  const isLocal =
+    !isGlobal &&
+    (macros.get(name) || isBuiltIn(name)) &&
+    !reader.context.isPreamble &&
+    !LASTING_SCOPES.has(reader.scopes.at(-1)?.name);
+  if (isLocal) reader.defineLocally(name, {parameters: [], ...macro});
+  else macros.set(name, {parameters: [], ...macro});
 }
 
 /** LaTeX's [2][default]. */
@@ -44,22 +60,27 @@ const specifiedParameters = (scanner) =>
 
 const newCommand =
   (readParameters, replaces = true) =>
-  ({scanner, job}) => {
+  (reader) => {
+    const {scanner, job} = reader;
     const name = definedName(scanner);
     const macro = {
       parameters: readParameters(scanner),
       body: scanner.argument(),
     };
-    if (replaces || !(job.macros.has(name) || isBuiltIn(name)))
-      define(job, name, macro);
+    if (replaces || !(job.macros.get(name) || isBuiltIn(name)))
+      define(reader, name, macro);
   };
 
+const twoArguments = (scanner) => [scanner.argument(), scanner.argument()];
+
+/** `readEnds(scanner)` gives what \begin and \end stand for. */
 const newEnvironment =
-  (readParameters) =>
+  (readParameters, readEnds = twoArguments) =>
   ({scanner, job}) => {
+    scanner.skip('[');
     const name = definedName(scanner);
     const parameters = readParameters(scanner);
-    const [body, ending] = [scanner.argument(), scanner.argument()];
+    const [body, ending] = readEnds(scanner);
     if (
       isKnownEnvironment(name) &&
       (PLUMBING.test(body) || body.includes(`{${name}}`))
@@ -73,14 +94,37 @@ const newEnvironment =
     });
   };
 
-function def({scanner, job}, command) {
+const boxWithOptions = (scanner) => [
+  `\\begin{tcolorbox}[${scanner.argument()}]`,
+  '\\end{tcolorbox}',
+];
+
+/** environ's \BODY may stand inside braces, where we can't cut: then only the contents show. */
+function aroundBody(scanner) {
+  const [before, after = ''] = scanner.argument().split('\\BODY');
+  const isInBraces = closingBrace(`{${before}}`, 0) < 0;
+  return isInBraces ? ['', ''] : [before, after];
+}
+
+/** \edef keeps what the macros in its body mean now. */
+const frozen = (body, {macros, spend}) =>
+  body.replace(/\\[a-zA-Z]+ ?|\\[^]/g, (written) => {
+    const macro = macros.get(written.trim());
+    if (macro?.parameters?.length !== 0) return written;
+    spend(macro.body.length);
+    return spaced(macro.body);
+  });
+
+function def(reader, command) {
+  const {scanner, job} = reader;
   const name = definedName(scanner);
   const [prefix, ...delimiters] = scanner.take(/[^{}]{0,200}/y).split(/#\d/);
   const parameters = delimiters.map((text) => ({until: text.trim()}));
-  const body = scanner.argument();
-  const growsItself = /[ex]def/.test(command) && body.includes(name);
-  if (!growsItself)
-    define(job, name, {prefix: prefix.trim(), parameters, body});
+  const expands = /[ex]def/.test(command);
+  const body = expands ? frozen(scanner.argument(), job) : scanner.argument();
+  if (expands && callsItself(name, body)) return;
+  const macro = {prefix: prefix.trim(), parameters, body};
+  define(reader, name, macro, /[gx]def/.test(command));
 }
 
 function alias({scanner, job}) {
@@ -93,22 +137,27 @@ function alias({scanner, job}) {
   job.macros.set(name, job.macros.get(target) ?? plain);
 }
 
-function mathOperator({scanner, job}) {
+function mathOperator(reader) {
+  const {scanner} = reader;
   const star = scanner.accept('*') ? '*' : '';
   const name = scanner.name();
-  define(job, name, {body: `\\operatorname${star}{${scanner.argument()}}`});
+  define(reader, name, {body: `\\operatorname${star}{${scanner.argument()}}`});
 }
 
-function pairedDelimiter({scanner, job}) {
+function pairedDelimiter(reader) {
+  const {scanner} = reader;
   const name = scanner.name();
   const body = `\\left${scanner.name()} #3\\right${scanner.name()} `;
-  define(job, name, {parameters: [{opener: '*'}, {opener: '['}, {}], body});
+  define(reader, name, {parameters: [{opener: '*'}, {opener: '['}, {}], body});
 }
 
-function newIf({scanner, job}) {
+function newIf(reader) {
+  const {scanner} = reader;
   const name = definedName(scanner).slice('\\if'.length);
   for (const value of ['true', 'false']) {
-    define(job, `\\${name}${value}`, {body: `\\setboolean{${name}}{${value}}`});
+    define(reader, `\\${name}${value}`, {
+      body: `\\setboolean{${name}}{${value}}`,
+    });
   }
 }
 
@@ -132,13 +181,27 @@ export const commands = {
     'NewDocumentEnvironment RenewDocumentEnvironment',
     newEnvironment(specifiedParameters),
   ),
+  ...each(
+    'newtcolorbox renewtcolorbox',
+    newEnvironment(countedParameters, boxWithOptions),
+  ),
+  ...each(
+    'NewTColorBox DeclareTColorBox',
+    newEnvironment(specifiedParameters, boxWithOptions),
+  ),
+  newmdenv: newEnvironment(
+    () => [],
+    () => ['\\par ', '\\par '],
+  ),
+  NewEnviron: newEnvironment(countedParameters, aroundBody),
   ...each('def gdef edef xdef', def),
   ...each('let LetLtxMacro NewCommandCopy', alias),
   DeclareMathOperator: mathOperator,
   DeclarePairedDelimiter: pairedDelimiter,
   newif: newIf,
-  font({scanner, job}) {
-    define(job, definedName(scanner), {body: ''});
+  font(reader) {
+    const {scanner} = reader;
+    define(reader, definedName(scanner), {body: ''});
     scanner.take(/[ =]*\w+(?: (?:at|scaled) ?\S+)?/y);
   },
   ...each('setboolean setbool settoggle', ({scanner, job}) =>
@@ -161,8 +224,8 @@ export const commands = {
       counters.value(name) + counters.evaluate(scanner.name()),
     );
   },
-  ...each('stepcounter refstepcounter', ({scanner, job}) => {
-    job.currentNumber = job.counters.step(scanner.name());
+  ...each('stepcounter refstepcounter', (reader) => {
+    reader.job.currentNumber = stepCounter(reader, reader.scanner.name());
   }),
   ...each('numberwithin counterwithin', ({scanner, job}) =>
     job.counters.numberWithin(scanner.name(), scanner.name()),

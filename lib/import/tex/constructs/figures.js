@@ -1,6 +1,7 @@
 import {closingBrace} from '../../../latex';
 import {STYLE, withStyle} from '../../draft';
 import {each} from '../../rows';
+import {stepCounter} from '../numbering';
 import {startBlock} from './layout';
 
 // In a drawing that we exported, such a node holds one of the document's items.
@@ -38,7 +39,7 @@ const float = (counter, signature) => (reader) => {
 /** A caption goes with the figure just before it, or else stands where it is. */
 function caption(reader, counter = reader.context.float?.counter ?? 'figure') {
   const {scanner, job, draft, context} = reader;
-  if (!scanner.accept('*')) job.currentNumber = job.counters.step(counter);
+  if (!scanner.accept('*')) job.currentNumber = stepCounter(reader, counter);
   scanner.skip('[');
   const runs = reader.runsOf(scanner.argument());
   draft.endParagraph();

@@ -1,23 +1,12 @@
 import {each, rowsFrom} from '../../rows';
+import {POINTS, pointsOf} from '../lengths';
 import {ANSWER_BLANK} from './styles';
 
-// prettier-ignore
-const POINTS = {
-  pt: 1, bp: 1, px: 1, mm: 2.85, cm: 28.45, in: 72.27, em: 10, ex: 4.3, pc: 12,
-  '\\baselineskip': 14, '\\textwidth': 400, '\\linewidth': 400, '\\columnwidth': 400,
-  '\\textheight': 600, '\\fill': 96, '\\stretch': 96,
-};
-const LENGTH = /(-?\d*[.,]?\d*) ?(?:true)?(\\?[a-z]+)/;
 const BARE_LENGTH =
   / *(?:= *)?-?(?:[\d.]+ ?(?:true)?(?:pt|bp|mm|cm|in|em|ex|pc|fill?|\\[a-z]+)?|\\[a-z]+(?:skip|width|amount|sep|indent))(?: (?:plus|minus) ?[\d.]+ ?[a-z]+)*/y;
 // Less than this is typography; more is room for an answer.
 const SMALLEST_GAP = 24;
 export const ANSWER_ROOM = POINTS['\\fill'];
-
-export function pointsOf(length) {
-  const [, amount, unit] = LENGTH.exec(length?.slice(0, 40) ?? '') ?? [];
-  return Number(amount?.replace(',', '.') || 1) * POINTS[unit] || 0;
-}
 
 export function leaveRoom({draft}, length) {
   const points = pointsOf(length);
@@ -30,11 +19,12 @@ const SILENT = {
     `noindent indent centering raggedright raggedleft tiny scriptsize footnotesize small
     normalsize large Large LARGE huge Huge sf sc sffamily scshape rmfamily selectfont boldmath
     unboldmath nobreak goodbreak allowbreak leavevmode strut null sloppy fussy frenchspacing
-    makeatletter makeatother tableofcontents listoffigures listoftables appendix frontmatter
+    makeatletter makeatother tableofcontents listoffigures listoftables frontmatter
     mainmatter backmatter makeindex printindex onehalfspacing doublespacing singlespacing
     raggedbottom raggedcolumns onecolumn FloatBarrier phantomsection tightlist thepage today
     arraybackslash endhead endfirsthead endfoot endlastfoot hline hdashline qedhere bye endinput
-    nopagenumbers textwidth linewidth columnwidth fill hss vss vline`,
+    nopagenumbers textwidth linewidth columnwidth fill hss vss vline center newblock
+    offinterlineskip heiti songti kaishu fangsong`,
     '',
   ),
   ...each(
@@ -47,7 +37,8 @@ const SILENT = {
     linespread setstretch theoremstyle bibliographystyle selectlanguage hyphenation nocite
     everymath everydisplay noalign cline hhline extracolsep newlength newboolean newtoggle
     newbool urlstyle vphantom enlargethispage needspace AtBeginDocument AtEndDocument
-    addbibresource defaultfontfeatures titlegraphic logo`,
+    addbibresource defaultfontfeatures titlegraphic logo zihao sethlcolor setulcolor CJKfamily
+    ctexset pgfkeys pgfmathparse`,
     '{',
   ),
   ...each(
@@ -66,6 +57,8 @@ const SILENT = {
     '{{',
   ),
   ...each('definecolor addcontentsline newlist crefname', '{{{'),
+  ...each('colorlet algrenewcommand', '{{'),
+  ...each('ProvidesPackage ProvidesClass NeedsTeXFormat', '{['),
   newcolumntype: '{[{',
   newtheoremstyle: '{{{{{{{{{',
   titleformat: '{[{{{{[',
@@ -77,7 +70,7 @@ const SILENT = {
 // Environments that only arrange what they hold, by their arguments.
 const WRAPPERS = {
   ...each(
-    `center flushleft flushright raggedright titlepage landscape samepage sloppypar subequations
+    `center flushleft flushright raggedright titlepage landscape Form samepage sloppypar
     tiny scriptsize footnotesize small normalsize large Large LARGE huge Huge singlespace
     doublespace onehalfspace framed shaded fleqn appendices widetext frontmatter coverpages`,
     '',
@@ -88,7 +81,6 @@ const WRAPPERS = {
   ...each('adjustwidth CJK', '{{'),
   ...each('onlyenv overprint', '<['),
   minipage: '[[[{',
-  multicols: '{',
 };
 
 function lineBreak(reader) {
@@ -118,7 +110,7 @@ export const commands = {
         scanner.skip(signature),
   ),
   ...each(
-    'par smallskip medskip bigskip smallbreak medbreak bigbreak newpage clearpage cleardoublepage columnbreak eject',
+    'par smallskip medskip bigskip smallbreak medbreak bigbreak newpage clearpage cleardoublepage columnbreak eject tcblower',
     ({draft}) => draft.blankLine(),
   ),
   ...each('\\ tabularnewline cr', lineBreak),
@@ -174,6 +166,12 @@ export const environments = {
     reader.scanner.skip(signature);
     startBlock(reader);
   }),
+  multicols(reader) {
+    reader.scanner.skip('{');
+    startBlock(reader);
+    if (reader.scanner.peek() === '[')
+      reader.read(`${reader.scanner.option() ?? ''}\\par`);
+  },
   ...each('quote quotation verse displayquote', (reader) => {
     startBlock(reader);
     reader.draft.quoted = true;

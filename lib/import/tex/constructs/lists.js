@@ -67,7 +67,7 @@ function adoptLabelMacro(reader, list) {
   const {macros} = reader.job;
   const name = `\\label${list.counter}`;
   if (macros.get(name) === list.labelMacro) return;
-  list.format = formatIn(macros.get(name).body ?? '', reader) || list.format;
+  list.format = formatIn(macros.get(name)?.body ?? '', reader) || list.format;
   macros.set(name, list.labelMacro);
 }
 

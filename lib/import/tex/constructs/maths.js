@@ -3,6 +3,7 @@ import {message} from '../../../work';
 import {findBareMaths} from '../../bare-maths';
 import {collectMath} from '../collect-math';
 import {each, rowsFrom} from '../../rows';
+import {stepCounter} from '../numbering';
 
 const LONGEST_DISPLAY = 20000;
 const BARE_REACH = {before: 60, after: 400};
@@ -166,6 +167,15 @@ export const environments = {
     reader.read(`\\begin{equation}${lead}\\cases{${rows}}\\end{equation}`);
     reader.close(name);
   }),
+  subequations(reader) {
+    const {job} = reader;
+    job.currentNumber = stepCounter(reader, 'equation');
+    const outer = job.counters.value('equation');
+    const body = `${job.currentNumber}\\alph{equation}`;
+    job.counters.set('equation', 0);
+    reader.defineLocally('\\theequation', {parameters: [], body});
+    reader.atClose(() => job.counters.set('equation', outer));
+  },
   math: (reader) =>
     reader.draft.math(collectMath(reader, {environment: 'math'}).latex),
 };

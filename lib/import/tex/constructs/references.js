@@ -1,4 +1,5 @@
 import {each} from '../../rows';
+import {stepCounter} from '../numbering';
 import {openList} from './lists';
 
 const mentions = ({scanner, job}, prefix = '') =>
@@ -37,8 +38,9 @@ export const commands = {
   }),
   eqref: (reader) => reader.draft.text(`(${mentions(reader)})`),
   ...each('cite citep citet parencite textcite autocite footcite', cite),
-  bibitem({scanner, job, draft}) {
-    const number = scanner.option() ?? job.counters.step('bibitem');
+  bibitem(reader) {
+    const {scanner, job, draft} = reader;
+    const number = scanner.option() ?? stepCounter(reader, 'bibitem');
     job.references.define(`cite:${scanner.name()}`, number);
     draft.item(`[${number}]`);
   },

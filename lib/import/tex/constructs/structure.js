@@ -1,6 +1,7 @@
 import {STYLE, firstLineOf, textRun, withStyle} from '../../draft';
 import {SEARCH_COST} from '../../limits';
 import {each, rowsFrom} from '../../rows';
+import {stepCounter} from '../numbering';
 import {startBlock} from './layout';
 
 const HEADING_LEVELS = {
@@ -24,7 +25,7 @@ export const heading = (level, counter) => (reader) => {
   const deepest = job.counters.values.get('secnumdepth') ?? Infinity;
   const isNumbered = !scanner.accept('*') && counter && level - 1 <= deepest;
   scanner.skip('<[');
-  if (isNumbered) job.currentNumber = job.counters.step(counter);
+  if (isNumbered) job.currentNumber = stepCounter(reader, counter);
   const number = isNumbered
     ? [{...textRun(`${job.currentNumber} `), isLead: true}]
     : [];
@@ -46,7 +47,8 @@ function frontMatter(reader, name) {
   if (field !== 'title' || !job.frontMatter.title)
     job.frontMatter[field] = runs;
   // In a whole file it waits for \maketitle.
-  if (!context.isWholeFile) showFrontMatter(draft, field, runs);
+  if (context.isWholeFile) job.unshownFields.add(field);
+  else showFrontMatter(draft, field, runs);
 }
 
 function load({scanner, job}) {
@@ -89,12 +91,16 @@ export const commands = {
       withStyle(reader.runsOf(reader.scanner.argument()), STYLE.strong),
     );
   }),
-  ...each('maketitle titlepage', ({context, draft, job}) => {
-    if (!context.isWholeFile) return;
-    FRONT_MATTER.forEach((field) =>
-      showFrontMatter(draft, field, job.frontMatter[field]),
+  ...each('maketitle titlepage', ({draft, job}) => {
+    FRONT_MATTER.filter((field) => job.unshownFields.delete(field)).forEach(
+      (field) => showFrontMatter(draft, field, job.frontMatter[field]),
     );
   }),
+  appendix({job: {counters, macros}}) {
+    const counter = counters.value('chapter') ? 'chapter' : 'section';
+    counters.set(counter, 0);
+    macros.set(`\\the${counter}`, {parameters: [], body: `\\Alph{${counter}}`});
+  },
   and: ({draft}) => draft.lineBreak(),
   frame: ({scanner}) => scanner.skip('<['),
   ...each(

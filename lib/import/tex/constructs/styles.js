@@ -31,7 +31,7 @@ const STYLED_ARGUMENTS = {
 const WRAPPERS = {
   ...each(
     `text textrm textsf textsc textmd mbox fbox hl MakeUppercase MakeLowercase uppercase
-    lowercase textcyrillic textgreek textlatin smash rlap llap ovalbox shadowbox doublebox pandocbounded`,
+    lowercase textcyrillic textgreek textlatin smash rlap llap ovalbox shadowbox doublebox pandocbounded marginnote`,
     '',
   ),
   ...each('only uncover visible', '<'),
@@ -76,7 +76,10 @@ export const commands = {
   ...each('hbox vbox vtop', ({scanner}) =>
     scanner.take(/ ?to ?[^{}\n]{1,30}(?=\{)/y),
   ),
-  ...each('underline uline ul uuline uwave', underline),
+  ...each(
+    'underline uline ul uuline uwave CJKunderline CJKunderdot',
+    underline,
+  ),
   ...each('bgroup begingroup', (reader) => reader.open('{')),
   ...each('egroup endgroup', (reader) => reader.closeGroup()),
   ...each('texorpdfstring alt', (reader) => {

@@ -55,7 +55,7 @@ export function readShorthand(text, {loaded}) {
 // prettier-ignore
 const WORD_SYMBOLS = {
   ss: 'ß', ae: 'æ', AE: 'Æ', oe: 'œ', OE: 'Œ', aa: 'å', AA: 'Å', o: 'ø', O: 'Ø',
-  l: 'ł', L: 'Ł', i: 'ı', j: 'ȷ', S: '§', P: '¶', dag: '†', ddag: '‡', slash: '/',
+  dj: 'đ', DJ: 'Đ', l: 'ł', L: 'Ł', i: 'ı', j: 'ȷ', S: '§', P: '¶', dag: '†', ddag: '‡', slash: '/',
   ...each('ldots dots textellipsis', '…'), ...each('euro texteuro EUR', '€'),
   ...each('pounds textsterling', '£'), ...each('copyright textcopyright', '©'),
   ...each('textdegree degree', '°'), ...each('textnumero No', '№'),
@@ -110,6 +110,12 @@ const accent = (mark) => (reader, name) => {
     );
 };
 
+/** pifont's numbers. Unicode has most of Zapf Dingbats in the same order. */
+function dingbat(code) {
+  if (code >= 172 && code <= 181) return String.fromCharCode(code + 0x23b4);
+  return code >= 49 && code <= 71 ? String.fromCharCode(code + 0x26e0) : '•';
+}
+
 export const commands = {
   ...rowsFrom(
     SYMBOLS,
@@ -122,4 +128,5 @@ export const commands = {
     if (!'…€“”«»'.includes(text)) scanner.skipBlanks();
   }),
   ...rowsFrom(ACCENTS, accent),
+  ding: ({scanner, draft}) => draft.text(dingbat(Number(scanner.name()))),
 };

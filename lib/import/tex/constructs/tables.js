@@ -68,6 +68,13 @@ export const commands = {
     scanner.skip('{');
     if (context.table) context.table.columnSpan = span;
   },
+  ...each('diagbox backslashbox slashbox', (reader) => {
+    const {scanner} = reader;
+    scanner.skip('[');
+    reader.read(
+      `${scanner.argument()} \\textbackslash{} ${scanner.argument()}`,
+    );
+  }),
   multirow: ({scanner}) => scanner.skip('[{[{['),
   ...each('makecell thead shortstack', (reader) => {
     reader.scanner.skip('[');

@@ -1,5 +1,6 @@
 import {STYLE, textRun, withStyle} from '../../draft';
 import {each} from '../../rows';
+import {stepCounter} from '../numbering';
 import {startBlock} from './layout';
 
 const SETTING =
@@ -47,26 +48,38 @@ function usualTitle(name, {loaded, macros}) {
   );
 }
 
-/** The arguments that touch \begin{…}, bar settings. */
+/** The arguments that touch \begin{…}. */
 function readRemarks(reader) {
   const {scanner} = reader;
   const remarks = [scanner.option()];
   while (scanner.peek() === '{' && /[}\]]/.test(scanner.source[scanner.at - 1]))
     remarks.push(scanner.argument());
-  return remarks.filter((remark) => remark?.trim() && !isSetting(remark));
+  return remarks;
 }
+
+const isWords = (remark) => remark?.trim() && !isSetting(remark);
 
 /** Starts a labelled block: "Theorem 2 (Rolle)." */
 export function readTheorem(
   reader,
-  {name, title = usualTitle(name, reader.job), counter},
+  {
+    name,
+    title = usualTitle(name, reader.job),
+    counter,
+    keyPrefix,
+    takesRemarks = true,
+  },
 ) {
   const {job, draft} = reader;
   startBlock(reader);
-  if (counter) job.currentNumber = job.counters.step(counter);
-  const remarks = readRemarks(reader).map((remark) =>
-    /^[\d(][\w.()]*$/.test(remark) ? remark : `(${remark})`,
-  );
+  if (counter) job.currentNumber = stepCounter(reader, counter);
+  const written = takesRemarks ? readRemarks(reader) : [];
+  // tcolorbox's theorems end their arguments with a key to refer to them by.
+  if (keyPrefix !== undefined)
+    job.references.define(`${keyPrefix}:${written.pop()}`, job.currentNumber);
+  const remarks = written
+    .filter(isWords)
+    .map((remark) => (/^[\d(][\w.()]*$/.test(remark) ? remark : `(${remark})`));
   const words = [title, counter && job.currentNumber, ...remarks]
     .filter(Boolean)
     .join('{} ');
@@ -75,20 +88,30 @@ export function readTheorem(
   draft.lead(withStyle([...runs, ...stop], STYLE.strong));
 }
 
+function newTheorem({scanner, job}) {
+  const isNumbered = !scanner.accept('*');
+  const [, name, shared, title, parent] = [
+    scanner.option(),
+    scanner.name(),
+    scanner.option(),
+    scanner.name(),
+    scanner.option(),
+  ];
+  if (parent) job.counters.numberWithin(name, parent);
+  job.theorems.set(name, {
+    title,
+    counter: isNumbered ? (shared ?? name) : null,
+  });
+}
+
 export const commands = {
-  newtheorem({scanner, job}) {
-    const isNumbered = !scanner.accept('*');
-    const [name, shared, title, parent] = [
-      scanner.name(),
-      scanner.option(),
-      scanner.name(),
-      scanner.option(),
-    ];
+  ...each('newtheorem newmdtheoremenv', newTheorem),
+  newtcbtheorem({scanner, job}) {
+    const parent = /number within ?= ?(\w+)/.exec(scanner.option())?.[1];
+    const [name, title] = [scanner.name(), scanner.name()];
+    scanner.skip('{');
     if (parent) job.counters.numberWithin(name, parent);
-    job.theorems.set(name, {
-      title,
-      counter: isNumbered ? (shared ?? name) : null,
-    });
+    job.theorems.set(name, {title, counter: name, keyPrefix: scanner.name()});
   },
   declaretheorem({scanner, job}) {
     const [before, name, after] = [
@@ -107,10 +130,11 @@ export const environments = {
   proof: (reader, name) =>
     readTheorem(reader, {name, title: reader.scanner.option() ?? undefined}),
   ...each('tcolorbox mdframed', (reader) => {
-    const title = /\b(?:frame)?title ?= ?(\{.*?\}(?=\s*,|$)|[^,]*)/.exec(
-      reader.scanner.option(),
-    )?.[1];
-    readTheorem(reader, {title: title ?? ''});
+    const title =
+      /(?:^|,)\s*(?:frame|adjusted )?title ?= ?(\{.*?\}(?=\s*,|$)|[^,]*)/.exec(
+        reader.scanner.option(),
+      )?.[1];
+    readTheorem(reader, {title: title ?? '', takesRemarks: false});
   }),
   ...each('block alertblock exampleblock', (reader) => {
     reader.scanner.skip('<');
