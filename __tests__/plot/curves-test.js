@@ -101,3 +101,9 @@ test('each function has its own problem, and the others are drawn', () => {
   ]);
   expect(content[0].lines[0].slice(-2)).toEqual([5, 2.5]);
 });
+
+test('a curve that is too slow to compile keeps to the reals too', () => {
+  const [points, ...others] = piecesOf('\\int_0^1t\\,dt+\\sqrt x\\sqrt{x-1}');
+  expect(points[0].x).toBeCloseTo(1, 2);
+  expect(others).toEqual([]);
+});

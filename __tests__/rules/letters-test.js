@@ -9,6 +9,7 @@ test.each([
   ['2x', tex`\frac12`, tex`2\cdot\frac{1}{2}`],
   ['y+x', 'a-b', 'y+a-b'],
   [tex`\sin x+\sqrt{x}`, 'a+b', tex`\sin(a+b)+\sqrt{a+b}`],
+  [tex`x\times b`, '(1,2,3)', tex`(1, 2, 3)\times b`],
   ['f(x)=x!', '2n', 'f(2n)=(2n)!'],
   [tex`\sum_{k=1}^{3}kx`, 'k', tex`\sum_{k_1=1}^{3}k_1k`],
 ])('%s with x = %s', (latex, value, result) => {

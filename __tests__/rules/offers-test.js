@@ -116,3 +116,7 @@ test('a selection widens part by part', () => {
     latex,
   ]);
 });
+
+test('a function keeps the brackets around a product with a bracket', () => {
+  expect(resultsFor(tex`\sin(2x+6)`)).toContain(tex`\sin(2(x+3))`);
+});

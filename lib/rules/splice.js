@@ -6,6 +6,8 @@ import {print} from './subject';
 const OPENING = /(\\left)?\(\s*$/;
 const CLOSING = /^\s*(\\right)?\)/;
 const POSTFIX = /^\s*[!^]/;
+const FUNCTION_NAME =
+  /\\(?!cdot|times|div|pm|mp)[a-z]+([_^](\w|\{[^}]*\}))*\s*$/;
 const PLUS = /\+\s*$/;
 
 const joined = (left, right) =>
@@ -20,8 +22,12 @@ function spellings(head, replacement, tail) {
   const isTall = middle.includes('\\frac');
   const isBracketed = OPENING.test(head) && CLOSING.test(tail);
   const mayStandBefore = (text) => !replacement.args || !POSTFIX.test(text);
+  // Nothing would show where the argument of sin ½(x+1) ends.
+  const isLongArgument =
+    middle.includes('(') && FUNCTION_NAME.test(head.replace(OPENING, ''));
   const mayLoseBrackets =
     isBracketed &&
+    !isLongArgument &&
     replacement.type !== 'add' &&
     mayStandBefore(tail.replace(CLOSING, ''));
   return [

@@ -20,7 +20,8 @@ const NOT_CARRIED = new Set([
   'integral',
 ]);
 
-const bracketed = (latex) => `\\left(${latex}\\right)`;
+// Round brackets could make a label, as in (2) 3, or a repeating decimal.
+const bracketed = (latex) => `\\left[${latex}\\right]`;
 
 const fractionLatex = ({num, den}) =>
   `${num < 0 ? '-' : ''}\\frac{${Math.abs(num)}}{${den}}`;

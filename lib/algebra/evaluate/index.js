@@ -1,8 +1,9 @@
+import {freeSymbols} from '../../latex';
 import {Complex} from '../../numbers';
 import {finish} from '../../work';
 import {createBudget, unlessRefused} from '../budget';
 import {hasDegreeSign} from './angles';
-import {evaluateNode} from './nodes';
+import {evaluateNode, valueOfName} from './nodes';
 import {mapValue} from './operations';
 import {resolveNames} from './resolve';
 import {compileIn, scalarAt} from './sampler';
@@ -79,7 +80,7 @@ export function functionOf(node, names, options = {}) {
   const compile = (part, variables = names) =>
     compileIn(scope, part, variables);
 
-  function partOrRefusalAt(part, point) {
+  function partOrRefusalAt(part, point, staysReal = false) {
     const values = new Map(scope.values);
     point.forEach((value, at) => {
       values.set(names[at], asScalar(value));
@@ -87,6 +88,7 @@ export function functionOf(node, names, options = {}) {
     const inner = {
       ...scope,
       values,
+      staysReal,
       budget: options.budget ?? createBudget(STEPS_PER_POINT),
     };
     return finish(evaluateNode(part, inner));
@@ -97,9 +99,17 @@ export function functionOf(node, names, options = {}) {
     unlessRefused(() => partOrRefusalAt(part, point));
   const valueAt = (...point) => unlessRefused(() => valueOrRefusalAt(...point));
 
-  function carefulRealAt(...point) {
-    const value = valueAt(...point);
-    return value?.im === 0 ? value.re : NaN;
+  /** As when compiled, √x·√(x-1) has no value below 0. Only a formula with complex numbers in it may pass through them. */
+  function carefulRealAt() {
+    const staysReal = !freeSymbols(expression).some(
+      (name) => !names.includes(name) && valueOfName(name, scope)?.im,
+    );
+    return (...point) => {
+      const value = unlessRefused(() =>
+        partOrRefusalAt(expression, point, staysReal),
+      );
+      return value?.im === 0 ? value.re : NaN;
+    };
   }
 
   return {
@@ -108,7 +118,7 @@ export function functionOf(node, names, options = {}) {
     partAt,
     valueAt,
     valueOrRefusalAt,
-    realAt: compile(expression) ?? carefulRealAt,
+    realAt: compile(expression) ?? carefulRealAt(),
   };
 }
 

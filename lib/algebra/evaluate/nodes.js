@@ -152,8 +152,9 @@ function isAtJump({type, name}, args) {
   );
 }
 
-function noteOperand(scalar, {used, budget}) {
+function noteOperand(scalar, {used, budget, staysReal}) {
   const {re, im, exact} = scalar;
+  if (staysReal && im !== 0) throw new Refusal('maths.undefined');
   if (scalar.error > 0 && Scalar.isOutOfRange(scalar)) used.outOfRange = true;
   if (re !== 0 && Math.abs(re) < TINY) used.tinyValue = true;
   if (!exact) used.cancellation ||= re === 0 && im === 0;

@@ -103,9 +103,11 @@ function printProduct({args, sign, isOfVectors}) {
   // Between vectors the sign says which product it is.
   const isVector = ({type, name}) =>
     type === 'matrix' || type === 'tuple' || name?.startsWith('vec:');
-  const keepsSign =
-    sign &&
-    (isOfVectors || args.filter((arg) => findNode(arg, isVector)).length > 1);
+  const holdsVector = (arg) => findNode(arg, isVector) !== null;
+  const mayBeOfVectors = () =>
+    args.some(holdsVector) &&
+    args.filter((arg) => arg.type === 'symbol' || holdsVector(arg)).length > 1;
+  const keepsSign = sign && (isOfVectors || mayBeOfVectors());
   const written = keepsSign ? `\\${sign}` : '\\cdot';
   return join(
     ...args.flatMap((factor, index) => {
