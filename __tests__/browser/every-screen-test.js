@@ -1,16 +1,11 @@
 import {AxeBuilder} from '@axe-core/playwright';
-import {button, expect, test} from './helpers';
+import {animationsEnded, button, expect, test} from './helpers';
 import {LEGS, userOf} from './walk';
 
 const SERIOUS = ['serious', 'critical'];
 
-/** A sheet has its contrast and its role only once it has faded in. */
-const animationsEnded = () =>
-  document.getAnimations().every(({playState}) => playState !== 'running') &&
-  [...document.querySelectorAll('[aria-modal]')].at(-1)?.role !== null;
-
 async function seriousFaults(page) {
-  await page.waitForFunction(animationsEnded);
+  await animationsEnded(page);
   // The only frame is sandboxed, so axe can't run inside it.
   const {violations} = await new AxeBuilder({page})
     .setLegacyMode()

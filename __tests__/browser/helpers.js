@@ -18,6 +18,20 @@ export const test = base.extend({
 export const button = (scope, name) =>
   scope.getByRole('button', {name, exact: true});
 
+/** A sheet has its place, its contrast and its role only once it has come in. */
+export const animationsEnded = (page) =>
+  page.waitForFunction(
+    () =>
+      document
+        .getAnimations()
+        .every(
+          ({playState, effect}) =>
+            playState !== 'running' ||
+            effect.getTiming().iterations === Infinity,
+        ) &&
+      [...document.querySelectorAll('[aria-modal]')].at(-1)?.role !== null,
+  );
+
 export const expectCanvas = (page) =>
   expect(button(page, 'Add formula')).toBeVisible();
 

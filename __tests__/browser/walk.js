@@ -44,6 +44,7 @@ export function userOf(page, language, clicking = {}) {
 }
 
 async function importing({page, find, press, fill}, see) {
+  await expect(find('button', 'documents.create')).toBeVisible();
   await see('no documents');
   await press('documents.import');
   await see('empty import');

@@ -26,7 +26,13 @@ export {Card} from './layout/Card';
 export {Header} from './layout/Header';
 export {Paper} from './layout/Paper';
 export {Screen, TAB_EDGES} from './layout/Screen';
-export {useIsSideways, useIsWide, useLayoutSize} from './layout/sizes';
+export {
+  useIsBroad,
+  useIsNarrow,
+  useIsSideways,
+  useIsWide,
+  useLayoutSize,
+} from './layout/sizes';
 export {MathField} from './maths/field/MathField';
 export {KeyGrid} from './maths/keyboard/KeyGrid';
 export {KEYS, digitKeys, functionKey, inverseKey} from './maths/keyboard/keys';

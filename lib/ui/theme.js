@@ -60,5 +60,6 @@ export const textStyles = {
   body: {fontFamily, fontSize: 15, lineHeight: 21},
   caption: {fontFamily, fontSize: 13, lineHeight: 18},
   small: {fontFamily, fontSize: 12, lineHeight: 16},
+  tiny: {fontFamily, fontSize: 11, lineHeight: 16},
   mono: {fontSize: 13, lineHeight: 20, fontFamily: monospace},
 };

@@ -40,6 +40,7 @@ export function CalculatorHeader({hasHistory, result}) {
   return (
     <Header large title={t('calculator.title')}>
       <Segmented
+        snug
         label={t('calculator.angleUnit')}
         options={ANGLE_UNITS}
         value={settings.angleUnit}

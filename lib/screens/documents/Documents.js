@@ -16,6 +16,7 @@ import {
   Screen,
   TAB_EDGES,
   space,
+  useIsNarrow,
 } from '../../ui';
 import {openImport, useImportOnPasteOrDrop} from '../import';
 import {useDocumentActions} from './actions';
@@ -40,13 +41,14 @@ const styles = StyleSheet.create({
 export function Documents({navigation}) {
   const {t} = useTranslation();
   const {status, documents, reload} = useDocumentList();
+  const isNarrow = useIsNarrow();
   const [renamed, setRenamed] = useState(null);
   const actions = useDocumentActions({askForTitle: setRenamed});
   useImportOnPasteOrDrop();
 
   const importButton = (
     <Button
-      icon={FileInput}
+      icon={!isNarrow && FileInput}
       label={t('documents.import')}
       onPress={() => openImport(navigation)}
       style={styles.shrinking}

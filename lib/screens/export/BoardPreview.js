@@ -4,8 +4,8 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {usedFiles} from '../../document';
 import {drawBoard} from '../../export';
 import {useImageUris, useWork} from '../../services';
-import {PictureView, space, toastError, useLayoutSize} from '../../ui';
-import {PREVIEW_HEIGHT, PreviewFrame, previewPaper} from './PreviewFrame';
+import {PictureView, space, toastError} from '../../ui';
+import {PreviewSpinner, previewPaper} from './PreviewFrame';
 
 const styles = StyleSheet.create({
   centred: {
@@ -19,10 +19,9 @@ const styles = StyleSheet.create({
 // A long board scrolls, rather than shrink to a thread.
 const MOST_SCREENFULS = 6;
 
-export function BoardPreview({document}) {
+export function BoardPreview({document, frame}) {
   const {run} = useWork();
   const [picture, setPicture] = useState();
-  const [frame, onLayout] = useLayoutSize();
   const uris = useImageUris(document.id, usedFiles(document));
 
   useEffect(() => {
@@ -32,26 +31,23 @@ export function BoardPreview({document}) {
     );
   }, [run, document]);
 
+  if (!picture) return <PreviewSpinner />;
   return (
-    <PreviewFrame onLayout={onLayout}>
-      {picture && frame && (
-        <ScrollView
-          tabIndex={0}
-          nestedScrollEnabled
-          contentContainerStyle={styles.centred}>
-          <PictureView
-            picture={picture}
-            scale={Math.min(
-              1,
-              (frame.width - 2 * space.lg) / picture.width,
-              (MOST_SCREENFULS * PREVIEW_HEIGHT) / picture.height,
-            )}
-            imageUri={(name) => uris[name]}
-            label={document.title}
-            style={previewPaper}
-          />
-        </ScrollView>
-      )}
-    </PreviewFrame>
+    <ScrollView
+      tabIndex={0}
+      nestedScrollEnabled
+      contentContainerStyle={styles.centred}>
+      <PictureView
+        picture={picture}
+        scale={Math.min(
+          1,
+          (frame.width - 2 * space.lg) / picture.width,
+          (MOST_SCREENFULS * frame.height) / picture.height,
+        )}
+        imageUri={(name) => uris[name]}
+        label={document.title}
+        style={previewPaper}
+      />
+    </ScrollView>
   );
 }

@@ -1,11 +1,21 @@
 import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {PNG_SCALES} from '../../export';
-import {Segmented} from '../../ui';
+import {Label, Segmented, TARGET, space, useIsNarrow} from '../../ui';
 import {FORMATS} from './formats';
+
+const styles = StyleSheet.create({
+  choices: {flexGrow: 0},
+  rows: {gap: space.md},
+  // As high as the row that other formats have here, so that nothing jumps.
+  note: {minHeight: TARGET, justifyContent: 'center'},
+});
 
 export function ExportChoices({choices, selectedItem, onChange}) {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrow();
+  const {note} = FORMATS[choices.format];
   const selectedKind =
     selectedItem && selectedItem.kind !== 'formula' ? 'other' : 'formula';
   const options = {
@@ -29,14 +39,25 @@ export function ExportChoices({choices, selectedItem, onChange}) {
     }),
   };
 
-  return Object.keys(options).map((name) => (
-    <Segmented
-      key={name}
-      showLabel
-      label={t(`exporting.${name}`)}
-      options={options[name]}
-      value={choices[name]}
-      onChange={(value) => onChange({[name]: value})}
-    />
-  ));
+  return (
+    <ScrollView style={styles.choices} contentContainerStyle={styles.rows}>
+      {Object.keys(options).map((name) => (
+        <Segmented
+          key={name}
+          showLabel={!isNarrow}
+          label={t(`exporting.${name}`)}
+          options={options[name]}
+          value={choices[name]}
+          onChange={(value) => onChange({[name]: value})}
+        />
+      ))}
+      {note && (
+        <View style={styles.note}>
+          <Label variant="caption" tone="soft">
+            {t(note)}
+          </Label>
+        </View>
+      )}
+    </ScrollView>
+  );
 }

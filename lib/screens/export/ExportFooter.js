@@ -7,7 +7,7 @@ import {usePlatform} from '../../services';
 import {Button, Label, Progress, space} from '../../ui';
 
 const styles = StyleSheet.create({
-  footer: {flexGrow: 1, flexShrink: 1, gap: space.sm},
+  footer: {gap: space.sm},
   facts: {flexDirection: 'row', alignItems: 'center', gap: space.md},
   name: {flex: 1},
 });

@@ -10,17 +10,22 @@ import {
   useStore,
   useWork,
 } from '../../services';
-import {Sheet, space, toastError} from '../../ui';
+import {Sheet, space, toastError, useIsBroad} from '../../ui';
 import {BoardPreview} from './BoardPreview';
 import {ExportChoices} from './ExportChoices';
 import {ExportFooter} from './ExportFooter';
 import {FORMATS} from './formats';
 import {PagesPreview} from './PagesPreview';
+import {PreviewFrame} from './PreviewFrame';
 import {SourcePreview} from './SourcePreview';
 import {TooLargeNotice} from './TooLargeNotice';
 
 const styles = StyleSheet.create({
-  body: {gap: space.md},
+  stacked: {flexShrink: 1, gap: space.md},
+  sideBySide: {height: 440, flexShrink: 1, flexDirection: 'row', gap: space.lg},
+  // With little room, the preview gives way before the choices do.
+  previewAbove: {height: 232, minHeight: 96, flexShrink: 1000},
+  half: {flex: 1, justifyContent: 'space-between', gap: space.md},
 });
 
 export function OpenExportSheet({
@@ -33,6 +38,7 @@ export function OpenExportSheet({
 }) {
   const {t} = useTranslation();
   const platform = usePlatform();
+  const isBroad = useIsBroad();
   const store = useStore();
   const work = useWork();
   const written = useRef(null);
@@ -85,49 +91,60 @@ export function OpenExportSheet({
     onClosed();
   };
 
-  const footer = (
-    <ExportFooter
-      name={name}
-      measure={
-        isPdf
-          ? pages && t('exporting.pages', {count: pages.length})
-          : png && t('exporting.pixels', png)
-      }
-      disabled={png?.fits === false}
-      work={work}
-      onExport={() => write().catch(toastError)}
-    />
-  );
+  function preview(frame) {
+    if (isPdf)
+      return (
+        <PagesPreview documentId={document.id} pages={pages} frame={frame} />
+      );
+    if (format.source)
+      return (
+        <SourcePreview
+          document={document}
+          source={format.source}
+          inputs={inputs}
+        />
+      );
+    return png.fits ? (
+      <BoardPreview document={document} frame={frame} />
+    ) : (
+      <TooLargeNotice
+        document={document}
+        scale={choices.scale}
+        onChange={choose}
+      />
+    );
+  }
 
   return (
     <Sheet
       visible={visible}
       title={t('exporting.title')}
-      footer={footer}
+      scroll={false}
+      broad={isBroad}
       onClose={onClose}
       onClosed={shareWritten}>
-      <View style={styles.body}>
-        {isPdf && <PagesPreview documentId={document.id} pages={pages} />}
-        {png?.fits && <BoardPreview document={document} />}
-        {png?.fits === false && (
-          <TooLargeNotice
-            document={document}
-            scale={choices.scale}
+      <View style={isBroad ? styles.sideBySide : styles.stacked}>
+        <PreviewFrame style={isBroad ? styles.half : styles.previewAbove}>
+          {preview}
+        </PreviewFrame>
+        <View style={isBroad ? styles.half : styles.stacked}>
+          <ExportChoices
+            choices={choices}
+            selectedItem={selectedItem}
             onChange={choose}
           />
-        )}
-        {format.source && (
-          <SourcePreview
-            document={document}
-            source={format.source}
-            inputs={inputs}
+          <ExportFooter
+            name={name}
+            measure={
+              isPdf
+                ? pages && t('exporting.pages', {count: pages.length})
+                : png && t('exporting.pixels', png)
+            }
+            disabled={png?.fits === false}
+            work={work}
+            onExport={() => write().catch(toastError)}
           />
-        )}
-        <ExportChoices
-          choices={choices}
-          selectedItem={selectedItem}
-          onChange={choose}
-        />
+        </View>
       </View>
     </Sheet>
   );

@@ -6,7 +6,7 @@ import {usedFiles} from '../../document';
 import {pagePicture} from '../../export';
 import {useImageUris} from '../../services';
 import {PictureView, space} from '../../ui';
-import {PREVIEW_HEIGHT, PreviewFrame, previewPaper} from './PreviewFrame';
+import {PreviewSpinner, previewPaper} from './PreviewFrame';
 
 const styles = StyleSheet.create({
   row: {
@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   page: {...previewPaper, marginHorizontal: space.sm},
 });
 
-const Page = memo(({documentId, page}) => {
+const Page = memo(({documentId, page, height}) => {
   const {t} = useTranslation();
   const uris = useImageUris(
     documentId,
@@ -28,7 +28,7 @@ const Page = memo(({documentId, page}) => {
     <View style={styles.page}>
       <PictureView
         picture={pagePicture(page)}
-        scale={PREVIEW_HEIGHT / page.height}
+        scale={height / page.height}
         imageUri={(name) => uris[name]}
         label={t('exporting.pageOf', {number: page.number, total: page.count})}
       />
@@ -36,22 +36,22 @@ const Page = memo(({documentId, page}) => {
   );
 });
 
-export function PagesPreview({documentId, pages}) {
+export function PagesPreview({documentId, pages, frame}) {
+  if (!pages) return <PreviewSpinner />;
+  const height = frame.height - 2 * space.lg;
   return (
-    <PreviewFrame>
-      {pages && (
-        <FlatList
-          horizontal
-          tabIndex={0}
-          data={pages}
-          keyExtractor={({number}) => String(number)}
-          renderItem={({item}) => <Page documentId={documentId} page={item} />}
-          contentContainerStyle={styles.row}
-          initialNumToRender={2}
-          maxToRenderPerBatch={1}
-          windowSize={2}
-        />
+    <FlatList
+      horizontal
+      tabIndex={0}
+      data={pages}
+      keyExtractor={({number}) => String(number)}
+      renderItem={({item}) => (
+        <Page documentId={documentId} page={item} height={height} />
       )}
-    </PreviewFrame>
+      contentContainerStyle={styles.row}
+      initialNumToRender={2}
+      maxToRenderPerBatch={1}
+      windowSize={2}
+    />
   );
 }

@@ -1,9 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import {colors, radius, shadows, space} from '../../ui';
-
-export const PREVIEW_HEIGHT = 200;
+import {colors, radius, shadows, useLayoutSize} from '../../ui';
 
 export const previewPaper = {
   backgroundColor: colors.paper,
@@ -12,7 +10,6 @@ export const previewPaper = {
 
 const styles = StyleSheet.create({
   frame: {
-    height: PREVIEW_HEIGHT + 2 * space.lg,
     justifyContent: 'center',
     borderRadius: radius.control,
     backgroundColor: colors.board,
@@ -20,21 +17,27 @@ const styles = StyleSheet.create({
   },
 });
 
-/** The well that every format's preview sits in. It spins until it has one. */
-export function PreviewFrame({onLayout, children}) {
+export function PreviewSpinner() {
   const {t} = useTranslation();
+  return (
+    <ActivityIndicator
+      aria-label={t('exporting.working')}
+      color={colors.blue}
+    />
+  );
+}
+
+/** The well that every format's preview sits in. `children` is given its size. */
+export function PreviewFrame({style, children}) {
+  const {t} = useTranslation();
+  const [size, onLayout] = useLayoutSize();
   return (
     <View
       role="group"
       aria-label={t('exporting.preview')}
-      style={styles.frame}
+      style={[styles.frame, style]}
       onLayout={onLayout}>
-      {children || (
-        <ActivityIndicator
-          aria-label={t('exporting.working')}
-          color={colors.blue}
-        />
-      )}
+      {size && children(size)}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 
 import {useWork} from '../../services';
 import {errorText, Label, space} from '../../ui';
-import {PreviewFrame} from './PreviewFrame';
+import {PreviewSpinner} from './PreviewFrame';
 
 const styles = StyleSheet.create({
   source: {padding: space.md, fontSize: 12, lineHeight: 17},
@@ -27,15 +27,12 @@ export function SourcePreview({document, source, inputs}) {
     );
   }, [run, source, document, inputs, t]);
 
+  if (!text) return <PreviewSpinner />;
   return (
-    <PreviewFrame>
-      {text && (
-        <ScrollView tabIndex={0} nestedScrollEnabled>
-          <Label variant="mono" style={styles.source}>
-            {text}
-          </Label>
-        </ScrollView>
-      )}
-    </PreviewFrame>
+    <ScrollView tabIndex={0} nestedScrollEnabled>
+      <Label variant="mono" style={styles.source}>
+        {text}
+      </Label>
+    </ScrollView>
   );
 }

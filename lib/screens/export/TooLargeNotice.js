@@ -1,7 +1,12 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {PNG_SCALES, pngSize} from '../../export';
-import {Notice} from '../../ui';
+import {Notice, space} from '../../ui';
+
+const styles = StyleSheet.create({
+  notice: {margin: space.md},
+});
 
 /** Offers the largest scale that does fit in one image, or else a PDF. */
 export function TooLargeNotice({document, scale, onChange}) {
@@ -18,6 +23,7 @@ export function TooLargeNotice({document, scale, onChange}) {
       tone="warning"
       text={t('exporting.tooLarge', {scale})}
       action={action}
+      style={styles.notice}
     />
   );
 }

@@ -16,7 +16,8 @@ import {BoardCapture} from './BoardCapture';
 
 /**
  * `file(document)` is the file's name and MIME type, and `write` gives its
- * bytes. A format that is text has a `source`, which the sheet previews.
+ * bytes. A format that is text has a `source`, which the sheet previews, and
+ * a `note` in place of options.
  */
 export const FORMATS = {
   pdf: {
@@ -36,6 +37,7 @@ export const FORMATS = {
 
   tex: {
     label: 'LaTeX',
+    note: 'exporting.texNote',
     file: (document) =>
       usedFiles(document).length > 0
         ? {name: fileName(document.title, 'zip'), mime: 'application/zip'}
@@ -67,6 +69,7 @@ export const FORMATS = {
 
   matlab: {
     label: 'MATLAB',
+    note: 'exporting.matlabNote',
     file: (document) => ({
       name: scriptName(document.title),
       mime: 'text/x-matlab',

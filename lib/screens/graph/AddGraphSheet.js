@@ -3,7 +3,7 @@ import Torus from 'lucide-react-native/icons/torus';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card, ListRow, Sheet, colors, space} from '../../ui';
+import {ListRow, Sheet, space} from '../../ui';
 
 const CHOICES = [
   {
@@ -22,7 +22,6 @@ const CHOICES = [
 
 const styles = StyleSheet.create({
   choices: {gap: space.sm},
-  choice: {backgroundColor: colors.control},
 });
 
 export function AddGraphSheet({visible, onChoose, onClose}) {
@@ -47,14 +46,14 @@ export function AddGraphSheet({visible, onChoose, onClose}) {
       onClosed={openChosen}>
       <View style={styles.choices}>
         {CHOICES.map(({kind, icon, title, caption}) => (
-          <Card key={kind} style={styles.choice}>
-            <ListRow
-              icon={icon}
-              title={t(title)}
-              caption={t(caption)}
-              onPress={() => choose(kind)}
-            />
-          </Card>
+          <ListRow
+            key={kind}
+            raised
+            icon={icon}
+            title={t(title)}
+            caption={t(caption)}
+            onPress={() => choose(kind)}
+          />
         ))}
       </View>
     </Sheet>

@@ -1,14 +1,17 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {usePlatform, useStore} from '../../services';
+import {useComputed, usePlatform, useStore} from '../../services';
 import {confirm} from '../../ui';
 import {GraphFrame, GraphRoute, usePlacing} from '../graph';
 import {Panel} from './Panel';
 import {takeSnapshot} from './parts';
 import {SamplesSheet} from './SamplesSheet';
+import {hasGl} from './stage';
 import {useDraft} from './use-draft';
 import {useParts} from './use-parts';
 import {Viewer} from './Viewer';
+
+const checkGl = () => hasGl;
 
 function SceneEditor({session, start, isNew}) {
   const {t} = useTranslation();
@@ -17,6 +20,7 @@ function SceneEditor({session, start, isNew}) {
   const {scene, origin, openAt, isChanged, actions} = useDraft(start);
   const {surfaces} = scene;
   const meshing = useParts(surfaces, document);
+  const {value: canDraw} = useComputed(checkGl);
   const [isChoosing, setIsChoosing] = useState(false);
 
   const placing = usePlacing({
@@ -61,6 +65,7 @@ function SceneEditor({session, start, isNew}) {
       plot={
         <Viewer
           scene={scene}
+          canDraw={canDraw}
           meshing={meshing}
           isPlacing={placing.work.busy}
           actions={actions}
@@ -78,6 +83,7 @@ function SceneEditor({session, start, isNew}) {
       />
       {isChoosing && (
         <SamplesSheet
+          canDraw={canDraw}
           onChoose={loadSample}
           onClose={() => setIsChoosing(false)}
         />

@@ -1,6 +1,6 @@
 import Shapes from 'lucide-react-native/icons/shapes';
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
 import {SAMPLE_IDS} from '../../plot';
 import {
   Icon,
@@ -10,13 +10,11 @@ import {
   colors,
   radius,
   space,
-  useIsSideways,
-  useIsWide,
+  useIsBroad,
 } from '../../ui';
 import {SAMPLE_PICTURES, usePreviews} from './previews';
 
 const styles = StyleSheet.create({
-  broadSheet: {maxWidth: 780},
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
   sample: {
     flexGrow: 1,
@@ -36,16 +34,23 @@ const styles = StyleSheet.create({
   name: {marginTop: space.xs, fontWeight: '600', textAlign: 'center'},
 });
 
-export function SamplesSheet({onChoose, onClose}) {
+export function SamplesSheet({canDraw, onChoose, onClose}) {
   const {t} = useTranslation();
-  const isBroad = [useIsWide(), useIsSideways()].includes(true);
+  const isBroad = useIsBroad();
   const uris = usePreviews(SAMPLE_PICTURES);
+  const beingDrawn = canDraw && SAMPLE_IDS.find((id) => !uris[id]);
+  const standIn = (id) =>
+    id === beingDrawn ? (
+      <ActivityIndicator color={colors.blue} />
+    ) : (
+      <Icon icon={Shapes} tone="soft" />
+    );
   return (
     <Sheet
       visible
       title={t('graph3d.samples')}
       onClose={onClose}
-      style={isBroad && styles.broadSheet}>
+      broad={isBroad}>
       <View style={styles.grid}>
         {SAMPLE_IDS.map((id) => (
           <Touchable
@@ -59,7 +64,7 @@ export function SamplesSheet({onChoose, onClose}) {
                   style={StyleSheet.absoluteFill}
                 />
               ) : (
-                <Icon icon={Shapes} tone="soft" />
+                standIn(id)
               )}
             </View>
             <Label variant="caption" style={styles.name}>

@@ -5,7 +5,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {MOST_SURFACES} from '../../plot';
-import {Button, Card, Label, ListRow, Sheet, space} from '../../ui';
+import {Button, Label, ListRow, Sheet, space} from '../../ui';
 
 const styles = StyleSheet.create({
   list: {gap: space.sm},
@@ -52,14 +52,14 @@ export function SurfaceList({title, count, onAdd, children}) {
           onClose={() => setIsAdding(false)}>
           <View style={styles.list}>
             {Object.entries(ICONS).map(([kind, icon]) => (
-              <Card key={kind}>
-                <ListRow
-                  icon={icon}
-                  title={t(`graph3d.kind.${kind}`)}
-                  caption={t(`graph3d.about.${kind}`)}
-                  onPress={() => onAdd(kind)}
-                />
-              </Card>
+              <ListRow
+                key={kind}
+                raised
+                icon={icon}
+                title={t(`graph3d.kind.${kind}`)}
+                caption={t(`graph3d.about.${kind}`)}
+                onPress={() => onAdd(kind)}
+              />
             ))}
           </View>
         </Sheet>

@@ -62,7 +62,7 @@ export function TexturePicker({surface, uris, isPicking, onChoose}) {
             </Swatch>
           </View>
           <Label
-            variant="small"
+            variant="tiny"
             tone="soft"
             numberOfLines={1}
             adjustsFontSizeToFit>

@@ -3,7 +3,7 @@ import MonitorX from 'lucide-react-native/icons/monitor-x';
 import Shapes from 'lucide-react-native/icons/shapes';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
-import {useComputed, useStayAwake} from '../../services';
+import {useStayAwake} from '../../services';
 import {
   Button,
   EmptyState,
@@ -13,10 +13,10 @@ import {
   errorText,
   shadows,
   space,
+  useIsNarrow,
 } from '../../ui';
 import {Orbit} from './Orbit';
 import {SceneView} from './SceneView';
-import {hasGl} from './stage';
 
 const ROOMY_HEIGHT = 700;
 
@@ -46,13 +46,18 @@ const NO_SURFACES = {
   text: 'graph3d.emptyText',
 };
 
-const checkGl = () => hasGl;
-
 /** The scene with its buttons, and the progress of `meshing` it. */
-export function Viewer({scene, meshing, isPlacing, actions, onSamples}) {
+export function Viewer({
+  scene,
+  canDraw,
+  meshing,
+  isPlacing,
+  actions,
+  onSamples,
+}) {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrow();
   const hasRoom = useWindowDimensions().height >= ROOMY_HEIGHT;
-  const {value: canDraw} = useComputed(checkGl);
   useStayAwake(meshing.busy || isPlacing);
   const blank =
     canDraw === false ? NO_GL : scene.surfaces.length === 0 && NO_SURFACES;
@@ -77,7 +82,7 @@ export function Viewer({scene, meshing, isPlacing, actions, onSamples}) {
       )}
       <View style={styles.buttons}>
         <Button
-          icon={Shapes}
+          icon={!isNarrow && Shapes}
           label={t('graph3d.samples')}
           onPress={onSamples}
           style={[styles.button, styles.samples]}

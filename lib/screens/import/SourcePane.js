@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   buttons: {flexDirection: 'row', gap: space.sm},
-  button: {flexGrow: 1, flexShrink: 1},
+  button: {flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs},
   field: {flex: 1},
 });
 

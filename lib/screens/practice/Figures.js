@@ -2,7 +2,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card, IconButton, Label, colors, space} from '../../ui';
+import {Card, IconButton, Label, space} from '../../ui';
 import {AttemptsSheet} from './AttemptsSheet';
 
 const FIGURES = ['streak', 'best', 'score'];
@@ -13,14 +13,13 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     minWidth: '22%',
-    paddingHorizontal: space.md,
     paddingVertical: space.sm,
+    paddingLeft: space.md,
   },
   compact: {
     justifyContent: 'center',
     paddingHorizontal: space.sm,
-    paddingVertical: 0,
-    backgroundColor: colors.control,
+    boxShadow: 'none',
   },
   number: {fontSize: 18, lineHeight: 22},
   attempts: {justifyContent: 'center'},
@@ -39,7 +38,7 @@ export function Figures({stats, attempts, isCompact, style}) {
             accessible
             role="group"
             aria-label={`${name} ${stats[figure]}`}
-            style={[styles.figure, isCompact && styles.compact]}>
+            style={isCompact ? styles.compact : styles.figure}>
             <Label variant="small" tone="soft" numberOfLines={1}>
               {name}
             </Label>

@@ -5,7 +5,6 @@ import {LEVELS} from '../../practice';
 import {usePracticeRecord, useStayAwake, useStore} from '../../services';
 import {
   Header,
-  Label,
   Progress,
   Screen,
   Segmented,
@@ -20,7 +19,7 @@ import {Figures} from './Figures';
 const LEVEL_OPTIONS = LEVELS.map((value) => ({value, label: String(value)}));
 
 const styles = StyleSheet.create({
-  figures: {width: '35%', minWidth: 244, marginRight: space.lg},
+  figures: {marginRight: space.lg},
   levels: {marginHorizontal: space.sm},
   loading: {margin: 'auto'},
 });
@@ -46,10 +45,9 @@ export function Practice() {
               style={styles.figures}
             />
           )}
-          <Label aria-hidden variant="caption" tone="soft">
-            {t('practice.level')}
-          </Label>
           <Segmented
+            snug
+            showLabel
             label={t('practice.level')}
             options={LEVEL_OPTIONS}
             value={progress?.level}

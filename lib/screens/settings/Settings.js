@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
   column,
   section: {gap: space.sm, padding: space.lg},
   row: {flexDirection: 'row', alignItems: 'center', gap: space.md},
+  licences: {padding: space.lg},
   grow: {flex: 1},
 });
 
@@ -131,6 +132,7 @@ export function Settings({navigation}) {
             title={t('settings.licences')}
             caption={t('settings.licencesNote')}
             onPress={() => navigation.navigate('Licences')}
+            style={styles.licences}
           />
         </Card>
         <Section title={t('settings.data')} note={t('settings.dataNote')}>

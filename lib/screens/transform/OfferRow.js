@@ -27,6 +27,12 @@ const styles = StyleSheet.create({
   shrinking: {flexShrink: 1},
 });
 
+/** The rules that give one result, without a name that another one repeats. */
+const caption = (names) =>
+  names
+    .filter((name) => !names.some((other) => other.startsWith(`${name} `)))
+    .join(' · ');
+
 export function OfferRow({offer, width, onPress}) {
   const {t} = useTranslation();
   const {names, before, after, condition} = offer;
@@ -37,7 +43,7 @@ export function OfferRow({offer, width, onPress}) {
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <Label variant="caption" tone="soft">
-        {names.map(({code}) => t(code)).join(' · ')}
+        {caption(names.map(({code}) => t(code)))}
       </Label>
       <PictureView
         picture={preview}

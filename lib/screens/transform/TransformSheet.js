@@ -20,7 +20,6 @@ import {Substitute} from './Substitute';
 const styles = StyleSheet.create({
   // One height for every list, so that the formula stays under the finger.
   sheet: {height: 660},
-  sheetSideways: {maxWidth: 760},
   stacked: {flexShrink: 1, gap: space.md},
   sideBySide: {flexShrink: 1, flexDirection: 'row', gap: space.xl},
   half: {flex: 1},
@@ -95,9 +94,8 @@ export function TransformSheet({formula, onClose}) {
       visible
       title={t('transform.title')}
       scroll={false}
-      style={
-        !subject.error && [styles.sheet, isSideways && styles.sheetSideways]
-      }
+      broad={isSideways && !subject.error}
+      style={!subject.error && styles.sheet}
       onClose={onClose}>
       {subject.error ? (
         <Notice tone="error">

@@ -12,6 +12,7 @@ const styles = StyleSheet.create({
     fontSize: 14,
     minHeight: TARGET - 2,
     paddingVertical: space.sm,
+    paddingRight: 0,
   },
 });
 

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
-import {TARGET, space} from '../theme';
+import {TARGET, colors, radius, shadows, space} from '../theme';
 import {Icon} from './Icon';
 import {Label} from './Label';
 import {Touchable} from './Touchable';
@@ -13,6 +13,11 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.md,
   },
+  raised: {
+    borderRadius: radius.control,
+    backgroundColor: colors.control,
+    boxShadow: shadows.card,
+  },
   words: {flex: 1},
 });
 
@@ -22,6 +27,7 @@ export function ListRow({
   title,
   caption,
   trailingIcon = ChevronRight,
+  raised,
   style,
   children,
   ...touchableProps
@@ -29,7 +35,7 @@ export function ListRow({
   return (
     <Touchable
       aria-label={title}
-      style={[styles.row, style]}
+      style={[styles.row, raised && styles.raised, style]}
       {...touchableProps}>
       {icon && <Icon icon={icon} tone="blue" />}
       <View style={styles.words}>

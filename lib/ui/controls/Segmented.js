@@ -7,7 +7,6 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
   caption: {minWidth: 56},
   segments: {
-    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     overflow: 'hidden',
@@ -17,26 +16,46 @@ const styles = StyleSheet.create({
     backgroundColor: colors.paper,
   },
   segment: {
-    flexGrow: 1,
     flexShrink: 1,
     minWidth: TARGET,
     minHeight: TARGET - 2,
     justifyContent: 'center',
     paddingHorizontal: space.sm,
   },
+  growing: {flexGrow: 1},
   chosen: {backgroundColor: colors.ink},
   label: {fontSize: 14, lineHeight: 18, textAlign: 'center'},
 });
 
-export function Segmented({label, showLabel, options, value, onChange, style}) {
+/**
+ * It fills its width, unless it is `snug`. It must be so beside anything that
+ * flexes: on a phone, what may grow takes all the room that it is offered.
+ */
+export function Segmented({
+  label,
+  showLabel,
+  snug,
+  options,
+  value,
+  onChange,
+  style,
+}) {
+  const growing = !snug && styles.growing;
   return (
     <View style={[styles.row, style]}>
       {showLabel && (
-        <Label aria-hidden variant="caption" tone="soft" style={styles.caption}>
+        <Label
+          aria-hidden
+          variant="caption"
+          tone="soft"
+          style={!snug && styles.caption}>
           {label}
         </Label>
       )}
-      <View role="radiogroup" aria-label={label} style={styles.segments}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.segments, growing]}>
         {options.map((option) => {
           const isChosen = option.value === value;
           return (
@@ -46,7 +65,7 @@ export function Segmented({label, showLabel, options, value, onChange, style}) {
               aria-checked={isChosen}
               disabled={option.disabled}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, isChosen && styles.chosen]}>
+              style={[styles.segment, growing, isChosen && styles.chosen]}>
               <Label tone={isChosen ? 'white' : 'ink'} style={styles.label}>
                 {option.label}
               </Label>

@@ -4,6 +4,8 @@ import {Icon} from './Icon';
 import {Label} from './Label';
 import {Touchable} from './Touchable';
 
+const TOOL_WIDTH = 76;
+
 const styles = StyleSheet.create({
   toolbar: {
     maxWidth: '100%',
@@ -12,20 +14,21 @@ const styles = StyleSheet.create({
     backgroundColor: colors.control,
     boxShadow: shadows.control,
   },
+  // Each is as wide as its label, and they share what is left.
   tool: {
     flexGrow: 1,
     flexShrink: 1,
-    width: 76,
     minWidth: TARGET,
     minHeight: 58,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
+    paddingHorizontal: 2,
     paddingVertical: space.xs,
     borderRadius: radius.control,
   },
   selected: {backgroundColor: colors.ink},
-  label: {maxWidth: '100%', fontSize: 11},
+  label: {minWidth: TARGET - 4, maxWidth: '100%', textAlign: 'center'},
 });
 
 function Tool({
@@ -42,7 +45,7 @@ function Tool({
       style={[styles.tool, selected && styles.selected]}>
       <Icon icon={icon} tone={tone} />
       <Label
-        variant="small"
+        variant="tiny"
         tone={tone}
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -55,7 +58,9 @@ function Tool({
 
 export function Toolbar({items, style}) {
   return (
-    <View role="toolbar" style={[styles.toolbar, style]}>
+    <View
+      role="toolbar"
+      style={[styles.toolbar, {width: items.length * TOOL_WIDTH}, style]}>
       {items.map((item) => (
         <Tool key={item.label} item={item} />
       ))}

@@ -2,6 +2,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {Icon} from '../controls/Icon';
 import {Label} from '../controls/Label';
 import {Paper} from '../layout/Paper';
+import {useIsSideways} from '../layout/sizes';
 import {radius, shadows, space} from '../theme';
 
 const styles = StyleSheet.create({
@@ -12,6 +13,7 @@ const styles = StyleSheet.create({
     gap: space.xl,
     padding: space.xl,
   },
+  artBeside: {flexDirection: 'row', gap: 2 * space.xl},
   tile: {
     width: 80,
     height: 80,
@@ -20,24 +22,30 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     boxShadow: shadows.card,
   },
-  words: {maxWidth: 320, gap: space.sm},
+  words: {maxWidth: 360, gap: space.sm},
   centred: {textAlign: 'center'},
   actions: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // The main action comes last in a row, and first in a stack.
+    flexWrap: 'wrap-reverse',
     justifyContent: 'center',
     gap: space.md,
+    marginTop: space.lg,
   },
 });
 
 export function EmptyState({icon, art, title, text, style, children}) {
+  const isSideways = useIsSideways();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       style={style}
-      contentContainerStyle={styles.content}>
+      contentContainerStyle={[
+        styles.content,
+        art && isSideways && styles.artBeside,
+      ]}>
       {art}
-      {icon && (
+      {icon && !isSideways && (
         <Paper style={styles.tile}>
           <View>
             <Icon icon={icon} tone="blue" size={36} />
@@ -57,8 +65,8 @@ export function EmptyState({icon, art, title, text, style, children}) {
             {text}
           </Label>
         )}
+        {children && <View style={styles.actions}>{children}</View>}
       </View>
-      {children && <View style={styles.actions}>{children}</View>}
     </ScrollView>
   );
 }

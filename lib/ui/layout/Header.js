@@ -39,6 +39,7 @@ export function Header({title, large, onBack, onClose, style, children}) {
         role="heading"
         variant={large ? 'title' : 'heading'}
         numberOfLines={1}
+        adjustsFontSizeToFit={large}
         style={[styles.title, !onBack && !onClose && styles.leadingTitle]}>
         {title}
       </Label>

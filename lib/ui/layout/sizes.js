@@ -3,6 +3,7 @@ import {useWindowDimensions} from 'react-native';
 
 const WIDE_FROM = 900;
 const LOW_BELOW = 500;
+const NARROW_BELOW = 360;
 
 /** A large phone on its side has the width for a panel, but not the height. */
 export function useIsWide() {
@@ -14,6 +15,15 @@ export function useIsWide() {
 export function useIsSideways() {
   const {width, height} = useWindowDimensions();
   return height < LOW_BELOW && width > height;
+}
+
+/** Whether a sheet has the width for two columns. */
+export const useIsBroad = () => [useIsWide(), useIsSideways()].includes(true);
+
+/** A small phone, or a larger one with large text. */
+export function useIsNarrow() {
+  const {width, fontScale} = useWindowDimensions();
+  return width / fontScale < NARROW_BELOW;
 }
 
 /** A view's size (null until it has one), and the `onLayout` that finds it. */

@@ -15,17 +15,18 @@ import {useMathEditor} from './use-math-editor';
 
 const styles = StyleSheet.create({
   sheet: {overflow: 'hidden'},
-  sidewaysSheet: {maxWidth: 760},
   body: {flexShrink: 1, marginHorizontal: -space.lg, marginBottom: -space.lg},
   row: {flexDirection: 'row'},
   fill: {flex: 1},
   writing: {flexShrink: 1},
   paper: {
-    flex: 1,
+    flexShrink: 1,
     paddingHorizontal: space.lg,
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
+  // High enough for a fraction, so that the keys hold still while one is typed.
+  field: {flexShrink: 1, height: 96},
   done: {marginVertical: space.sm},
   error: {paddingBottom: space.sm},
 });
@@ -71,10 +72,11 @@ export function MathSheet({
         />
       }
       onClose={close}
-      style={[styles.sheet, isSideways && styles.sidewaysSheet]}>
+      broad={isSideways}
+      style={styles.sheet}>
       <View style={[styles.body, isSideways && styles.row]}>
         <View style={isSideways ? styles.fill : styles.writing}>
-          <Paper style={styles.paper}>
+          <Paper style={[styles.paper, isSideways && styles.fill]}>
             <MathField
               inDialog
               editor={editor}
@@ -82,7 +84,7 @@ export function MathSheet({
               prefix={prefix}
               placeholder={placeholder}
               onSubmit={finish}
-              style={styles.fill}
+              style={isSideways ? styles.fill : styles.field}
             />
             {refusal?.latex === latex && (
               <Label

@@ -2,6 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import Animated, {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '../controls/IconButton';
 import {Label} from '../controls/Label';
@@ -9,6 +10,13 @@ import {useIsWide} from '../layout/sizes';
 import {colors, radius, shadows, space} from '../theme';
 import {Overlay} from './Overlay';
 import {PromptHost} from './PromptHost';
+
+// The overlay fades as a whole, and the sheet rises within it.
+const RISING = {
+  animationName: {from: {transform: [{translateY: 64}]}},
+  animationDuration: 200,
+  animationTimingFunction: 'ease-out',
+};
 
 const styles = StyleSheet.create({
   atBottom: {alignItems: 'center', justifyContent: 'flex-end'},
@@ -26,6 +34,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.paper,
     boxShadow: shadows.overlay,
   },
+  broad: {maxWidth: 780},
   panel: {borderRadius: radius.sheet},
   header: {
     minHeight: 52,
@@ -50,6 +59,7 @@ export function Sheet({
   action,
   footer,
   scroll = true,
+  broad,
   onBack,
   onClose,
   onClosed,
@@ -59,6 +69,7 @@ export function Sheet({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const isStill = useReducedMotion() || isWide;
   return (
     <Overlay
       visible={visible}
@@ -67,11 +78,17 @@ export function Sheet({
       onClosed={onClosed}
       style={[
         isWide ? styles.centred : styles.atBottom,
-        {paddingTop: insets.top + space.xl},
+        {
+          paddingTop: insets.top + space.xl,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
       ]}>
-      <View
+      <Animated.View
         style={[
           styles.sheet,
+          broad && styles.broad,
+          !isStill && RISING,
           isWide ? styles.panel : {paddingBottom: insets.bottom},
           style,
         ]}>
@@ -87,7 +104,7 @@ export function Sheet({
           <Label
             role="heading"
             variant="heading"
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.title}>
             {title}
           </Label>
@@ -109,7 +126,7 @@ export function Sheet({
           <View style={[styles.body, styles.section]}>{children}</View>
         )}
         {footer && <View style={styles.section}>{footer}</View>}
-      </View>
+      </Animated.View>
       {visible && <PromptHost />}
     </Overlay>
   );

@@ -24,7 +24,6 @@ const styles = StyleSheet.create({
     boxShadow: `${shadows.control}, 0 0 0 1px ${colors.hairline}`,
   },
   content: {padding: space.md, paddingTop: space.sm},
-  fill: {flexGrow: 0.15},
 });
 
 function recentColors(items) {
@@ -42,6 +41,7 @@ export function StylePanel({drawing, items, onLayout, style}) {
   const {stroke, fill, strokeWidth} = drawing.style;
   const fillChoice = (
     <Segmented
+      snug
       label={t('drawing.fill')}
       options={[
         {value: false, label: t('drawing.outline')},
@@ -49,7 +49,6 @@ export function StylePanel({drawing, items, onLayout, style}) {
       ]}
       value={Boolean(fill)}
       onChange={(isFilled) => setStyle({isFilled})}
-      style={styles.fill}
     />
   );
   return (

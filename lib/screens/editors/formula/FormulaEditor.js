@@ -16,7 +16,7 @@ import {FormulaPaper} from './FormulaPaper';
 const styles = StyleSheet.create({
   fill: {flex: 1},
   row: {flex: 1, flexDirection: 'row'},
-  actions: {margin: space.sm, marginBottom: space.xs},
+  actions: {width: 'auto', margin: space.sm, marginBottom: space.xs},
 });
 
 export function FormulaEditor({

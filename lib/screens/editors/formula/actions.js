@@ -41,5 +41,11 @@ export const ACTIONS = [
     name: 'online.search',
     getPanel: () => SearchSheet,
   },
-  {id: 'ask', icon: Sparkles, label: 'online.ask', getPanel: () => HintSheet},
+  {
+    id: 'ask',
+    icon: Sparkles,
+    label: 'online.askShort',
+    name: 'online.ask',
+    getPanel: () => HintSheet,
+  },
 ];

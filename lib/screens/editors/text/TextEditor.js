@@ -3,7 +3,14 @@ import {useDeferredValue, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {createItem, inlineFormulaAt} from '../../../document';
-import {Button, Paper, TextField, colors, space} from '../../../ui';
+import {
+  Button,
+  Paper,
+  TextField,
+  colors,
+  space,
+  useIsSideways,
+} from '../../../ui';
 import {FontSizeStepper} from './FontSizeStepper';
 import {FormatBar} from './FormatBar';
 import {TextPreview} from './TextPreview';
@@ -22,21 +29,21 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   source: {
-    flex: 1,
-    // With little room above the keyboard, the preview gives way first.
-    minHeight: 128,
-    maxHeight: 320,
     padding: space.md,
     gap: space.md,
-    borderTopWidth: 1,
     borderColor: colors.hairline,
   },
+  // With little room above the keyboard, the preview gives way first.
+  below: {flexGrow: 1, flexBasis: 128, maxHeight: 320, borderTopWidth: 1},
+  beside: {flex: 1, borderLeftWidth: 1},
+  row: {flex: 1, flexDirection: 'row'},
   fill: {flex: 1},
   input: {verticalAlign: 'top'},
 });
 
 export function TextEditor({draft, target, error, onChange, onSave}) {
   const {t} = useTranslation();
+  const isSideways = useIsSideways();
   const {markdown, fontSize} = draft;
   const previewed = useDeferredValue(markdown);
   const input = useRef(null);
@@ -61,7 +68,7 @@ export function TextEditor({draft, target, error, onChange, onSave}) {
   };
 
   return (
-    <>
+    <View style={isSideways ? styles.row : styles.fill}>
       <Paper style={styles.paper}>
         <TextPreview
           markdown={previewed}
@@ -85,7 +92,7 @@ export function TextEditor({draft, target, error, onChange, onSave}) {
           ) : null}
         </View>
       </Paper>
-      <View style={styles.source}>
+      <View style={[styles.source, isSideways ? styles.beside : styles.below]}>
         <FormatBar onFormat={applyFormat} />
         <TextField
           ref={input}
@@ -109,6 +116,6 @@ export function TextEditor({draft, target, error, onChange, onSave}) {
           inputStyle={styles.input}
         />
       </View>
-    </>
+    </View>
   );
 }

@@ -11,9 +11,9 @@ import {Keyboard, Platform, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {hasSelection, spanOf, spanOfRow} from '../../../editor';
 import {useWheel} from '../../../services';
+import {typesetFormula} from '../../../typeset';
 import {Label} from '../../controls/Label';
 import {useLayoutSize} from '../../layout/sizes';
-import {Formula} from '../../pictures/Formula';
 import {PictureView} from '../../pictures/PictureView';
 import {spokenFormula} from '../../speech/formula';
 import {TARGET, colors} from '../../theme';
@@ -27,8 +27,7 @@ import {useFieldLayout} from './use-field-layout';
 const UNMEASURED = {width: 320, height: TARGET};
 
 const styles = StyleSheet.create({
-  row: {minHeight: TARGET, flexDirection: 'row'},
-  prefix: {alignSelf: 'center'},
+  row: {minHeight: TARGET, flexDirection: 'row', overflow: 'hidden'},
   field: {
     flex: 1,
     justifyContent: 'center',
@@ -63,6 +62,23 @@ function Shade({state, geometry}) {
       />
     ));
 }
+
+/** What stands before the formula, such as "y =", on the formula's baseline. */
+const Prefix = memo(({latex, size, baseline}) => {
+  const {t} = useTranslation();
+  const picture = useMemo(
+    () => typesetFormula(latex, {fontSize: size}),
+    [latex, size],
+  );
+  return (
+    <PictureView
+      picture={picture}
+      label={spokenFormula(t, latex)}
+      style={{top: baseline - picture.baseline}}
+    />
+  );
+});
+Prefix.displayName = 'Prefix';
 
 // A detector sets itself up again each time that it is drawn, which costs a frame.
 const TouchLayer = memo(({gesture}) => (
@@ -120,9 +136,14 @@ export function MathField({
   );
 
   return (
-    <View style={[styles.row, {height: layout.height}, style]}>
+    <View
+      style={[styles.row, {height: Math.max(TARGET, layout.height)}, style]}>
       {Boolean(prefix) && (
-        <Formula latex={prefix} size={size} style={styles.prefix} />
+        <Prefix
+          latex={prefix}
+          size={size}
+          baseline={picture.baseline - view.y}
+        />
       )}
       <View
         ref={fieldRef}

@@ -4,6 +4,9 @@ import {typesetFormula} from '../../../typeset';
 
 const SMALLEST_SCALE = 0.6;
 const MARGIN = 8;
+// How far a line of plain letters and brackets reaches, in ems.
+const ASCENT = 0.75;
+const DESCENT = 0.25;
 
 // Unlike `clamp`, it gives the least when the bounds cross, as they do for a formula that fits.
 const scrollWithin = (value, least, most) =>
@@ -12,6 +15,13 @@ const scrollWithin = (value, least, most) =>
 /** The scroll along one axis that is nearest to `wanted` and shows the caret. */
 const revealing = (wanted, view, start, length) =>
   scrollWithin(wanted, start + length + 2 * MARGIN - view, start - 2 * MARGIN);
+
+/** How far below the middle a picture sits, so that typing b or y leaves its baseline still. */
+function steadying({height, baseline}, fontSize) {
+  const above = Math.max(0, ASCENT * fontSize - baseline);
+  const below = Math.max(0, DESCENT * fontSize - (height - baseline));
+  return (above - below) / 2;
+}
 
 /**
  * The formula wrapped to its frame, and `view`: the part of it that shows. The
@@ -60,7 +70,11 @@ export function useFieldLayout(state, frame, fontSize) {
     caretBox,
     height,
     excess,
-    view: {...frame, x, y: y + Math.min(0, excess.y / 2)},
+    view: {
+      ...frame,
+      x,
+      y: y + Math.min(0, excess.y / 2) - steadying(picture, fontSize),
+    },
     scrollBy: (step) =>
       setScroll((last) => ({
         x: last.x + step.x,
