@@ -128,3 +128,32 @@ test.each(rows`
   const variables = {a: '(1,2,3)', b: '(0,1,0)'};
   expect(answerOf('matrix', latex, {variables})).toBe(answer);
 });
+
+describe('complex entries whose exact working is too long', () => {
+  const entry = (row, column) =>
+    `(${row === column ? 60 : (row * column * 7) % 11}.${row - 1}+${(row + column ** 2) % 7}i)`;
+  const entries = range(10).map((row) =>
+    range(10).map((column) => entry(row, column)),
+  );
+
+  test('a system is solved in decimals', () => {
+    const latex = entries
+      .map((row) => {
+        const left = row.map((value, at) => `${value}x_${at}`).join('+');
+        return `${left}=${row.map((value, at) => `${value}\\cdot${at + 1}`).join('+')}`;
+      })
+      .join(',');
+    const result = runTask('system', latex);
+    expect(result.latex).toContain('x_9\\approx 10');
+    expect(result.solution.map(({value}) => value[0])).toEqual(
+      range(10).map((value) => expect.closeTo(value, 8)),
+    );
+  });
+
+  test('a determinant is that which Evaluate gives', () => {
+    const latex = `\\det\\begin{pmatrix}${entries.map((row) => row.join('&')).join('\\\\')}\\end{pmatrix}`;
+    const {value, latex: answer} = runTask('matrix', latex);
+    expect(value).toEqual(runTask('evaluate', latex).value);
+    expect(answer).toContain('\\approx');
+  });
+});

@@ -24,6 +24,16 @@ export function unlessRefused(compute, otherwise = null) {
   }
 }
 
+/** The result of `work`, or null if it refuses. */
+export function* unlessWorkRefused(work) {
+  try {
+    return yield* work;
+  } catch (error) {
+    if (error instanceof Refusal) return null;
+    throw error;
+  }
+}
+
 const GIVING_UP = new Set(['maths.tooLong', 'maths.imprecise']);
 
 /** The result of `work`, or null if it proves too long or too imprecise. */

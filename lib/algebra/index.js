@@ -2,7 +2,7 @@ import * as Form from './normal';
 import * as Polynomial from './polynomial';
 
 export {Form, Polynomial};
-export {createBudget, unlessRefused} from './budget';
+export {createBudget, unlessGivenUp, unlessRefused} from './budget';
 export {checkEquivalence} from './equivalence';
 export {createRandom} from './equivalence/points';
 export {evaluate, functionOf, plainValue} from './evaluate';

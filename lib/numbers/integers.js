@@ -1,6 +1,7 @@
 // Whole numbers, as Numbers or as BigInts.
 
 const LARGEST_TRIAL_DIVISOR = 100000;
+const SAFE_HEX_DIGITS = 13;
 
 export const magnitude = (whole) => (whole < 0 ? -whole : whole);
 
@@ -26,11 +27,14 @@ export function gcd(a, b) {
   return larger;
 }
 
-/** The base-2 logarithm of the size, to within 4 past the range of Numbers. */
+/** The base-2 logarithm of the size. */
 export function bitLength(whole) {
   const size = magnitude(whole);
-  if (size > Number.MAX_VALUE) return size.toString(16).length * 4;
-  return size > 0 ? Math.log2(wholeToNumber(size)) : 0;
+  if (typeof size === 'number' || size <= LARGEST_SAFE)
+    return size > 0 ? Math.log2(Number(size)) : 0;
+  const digits = size.toString(16);
+  const leading = parseInt(digits.slice(0, SAFE_HEX_DIGITS), 16);
+  return Math.log2(leading) + 4 * (digits.length - SAFE_HEX_DIGITS);
 }
 
 /** The whole number whose `degree`th power is `whole` (≥ 0), or null. */

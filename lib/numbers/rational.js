@@ -92,6 +92,30 @@ export function inverse(r) {
   return r.num < 0 ? {num: -r.den, den: -r.num} : {num: r.den, den: r.num};
 }
 
+const widened = (r) =>
+  isSmall(r) ? {num: BigInt(r.num), den: BigInt(r.den)} : r;
+
+// These cancel before they multiply, since the gcd of long numbers is what costs.
+
+function addLarge(a, b) {
+  const shared = wholeGcd(a.den, b.den);
+  const num = a.num * (b.den / shared) + b.num * (a.den / shared);
+  const divisor = wholeGcd(num, shared);
+  return narrowed({
+    num: num / divisor,
+    den: (a.den / shared) * (b.den / divisor),
+  });
+}
+
+function mulLarge(a, b) {
+  const first = wholeGcd(a.num, b.den);
+  const second = wholeGcd(b.num, a.den);
+  return narrowed({
+    num: (a.num / first) * (b.num / second),
+    den: (a.den / second) * (b.den / first),
+  });
+}
+
 export function add(a, b) {
   if (a.den === 1 && b.den === 1 && fits(a.num + b.num))
     return {num: a.num + b.num, den: 1};
@@ -103,10 +127,7 @@ export function add(a, b) {
       return of(left + right, den);
     }
   }
-  return of(
-    BigInt(a.num) * BigInt(b.den) + BigInt(b.num) * BigInt(a.den),
-    BigInt(a.den) * BigInt(b.den),
-  );
+  return addLarge(widened(a), widened(b));
 }
 
 export function mul(a, b) {
@@ -117,7 +138,7 @@ export function mul(a, b) {
     if (fits(num) && den <= SAFE)
       return den === 1 ? {num, den} : reduced(num, den);
   }
-  return of(BigInt(a.num) * BigInt(b.num), BigInt(a.den) * BigInt(b.den));
+  return mulLarge(widened(a), widened(b));
 }
 
 export const sub = (a, b) => add(a, neg(b));

@@ -24,6 +24,8 @@ import {inOneWave, sumToProduct} from './trigonometry';
 // It gets a problem: {name, depth, budget, findings}.
 
 const DEEPEST = 16;
+// Each is an unknown of its own, and so many are past what factoring can do.
+const MOST_FACTORED_CALLS = 16;
 const STEPS_PER_CHARACTER = 3000;
 
 const hasOtherLetters = ({form}) =>
@@ -126,6 +128,8 @@ function* asPolynomial(form, {name, budget, findings}) {
 }
 
 function* byFactoring(form, problem) {
+  const calls = partsWhere(form, problem.name, ({type}) => type === 'call');
+  if (calls.length > MOST_FACTORED_CALLS) return null;
   const {factors} = yield* factorForm(form, problem.budget);
   const varying = factors.filter((factor) =>
     Form.dependsOn(factor.form, problem.name),

@@ -4,7 +4,7 @@ import * as Form from '../normal';
 import * as Polynomial from '../polynomial';
 import {asMultiples} from '../simplify/multiples';
 import {TURNS} from './inverses';
-import {areSame, blurred, distinct, exactRoot, formOf} from './roots';
+import {areSame, blurred, distinct, exactRoot, formOf, passing} from './roots';
 
 // A family is a root with a `period`: it stands for form + period · k.
 
@@ -46,9 +46,11 @@ const moved = (form, step, count) =>
 /** The roots of one period as the fewest families: 0 and π, every 2π, are 0 every π. */
 function merged(roots, period) {
   const families = [];
+  const length = Form.approximate(period);
   let left = roots;
   for (let count = roots.length; count > 0; count--) {
     const step = Form.scale(period, Rational.of(1, count));
+    const stride = length / count;
     for (const root of roots) {
       const rest = left;
       if (!rest.includes(root) || rest.length < count) continue;
@@ -56,8 +58,8 @@ function merged(roots, period) {
         const value = {
           ...root.value,
           exact: null,
-          re: root.value.re + at * Form.approximate(step),
-          error: 1e-12 * Form.approximate(period),
+          re: root.value.re + at * stride,
+          error: 1e-12 * length,
         };
         return rest.find((other) => areSame(other, {value}));
       });
@@ -70,7 +72,7 @@ function merged(roots, period) {
 }
 
 /** The families that hold, checked at each member within one period of the equation. Null if it has no period. */
-export function checkedFamilies(candidates, gap, name, holds) {
+export function* checkedFamilies(candidates, gap, name, holds) {
   const lines = candidates.map(({form}) =>
     Polynomial.coefficientsIn(form, TURNS.name),
   );
@@ -106,13 +108,15 @@ export function checkedFamilies(candidates, gap, name, holds) {
   });
   return members.length > MOST_PER_PERIOD
     ? null
-    : merged(distinct(members).filter(holds), period);
+    : merged(yield* passing(distinct(members), holds), period);
 }
 
 /** The members of a family without letters, up to `turns` periods either way. */
-export function membersOf(family, turns) {
-  const members = Array.from({length: 2 * turns + 1}, (_, at) =>
-    moved(formOf(family), family.period, at - turns),
-  );
+export function* membersOf(family, turns) {
+  const members = [];
+  for (let count = -turns; count <= turns; count++) {
+    members.push(moved(formOf(family), family.period, count));
+    yield;
+  }
   return family.form ? members : members.map(blurred);
 }

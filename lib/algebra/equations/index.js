@@ -12,7 +12,7 @@ import {checkerOf} from './check';
 import {checkedFamilies, isFamily} from './families';
 import {edgesIn, solutionsAround} from './intervals';
 import {polynomialRoots} from './polynomial-roots';
-import {approximateRoot, distinct, mayBeReal, plainest} from './roots';
+import {approximateRoot, distinct, mayBeReal, passing, plainest} from './roots';
 import {searchRoots} from './search';
 
 const notSolved = () => new Refusal('solving.notSolved');
@@ -45,7 +45,8 @@ function* solveAlgebraic(problem) {
   const roots = yield* polynomialRoots(top, name, budget);
   if (roots.length === 0) return yield* solveReal(problem);
   return {
-    roots: roots.filter(
+    roots: yield* passing(
+      roots,
       (root) => (isComplex || mayBeReal(root)) && holds(root),
     ),
   };
@@ -78,7 +79,9 @@ function* solveByMethods(problem) {
   const {gap, name, holds} = problem;
   const repeating = candidates.filter(isFamily);
   const families =
-    repeating.length > 0 ? checkedFamilies(repeating, gap, name, holds) : [];
+    repeating.length > 0
+      ? yield* checkedFamilies(repeating, gap, name, holds)
+      : [];
   if (!families) return null;
   const isInFamily = ({form}) =>
     form &&
@@ -90,7 +93,7 @@ function* solveByMethods(problem) {
   const lone = distinct(
     candidates.filter((root) => !isFamily(root) && !isInFamily(root)),
   );
-  return {roots: [...lone.filter(holds), ...families]};
+  return {roots: [...(yield* passing(lone, holds)), ...families]};
 }
 
 function* solveBySearch(problem) {

@@ -1,4 +1,5 @@
 import {Rational} from '../../numbers';
+import {finish} from '../../work';
 import {characteristic} from '../matrices/arithmetic';
 import {exactField} from '../matrices/exact';
 import * as Form from '../normal';
@@ -49,5 +50,5 @@ export function withoutRadical(form, name, letter, budget) {
       ),
     );
   });
-  return characteristic(rows, exactField(budget)).coefficients[0];
+  return finish(characteristic(rows, exactField(budget))).coefficients[0];
 }

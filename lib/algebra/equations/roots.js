@@ -64,6 +64,16 @@ export function distinct(roots) {
   return kept.sort(compare);
 }
 
+/** The roots that pass a test which is slow enough to pause after. */
+export function* passing(roots, test) {
+  const kept = [];
+  for (const root of roots) {
+    if (test(root)) kept.push(root);
+    yield;
+  }
+  return kept;
+}
+
 /** The root as a plain fraction, if one is near it and makes `form` exactly zero. */
 export function plainest(root, form, name) {
   if (!root.value || root.value.exact) return root;

@@ -21,7 +21,7 @@ export function* searchRoots(gap, form, name, check) {
   const wholes = SMALL_WHOLES.filter(
     (whole) => Math.abs(realAt(whole)) < WIDTH,
   );
-  const lowPoints = lowPointsOf(realAt, {isSlow: !compile(expression)});
+  const lowPoints = yield* lowPointsOf(realAt, {isSlow: !compile(expression)});
   const points = [...new Set([...wholes, ...lowPoints])].sort(
     (a, b) => Math.abs(a) - Math.abs(b),
   );

@@ -1,5 +1,5 @@
 import {Complex} from '../../numbers';
-import {isMatrix} from '../evaluate/operations';
+import {isMatrix} from '../matrices/operations';
 
 const CLOSE = 1e-13;
 const ERROR_MARGIN = 8;

@@ -1,4 +1,3 @@
-import {mul} from './operations';
 import * as Scalar from './scalar';
 
 // A degree sign always multiplies by π/180. The angle unit decides only what a
@@ -40,7 +39,7 @@ function readsAsDegrees(scope) {
 /** The value of a node that stands for an angle, in radians. */
 export const toRadians = (value, node, scope) =>
   !hasDegreeSign(node, scope) && readsAsDegrees(scope)
-    ? mul(value, Scalar.DEGREE)
+    ? Scalar.mul(value, Scalar.DEGREE)
     : value;
 
 export const fromRadians = (value, scope) =>

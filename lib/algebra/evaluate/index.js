@@ -4,7 +4,7 @@ import {finish} from '../../work';
 import {createBudget, unlessRefused} from '../budget';
 import {hasDegreeSign} from './angles';
 import {evaluateNode, valueOfName} from './nodes';
-import {mapValue} from './operations';
+import {mapValue} from '../matrices/operations';
 import {resolveNames} from './resolve';
 import {compileIn, scalarAt} from './sampler';
 import * as Scalar from './scalar';

@@ -3,7 +3,7 @@ import {Complex, Rational} from '../../numbers';
 import {Refusal} from '../../work';
 import {LARGEST_FACTORIAL, logFactorial} from '../numeric/wide';
 import {FROM_CHILDREN, evaluateBound, evaluateNode} from './nodes';
-import {isMatrix} from './operations';
+import {isMatrix} from '../matrices/operations';
 import {remainderOf} from './residues';
 import * as Scalar from './scalar';
 import {call} from './scalar-functions';

@@ -2,10 +2,12 @@ import {matrixRows, printExpression} from '../../latex';
 import {Rational, functionNamed} from '../../numbers';
 import {Refusal} from '../../work';
 import {COMPARISONS} from '../comparisons';
+import {isMatrix, matrixOperation, scalarOnly} from '../matrices/operations';
 import {fromRadians, hasDegreeSign, toRadians} from './angles';
+import {SCALARS} from './field';
 import {evaluateIntegral} from './integrals';
-import * as Operations from './operations';
 import * as Scalar from './scalar';
+import {call, pow} from './scalar-functions';
 import {evaluateProduct, evaluateSum} from './series';
 
 const STEPS_PER_NODE = 50;
@@ -26,12 +28,9 @@ export const noValue = (node) =>
 
 function evaluateCall(args, node, scope) {
   const {angle, real, discrete} = functionNamed(node.name);
-  if (angle === 'takes') {
-    return Operations.call(node.name, [
-      toRadians(args[0], node.args[0], scope),
-    ]);
-  }
-  const value = Operations.call(node.name, args);
+  if (angle === 'takes')
+    return call(node.name, toRadians(args[0], node.args[0], scope));
+  const value = call(node.name, ...args);
   if (discrete && !args[0].exact) scope.used.nearJump ||= isAtJump(node, args);
   // tanh 30 is 1 but for something tiny.
   if (value.exact === null && args.length === 1 && args[0].re)
@@ -44,34 +43,34 @@ function evaluateAddition(args, node, scope) {
   const terms = hasDegreeSign(node, scope)
     ? args.map((value, at) => toRadians(value, node.args[at], scope))
     : args;
-  return terms.reduce(Operations.add);
+  return terms.reduce(Scalar.add);
 }
 
 function evaluatePolar(args, node, scope) {
-  const exponent = Operations.mul(
+  const exponent = Scalar.mul(
     Scalar.I,
     toRadians(args[1], node.args[1], scope),
   );
-  return Operations.mul(args[0], Operations.pow(Scalar.E, exponent));
+  return Scalar.mul(args[0], pow(Scalar.E, exponent));
 }
 
 const matrixOf = (entries, columns) =>
   matrixRows({
     rows: entries.length / columns,
     columns,
-    args: entries.map(Operations.scalarOnly),
+    args: entries,
   });
 
-// Each takes the values of the node's children.
+// Each takes the values of the node's children, as scalars.
 export const FROM_CHILDREN = {
   add: evaluateAddition,
-  neg: (args) => Operations.mapValue(args[0], Scalar.neg),
-  mul: (args, {sign}) => args.reduce((a, b) => Operations.mul(a, b, sign)),
-  div: (args) => Operations.div(args[0], args[1]),
-  pow: (args) => Operations.pow(args[0], args[1]),
+  neg: (args) => Scalar.neg(args[0]),
+  mul: (args) => args.reduce(Scalar.mul),
+  div: (args) => Scalar.div(args[0], args[1]),
+  pow: (args) => pow(args[0], args[1]),
   call: evaluateCall,
-  degrees: (args) => Operations.mul(args[0], Scalar.DEGREE),
-  percent: (args) => Operations.div(args[0], Scalar.whole(100)),
+  degrees: (args) => Scalar.mul(args[0], Scalar.DEGREE),
+  percent: (args) => Scalar.div(args[0], Scalar.whole(100)),
   polar: evaluatePolar,
   unit: (args) => args[0],
   matrix: (args, {columns}) => matrixOf(args, columns),
@@ -83,7 +82,7 @@ export function* evaluateBound(node, scope) {
   if (node.type === 'symbol' && node.name === 'infty') return Infinity;
   if (node.type === 'neg')
     return 0 - (yield* evaluateBound(node.args[0], scope));
-  const value = Operations.scalarOnly(yield* evaluateNode(node, scope));
+  const value = scalarOnly(yield* evaluateNode(node, scope));
   if (value.error > Scalar.ROUGHEST) Scalar.trusted(value);
   if (value.im !== 0) throw new Refusal('maths.badLimits');
   return Scalar.wholeValueOf(value) ?? value.re;
@@ -169,13 +168,21 @@ export function* evaluateNode(node, scope) {
   if (FROM_NODE[node.type]) return yield* FROM_NODE[node.type](node, scope);
   if (!FROM_CHILDREN[node.type]) throw noValue(node);
   const args = [];
+  let hasMatrix = false;
   for (let at = 0; at < node.args.length; at++) {
     const arg = node.args[at];
     const value = arg.args
       ? yield* evaluateNode(arg, scope)
       : evaluateLeaf(arg, scope);
-    if (!Operations.isMatrix(value)) noteOperand(value, scope);
+    if (isMatrix(value)) hasMatrix = true;
+    else noteOperand(value, scope);
     args.push(value);
+  }
+  if (hasMatrix) {
+    return (
+      (yield* matrixOperation(node, args, SCALARS)) ??
+      FROM_CHILDREN[node.type](args.map(scalarOnly), node, scope)
+    );
   }
   if (scope.onJump && isAtJump(node, args)) scope.onJump();
   return FROM_CHILDREN[node.type](args, node, scope);

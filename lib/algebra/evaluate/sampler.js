@@ -4,7 +4,7 @@ import {compileReal} from '../numeric/compile';
 
 import {compileWide} from '../numeric/wide';
 import {evaluateNode, valueOfName} from './nodes';
-import {scalarOnly} from './operations';
+import {scalarOnly} from '../matrices/operations';
 import * as Scalar from './scalar';
 
 const STEPS_PER_SAMPLE = 2;

@@ -1,19 +1,26 @@
 import {build, findNode, substitute} from '../../latex';
 import {Complex, Rational, functionNamed} from '../../numbers';
 import {Refusal} from '../../work';
+import {
+  isMatrix,
+  mapValue,
+  matrixOperation,
+  scalarOnly,
+} from '../matrices/operations';
 import {sumRange, sumToInfinity} from '../numeric/series';
+import {SCALARS} from './field';
 import {evaluateBound, evaluateNode} from './nodes';
-import * as Operations from './operations';
 import {innerScope, totalByParts} from './sampler';
 import * as Scalar from './scalar';
+import {pow} from './scalar-functions';
 
 const MOST_CAREFUL_TERMS = 400;
 const LEADING_FACTORS = 32;
 const LONGEST_FRACTION_BITS = 200;
 const STEPS_PER_TERM = 100;
 
-const SUM = {empty: Scalar.ZERO, combine: Operations.add};
-const PRODUCT = {empty: Scalar.ONE, combine: Operations.mul};
+const SUM = {type: 'add', empty: Scalar.ZERO};
+const PRODUCT = {type: 'mul', empty: Scalar.ONE};
 
 // The denominator of a long sum of fractions grows without end.
 function shortened(scalar) {
@@ -26,17 +33,21 @@ function shortened(scalar) {
   return isLong ? Scalar.approximately(scalar, scalar.error) : scalar;
 }
 
-function* termByTerm({empty, combine}, {variable, args}, scope, from, to) {
+function* termByTerm(kind, {variable, args}, scope, from, to) {
   scope.budget.spend(Math.max(0, to - from) * STEPS_PER_TERM);
   const inner = innerScope(scope);
   let total = null;
   for (let index = from; index <= to; index++) {
     inner.values.set(variable, Scalar.whole(index));
     const term = yield* evaluateNode(args[0], inner);
-    total = total ? Operations.mapValue(combine(total, term), shortened) : term;
+    if (!total) total = term;
+    else if (isMatrix(total) || isMatrix(term))
+      total = yield* matrixOperation(kind, [total, term], SCALARS);
+    else total = SCALARS[kind.type](total, term);
+    total = mapValue(total, shortened);
     if ((index - from) % 16 === 0) yield;
   }
-  return total ?? empty;
+  return total ?? kind.empty;
 }
 
 const usesAngleUnit = (body) =>
@@ -97,10 +108,10 @@ function* productBetween(node, scope, from, to) {
   if (Complex.isZero(leading)) return leading;
   const logarithms = withBody(node, build.call('ln', node.args[0]));
   const exponent = yield* longSum(logarithms, scope, split, to);
-  return Operations.mul(leading, Operations.pow(Scalar.E, exponent));
+  return Scalar.mul(scalarOnly(leading), pow(Scalar.E, exponent));
 }
 
-function* overIndices(between, {combine}, node, scope) {
+function* overIndices(between, {type}, node, scope) {
   const from = yield* evaluateBound(node.args[1], scope);
   const to = yield* evaluateBound(node.args[2], scope);
   const isIndex = (bound, end) => Number.isSafeInteger(bound) || bound === end;
@@ -110,7 +121,8 @@ function* overIndices(between, {combine}, node, scope) {
   const opposite = {[node.variable]: build.neg(build.symbol(node.variable))};
   const mirrored = withBody(node, substitute(node.args[0], opposite));
   const upToZero = yield* between(mirrored, scope, Math.max(0, -to), Infinity);
-  return combine(upToZero, yield* between(node, scope, 1, to));
+  const beyond = yield* between(node, scope, 1, to);
+  return SCALARS[type](upToZero, scalarOnly(beyond));
 }
 
 export const evaluateSum = (node, scope) =>

@@ -9,7 +9,7 @@ import {
   isKnownToOverflow,
 } from './logarithms';
 import {evaluateNode} from './nodes';
-import {mapValue} from './operations';
+import {mapValue} from '../matrices/operations';
 import * as Scalar from './scalar';
 
 const imprecise = () => new Refusal('maths.imprecise');

@@ -75,20 +75,29 @@ function areEquivalent(sides, letters, valueOf) {
  * other letters, and says 'right', 'wrong', or 'unreal' if the antiderivative has
  * no real value somewhere that the integrand has.
  */
-export function createCheck(integrand, integral, letters) {
-  const derivative = derivativeOf(integral);
+export function* createCheck(integrand, integral, letters) {
+  const slopes = [];
+  for (const term of Form.termsOf(integral)) {
+    slopes.push(derivativeOf(term));
+    yield;
+  }
+  const derivative = Form.sumOf(slopes);
   const isSame = Form.equals(derivative, integrand);
   const hasDomain =
     partsOf(
       integral,
       (part) => part.type === 'call' || !Form.isInteger(Form.exponentOf(part)),
     ).length > 0;
-  if (isSame && !hasDomain) return () => 'right';
-  const [given, answer] = [integrand, integral].map((form) =>
-    Form.toExpression(form),
+  const isPlainlyRight = isSame && !hasDomain;
+  yield;
+  const [given, answer] = [integrand, integral].map(
+    (form) => !isPlainlyRight && Form.toExpression(form),
   );
+  yield;
   const slope = isSame ? given : Form.toExpression(derivative);
-  return (valueOf) => {
+  return function* check(valueOf) {
+    if (isPlainlyRight) return 'right';
+    yield;
     const compile = (node) => compileWith(node, [X.name], valueOf);
     const [integrandAt, valueAt, slopeAt] = [given, answer, slope].map(compile);
     const points = POINTS.filter((x) => Number.isFinite(integrandAt(x)));
@@ -109,6 +118,7 @@ export function createCheck(integrand, integral, letters) {
           (x) => Math.abs(slopeAt(x) / integrandAt(x) + 1) < SMALLEST_JUMP,
         )) ||
       areEquivalent([slope, given], letters, valueOf);
+    yield;
     return agrees &&
       !(
         mayJump(integral) &&

@@ -1,4 +1,4 @@
-import {unlessRefused} from '../budget';
+import {unlessWorkRefused} from '../budget';
 import * as Form from '../normal';
 import {createCheck} from './check';
 import {X, partsOf, rewriteParts} from './forms';
@@ -7,19 +7,24 @@ import {compileWith, lettersIn, typicalValue} from './samples';
 import {candidatesFor} from './search';
 import {tidied} from './tidy';
 
-function checked(integrand, found) {
+function* checked(integrand, found) {
+  yield;
   const integral = tidied(found);
+  yield;
   const letters = lettersIn(integrand).filter((name) => name !== X.name);
-  const check = createCheck(integrand, integral, letters);
-  if (check(typicalValue) !== 'right') return null;
-  const failsIfNegative = (names) =>
-    check((name) => typicalValue(name) * (names.includes(name) ? -1 : 1)) ===
-    'wrong';
+  const check = yield* createCheck(integrand, integral, letters);
+  if ((yield* check(typicalValue)) !== 'right') return null;
   const signChanges =
     letters.length > 1
       ? [letters, ...letters.map((name) => [name])]
       : letters.map((name) => [name]);
-  return {integral, positive: signChanges.some(failsIfNegative) ? letters : []};
+  for (const names of signChanges) {
+    const valueOf = (name) =>
+      typicalValue(name) * (names.includes(name) ? -1 : 1);
+    if ((yield* check(valueOf)) === 'wrong')
+      return {integral, positive: letters};
+  }
+  return {integral, positive: []};
 }
 
 /** Exchanges a variable with x, which is the variable of every method. */
@@ -47,7 +52,7 @@ export function* antiderivative(form, name) {
   const integrand = exchanged(form);
   for (const candidate of candidatesFor(integrand)) {
     const result =
-      candidate && unlessRefused(() => checked(integrand, candidate));
+      candidate && (yield* unlessWorkRefused(checked(integrand, candidate)));
     if (result) {
       return {
         integral: exchanged(result.integral),

@@ -1,8 +1,9 @@
 import {Refusal} from '../../work';
 
 // A matrix is an array of rows. Its entries belong to a `field`, which gives
-// ZERO, ONE, whole, neg, add, sub, mul, div, pow, call, wholeValueOf, sizeOf and,
-// if its members can be more than numbers, isFormula.
+// ZERO, ONE, whole, neg, add, sub, mul, div, call, wholeValueOf, sizeOf and,
+// if its members can be more than numbers, isFormula. What takes n³ steps is work,
+// which pauses after each row.
 
 const LARGEST_SQUARE = 20;
 
@@ -44,12 +45,15 @@ const sumOfProducts = (left, right, field) =>
     field.ZERO,
   );
 
-export function mul(a, b, field) {
+export function* mul(a, b, field) {
   if (a[0].length !== b.length) throw mismatch(a, b);
   const columns = transpose(b);
-  return a.map((row) =>
-    columns.map((column) => sumOfProducts(row, column, field)),
-  );
+  const rows = [];
+  for (const row of a) {
+    rows.push(columns.map((column) => sumOfProducts(row, column, field)));
+    yield;
+  }
+  return rows;
 }
 
 export function dot(a, b, field) {
@@ -92,7 +96,7 @@ function clear(row, pivotRow, column, field) {
   }
 }
 
-function toEchelon(matrix, width, field) {
+function* toEchelon(matrix, width, field) {
   if (Math.min(matrix.length, width) > LARGEST_SQUARE)
     throw new Refusal('maths.tooLong');
   const rows = matrix.map((row) => [...row]);
@@ -115,6 +119,7 @@ function toEchelon(matrix, width, field) {
     rows[top] = pivotRow;
     rows.slice(top + 1).forEach((row) => clear(row, pivotRow, column, field));
     pivots.push(column);
+    yield;
   }
   return {rows, pivots, pivotProduct};
 }
@@ -127,22 +132,26 @@ const detFrom = ({coefficients: [constant], cofactors}, field) =>
   cofactors.length % 2 === 0 ? constant : field.neg(constant);
 
 /** What `eliminate` gives, with one division for each entry. Only for a regular square of formulas. */
-function reduceByAdjugate(matrix, width, field) {
+function* reduceByAdjugate(matrix, width, field) {
   const left = matrix.map((row) => row.slice(0, width));
   if (!holdsFormula(left, field)) return null;
-  const found = characteristic(left, field);
+  const found = yield* characteristic(left, field);
   const divisor = field.neg(found.coefficients[0]);
   if (field.sizeOf(divisor) === 0) return null;
-  const right = mul(
+  const right = yield* mul(
     found.cofactors,
     matrix.map((row) => row.slice(width)),
     field,
   );
+  const rows = identityLike(left, field);
+  for (const [at, row] of rows.entries()) {
+    for (const entry of right[at]) {
+      row.push(field.div(entry, divisor));
+      yield;
+    }
+  }
   return {
-    rows: identityLike(left, field).map((row, at) => [
-      ...row,
-      ...right[at].map((entry) => field.div(entry, divisor)),
-    ]),
+    rows,
     pivots: left.map((_, at) => at),
     pivotProduct: detFrom(found, field),
   };
@@ -152,27 +161,30 @@ function reduceByAdjugate(matrix, width, field) {
  * Gaussian elimination with partial pivoting, over the first `width` columns.
  * Gives the reduced rows, the column of each pivot, and the pivots' signed product.
  */
-export function eliminate(matrix, width, field) {
+export function* eliminate(matrix, width, field) {
   const reduced =
-    matrix.length === width && reduceByAdjugate(matrix, width, field);
+    matrix.length === width && (yield* reduceByAdjugate(matrix, width, field));
   if (reduced) return reduced;
-  const echelon = toEchelon(matrix, width, field);
+  const echelon = yield* toEchelon(matrix, width, field);
   const {rows, pivots} = echelon;
   for (let top = pivots.length - 1; top > 0; top--) {
     rows
       .slice(0, top)
       .forEach((row) => clear(row, rows[top], pivots[top], field));
+    yield;
   }
   return echelon;
 }
 
-export const rank = (matrix, field) =>
-  field.whole(toEchelon(matrix, matrix[0].length, field).pivots.length);
+export function* rank(matrix, field) {
+  const {pivots} = yield* toEchelon(matrix, matrix[0].length, field);
+  return field.whole(pivots.length);
+}
 
-export function det(matrix, field) {
+export function* det(matrix, field) {
   if (holdsFormula(matrix, field))
-    return detFrom(characteristic(matrix, field), field);
-  const {pivots, pivotProduct} = toEchelon(
+    return detFrom(yield* characteristic(matrix, field), field);
+  const {pivots, pivotProduct} = yield* toEchelon(
     square(matrix),
     matrix.length,
     field,
@@ -180,24 +192,25 @@ export function det(matrix, field) {
   return pivots.length === matrix.length ? pivotProduct : field.ZERO;
 }
 
-export function inverse(matrix, field) {
+export function* inverse(matrix, field) {
   const size = matrix.length;
   const augmented = identityLike(matrix, field).map((row, at) => [
     ...matrix[at],
     ...row,
   ]);
-  const {rows, pivots} = eliminate(augmented, size, field);
+  const {rows, pivots} = yield* eliminate(augmented, size, field);
   if (pivots.length < size) throw new Refusal('maths.singular');
   return rows.map((row) => row.slice(size));
 }
 
-export function pow(matrix, exponent, field) {
-  if (exponent < 0) return pow(inverse(matrix, field), -exponent, field);
+export function* pow(matrix, exponent, field) {
+  if (exponent < 0)
+    return yield* pow(yield* inverse(matrix, field), -exponent, field);
   if (exponent === 0) return identityLike(matrix, field);
   if (exponent === 1) return square(matrix);
-  const half = pow(matrix, Math.floor(exponent / 2), field);
-  const even = mul(half, half, field);
-  return exponent % 2 === 0 ? even : mul(even, matrix, field);
+  const half = yield* pow(matrix, Math.floor(exponent / 2), field);
+  const even = yield* mul(half, half, field);
+  return exponent % 2 === 0 ? even : yield* mul(even, matrix, field);
 }
 
 export const trace = (matrix, field) =>
@@ -214,7 +227,7 @@ export function norm(vector, field) {
  * Faddeev and LeVerrier's method. Gives the `coefficients` of det(λI - A), lowest
  * first, and in `cofactors` the adjugate of -A.
  */
-export function characteristic(matrix, field) {
+export function* characteristic(matrix, field) {
   if (square(matrix).length > LARGEST_SQUARE)
     throw new Refusal('maths.tooLong');
   const coefficients = [field.ONE];
@@ -224,7 +237,7 @@ export function characteristic(matrix, field) {
     cofactors = mapEntries(product, (entry, down, across) =>
       down === across ? field.add(entry, coefficients[0]) : entry,
     );
-    product = step === 1 ? matrix : mul(matrix, cofactors, field);
+    product = step === 1 ? matrix : yield* mul(matrix, cofactors, field);
     coefficients.unshift(field.div(trace(product, field), field.whole(-step)));
   }
   return {coefficients, cofactors};

@@ -4,7 +4,7 @@ import {vanishes} from '../evaluate/forms';
 import {noValue} from '../evaluate/nodes';
 import * as Form from '../normal';
 import {asOneFraction, hasDivisor} from '../simplify/fractions';
-import {mapValue, operationsOver, scalarOnly} from './operations';
+import {isMatrix, matrixOperation, scalarOnly} from './operations';
 
 const STEPS_PER_NUMBER = 150;
 const STEPS_PER_CHARACTER = 500;
@@ -35,7 +35,6 @@ export function exactField(budget) {
     sub: operation(Rational.sub, Form.sub),
     mul: operation(Rational.mul, Form.mul),
     div: operation(Rational.div, Form.div),
-    pow: Form.pow,
     call: Form.call,
     isFormula: (form) => !Form.isRational(form),
     wholeValueOf: (form) => (Form.isInteger(form) ? form.value.num : null),
@@ -52,29 +51,41 @@ export function exactField(budget) {
 export const holdsMatrix = (node) =>
   findNode(node, ({type}) => type === 'matrix' || type === 'tuple') !== null;
 
-const FROM_CHILDREN = {
+const FROM_NUMBERS = {
   add: (args, node, {add}) => args.reduce(add),
-  neg: (args) => mapValue(args[0], Form.neg),
-  mul: (args, {sign}, {mul}) => args.reduce((a, b) => mul(a, b, sign)),
+  neg: (args) => Form.neg(args[0]),
+  mul: (args, node, {mul}) => args.reduce(mul),
   div: (args, node, {div}) => div(...args),
-  pow: (args, node, {pow}) => pow(...args),
-  call: (args, {name}, {call}) => call(name, args),
-  matrix: (args, {rows, columns}) =>
-    matrixRows({rows, columns, args: args.map(scalarOnly)}),
-  tuple: (args) => [args.map(scalarOnly)],
+  pow: (args) => Form.pow(...args),
+  call: (args, {name}) => Form.call(name, ...args),
+  matrix: (args, {rows, columns}) => matrixRows({rows, columns, args}),
+  tuple: (args) => [args],
 };
 
-/** An expression as a form, or as rows of forms, with its matrix operations worked out. */
-export function exactValue(expression, budget) {
-  const operations = operationsOver(exactField(budget));
-  function valueOf(node) {
-    if (node.args && holdsMatrix(node)) {
-      if (!FROM_CHILDREN[node.type]) throw noValue(node);
-      return FROM_CHILDREN[node.type](node.args.map(valueOf), node, operations);
-    }
-    const form = Form.from(node);
-    if (form.isOpaque) throw noValue(node);
-    return form;
+function formOf(node) {
+  const form = Form.from(node);
+  if (form.isOpaque) throw noValue(node);
+  return form;
+}
+
+function* valueOver(field, node) {
+  if (!FROM_NUMBERS[node.type]) throw noValue(node);
+  const args = [];
+  for (const arg of node.args) {
+    args.push(
+      arg.args && holdsMatrix(arg) ? yield* valueOver(field, arg) : formOf(arg),
+    );
   }
-  return valueOf(expression);
+  if (!args.some(isMatrix)) return FROM_NUMBERS[node.type](args, node, field);
+  return (
+    (yield* matrixOperation(node, args, field)) ??
+    FROM_NUMBERS[node.type](args.map(scalarOnly), node, field)
+  );
+}
+
+/** An expression as a form, or as rows of forms, with its matrix operations worked out. */
+export function* exactValue(expression, budget) {
+  return holdsMatrix(expression)
+    ? yield* valueOver(exactField(budget), expression)
+    : formOf(expression);
 }

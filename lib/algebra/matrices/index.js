@@ -1,11 +1,14 @@
 import {Refusal} from '../../work';
+import {unlessGivenUp} from '../budget';
 import {polynomialRoots} from '../equations/polynomial-roots';
-import {hasLetters, vanishes} from '../evaluate/forms';
+import {SCALARS} from '../evaluate/field';
+import {hasLetters, scalarOf, vanishes} from '../evaluate/forms';
+import {trusted} from '../evaluate/scalar';
 import * as Form from '../normal';
 import * as Polynomial from '../polynomial';
 import {simplifyForm} from '../simplify';
 import {asFraction} from '../simplify/fractions';
-import {characteristic, eliminate} from './arithmetic';
+import {characteristic, eliminate, mapEntries} from './arithmetic';
 import {exactField} from './exact';
 
 export {exactValue, holdsMatrix} from './exact';
@@ -27,9 +30,8 @@ export function* simplifyEach(value) {
 
 /** The distinct eigenvalues of rows of forms, as roots. */
 export function* eigenvaluesOf(matrix, budget) {
-  const coefficients = yield* simplifyEach(
-    characteristic(matrix, exactField(budget)).coefficients,
-  );
+  const found = yield* characteristic(matrix, exactField(budget));
+  const coefficients = yield* simplifyEach(found.coefficients);
   const roots = yield* polynomialRoots(
     Polynomial.fromCoefficients(coefficients, EIGENVALUE),
     EIGENVALUE.name,
@@ -55,10 +57,11 @@ function divisorOf(pivotProduct) {
 }
 
 /** What must not be zero for rows of forms to have their usual rank, or null. */
-export const divisorOfRank = (matrix, budget) =>
-  divisorOf(
-    eliminate(matrix, matrix[0].length, exactField(budget)).pivotProduct,
-  );
+export function* divisorOfRank(matrix, budget) {
+  if (!matrix.flat().some(hasLetters)) return null;
+  const found = yield* eliminate(matrix, matrix[0].length, exactField(budget));
+  return divisorOf(found.pivotProduct);
+}
 
 /** The coefficients of form = 0, and last its right side. */
 function rowOf(form, unknowns) {
@@ -84,13 +87,9 @@ function rowOf(form, unknowns) {
   return row;
 }
 
-/**
- * Solves the linear equations form = 0. Gives the `rank` and, if there are solutions,
- * `values` for the unknowns that aren't free, and a `divisor` that they need not to be zero.
- */
-export function* solveLinear(forms, unknowns, budget) {
-  const {rows, pivots, pivotProduct} = eliminate(
-    forms.map((form) => rowOf(form, unknowns)),
+function* solveExactly(augmented, unknowns, budget) {
+  const {rows, pivots, pivotProduct} = yield* eliminate(
+    augmented,
     unknowns.length,
     exactField(budget),
   );
@@ -114,14 +113,44 @@ export function* solveLinear(forms, unknowns, budget) {
         : [Form.mul(rows[at][other], Form.symbol(name))],
     );
     const side = sides[at];
-    return {
-      name: unknowns[column],
-      form: free.length > 0 ? Form.sub(side, Form.sumOf(free)) : side,
-    };
+    const form = free.length > 0 ? Form.sub(side, Form.sumOf(free)) : side;
+    return {name: unknowns[column], form, value: scalarOf(form)};
   });
   return {
     rank,
     values,
     divisor,
   };
+}
+
+/** For a regular square system of numbers. Rounding could not tell the rank of any other. */
+function* solveInDecimals(augmented, unknowns) {
+  const tooLong = new Refusal('maths.tooLong');
+  if (augmented.length !== unknowns.length || augmented.flat().some(hasLetters))
+    throw tooLong;
+  const {rows, pivots} = yield* eliminate(
+    mapEntries(augmented, scalarOf),
+    unknowns.length,
+    SCALARS,
+  );
+  if (pivots.length < unknowns.length) throw tooLong;
+  const values = unknowns.map((name, at) => ({
+    name,
+    form: null,
+    value: trusted(rows[at].at(-1)),
+  }));
+  return {rank: pivots.length, values, divisor: null};
+}
+
+/**
+ * Solves the linear equations form = 0. Gives the `rank` and, if there are solutions,
+ * `values` for the unknowns that aren't free, and a `divisor` that they need not to be zero.
+ * A value has no `form` where roots, sines or i make the exact ones too long to find.
+ */
+export function* solveLinear(forms, unknowns, budget) {
+  const augmented = forms.map((form) => rowOf(form, unknowns));
+  return (
+    (yield* unlessGivenUp(solveExactly(augmented, unknowns, budget))) ??
+    (yield* solveInDecimals(augmented, unknowns))
+  );
 }

@@ -21,50 +21,72 @@ const VECTOR_PRODUCTS = {cdot: Matrix.dot, times: Matrix.cross};
 const entrywise = (name) => (matrix, field) =>
   mapValue(matrix, (entry) => field.call(name, entry));
 
-const MATRIX_CALLS = {
-  abs: (matrix, field) =>
-    (Matrix.isVector(matrix) ? Matrix.norm : Matrix.det)(matrix, field),
+const QUICK_CALLS = {
   norm: Matrix.norm,
-  det: Matrix.det,
   trace: Matrix.trace,
-  rank: Matrix.rank,
   transpose: Matrix.transpose,
-  inverse: Matrix.inverse,
   conj: entrywise('conj'),
   re: entrywise('re'),
   im: entrywise('im'),
 };
 
-/** The arithmetic of values over one field. */
-export function operationsOver(field) {
-  function mul(a, b, sign) {
-    if (!isMatrix(a) && !isMatrix(b)) return field.mul(a, b);
-    if (!isMatrix(a)) return mapValue(b, (entry) => field.mul(a, entry));
-    if (!isMatrix(b)) return mul(b, a);
-    const areVectors =
-      Matrix.isVector(a) && Matrix.isVector(b) && a[0].length !== b.length;
-    return ((areVectors && VECTOR_PRODUCTS[sign]) || Matrix.mul)(a, b, field);
-  }
+const LONG_CALLS = {
+  det: Matrix.det,
+  rank: Matrix.rank,
+  inverse: Matrix.inverse,
+};
 
-  function pow(base, exponent) {
-    if (!isMatrix(base)) return field.pow(base, scalarOnly(exponent));
-    const count = field.wholeValueOf(scalarOnly(exponent));
-    if (!Number.isSafeInteger(count))
-      throw new Refusal('maths.dimension_power');
-    return Matrix.pow(base, count, field);
-  }
+function* call([matrix], {name}, field) {
+  if (!isMatrix(matrix)) return null;
+  const sizeName = Matrix.isVector(matrix) ? 'norm' : 'det';
+  const meant = name === 'abs' ? sizeName : name;
+  return LONG_CALLS[meant]
+    ? yield* LONG_CALLS[meant](matrix, field)
+    : QUICK_CALLS[meant]?.(matrix, field);
+}
 
-  return {
-    mul,
-    pow,
-    add: (a, b) =>
+function* times(a, b, sign, field) {
+  if (!isMatrix(a)) return mapValue(b, (entry) => field.mul(a, entry));
+  if (!isMatrix(b)) return mapValue(a, (entry) => field.mul(b, entry));
+  const areVectors =
+    Matrix.isVector(a) && Matrix.isVector(b) && a[0].length !== b.length;
+  return areVectors && VECTOR_PRODUCTS[sign]
+    ? VECTOR_PRODUCTS[sign](a, b, field)
+    : yield* Matrix.mul(a, b, field);
+}
+
+function* mul([first, ...others], {sign}, field) {
+  let product = first;
+  for (const factor of others)
+    product = yield* times(product, factor, sign, field);
+  return product;
+}
+
+function* pow([base, exponent], node, field) {
+  if (!isMatrix(base)) return null;
+  const count = field.wholeValueOf(scalarOnly(exponent));
+  if (!Number.isSafeInteger(count)) throw new Refusal('maths.dimension_power');
+  return yield* Matrix.pow(base, count, field);
+}
+
+const LONG_OPERATIONS = {call, mul, pow};
+
+const QUICK_OPERATIONS = {
+  add: (terms, field) =>
+    terms.reduce((a, b) =>
       isMatrix(a) && isMatrix(b)
         ? Matrix.add(a, b, field)
         : field.add(scalarOnly(a), scalarOnly(b)),
-    div: (a, b) => mapValue(a, (entry) => field.div(entry, scalarOnly(b))),
-    call: (name, args) =>
-      isMatrix(args[0]) && MATRIX_CALLS[name]
-        ? MATRIX_CALLS[name](args[0], field)
-        : field.call(name, ...args.map(scalarOnly)),
-  };
+    ),
+  neg: ([value], field) => mapValue(value, field.neg),
+  div: ([top, bottom], field) =>
+    mapValue(top, (entry) => field.div(entry, scalarOnly(bottom))),
+  unit: ([amount]) => amount,
+};
+
+/** A node's value from those of its children, some of them matrices. Nothing if it takes only numbers. */
+export function* matrixOperation(node, args, field) {
+  return LONG_OPERATIONS[node.type]
+    ? yield* LONG_OPERATIONS[node.type](args, node, field)
+    : QUICK_OPERATIONS[node.type]?.(args, field);
 }

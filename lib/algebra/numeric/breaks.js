@@ -10,6 +10,7 @@ const FARTHEST = 1e30;
 const NEARBY = 50;
 const SAME_POINT = 1e-12;
 const SAMPLES_PER_SEARCH = 200;
+const POINTS_AT_ONCE = 16;
 
 const isCount = ({type, value}) => type === 'number' && Number.isInteger(value);
 
@@ -112,12 +113,12 @@ function leastSize(gauge, from, to) {
   return round.find((x) => x >= from && x <= to && size(x) <= size(low)) ?? low;
 }
 
-function breaksOnGrid(gauge, grid) {
+function breaksOnGrid(gauge, grid, end = grid.length) {
   const {length} = grid;
   const values = new Float64Array(length + 2).fill(NaN);
   for (let at = 0; at < length; at++) values[at] = gauge(grid[at]);
   const found = [];
-  for (let at = 1; at < length; at++) {
+  for (let at = 1; at < end; at++) {
     const value = values[at];
     const before = values[at - 1] / value;
     if (value === 0) {
@@ -179,7 +180,7 @@ export const findEdges = (node, compile) =>
   );
 
 /** The points of the whole line, as far as a grid shows them, where a function changes sign or is least in size. */
-export function lowPointsOf(gauge, {isSlow}) {
+export function* lowPointsOf(gauge, {isSlow}) {
   const small = spaced(-12, 0, GRID_SIZES[0]).flatMap((exponent) => [
     -(10 ** exponent),
     10 ** exponent,
@@ -188,5 +189,17 @@ export function lowPointsOf(gauge, {isSlow}) {
     ...gridOver(-Infinity, Infinity, GRID_SIZES.at(isSlow ? 0 : -1)),
     ...small,
   ]);
-  return breaksOnGrid(gauge, new Float64Array([...points]).sort());
+  const grid = new Float64Array([...points]).sort();
+  const stretch = isSlow ? 1 : POINTS_AT_ONCE;
+  const values = new Map();
+  const known = (x) => values.get(x) ?? gauge(x);
+  const found = [];
+  // A point is judged by one neighbour before it and two after.
+  for (let at = 0; at < grid.length; at += stretch) {
+    const part = grid.subarray(at, at + stretch + 3);
+    for (const x of part) values.set(x, known(x));
+    found.push(...breaksOnGrid(known, part, stretch + 1));
+    yield;
+  }
+  return found;
 }

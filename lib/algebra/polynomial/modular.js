@@ -133,7 +133,7 @@ export function* factorModulo(polynomial, field) {
     return seed % field.prime;
   }
 
-  function splitEqualDegrees(product, degree) {
+  function* splitEqualDegrees(product, degree) {
     if (product.length <= degree + 1)
       return product.length > 1 ? [product] : [];
     let conjugate = trimmed(product.slice(0, 2 * degree).map(random));
@@ -144,9 +144,14 @@ export function* factorModulo(polynomial, field) {
     }
     const sign = field.powWithin(norm, (field.prime - 1) / 2, product);
     const part = field.gcd(product, field.sub(sign, [1]));
-    return [part, field.divide(product, part).quotient].flatMap((half) =>
-      splitEqualDegrees(half, degree),
-    );
+    yield;
+    return [
+      ...(yield* splitEqualDegrees(part, degree)),
+      ...(yield* splitEqualDegrees(
+        field.divide(product, part).quotient,
+        degree,
+      )),
+    ];
   }
 
   const factors = [];
@@ -154,7 +159,7 @@ export function* factorModulo(polynomial, field) {
   for (let degree = 1; 2 * degree < rest.length; degree++) {
     power = frobenius(power);
     const product = field.gcd(rest, field.sub(power, X));
-    factors.push(...splitEqualDegrees(product, degree));
+    factors.push(...(yield* splitEqualDegrees(product, degree)));
     rest = field.divide(rest, product).quotient;
     yield;
   }

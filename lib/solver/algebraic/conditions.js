@@ -20,7 +20,7 @@ const numberSetIn = ({type, args}, unknown) =>
   type === 'in' && args[0].name === unknown && NUMBER_SETS[args[1].name];
 
 /** The roots that meet the conditions beside their equation, as in x² = 4, x > 0. Null if they can't be listed. */
-export function withinConditions({roots, intervals}, ast, unknown) {
+export function* withinConditions({roots, intervals}, ast, unknown) {
   if (ast.type !== 'list' || ast.joiner) return null;
   const conditions = ast.args.filter(isComparison);
   const sets = ast.args.flatMap((part) => numberSetIn(part, unknown) || []);
@@ -37,9 +37,9 @@ export function withinConditions({roots, intervals}, ast, unknown) {
     root.value.im === 0 &&
     sets.every((holds) => holds(root)) &&
     valueAt(root.value) !== null;
-  const families = roots
-    .filter(({period}) => period)
-    .map((family) => membersOf(family, TURNS_TRIED));
+  const families = [];
+  for (const family of roots.filter(({period}) => period))
+    families.push(yield* membersOf(family, TURNS_TRIED));
   const staysInReach = (members) =>
     [members[0], members.at(-1)].every(({value}) => valueAt(value) === null);
   if (

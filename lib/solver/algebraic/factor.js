@@ -99,7 +99,7 @@ export function* factorTask(ast, options) {
   const {subject, answer} = subjectOf(
     letters.hide(pickStatement(ast, options).statement),
   );
-  const form = exactValue(subject, options.budget);
+  const form = yield* exactValue(subject, options.budget);
   if (isMatrix(form)) throw new Refusal('maths.dimension_number');
   const {constant, factors} = yield* factorForm(form, options.budget);
   const factored = productOf(constant, inReadingOrder(factors));

@@ -2,12 +2,15 @@ import {
   Form,
   divisorOfRank,
   eigenvaluesOf,
+  evaluate,
   exactValue,
   holdsMatrix,
   isMatrix,
   mapValue,
+  plainValue,
   scalarOf,
   simplifyEach,
+  unlessGivenUp,
 } from '../../algebra';
 import {build, findNode, mapArgs} from '../../latex';
 import {Complex, Rational, valueLatex} from '../../numbers';
@@ -15,7 +18,7 @@ import {Refusal} from '../../work';
 import {lastWorking} from '../evaluate/working';
 import {pickStatement} from '../statements';
 import {withAngleUnit} from './degrees';
-import {plainLetters, runOnLetters} from './letters';
+import {plainLetters, runOnLetters, unknownsOf} from './letters';
 import {rootList} from './root-list';
 import {listed, writerFor} from './writing';
 
@@ -76,6 +79,7 @@ export function withIdentity(expression) {
 
 /** Marks the products of letters that stand for vectors, so that a×b isn't written ab. */
 function withSignsKept(node, definitionOf) {
+  if (node.type === 'matrix') return node;
   const inner = mapArgs(node, (arg) => withSignsKept(arg, definitionOf));
   const isVector = (arg) => holdsMatrix(withMatrices(arg, definitionOf));
   return node.type === 'mul' && node.args.filter(isVector).length > 1
@@ -111,13 +115,34 @@ function matrixAnswer(matrix, value, writer, {decimals}) {
 }
 
 /** A rank with letters is the usual one, which special values lower. */
-function rankConditions(node, writer, budget) {
-  const within = (node.args ?? []).flatMap((arg) =>
-    rankConditions(arg, writer, budget),
-  );
-  const matrix = node.name === 'rank' && exactValue(node.args[0], budget);
-  const divisor = isMatrix(matrix) && divisorOfRank(matrix, budget);
-  return divisor ? [...within, writer.notZero(divisor)] : within;
+function* rankConditions(node, writer, budget) {
+  if (!node.args || node.type === 'matrix') return [];
+  const conditions = [];
+  for (const arg of node.args)
+    conditions.push(...(yield* rankConditions(arg, writer, budget)));
+  const matrix =
+    node.name === 'rank' && (yield* exactValue(node.args[0], budget));
+  const divisor = isMatrix(matrix) && (yield* divisorOfRank(matrix, budget));
+  return divisor ? [...conditions, writer.notZero(divisor)] : conditions;
+}
+
+function* exactAnswer(question, writer, options) {
+  const {budget} = options;
+  const result = yield* simplifyEach(yield* exactValue(question, budget));
+  const values = mapValue(result, scalarOf);
+  const value = [values].flat(2).includes(null) ? null : plainValue(values);
+  const answer = isMatrix(result)
+    ? matrixAnswer(result, value, writer, options)
+    : writer.equals({form: result, value: values});
+  const conditions = yield* rankConditions(question, writer, budget);
+  return {latex: listed([answer, ...conditions]), value};
+}
+
+/** For numbers whose exact result is too long to find. */
+function* decimalAnswer(question, {decimals}) {
+  if (unknownsOf(question).length > 0) throw new Refusal('maths.tooLong');
+  const value = plainValue((yield* evaluate(question)).value);
+  return {latex: `\\approx ${valueLatex(value, {decimals})}`, value};
 }
 
 export function* matrixTask(ast, options) {
@@ -134,26 +159,19 @@ export function* matrixTask(ast, options) {
   const letters = plainLetters({definitionOf}, runOnLetters(expression));
   const writer = writerFor(expression, options, letters);
   const question = letters.hide(applied(expression));
-  const exact = exactValue(question, options.budget);
-  if (options.operation === 'eigenvalues')
-    return yield* eigenvalues(exact, writer, options.budget);
+  if (options.operation === 'eigenvalues') {
+    const matrix = yield* exactValue(question, options.budget);
+    return yield* eigenvalues(matrix, writer, options.budget);
+  }
 
-  const result = yield* simplifyEach(exact);
-  const values = mapValue(result, scalarOf);
+  const {latex, value} =
+    (yield* unlessGivenUp(exactAnswer(question, writer, options))) ??
+    (yield* decimalAnswer(question, options));
   const subject = applied(
     statement.type === 'relation' ? statement.args[0] : working,
   );
-  const value = [values].flat(2).includes(null)
-    ? null
-    : mapValue(values, Complex.toPair);
-  const answer = isMatrix(result)
-    ? matrixAnswer(result, value, writer, options)
-    : writer.equals({form: result, value: values});
   return {
-    latex: listed([
-      writer.print(withSignsKept(subject, definitionOf)) + answer,
-      ...rankConditions(question, writer, options.budget),
-    ]),
+    latex: writer.print(withSignsKept(subject, definitionOf)) + latex,
     value,
     notes: [],
   };

@@ -57,7 +57,7 @@ function twoSides(statement, definitionOf) {
 }
 
 /** A side with the user's functions, derivatives and determinants worked out. */
-function writtenOut(side, definitionOf, budget) {
+function* writtenOut(side, definitionOf, budget) {
   const plain = findNode(side, usesFunction)
     ? resolveNames(side, definitionOf, unknownsOf(side)).expression
     : side;
@@ -65,7 +65,7 @@ function writtenOut(side, definitionOf, budget) {
     ? withMatrices(plain, definitionOf)
     : plain;
   if (!holdsMatrix(spelled)) return plain;
-  const value = exactValue(withIdentity(spelled), budget);
+  const value = yield* exactValue(withIdentity(spelled), budget);
   if (isMatrix(value)) throw new Refusal('maths.dimension_number');
   return Form.toExpression(value);
 }
@@ -81,7 +81,7 @@ function withEitherSign(equation) {
       );
 }
 
-function equationIn(ast, options) {
+function* equationIn(ast, options) {
   const equations = statementsIn(ast).flatMap((part, at) =>
     isEquation(part) ? [at] : [],
   );
@@ -91,9 +91,9 @@ function equationIn(ast, options) {
     ...options,
     statement: chosen,
   });
-  const sides = twoSides(statement, definitionOf).map((side) =>
-    writtenOut(side, definitionOf, options.budget),
-  );
+  const sides = [];
+  for (const side of twoSides(statement, definitionOf))
+    sides.push(yield* writtenOut(side, definitionOf, options.budget));
   return {
     equation: withEitherSign(build.equation(...sides)),
     unit: unitIn(statement),
@@ -119,7 +119,7 @@ const NOTES = {
 
 export function* solveTask(question, options) {
   const ast = withAngleUnit(question, options);
-  const {equation, unit} = equationIn(ast, options);
+  const {equation, unit} = yield* equationIn(ast, options);
   const unknown = unknownIn(equation, options);
   const others = unknownsOf(equation).filter((letter) => letter !== unknown);
   // Among other letters, as in V = iR, i is one more of them.
@@ -132,7 +132,7 @@ export function* solveTask(question, options) {
     letters.nameOf(unknown),
     options,
   );
-  const allowed = withinConditions(found, ast, unknown);
+  const allowed = yield* withinConditions(found, ast, unknown);
   const solution = {
     ...found,
     roots: allowed ?? found.roots,

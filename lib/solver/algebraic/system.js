@@ -1,4 +1,4 @@
-import {exactValue, holdsMatrix, scalarOf, solveLinear} from '../../algebra';
+import {exactValue, holdsMatrix, solveLinear} from '../../algebra';
 import {build, findNode, freeSymbols, symbolLatex} from '../../latex';
 import {Complex} from '../../numbers';
 import {Refusal, message} from '../../work';
@@ -88,9 +88,11 @@ export function* systemTask(question, options) {
     : options.unknowns;
   const unknowns = chosen ?? likelyUnknowns(ast, gaps.length);
   const letters = plainLetters(options, unknowns);
-  const forms = gaps.flatMap((gap) =>
-    [exactValue(letters.hide(gap), options.budget)].flat(2),
-  );
+  const forms = [];
+  for (const gap of gaps)
+    forms.push(
+      ...[yield* exactValue(letters.hide(gap), options.budget)].flat(2),
+    );
   if (unknowns.length === 0) throw new Refusal('solving.noUnknown');
   if (Math.max(unknowns.length, forms.length) > LARGEST)
     throw new Refusal('solving.tooLarge', {largest: LARGEST});
@@ -115,10 +117,9 @@ export function* systemTask(question, options) {
   const unit = sharedUnit(ast);
   const isAngle = unknowns.every((name) => isAngleIn(ast, name));
   const writer = writerFor(ast, {...options, unit, isAngle}, letters);
-  const solved = values.map(({name, form}) => ({
-    name: unknowns[names.indexOf(name)],
-    form,
-    value: scalarOf(form),
+  const solved = values.map((entry) => ({
+    ...entry,
+    name: unknowns[names.indexOf(entry.name)],
   }));
   const free = unknowns.filter(
     (unknown) => !solved.some(({name}) => name === unknown),
@@ -134,7 +135,7 @@ export function* systemTask(question, options) {
     rank,
     solution: solved.map(({name, form, value}) => ({
       name,
-      latex: writer.latex(form),
+      latex: form ? writer.latex(form) : writer.decimal(value),
       value: value && Complex.toPair(value),
     })),
     notes: [],

@@ -77,6 +77,7 @@ function* workedOut(node, context) {
           context.budget,
         ));
   if (!result) return null;
+  yield;
   const bound = [
     variable,
     ...lettersOf(inner).filter((letter) => !context.letters.includes(letter)),
@@ -159,6 +160,7 @@ export function* integralTask(ast, options) {
       isExact: false,
     };
   }
+  yield;
   const written = printExpression(answer);
   const constant = endsInConstant && build.symbol(constantLetterFor(question));
   const terms = [
