@@ -56,6 +56,22 @@ export function markedWorksheet() {
   };
 }
 
+/** A triangle of three lines with its apex at `top`, and a letter beside each corner. */
+export function labelledTriangle(top) {
+  const side = (...points) =>
+    createShape({type: 'line', points, strokeWidth: 2});
+  const letter = (latex, x, y) => createItem('formula', {latex}, {x, y});
+  const base = top + 120;
+  return addItems(createDocument({title: 'Triangle'}), [
+    side(200, base, 400, base),
+    side(400, base, 300, top),
+    side(300, top, 200, base),
+    letter('A', 170, base),
+    letter('B', 412, base),
+    letter('C', 292, top - 32),
+  ]);
+}
+
 /** Every mode of graph, using a variable. */
 export function graphsDocument() {
   const surfaces = [

@@ -33,6 +33,11 @@ test('a formula does not overwrite a variable of the table', async () => {
   expect(await linesOf(formula('x=2'), {x: '5'})).toEqual(['x = 5;', 'x2 = 2']);
 });
 
+test("a solution takes the name of its equation's unknown", async () => {
+  const script = await writeMatlab(documentOf(formula('2x=4'), formula('x=2')));
+  expect(script).toContain('residual = @(x) 2 .* x - 4;\n\nx = 2\n');
+});
+
 test('a cycle of variables becomes comments', async () => {
   const lines = await linesOf(formula('1'), {a: 'b', b: 'a'});
   expect(lines.filter((line) => !line.startsWith('%'))).toEqual(['result = 1']);

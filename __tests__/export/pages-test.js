@@ -1,9 +1,16 @@
 import fc from 'fast-check';
 
-import {itemPicture} from '../../lib/document';
+import {addItems, itemPicture} from '../../lib/document';
 import {pagePicture} from '../../lib/export';
 import {markBounds} from '../../lib/typeset';
-import {documentOf, formula, formulasAt, pagesOf, text} from './documents';
+import {
+  documentOf,
+  formula,
+  formulasAt,
+  labelledTriangle,
+  pagesOf,
+  text,
+} from './documents';
 
 const countOf = (char, marks) =>
   marks.filter((mark) => mark.char === char).length;
@@ -73,6 +80,12 @@ test('a page does not end on a heading', () => {
     ({pieces}) => pieces.at(-1).item.kind,
   );
   expect(new Set(ends)).toEqual(new Set(['formula']));
+});
+
+test('a page does not end between a drawing and its labels', () => {
+  const {items} = formulasAt([200, 0], [200, 500]);
+  const pages = pagesOf(addItems(labelledTriangle(950), items));
+  expect(pages.map(({pieces}) => pieces.length)).toEqual([2, 6]);
 });
 
 test('wherever formulas lie, each is printed once and whole', () => {

@@ -1,5 +1,11 @@
 import {writeTex} from '../../lib/export';
-import {documentOf, formula, text} from './documents';
+import {
+  documentOf,
+  formula,
+  labelledTriangle,
+  markedWorksheet,
+  text,
+} from './documents';
 
 const texOf = async (...blocks) => (await writeTex(documentOf(...blocks))).text;
 
@@ -12,6 +18,8 @@ test.each([
     formula('x=1', {label: '(a)', depth: 1}),
     '\\item[(a)] $\\displaystyle x=1$',
   ],
+  [text('So שלום, עולם it is'), 'So \\beginR{}שלום, עולם\\endR{} it is'],
+  [text('```\nif x:\n\ty\n```'), '\\texttt{\\mbox{}\\ \\ \\  y}'],
   [formula('\\write18{ls}'), '\\texttt{\\textbackslash{}write18\\{ls\\}}'],
   [
     {kind: 'figure', name: '', caption: '', source: 'one\r\\two'},
@@ -43,5 +51,22 @@ test('entries that are items of their own make one list, with their formulas and
   );
   expect(tex.replace(/\s+/g, ' ')).toMatch(
     /\\begin\{enumerate\} \\item Solve \\\[ x=1 \\\] \\vspace\{3\.\d+cm\} \\item Check \\end\{enumerate\} The end/,
+  );
+});
+
+test("a drawing's labels stay in its picture", async () => {
+  const {text: tex} = await writeTex(labelledTriangle(100));
+  const [picture] = tex.match(/begin\{tikzpicture[^]*?end\{tikzpicture/);
+  expect(picture.match(/(?<=displaystyle )\w/g).sort()).toEqual([
+    'A',
+    'B',
+    'C',
+  ]);
+});
+
+test('a photo on its side is sized as stored, and then turned', async () => {
+  const {document, readImage} = markedWorksheet();
+  expect((await writeTex(document, {readImage})).text).toContain(
+    '[width=2.54cm, height=1.27cm, angle=-90, origin=c]',
   );
 });

@@ -59,8 +59,11 @@ export function compileTex({text, files}) {
   const log = readFileSync(path.join(cwd, 'file.log'), 'utf8');
   const faults =
     log.match(/^! [^]*?^l\.\d+.*|^! .*|^Missing character.*/gm) ?? [];
+  const overflows = [...log.matchAll(/^Overfull .[hv]box \((\d+)/gm)];
   return {
     faults,
+    // In points: how far the worst line or page runs into the margin.
+    overflow: Math.max(0, ...overflows.map(([, points]) => Number(points))),
     text:
       faults.length > 0
         ? ''

@@ -41,6 +41,12 @@ test.each([
     text('解方程 **풀이** Größe č ≤ 😀 $x_甲$'),
     ['解方程', '풀이', 'Größe'],
   ],
+  ['emoji', text('Well done 👍🏽 👨‍👩‍👧 ❤️ 🫨 $x=🍎$'), ['[U+1FAE8]']],
+  [
+    'Hebrew, Hindi and Thai',
+    text('**שלום** में `ไทย` Задача 😀'),
+    ['Задача', 'ไทย'],
+  ],
   [
     'a per cent sign',
     text('Allow 15% extra for waste'),
@@ -101,6 +107,47 @@ test.each([
   const compiled = await compile([block]);
   expect(compiled.faults).toEqual([]);
   expected.forEach((words) => expect(compiled.text).toContain(words));
+});
+
+test.each([
+  ['a long sum', formula(`y=${'123x^2+'.repeat(60)}1`, {number: '(3)'})],
+  ['a long sum in brackets', formula(`\\left(${'123x+'.repeat(30)}1\\right)`)],
+  [
+    'a wide matrix',
+    formula(`\\begin{pmatrix}${'1000.5&'.repeat(14)}7\\end{pmatrix}`, {
+      label: '(a)',
+      depth: 1,
+    }),
+  ],
+  [
+    'a tall matrix',
+    formula(`\\begin{pmatrix}${'1\\\\'.repeat(70)}7\\end{pmatrix}`),
+  ],
+  [
+    'a wide root in a sentence',
+    text(`So $\\sqrt{${'123x+'.repeat(30)}1}$ holds.`),
+  ],
+  [
+    'a long sum with its own tag',
+    formula(`${'123x+'.repeat(30)}1\\tag{2}`, {label: '(a)', depth: 1}),
+  ],
+  ['an address', text(`See https://example.org/${'long_name/'.repeat(20)}`)],
+])('%s stays on the page', async (_, block) => {
+  const {faults, overflow} = await compile([block]);
+  expect(faults).toEqual([]);
+  expect(overflow).toBeLessThan(20);
+});
+
+test('Arabic prints as itself, and its words import again', async () => {
+  const blocks = [text('أوجد قيمة $x$ می‌خواهم')];
+  const tex = await writeTex(documentFromBlocks({title: 'Test', blocks}));
+  const compiled = compileTex(tex);
+  expect(compiled.faults).toEqual([]);
+  expect(compiled.text).toMatch(/\p{sc=Arabic}/u);
+  expect(compiled.text).not.toContain('U+');
+  expect(readSource(tex.text, {liftInline: false}).blocks).toMatchObject(
+    blocks,
+  );
 });
 
 test('a drawing compiles with what it marks, and that imports again', async () => {

@@ -6,6 +6,8 @@ import {ITEM_GAP} from './sheet';
 
 // An arrow that stops this short of an item still points at it.
 const MARKING_REACH = 4;
+// A small item this near a drawing is one of its labels.
+const LABEL = {width: 120, height: 48, reach: 20};
 
 export const liesOver = (item) => Boolean(KINDS[item.kind].liesOver);
 
@@ -34,16 +36,21 @@ function joined(wholes) {
 
 const byTop = (a, b) => a.y - b.y;
 
-/** Joins each whole with those that its ink comes within `reach` of, or whose ink does. */
-function gather(wholes, reach) {
-  const touches = ({ink}, other) => ink && overlaps(inflate(ink, reach), other);
+/**
+ * Joins each whole with those that its ink reaches, or whose ink reaches it.
+ * `reachOf(whole)` is never more than the gap between items.
+ */
+function gather(wholes, reachOf) {
+  const touches = ({ink}, other) =>
+    ink && overlaps(inflate(ink, reachOf(other)), other);
   const finished = [];
   let open = [];
   for (const whole of wholes.sort(byTop)) {
     const [near, apart] = [[], []];
     for (const other of open) {
       if (touches(whole, other) || touches(other, whole)) near.push(other);
-      else (bottomOf(other) + reach > whole.y ? apart : finished).push(other);
+      else
+        (bottomOf(other) + ITEM_GAP > whole.y ? apart : finished).push(other);
     }
     open = [...apart, near.length > 0 ? joined([whole, ...near]) : whole];
   }
@@ -58,8 +65,11 @@ export const wholesOf = (items) =>
   items
     .filter((item) => !liesOver(item))
     .map(wholeOf)
-    .concat(gather(items.filter(liesOver).map(wholeOf), ITEM_GAP))
+    .concat(gather(items.filter(liesOver).map(wholeOf), () => ITEM_GAP))
     .sort(byTop);
 
-/** Like `wholesOf`, but a drawing also holds the items that it marks. */
-export const markedWholesOf = (items) => gather(wholesOf(items), MARKING_REACH);
+const reachTo = ({width, height}) =>
+  width <= LABEL.width && height <= LABEL.height ? LABEL.reach : MARKING_REACH;
+
+/** Like `wholesOf`, but a drawing also holds its labels and the items that it marks. */
+export const markedWholesOf = (items) => gather(wholesOf(items), reachTo);

@@ -27,28 +27,35 @@ export function identifier(name) {
   return RESERVED.has(plain) ? `${plain}_` : plain;
 }
 
-/** Hands out identifiers, none of them twice. */
-export class Names {
-  taken = new Set();
-
-  uses = new Map();
-
-  symbols = new Map();
-
-  fresh(name) {
+/** Gives a function that hands out identifiers, none of them twice. */
+function createPool() {
+  const taken = new Set();
+  const uses = new Map();
+  return (name) => {
     const stem = identifier(name);
     let chosen = stem;
-    while (this.taken.has(chosen)) {
-      this.uses.set(stem, (this.uses.get(stem) ?? 1) + 1);
-      chosen = stem + this.uses.get(stem);
+    while (taken.has(chosen)) {
+      uses.set(stem, (uses.get(stem) ?? 1) + 1);
+      chosen = stem + uses.get(stem);
     }
-    this.taken.add(chosen);
+    taken.add(chosen);
     return chosen;
-  }
+  };
+}
 
-  /** A symbol has the same identifier wherever it stands. */
-  of(symbol) {
-    if (!this.symbols.has(symbol)) this.symbols.set(symbol, this.fresh(symbol));
-    return this.symbols.get(symbol);
-  }
+/**
+ * `of(symbol)` is a symbol's identifier wherever it stands, and `fresh(name)`
+ * is one to assign to. Neither takes that of a variable of the table.
+ */
+export function createNames(tableNames) {
+  const [forSymbol, fresh] = [createPool(), createPool()];
+  const symbols = new Map(tableNames.map((name) => [name, forSymbol(name)]));
+  tableNames.forEach((name) => fresh(name));
+  return {
+    fresh,
+    of(symbol) {
+      if (!symbols.has(symbol)) symbols.set(symbol, forSymbol(symbol));
+      return symbols.get(symbol);
+    },
+  };
 }

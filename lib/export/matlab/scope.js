@@ -2,7 +2,7 @@ import {hasDegreeSign, readVariables, resolveNames} from '../../algebra';
 import {build} from '../../latex';
 import {atom} from './code';
 import {writeExpression} from './expression';
-import {Names} from './names';
+import {createNames} from './names';
 import {inexpressible, valueOf} from './values';
 
 /** Code for an expression as it was parsed. */
@@ -24,7 +24,7 @@ export function createScope(variables, angle) {
     variables,
     angle,
     bound: [],
-    names: new Names(),
+    names: createNames(Object.keys(variables)),
     angleNames: new Set(),
     helpers: new Set(),
     declarations: [],
@@ -46,6 +46,5 @@ export function createScope(variables, angle) {
     return atom(scope.names.of(name), size);
   }
 
-  Object.keys(variables).forEach((name) => scope.names.of(name));
   return scope;
 }

@@ -1,4 +1,6 @@
-import {itemPicture} from '../../document';
+import {bottomOf, itemPicture, markedWholesOf} from '../../document';
+
+const ROUNDING = 1e-6;
 
 // A piece is what a page takes whole: an item, or one line of a text.
 const wholeItem = (item) => ({
@@ -31,17 +33,31 @@ const isHeading = ({item}) =>
 
 const byTop = (a, b) => a.top - b.top;
 
-/** The lowest gap from `from` to `limit` that runs clear across the page. */
-function lastGap(pieces, from, limit) {
-  let gap = null;
+/** The gaps from `from` to `limit` that run clear across the page, from the top down. */
+function gapsIn(pieces, from, limit) {
+  const gaps = [];
   let reach = -Infinity;
   pieces.forEach((piece, index) => {
     reach = Math.max(reach, piece.bottom);
     const isClear = reach <= (pieces[index + 1]?.top ?? Infinity);
     if (isClear && reach >= from && reach <= limit && !isHeading(piece))
-      gap = reach;
+      gaps.push(reach);
   });
-  return gap;
+  return gaps;
+}
+
+const drawingsIn = (items) =>
+  items.some(({kind}) => kind === 'shape')
+    ? markedWholesOf(items).filter(({ink}) => ink)
+    : [];
+
+/** The lowest gap, and if possible one that cuts no drawing from its labels. */
+function bestGap(gaps, drawings) {
+  const cutsNone = (gap) =>
+    drawings.every(
+      (drawing) => gap <= drawing.y || gap >= bottomOf(drawing) - ROUNDING,
+    );
+  return gaps.findLast(cutsNone) ?? gaps.at(-1);
 }
 
 /**
@@ -51,6 +67,7 @@ function lastGap(pieces, from, limit) {
  */
 export function* breakIntoPages(items, height) {
   const waiting = items.map(wholeItem).sort(byTop).reverse();
+  const drawings = drawingsIn(items);
   let pieces = [];
   while (pieces.length + waiting.length > 0) {
     const top = Math.min(
@@ -76,7 +93,7 @@ export function* breakIntoPages(items, height) {
       waiting.length === 0 && pieces.every(({bottom}) => bottom <= limit);
     const end = isLast
       ? limit
-      : (lastGap(pieces, top + height / 4, limit) ?? limit);
+      : (bestGap(gapsIn(pieces, top + height / 4, limit), drawings) ?? limit);
     yield pieces.filter(({bottom}) => bottom <= end);
     pieces = pieces.filter(({bottom}) => bottom > end);
   }

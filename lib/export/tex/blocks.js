@@ -14,7 +14,11 @@ const deeper = (context) => ({...context, depth: context.depth + 1});
 
 function writeItemBody([first, ...rest], context) {
   if (!first) return '';
-  if (first.type !== 'mathBlock' || first.number)
+  if (
+    first.type !== 'mathBlock' ||
+    first.number ||
+    first.latex.includes('\\tag')
+  )
     return writeBlocks([first, ...rest], context);
   // A formula stays on its label's line.
   const formula = writeInlineFormula(
@@ -51,11 +55,13 @@ function writeList({items}, context) {
 function writeCode({text}, {preamble}) {
   const lines = text
     .trimEnd()
+    .replaceAll('\t', '    ')
     .split('\n')
-    .map(
-      (line) =>
-        `\\texttt{${escapeText(line, preamble).replace(/^ | (?= )/g, '\\ ')}}`,
-    );
+    .map((line) => {
+      const spaced = escapeText(line, preamble).replace(/^ | (?= )/g, '\\ ');
+      // Space at the start of a line is dropped unless a box comes first.
+      return `\\texttt{${line.startsWith(' ') ? '\\mbox{}' : ''}${spaced}}`;
+    });
   return lines.join('\\newline\n');
 }
 

@@ -1,16 +1,17 @@
 import {standardLatex} from '../../latex';
 import {typesetFormula} from '../../typeset';
 import {provideCommands} from './commands';
+import {IN_LGR, IN_T2A} from './typefaces';
 
-export const CJK = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7a3]/;
+// What joins letters or emoji, or chooses how they look.
+const UNSEEN = /\u200c|\u200d|\u20e3|\ufe0e|\ufe0f/;
+const EMOJI = /\p{Extended_Pictographic}|\p{Emoji_Presentation}/u;
+// An emoji that is newer than the package has no picture.
+const PRINT_EMOJI =
+  '\\DeclareRobustCommand{\\printemoji}[1]{\\ifcsname twemoji #1\\endcsname\\texttwemoji{#1}\\else\\mbox{\\uppercase{[U+#1]}}\\fi}';
 
-// What each engine's fonts hold beyond ASCII.
-const IN_T1 =
-  /[\u00a0-\u0125\u0128-\u0137\u0139-\u013e\u0141-\u0148\u014a-\u0165\u0168-\u017e\u0218-\u021b–—‘’‚“”„†‡•…‰‹›€№™]/;
-const IN_LGR = /[ΆΈ-ΊΌΎ-ΡΣ-ώ]/;
-const IN_T2A = /[Ѐ-џҐґҒғҖ-қҢңҮ-ҳҺһӘәӨө]/;
-const IN_NOTO_CJK =
-  /[\u00a0-\u0103–—‘’“”†‡•…‰€№™Α-ΡΣ-Ωα-ωЁА-яё\u2160-\u216b\u2460-\u24ff\u3000-\u303f\u3041-\u3096\u309b-\u30ff\u3400-\u4db5\u4e00-\u9fef\uac00-\ud7a3\uff01-\uff9f]/;
+const RIGHT_TO_LEFT_RUN =
+  /[([]?[\u0591-\u06ff](?:(?:[\s\d,.:;!?()[\]]|\u200c|\u200d)*[\u0591-\u06ff])*[)\]]?/g;
 
 const CYRILLIC_RUN = new RegExp(
   `${IN_T2A.source}(?:[ ,.:;-]{0,3}${IN_T2A.source})*`,
@@ -61,20 +62,29 @@ function asPlainLetters(char) {
   return /^[a-z\d ().,:;?!]+$/i.test(plain) ? plain : null;
 }
 
-const asCodePoint = (char) =>
-  `\\mbox{[U+${char.codePointAt(0).toString(16).toUpperCase().padStart(4, '0')}]}`;
+const hexOf = (char) => char.codePointAt(0).toString(16).padStart(4, '0');
+
+function asEmoji(char, preamble) {
+  if (!EMOJI.test(char)) return null;
+  preamble.packages.add('twemojis');
+  preamble.definitions.add(PRINT_EMOJI);
+  return `\\printemoji{${hexOf(char)}}`;
+}
+
+const drawingOf = (char, preamble) =>
+  asSign(char, preamble) ??
+  asAccentedLetter(char, preamble) ??
+  asPlainLetters(char) ??
+  asEmoji(char, preamble) ??
+  `\\mbox{[U+${hexOf(char).toUpperCase()}]}\\allowbreak`;
 
 function provideCharacter(char, preamble) {
-  if (preamble.usesXelatex ? IN_NOTO_CJK.test(char) : IN_T1.test(char)) return;
+  if (preamble.typeface.holds(char)) return;
   if (!preamble.usesXelatex && IN_LGR.test(char)) preamble.scripts.add('greek');
   else if (!preamble.usesXelatex && IN_T2A.test(char))
     preamble.scripts.add('cyrillic');
   else {
-    const drawing =
-      asSign(char, preamble) ??
-      asAccentedLetter(char, preamble) ??
-      asPlainLetters(char) ??
-      asCodePoint(char);
+    const drawing = UNSEEN.test(char) ? '' : drawingOf(char, preamble);
     preamble.packages.add('newunicodechar');
     preamble.definitions.add(`\\newunicodechar{${char}}{${drawing}}`);
   }
@@ -87,7 +97,7 @@ function provideCharacter(char, preamble) {
 export function provideCharacters(text, preamble) {
   const visible = text
     .normalize('NFC')
-    .replace(/(?![\n\t])[\p{C}\uFE0E\uFE0F]/gu, '');
+    .replace(/(?![\n\t]|\u200c|\u200d)\p{C}/gu, '');
   new Set(visible.match(/[^\n\t -~]/gu)).forEach((char) =>
     provideCharacter(char, preamble),
   );
@@ -103,6 +113,13 @@ export function withCyrillicFont(latex, preamble) {
   return `\\textcyrillic{${latex}}`;
 }
 
+const withRightToLeft = (latex, {typeface}, write) =>
+  typeface.hasRightToLeft ? latex.replace(RIGHT_TO_LEFT_RUN, write) : latex;
+
+/** XeTeX orders only the letters of a word, so a phrase in a formula becomes one word. */
+export const withPhrasesJoined = (latex, preamble) =>
+  withRightToLeft(latex, preamble, (run) => run.replaceAll(' ', '\u00a0'));
+
 const NAMED_SPECIALS = {
   '\\': '\\textbackslash{}',
   '^': '\\textasciicircum{}',
@@ -113,12 +130,28 @@ const NAMED_SPECIALS = {
 // The first of a pair that TeX would join into a dash or a quotation mark.
 const LIGATURE = /([-<>,'])(?=\1)/g;
 
+// TeX would let a word as long as an address run off the page.
+const LONG_WORD = /([!-~]{40,})/;
+const UP_TO_A_BREAK = /[^/]{0,20}\/+|[^/]{1,20}/g;
+
+const escapeSpecials = (text) =>
+  text
+    .replace(/[\\^~`{}$&#%_]/g, (char) => NAMED_SPECIALS[char] ?? `\\${char}`)
+    .replace(LIGATURE, '$1{}');
+
+const withBreaks = (word) =>
+  word.match(UP_TO_A_BREAK).map(escapeSpecials).join('\\allowbreak{}');
+
 /** The user's text as LaTeX that prints exactly that text. */
-export const escapeText = (text, preamble) =>
-  provideCharacters(
-    text
-      .normalize('NFC')
-      .replace(/[\\^~`{}$&#%_]/g, (char) => NAMED_SPECIALS[char] ?? `\\${char}`)
-      .replace(LIGATURE, '$1{}'),
+export function escapeText(text, preamble) {
+  const escaped = text
+    .normalize('NFC')
+    .split(LONG_WORD)
+    .map((part, at) => (at % 2 ? withBreaks(part) : escapeSpecials(part)))
+    .join('');
+  return withRightToLeft(
+    provideCharacters(escaped, preamble),
     preamble,
+    '\\beginR{}$&\\endR{}',
   ).replace(CYRILLIC_RUN, (run) => withCyrillicFont(run, preamble));
+}

@@ -1,3 +1,4 @@
+import {turnedSize} from '../../typeset';
 import {centimetres, scaleToPage} from './layout';
 
 // What makes an image upright, by its Exif orientation.
@@ -17,10 +18,11 @@ function figureFile(name, {images, figures}) {
 
 /** An image mark as \includegraphics. Its file joins the export's figures. */
 export function writeImage(mark, context, scale = scaleToPage(mark)) {
-  const {name, width, height, orientation} = mark;
+  const {name, orientation} = mark;
+  const {width, height} = turnedSize(mark, orientation);
   const options = [
+    `width=${centimetres(width * scale)}cm, height=${centimetres(height * scale)}cm`,
     ANGLES[orientation] && `angle=${ANGLES[orientation]}, origin=c`,
-    `width=${centimetres(width * scale)}cm, totalheight=${centimetres(height * scale)}cm`,
   ];
   context.preamble.packages.add('graphicx');
   const image = `\\includegraphics[${options.filter(Boolean).join(', ')}]{${figureFile(name, context)}}`;

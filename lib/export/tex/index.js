@@ -2,16 +2,15 @@ import {markedWholesOf, readingOrder} from '../../document';
 import {plainText} from '../../markdown';
 import {writerOf} from '../writer';
 import {writeBlock} from './blocks';
-import {CJK, escapeText} from './characters';
+import {escapeText} from './characters';
 import {writeInlines} from './inlines';
 import {blocksOf} from './items';
 import {outlineOf} from './outline';
 import {Preamble} from './preamble';
+import {typefaceFor} from './typefaces';
 
 function* tex({title, items}, {images}) {
-  const preamble = new Preamble({
-    usesXelatex: CJK.test(JSON.stringify([title, items])),
-  });
+  const preamble = new Preamble(typefaceFor(JSON.stringify([title, items])));
   const context = {preamble, images, figures: new Map(), depth: 0};
 
   const parts = [];

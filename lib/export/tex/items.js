@@ -1,6 +1,7 @@
 import {itemPicture, withResult} from '../../document';
 import {parseMarkdown} from '../../markdown';
 import {asComment} from '../comment';
+import {writeBlocks} from './blocks';
 import {writeImage} from './image';
 import {environment} from './layout';
 import {writeTikz} from './tikz-items';
@@ -27,13 +28,18 @@ function formulaBlocks({payload}) {
 function imageBlocks(item, context) {
   const {name, source, caption = ''} = item.payload;
   const {marks, placeholder} = itemPicture(item);
-  const blocks = placeholder
-    ? [
-        {type: 'written', text: asComment(source || name || '')},
-        {type: 'gap', height: placeholder.height},
-      ]
-    : [centred(writeImage(marks[0], context))];
-  return [...blocks, ...parseMarkdown(caption)];
+  const words = writeBlocks(parseMarkdown(caption), context);
+  if (!placeholder)
+    return [
+      centred(
+        [writeImage(marks[0], context), words].filter(Boolean).join('\n\n'),
+      ),
+    ];
+  return [
+    {type: 'written', text: asComment(source || name || '')},
+    {type: 'gap', height: placeholder.height},
+    ...(words ? [centred(words)] : []),
+  ];
 }
 
 const BLOCKS_BY_KIND = {

@@ -10,20 +10,13 @@ const PACKAGES = {
   cancel: '',
   graphicx: '',
   xcolor: '',
+  adjustbox: '',
   tikz: '',
+  twemojis: '',
   longtable: '',
   ulem: '[normalem]',
   newunicodechar: '',
 };
-
-const XELATEX_FONTS = [
-  '\\usepackage[no-math]{fontspec}',
-  '\\setmainfont{Noto Serif CJK SC}[AutoFakeSlant]',
-  '\\setsansfont{Noto Sans CJK SC}[AutoFakeSlant]',
-  '\\setmonofont{Noto Sans Mono CJK SC}[AutoFakeSlant]',
-  '\\XeTeXlinebreaklocale "zh"',
-  '\\XeTeXlinebreakskip = 0pt plus 1pt',
-];
 
 /** Collects what the body needs while it is being written. */
 export class Preamble {
@@ -33,12 +26,13 @@ export class Preamble {
 
   definitions = new Set();
 
-  constructor({usesXelatex}) {
-    this.usesXelatex = usesXelatex;
+  constructor(typeface) {
+    this.typeface = typeface;
+    this.usesXelatex = Boolean(typeface.xelatexLines);
   }
 
   fontLines() {
-    if (this.usesXelatex) return XELATEX_FONTS;
+    if (this.usesXelatex) return this.typeface.xelatexLines;
     const hasGreek = this.scripts.has('greek');
     const encodings = [
       hasGreek && 'LGR',
@@ -62,6 +56,7 @@ export class Preamble {
       ...this.definitions,
       '\\setlength{\\parindent}{0pt}',
       '\\setlength{\\parskip}{0.6em}',
+      '\\setlength{\\emergencystretch}{6em}',
     ].join('\n');
   }
 }

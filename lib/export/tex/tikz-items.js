@@ -1,6 +1,6 @@
 import {itemPicture, readingOrder, withResult} from '../../document';
 import {parseMarkdown} from '../../markdown';
-import {placeMarks} from '../../typeset';
+import {placeMarks, typesetFormula} from '../../typeset';
 import {writeBlocks} from './blocks';
 import {escapeText} from './characters';
 import {writeInlineFormula} from './formula';
@@ -13,7 +13,7 @@ const FORMULA_SIZE = 18;
 
 function drawFormula(tikz, item) {
   const {preamble} = tikz.context;
-  const {label, number, scale} = item.payload;
+  const {label, number, scale, wrapWidth} = item.payload;
   const parts = [
     label && escapeText(label, preamble),
     writeInlineFormula(
@@ -27,7 +27,15 @@ function drawFormula(tikz, item) {
     y: item.y + itemPicture(item).baseline,
     scale: (scale * FORMULA_SIZE) / TEX_SIZE,
   };
-  tikz.node(parts.filter(Boolean).join(' '), place, 'item, anchor=base west');
+  const wraps = typesetFormula(withResult(item.payload)).width > wrapWidth;
+  const options = wraps
+    ? `, align=flush left, text width=${centimetres(item.width / place.scale)}cm`
+    : '';
+  tikz.node(
+    parts.filter(Boolean).join(' '),
+    place,
+    `item, anchor=base west${options}`,
+  );
 }
 
 function drawProse(tikz, markdown, {width, ...place}, options) {
