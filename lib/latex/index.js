@@ -27,6 +27,7 @@ export {
   isConstantName,
   mapArgs,
   matrixRows,
+  nodesIn,
   printExpression,
   sameExpression,
   signChoices,

@@ -1,11 +1,10 @@
-import {build, findNode, freeSymbols} from '../latex';
+import {build, findNode, freeSymbols, nodesIn} from '../latex';
 import {settle} from './conditions';
 import {lostRestrictions} from './domain';
 import {findMatch, parsed, patternsFor} from './matching';
 import {
   isNegated,
   isNumeric,
-  nodesIn,
   operandsOf,
   opposite,
   remembered,
@@ -172,10 +171,11 @@ function stepBy({rule, pattern}, node) {
 
 const withoutSigns = ({rule}) => rule.pattern.replaceAll('-', '+');
 
-/** The steps that the library's rules make on a node itself. */
-export function* ruleSteps(node) {
+/** The steps that the library's rules make on a node itself, of those rules that are `wanted`. */
+export function* ruleSteps(node, wanted = () => true) {
   const steps = [];
   for (const entry of yield* patternsFor(node)) {
+    if (!wanted(entry.rule)) continue;
     const step = stepBy(entry, node);
     if (step) steps.push(step);
     yield;

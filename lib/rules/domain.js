@@ -1,10 +1,10 @@
 import {createBudget, factorForm, unlessRefused} from '../algebra';
-import {build} from '../latex';
+import {build, nodesIn} from '../latex';
 import {unknownsOf} from '../solver';
 import {finish} from '../work';
 import {isNotZero, keyOf, settleAll} from './conditions';
 import {generalView} from './matching';
-import {ZERO, formOf, isNegated, nodesIn, remembered, unsigned} from './nodes';
+import {ZERO, formOf, isNegated, remembered, unsigned} from './nodes';
 
 const FACTORING_STEPS = 2e5;
 

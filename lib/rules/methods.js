@@ -10,7 +10,7 @@ import {
   splitCommonFactor,
   unlessRefused,
 } from '../algebra';
-import {build, findNode, mapArgs, signChoices} from '../latex';
+import {build, findNode, mapArgs, nodesIn, signChoices} from '../latex';
 import {Rational, primeFactors} from '../numbers';
 import {factoredExpression, unknownsOf} from '../solver';
 import {finish} from '../work';
@@ -23,7 +23,6 @@ import {
   isNumeric,
   isStatement,
   isWhole,
-  nodesIn,
   operandsOf,
   remembered,
   shapeOf,
@@ -248,5 +247,7 @@ export function methodStep(rule, node) {
   return {rule, node, before: node, after, replacement: after, conditions};
 }
 
-export const methodSteps = (node) =>
-  METHODS.map((rule) => methodStep(rule, node)).filter(Boolean);
+export const methodSteps = (node, wanted) =>
+  METHODS.filter(wanted)
+    .map((rule) => methodStep(rule, node))
+    .filter(Boolean);

@@ -6,8 +6,12 @@ import {build, findNode, mapArgs} from '../latex';
 export function remembered(compute) {
   const known = new WeakMap();
   return (key) => {
-    if (!known.has(key)) known.set(key, compute(key));
-    return known.get(key);
+    let value = known.get(key);
+    if (value === undefined) {
+      value = compute(key);
+      known.set(key, value);
+    }
+    return value;
   };
 }
 
@@ -32,13 +36,13 @@ export const COMPLEX_LETTERS = ['z', 'w'];
 export const hasComplexLetter = (node) =>
   findNode(node, ({name}) => COMPLEX_LETTERS.includes(name)) !== null;
 
-export const nodesIn = (node) => [node, ...(node.args ?? []).flatMap(nodesIn)];
-
 /** The terms ('add') or factors ('mul') of a node, however they are grouped. */
-export const operandsOf = (node, type) =>
-  node.type === type && !node.mixed
+export function operandsOf(node, type) {
+  if (node.type !== type || node.mixed) return [node];
+  return node.args.some((arg) => arg.type === type)
     ? node.args.flatMap((arg) => operandsOf(arg, type))
-    : [node];
+    : [...node.args];
+}
 
 /** The normal form, or null for what has none, such as 1/0. */
 export const formOf = remembered((node) =>

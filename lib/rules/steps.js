@@ -2,18 +2,11 @@
 // `replacement`, and `before` → `after` is as much of that as changes.
 import {group, least} from 'd3-array';
 import {checkEquivalence, nodeCount} from '../algebra';
-import {findNode, freeSymbols} from '../latex';
+import {findNode, freeSymbols, nodesIn} from '../latex';
 import {ruleSteps} from './apply';
 import {distinct} from './conditions';
 import {GENERAL_METHODS, methodStep, methodSteps} from './methods';
-import {
-  formOf,
-  isNegated,
-  isStatement,
-  nodesIn,
-  replaced,
-  shapeOf,
-} from './nodes';
+import {formOf, isNegated, isStatement, replaced, shapeOf} from './nodes';
 import {pathTo} from './parts';
 import {GAIN_OF_AGREEMENT, costOf} from './ranking';
 
@@ -69,11 +62,12 @@ function* candidatesFor(selection, matrices) {
     candidates.push({...step, depth, cost: costOf(step, depth)});
   for (const {node, depth} of placesIn(selection)) {
     if (!isStatement(node) && obeysRules(node, matrices)) {
-      [...(node.mixed ? [] : yield* ruleSteps(node)), ...methodSteps(node)]
-        .filter(
-          ({rule, isPartial}) =>
-            rule.tier !== 'rare' || (depth === 0 && !isPartial),
-        )
+      const wanted = ({tier}) => tier !== 'rare' || depth === 0;
+      [
+        ...(node.mixed ? [] : yield* ruleSteps(node, wanted)),
+        ...methodSteps(node, wanted),
+      ]
+        .filter(({rule, isPartial}) => rule.tier !== 'rare' || !isPartial)
         .forEach((step) => add(step, depth));
       yield;
     }

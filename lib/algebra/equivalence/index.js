@@ -3,6 +3,7 @@ import {
   findNode,
   freeSymbols,
   isConstantName,
+  nodesIn,
   sameExpression,
   signChoices,
 } from '../../latex';
@@ -18,8 +19,6 @@ const MOST_STEPS = 3e6;
 
 const EQUAL = {equivalent: true, witness: null};
 const UNEQUAL = {equivalent: false, witness: null};
-
-const nodesIn = (node) => [node, ...(node.args ?? []).flatMap(nodesIn)];
 
 /** An unknown function, f(x) or the y of dy/dx, is tried as an arbitrary one. */
 function arbitraryFunctions(nodes, random) {

@@ -19,6 +19,9 @@ export function modulo(prime, budget) {
       prime) %
     prime;
 
+  // Sums of products stay far below 2⁵³, so they are reduced once, at the end.
+  const reduced = (polynomial) => polynomial.map((value) => value % prime);
+
   const scale = (polynomial, factor) =>
     polynomial.map((value) => (value * factor) % prime);
   const monic = (polynomial) =>
@@ -38,10 +41,10 @@ export function modulo(prime, budget) {
     for (let shift = 0; shift < a.length; shift++) {
       const factor = a[shift];
       for (let at = 0; factor !== 0 && at < b.length; at++) {
-        product[shift + at] = (product[shift + at] + factor * b[at]) % prime;
+        product[shift + at] += factor * b[at];
       }
     }
-    return trimmed(product);
+    return trimmed(reduced(product));
   }
 
   function divide(dividend, divisor) {
@@ -49,16 +52,16 @@ export function modulo(prime, budget) {
     const top = divisor.length - 1;
     const inverse = reciprocal(divisor[top]);
     for (let shift = rest.length - divisor.length; shift >= 0; shift--) {
-      const factor = (rest[shift + top] * inverse) % prime;
+      const factor = ((rest[shift + top] % prime) * inverse) % prime;
+      const opposite = prime - factor;
       rest[shift + top] = factor;
       for (let at = 0; factor !== 0 && at < top; at++) {
-        rest[shift + at] =
-          (rest[shift + at] + (prime - factor) * divisor[at]) % prime;
+        rest[shift + at] += opposite * divisor[at];
       }
     }
     const quotient = rest.splice(top);
     budget.spend(quotient.length * top);
-    return {quotient, remainder: trimmed(rest)};
+    return {quotient, remainder: trimmed(reduced(rest))};
   }
 
   const gcd = (a, b) =>

@@ -10,6 +10,7 @@ export {
   isConstantName,
   mapArgs,
   matrixRows,
+  nodesIn,
   sameExpression,
   signChoices,
   substitute,

@@ -37,6 +37,17 @@ export function findNode(node, test) {
   return null;
 }
 
+/** A node and all that it holds, outermost and leftmost first. */
+export function nodesIn(root) {
+  const nodes = [];
+  const visit = (node) => {
+    nodes.push(node);
+    node.args?.forEach(visit);
+  };
+  visit(root);
+  return nodes;
+}
+
 function collectFree(node, bound, names) {
   if (node.type === 'symbol' && !bound.includes(node.name)) {
     names.add(node.name);

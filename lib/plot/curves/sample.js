@@ -20,6 +20,9 @@ function firstPoints({xMin, xMax, width}, breaks) {
   return breaks.length > 0 ? points.sort() : points;
 }
 
+const reversed = (points) =>
+  points.map((_, at) => points[(points.length - 1 - at) ^ 1]);
+
 class Tracer {
   pieces = [];
 
@@ -52,13 +55,9 @@ class Tracer {
     } else {
       const gap = isReal(y) ? null : [x, y];
       if (isReal(y0))
-        this.piece.push(...this.approach([x0, y0], gap ?? [x1, y1]).flat());
+        this.piece.push(...this.approach(x0, y0, gap ?? [x1, y1]));
       if (isReal(y1))
-        this.startPiece(
-          this.approach([x1, y1], gap ?? [x0, y0])
-            .reverse()
-            .flat(),
-        );
+        this.startPiece(reversed(this.approach(x1, y1, gap ?? [x0, y0])));
     }
   }
 
@@ -100,27 +99,29 @@ class Tracer {
   }
 
   /** The points from one inside the domain up to its end, which lies towards one outside. */
-  approach(start, [beyond, valueBeyond]) {
-    const points = [start];
+  approach(x0, y0, [beyond, valueBeyond]) {
+    const {realAt, tolerance, yMin, yMax} = this;
+    const points = [x0, y0];
+    let inside = x0;
+    let last = y0;
     let outside = beyond;
     for (let step = 0; step < MOST_HALVINGS; step++) {
-      const [inside, last] = points.at(-1);
       const x = (inside + outside) / 2;
       if (x === inside || x === outside) break;
-      const y = this.realAt(x);
-      if (isReal(y)) points.push([x, y]);
-      else outside = x;
-      // Any nearer, a 0/0 would give only rounding errors.
-      if (Math.abs(y - last) < this.tolerance / 4) return points;
+      const y = realAt(x);
+      if (isReal(y)) {
+        points.push(x, y);
+        // Any nearer, a 0/0 would give only rounding errors.
+        if (Math.abs(y - last) < tolerance / 4) return points;
+        if ((y > last && last > yMax) || (y < last && last < yMin))
+          return points;
+        inside = x;
+        last = y;
+      } else outside = x;
     }
     // A logarithm leaves the frame nearer to its pole than a Number can come.
-    const [, last] = points.at(-1);
-    if (
-      Math.abs(valueBeyond) === Infinity &&
-      last > this.yMin &&
-      last < this.yMax
-    )
-      points.push([outside, last > start[1] ? this.yMax : this.yMin]);
+    if (Math.abs(valueBeyond) === Infinity && last > yMin && last < yMax)
+      points.push(outside, last > y0 ? yMax : yMin);
     return points;
   }
 }

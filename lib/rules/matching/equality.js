@@ -24,10 +24,8 @@ const trialValue = remembered(
 
 /** Whether two nodes have the same normal form. Most that don't are told apart by a number, which costs far less. */
 export function areEqual(one, other) {
-  const a = trialValue(one);
-  const b = trialValue(other);
-  if (Math.abs(a - b) > CLEARLY_APART * (Math.abs(a) + Math.abs(b)))
-    return false;
+  const ratio = trialValue(one) / trialValue(other);
+  if (ratio > 1 + CLEARLY_APART || ratio < 1 - CLEARLY_APART) return false;
   return (
     shapeOf(one) === shapeOf(other) ||
     (formOf(one) !== null && formOf(one).key === formOf(other)?.key)

@@ -10,7 +10,6 @@ import {
   isWhole,
   operandsOf,
   opposite,
-  remembered,
   unsigned,
   writtenLike,
 } from '../nodes';
@@ -28,7 +27,7 @@ const RESTRICTIONS = {
   t: (node) => unknownsOf(node).length > 0,
 };
 
-const without = (list, at) => list.filter((_, index) => index !== at);
+const without = (list, at) => list.slice(0, at).concat(list.slice(at + 1));
 
 function bind(name, node, bound, next) {
   if (bound[name]) return areEqual(bound[name], node) ? next(bound) : null;
@@ -78,10 +77,13 @@ function matchOperands(type, patterns, nodes, bound, next) {
     const left = withoutMultiple(nodes, pattern.value);
     return left && goOn(left.length > 0 ? left : [ONE])(bound);
   }
+  const settled = settledValue(pattern, bound);
   for (let at = 0; at < nodes.length; at++) {
-    const found = match(pattern, nodes[at], bound, (more) =>
-      goOn(without(nodes, at))(more),
-    );
+    if (settled && !areEqual(settled, nodes[at])) continue;
+    const withOthers = (more) => goOn(without(nodes, at))(more);
+    const found = settled
+      ? withOthers(bound)
+      : matchOpen(pattern, nodes[at], bound, withOthers);
     if (found) return found;
   }
   return null;
@@ -157,21 +159,25 @@ const MATCHERS = {
 
 const ARITHMETIC = new Set(['symbol', 'add', 'neg', 'mul', 'div', 'pow']);
 
-const settledUnder = remembered((bound) =>
-  remembered((pattern) => substitute(pattern.written, bound)),
-);
-const settledValue = (pattern, bound) => settledUnder(bound)(pattern);
-
-function match(pattern, node, bound, next) {
-  if (isPlaceholder(pattern)) return bind(pattern.name, node, bound, next);
-  // Once its letters are known a part fits by value, so that 2ab is found in 6x.
+/** Once its letters are known a part fits by value, so that 2ab is found in 6x. Null until then. */
+function settledValue(pattern, bound) {
+  if (isPlaceholder(pattern)) return bound[pattern.name] ?? null;
   const isSettled =
     ARITHMETIC.has(pattern.type) &&
     pattern.letters.every((letter) => bound[letter]);
-  if (isSettled)
-    return areEqual(settledValue(pattern, bound), node) ? next(bound) : null;
+  return isSettled ? substitute(pattern.written, bound) : null;
+}
+
+function matchOpen(pattern, node, bound, next) {
+  if (isPlaceholder(pattern)) return bind(pattern.name, node, bound, next);
   const matcher = MATCHERS[pattern.type] ?? matchAlike;
   return matcher(pattern, generalView(node), bound, next);
+}
+
+function match(pattern, node, bound, next) {
+  const settled = settledValue(pattern, bound);
+  if (!settled) return matchOpen(pattern, node, bound, next);
+  return areEqual(settled, node) ? next(bound) : null;
 }
 
 function search(pattern, node, unbound, accept) {

@@ -1,6 +1,6 @@
 // The library's patterns, parsed once and indexed by what they begin with.
-import {isConstantName, mapArgs, parseFormula} from '../../latex';
-import {isNegated, operandsOf, remembered, shapeOf, unsigned} from '../nodes';
+import {isConstantName, mapArgs, nodesIn, parseFormula} from '../../latex';
+import {isNegated, operandsOf, shapeOf, unsigned} from '../nodes';
 import {READINGS} from '../notation';
 import {generalView} from './views';
 
@@ -64,13 +64,8 @@ function landmarksOf(pattern) {
   return isLandmark ? [headOf(pattern), ...within] : within;
 }
 
-const headsIn = remembered(
-  (node) =>
-    new Set([
-      headOf(generalView(node)),
-      ...(node.args ?? []).flatMap((arg) => [...headsIn(arg)]),
-    ]),
-);
+const headsIn = (root) =>
+  new Set(nodesIn(root).map((node) => headOf(generalView(node))));
 
 const BY_HEAD = new Map();
 let indexed = 0;
