@@ -24,6 +24,13 @@ async function addPhoto(page, orientation) {
   await expect(shown(page)).toHaveCount(1);
 }
 
+async function deleteOnlyDocument(page) {
+  await page.getByRole('button', {name: /^(More|Actions)/}).click();
+  await choose(page, 'Delete');
+  await button(page, 'Delete').click();
+  await expect(button(page, 'Create')).toBeVisible();
+}
+
 /** The names of the image files in the browser's storage. */
 const storedImages = (page) =>
   page.evaluate(async () => {
@@ -92,10 +99,7 @@ test('deleting a document removes its images from storage', async ({page}) => {
   await addPhoto(page);
   expect(await storedImages(page)).toHaveLength(1);
   await button(page, 'Back').click();
-  await page.getByRole('button', {name: /^(More|Actions)/}).click();
-  await choose(page, 'Delete');
-  await button(page, 'Delete').click();
-  await expect(button(page, 'Create')).toBeVisible();
+  await deleteOnlyDocument(page);
   await expect.poll(() => storedImages(page)).toEqual([]);
 });
 
@@ -127,4 +131,29 @@ test('a huge or incomplete file is refused with the reason', async ({page}) => {
     await expect(page.getByText(reason)).toBeVisible();
   }
   expect(await storedImages(page)).toEqual([]);
+});
+
+test('a WebP picture is taken, even under the name of a JPEG', async ({
+  page,
+}) => {
+  await createDocument(page);
+  await pick(page, button(page, 'Add image'), await photo().webp().toBuffer());
+  await expect(shown(page)).toHaveCount(1);
+});
+
+test("a document's images go once no tab has it open", async ({page}) => {
+  await createDocument(page);
+  await addPhoto(page);
+  await page.reload();
+  const other = await page.context().newPage();
+  // With its news silenced, this tab's deleting goes unheard.
+  await other.addInitScript(() => {
+    BroadcastChannel.prototype.postMessage = () => {};
+  });
+  await other.goto('/');
+  await deleteOnlyDocument(other);
+  expect(await storedImages(other)).toHaveLength(1);
+  await page.close();
+  await other.reload();
+  await expect.poll(() => storedImages(other)).toEqual([]);
 });

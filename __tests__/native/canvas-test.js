@@ -1,44 +1,16 @@
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  within,
-} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 import {max, sum} from 'd3-array';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import Svg from 'react-native-svg';
-import {Quadrille} from '../../lib/app';
 import {documentFromBlocks} from '../../lib/document';
-import {phonePlatform} from '../../lib/platform/phone';
-import {createStore} from '../../lib/store';
-import './phone';
+import {BOARD, activate, openOnPhone, settle} from './helpers';
 
 jest.useFakeTimers();
-
-const BOARD = {width: 390, height: 788};
-
-const settle = () => act(() => jest.advanceTimersByTimeAsync(600));
 
 const section = [
   {kind: 'text', markdown: 'A long paragraph about $x^2$. '.repeat(150)},
   ...Array(10).fill({kind: 'formula', latex: '\\frac{a+b}{c}', number: '(1)'}),
 ];
-
-async function openOnPhone(document) {
-  const store = createStore(phonePlatform);
-  await store.load();
-  await store.create(document);
-  render(<Quadrille platform={phonePlatform} />);
-  await settle();
-  await settle();
-  fireEvent.press(screen.getByText(document.title));
-  await settle();
-  fireEvent(screen.getByTestId('board'), 'layout', {
-    nativeEvent: {layout: BOARD},
-  });
-  await settle();
-}
 
 async function pinch(factor) {
   const {handlers} = getByGestureTestId('board-pan');
@@ -87,9 +59,6 @@ test('an item that cannot be drawn leaves the others in reach', async () => {
     screen.getByText('This item can’t be shown', {includeHiddenElements: true}),
   ).toBeOnTheScreen();
 
-  fireEvent(screen.getAllByTestId('item-formula')[1], 'accessibilityAction', {
-    nativeEvent: {actionName: 'activate'},
-  });
-  await settle();
+  await activate(screen.getAllByTestId('item-formula')[1]);
   expect(screen.getByDisplayValue('\\frac{a+b}{c}')).toBeOnTheScreen();
 });

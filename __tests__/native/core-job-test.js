@@ -1,7 +1,15 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {imageSize} from 'image-size';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
-import {App} from '../../App';
+import {
+  BOARD,
+  launch,
+  launchAndOpen,
+  layOut,
+  press,
+  settle,
+  wait,
+} from './helpers';
 import {choices, disk, layOutBackstage, moveApp, outputs} from './phone';
 
 jest.useFakeTimers();
@@ -12,33 +20,10 @@ An engine works between \(T_{h}\) and \(T_{c}\).
 \eta=1-\frac{T_{c}}{T_{h}}
 \]`;
 
-const wait = (milliseconds = 500) =>
-  act(() => jest.advanceTimersByTimeAsync(milliseconds));
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, {name}));
-  await wait();
-  await wait();
-}
-
-async function launch() {
-  render(<App />);
-  await screen.findByRole('button', {name: 'Import LaTeX'});
-}
-
-async function layOutBoard() {
-  fireEvent(await screen.findByTestId('board'), 'layout', {
-    nativeEvent: {layout: {width: 390, height: 788}},
-  });
-  await wait();
-}
-
 async function reopen() {
   await moveApp('background');
   screen.unmount();
-  await launch();
-  fireEvent.press(await screen.findByText('Motor térmico'));
-  await layOutBoard();
+  await launchAndOpen('Motor térmico');
 }
 
 async function importFile() {
@@ -48,7 +33,7 @@ async function importFile() {
   await press('Import LaTeX');
   await press('Pick file');
   await press('Import');
-  await layOutBoard();
+  await layOut('board', BOARD);
 }
 
 async function addFormula(latex) {
@@ -92,8 +77,7 @@ async function exportAs(...options) {
   for (const option of options) await press(option, 'radio');
   await press('Share');
   if (options.includes('PNG')) await layOutBackstage();
-  await wait();
-  await wait();
+  await settle();
   return outputs.shared.pop();
 }
 

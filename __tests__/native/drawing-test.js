@@ -1,26 +1,12 @@
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  within,
-} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {Image} from 'react-native-svg';
-import {Quadrille} from '../../lib/app';
-import {phonePlatform} from '../../lib/platform/phone';
 import {photo} from '../photos';
+import {launch, press, settle} from './helpers';
 import {choices} from './phone';
 
 jest.useFakeTimers();
-
-const settle = () => act(() => jest.advanceTimersByTimeAsync(600));
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, {name}));
-  await settle();
-}
 
 async function stroke(...points) {
   const {handlers} = getByGestureTestId('board-pen');
@@ -38,9 +24,7 @@ async function stroke(...points) {
 }
 
 beforeEach(async () => {
-  render(<Quadrille platform={phonePlatform} />);
-  await settle();
-  await settle();
+  await launch();
   await press('Create');
 });
 

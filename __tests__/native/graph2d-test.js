@@ -1,18 +1,10 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {imageSize} from 'image-size';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
-import {App} from '../../App';
+import {launch, press, settle} from './helpers';
 import {disk} from './phone';
 
 jest.useFakeTimers();
-
-const wait = () => act(() => jest.advanceTimersByTimeAsync(500));
-
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, {name}));
-  await wait();
-  await wait();
-}
 
 async function pinch(from, to) {
   const {handlers} = getByGestureTestId('plot-pan');
@@ -23,7 +15,7 @@ async function pinch(from, to) {
     handlers.onTouchesDown(apart(from));
     handlers.onTouchesMove(apart(to));
   });
-  await wait();
+  await settle();
 }
 
 async function addFunction(latex) {
@@ -33,7 +25,7 @@ async function addFunction(latex) {
 }
 
 test('a curve is zoomed and traced, and a field is placed with its snapshot', async () => {
-  render(<App />);
+  await launch();
   await press('Create');
   await press('Add graph');
   await press('Graph 2D');

@@ -1,12 +1,11 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {activateKeepAwakeAsync} from 'expo-keep-awake';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
-import {Quadrille} from '../../lib/app';
 import {addAtEnd, createDocument, createItem} from '../../lib/document';
 import {phonePlatform} from '../../lib/platform/phone';
 import {PHOTO, createSurface} from '../../lib/plot';
 import {updateScene} from '../../lib/screens/graph3d';
-import {createStore} from '../../lib/store';
+import {layOut, openOnPhone, press, send, storeDocument} from './helpers';
 import {disk} from './phone';
 import {GLView, contexts, createContext} from './phone/gl';
 
@@ -14,37 +13,10 @@ jest.mock('expo-gl', () => jest.requireActual('./phone/gl'));
 jest.mock('expo-keep-awake');
 jest.useFakeTimers();
 
-const settle = () => act(() => jest.advanceTimersByTimeAsync(600));
 const callsOf = (method) => method.mock.calls.length;
 
-async function send(element, ...event) {
-  fireEvent(element, ...event);
-  await settle();
-  await settle();
-}
-
-const press = (name, role = 'button') =>
-  send(screen.getByRole(role, {name}), 'press');
-const layOut = (id, width, height) =>
-  send(screen.getByTestId(id), 'layout', {
-    nativeEvent: {layout: {width, height}},
-  });
-
-async function storeDocument() {
-  const store = createStore(phonePlatform);
-  const document = createDocument({title: 'Scenes'});
-  await store.load();
-  await store.create(document);
-  return {store, document};
-}
-
 async function openSample() {
-  await storeDocument();
-  render(<Quadrille platform={phonePlatform} />);
-  await settle();
-  await settle();
-  await send(screen.getByText('Scenes'), 'press');
-  await layOut('board', 390, 788);
+  await openOnPhone(createDocument({title: 'Scenes'}));
   await press('Add graph');
   await press(/^Graph 3D/);
   await press('Samples');
@@ -54,7 +26,7 @@ async function openSample() {
 test('a sample is drawn, turned, textured and placed, and its GL memory freed', async () => {
   const gl = createContext();
   await openSample();
-  await layOut('scene', 390, 320);
+  await layOut('scene', {width: 390, height: 320});
   await send(screen.getByTestId('gl'), 'contextCreate', gl);
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
   expect(gl.viewport).toHaveBeenLastCalledWith(0, 0, 1170, 960);
@@ -90,7 +62,8 @@ test('a phone with only OpenGL ES 2 is told so', async () => {
 });
 
 test('a photo reaches expo-gl as a file with its size', async () => {
-  const {store, document} = await storeDocument();
+  const document = createDocument({title: 'Scenes'});
+  const store = await storeDocument(document);
   const localUri = await store.addImage(document.id, {
     bytes: Uint8Array.of(1),
     mime: 'image/png',

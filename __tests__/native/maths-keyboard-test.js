@@ -1,26 +1,10 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {WebView} from 'react-native-webview';
-import {Quadrille} from '../../lib/app';
-import {phonePlatform} from '../../lib/platform/phone';
-import './phone';
+import {launch, tap, wait} from './helpers';
 
 jest.useFakeTimers();
-
-const wait = (milliseconds) =>
-  act(() => jest.advanceTimersByTimeAsync(milliseconds));
-
-async function open(name) {
-  fireEvent.press(screen.queryByLabelText(name) ?? screen.getByText(name));
-  await wait(600);
-}
-
-async function launch() {
-  render(<Quadrille platform={phonePlatform} />);
-  await wait(600);
-  await wait(600);
-}
 
 async function pressKeys(...names) {
   for (const name of names) {
@@ -34,8 +18,8 @@ const latex = () => screen.getByLabelText('LaTeX').props.value;
 describe('the Formula Editor', () => {
   beforeEach(async () => {
     await launch();
-    await open('Create');
-    await open('Add formula');
+    await tap('Create');
+    await tap('Add formula');
   });
 
   test('loses no overlapping tap, and repeats a held Backspace', async () => {
@@ -78,7 +62,7 @@ describe('the Formula Editor', () => {
 
   test('shows KaTeX in a web view that goes nowhere else', async () => {
     await pressKeys('pi');
-    await open('Full size');
+    await tap('Full size');
     const {props} = screen.UNSAFE_getByType(WebView);
     expect(props.source.html).toContain('<mi>π</mi>');
     expect(
@@ -89,10 +73,10 @@ describe('the Formula Editor', () => {
 
 test('the Calculator keeps its history across a restart', async () => {
   await launch();
-  await open('Calculator');
+  await tap('Calculator');
   await pressKeys('6', 'Times', '7', 'Equals');
   screen.unmount();
   await launch();
-  await open('Calculator');
+  await tap('Calculator');
   expect(screen.getByLabelText('Use the result 42')).toBeTruthy();
 });

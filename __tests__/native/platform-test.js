@@ -1,9 +1,10 @@
-import {act, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {imageSize} from 'image-size';
 import {Image} from 'react-native';
+import {writeHtmlPages, writePdf} from '../../lib/export';
 import {phonePlatform as platform} from '../../lib/platform/phone';
+import {documentOf, text} from '../export/documents';
 import {
-  CACHES,
   DOCUMENTS,
   choices,
   disk,
@@ -12,9 +13,7 @@ import {
   system,
 } from './phone';
 
-const bytes = Uint8Array.of(0, 200, 255);
-const cached = () =>
-  [...disk.files.keys()].filter((path) => path.startsWith(CACHES));
+const bytes = Uint8Array.of(255, 216, 255, 0);
 
 describe('files', () => {
   const {files} = platform;
@@ -70,7 +69,37 @@ describe('pickers', () => {
     const file = await platform[picker]();
     expect(file.name).toBe('Examen nº 1');
     expect(await file.readBytes()).toEqual(content);
-    expect(cached()).toEqual([]);
+    expect(disk.files.size).toBe(0);
+  });
+
+  describe('a picture that is no JPEG or PNG', () => {
+    const webp = {name: 'a.jpg', bytes: Buffer.from('RIFF....WEBP')};
+
+    async function pickWebp(event) {
+      choices.photo = {...webp, width: 4000, height: 1000};
+      render(<platform.Backstage />);
+      const outcome = platform.pickImage().catch(({code}) => code);
+      await layOutBackstage();
+      fireEvent(
+        screen.getByTestId('redrawn', {includeHiddenElements: true}),
+        event,
+      );
+      return act(() => outcome);
+    }
+
+    test('is redrawn as a PNG of a size that the phone can hold', async () => {
+      const file = await pickWebp('load');
+      expect(imageSize(await file.readBytes())).toEqual({
+        type: 'png',
+        width: 2048,
+        height: 512,
+      });
+      expect(disk.files.size).toBe(0);
+    });
+
+    test('is refused if the system cannot show it', async () => {
+      expect(await pickWebp('error')).toBe('store.imageUnreadable');
+    });
   });
 
   test('a file that cannot be copied is refused by name', async () => {
@@ -92,7 +121,7 @@ describe('pickers', () => {
   ])('a photo is refused with %s', async (code, choice) => {
     Object.assign(choices, choice);
     await expect(platform.pickImage()).rejects.toMatchObject({code});
-    expect(cached()).toEqual([]);
+    expect(disk.files.size).toBe(0);
   });
 });
 
@@ -124,6 +153,31 @@ describe('exports', () => {
       {width: 612, height: 792},
     ]);
     expect(disk.files.size).toBe(0);
+  });
+
+  describe('pages too large for the printer', () => {
+    function makeLargePdf(markdown) {
+      const document = documentOf(
+        ...Array(50).fill(text(markdown.repeat(300))),
+      );
+      return platform.makePdf({
+        page: 'a4',
+        html: () => writeHtmlPages(document),
+        pdf: (options) => writePdf(document, options),
+      });
+    }
+
+    test("go through the app's own writer", async () => {
+      const pdf = Buffer.from(await makeLargePdf('A lazy dog. '));
+      expect(pdf.includes('/Creator(Quadrille)')).toBe(true);
+      expect(outputs.printed).toEqual([]);
+    });
+
+    test('are refused if they need the fonts of the system', async () => {
+      await expect(makeLargePdf('A lazy dog 犬. ')).rejects.toMatchObject({
+        code: 'store.pdfTooLarge',
+      });
+    });
   });
 
   function startCapture() {

@@ -8,12 +8,10 @@ import {
   useStore,
   useWork,
 } from '../../lib/services';
+import {wait} from './helpers';
 import {DOCUMENTS, disk, moveApp} from './phone';
 
 jest.useFakeTimers();
-
-const wait = (milliseconds) =>
-  act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
 const wrapper = ({children}) => (
   <ServicesProvider platform={phonePlatform}>{children}</ServicesProvider>

@@ -7,6 +7,9 @@ import {writerOf} from './writer';
 // Glyphs further apart than this, in ems, start a new run.
 const WIDEST_STEP = 1.2;
 
+// Android's web view loads a page of more than 15 MB as a blank one.
+const MOST_CHARACTERS = 12e6;
+
 /**
  * The phone prints without waiting for fonts, so glyphs are paths. Unseen
  * system text over them keeps the PDF searchable.
@@ -71,6 +74,7 @@ function* htmlPages(document, {page, images}) {
   for (const each of pages) {
     const progress = (each.number - 1) / each.count;
     body += yield* partOf(writePage(each, images), progress, progress);
+    if (body.length > MOST_CHARACTERS) return null;
   }
   return `<!DOCTYPE html>
 <html><head><meta charset="utf-8"><title>${escapeXml(document.title)}</title>
@@ -78,5 +82,5 @@ function* htmlPages(document, {page, images}) {
 <body>${body}</body></html>`;
 }
 
-/** The pages as script-free HTML, which the phone prints to PDF. */
+/** The pages as script-free HTML, which the phone prints to PDF, or null if that is too large. */
 export const writeHtmlPages = writerOf(htmlPages);

@@ -40,10 +40,12 @@ export const RNDocumentPicker = {
 function photoResponse() {
   if (choices.deniesPhotos) return {errorCode: 'permission'};
   if (!choices.photo) return {didCancel: true};
-  const {name, bytes} = choices.photo;
+  const {name, bytes, ...size} = choices.photo;
   const uri = uriOf(disk.put(`${TEMPORARY}/${name}`, bytes));
   return {
-    assets: [{uri, fileName: name, fileSize: bytes.length, type: 'image/jpg'}],
+    assets: [
+      {uri, fileName: name, fileSize: bytes.length, type: 'image/jpg', ...size},
+    ],
   };
 }
 

@@ -1,10 +1,11 @@
+import {isPhotoFile} from '../../document';
 import {Refusal} from '../../work';
 import {checkImageSize, pickedFile} from '../picked-file';
 import {bytesOf, createSurface, pngOf} from './surface';
 
 const TEXT_ENDINGS =
   '.tex,.latex,.ltx,.txt,.md,.mmd,.markdown,.json,.html,text/*';
-const KEPT_IMAGE_TYPES = ['image/jpeg', 'image/png'];
+const SIGNATURE_LENGTH = 16;
 
 export const fromBrowserFile = (file) =>
   pickedFile({name: file.name, size: file.size, read: () => bytesOf(file)});
@@ -42,7 +43,6 @@ export async function pickImage() {
   const file = await chooseFile('image/*');
   if (!file) return null;
   checkImageSize(file.size);
-  return fromBrowserFile(
-    KEPT_IMAGE_TYPES.includes(file.type) ? file : await asPng(file),
-  );
+  const start = await bytesOf(file.slice(0, SIGNATURE_LENGTH));
+  return fromBrowserFile(isPhotoFile(start) ? file : await asPng(file));
 }

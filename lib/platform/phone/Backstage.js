@@ -11,7 +11,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     right: '100%',
-    backgroundColor: 'white',
     pointerEvents: 'none',
   },
 });
@@ -35,7 +34,7 @@ export function Backstage() {
       testID="backstage"
       aria-hidden
       collapsable={false}
-      style={[styles.stage, scene.size]}
+      style={[styles.stage, scene.style]}
       onLayout={scene.onLayout}>
       {scene.content}
     </View>
@@ -47,13 +46,13 @@ const nextFrame = () =>
     requestAnimationFrame(resolve);
   });
 
-async function mount(element, size) {
-  const scene = {key: ++sceneCount, size};
+async function mount(element, size, backgroundColor) {
+  const scene = {key: ++sceneCount, style: {...size, backgroundColor}};
   const laidOut = new Promise((resolve) => {
     scene.onLayout = () => resolve();
   });
-  const ready = new Promise((resolve) => {
-    scene.content = element({...size, onReady: () => resolve()});
+  const ready = new Promise((resolve, reject) => {
+    scene.content = element({...size, onReady: () => resolve()}, reject);
   });
   backstage.current.setScene(scene);
   await Promise.all([laidOut, ready]);
@@ -62,12 +61,12 @@ async function mount(element, size) {
   await nextFrame();
 }
 
-async function capture({width, height, element}) {
+async function capture({width, height, element, background = 'white'}) {
   const size = {
     width: width / PixelRatio.get(),
     height: height / PixelRatio.get(),
   };
-  await mount(element, size);
+  await mount(element, size, background);
   const base64 = await captureRef(backstage.current.viewRef, {
     format: 'png',
     result: 'base64',

@@ -46,8 +46,14 @@ async function print(html, page) {
 // A second job is refused on Android, and takes the first one's place on iOS.
 const inTurn = createQueues();
 
-export async function makePdf({page, html}) {
+// Only the printer can draw text that needs the system's fonts.
+function drawCharacter() {
+  throw new Refusal('store.pdfTooLarge');
+}
+
+export async function makePdf({page, html, pdf}) {
   const pages = await html();
+  if (pages === null) return pdf({drawCharacter});
   return inTurn('printer', () => print(pages, page)).catch(() => {
     throw new Refusal('store.pdfFailed');
   });

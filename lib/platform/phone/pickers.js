@@ -5,10 +5,13 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
+import {isPhotoFile} from '../../document';
 import {Refusal} from '../../work';
 import {checkImageSize, pickedFile} from '../picked-file';
 import {parentOf, pathOf, readBytes, remove} from './disk';
+import {redrawnAsPng} from './redraw';
 
 async function readThroughCopy({uri, size}) {
   // Android fails to copy an empty file.
@@ -53,20 +56,22 @@ export async function pickImage() {
   if (errorCode === 'permission') throw new Refusal('store.photosDenied');
   if (!assets?.[0]?.uri) throw new Refusal('store.imageUnreadable');
 
-  const [{uri, fileName, fileSize}] = assets;
-  const path = pathOf(uri);
+  const [asset] = assets;
+  const path = pathOf(asset.uri);
   try {
-    checkImageSize(fileSize);
-    const bytes = await readBytes(path).catch(() => {
+    checkImageSize(asset.fileSize);
+    const picked = await readBytes(path).catch(() => {
       throw new Refusal('store.imageUnreadable');
     });
+    const bytes = isPhotoFile(picked) ? picked : await redrawnAsPng(asset);
     return pickedFile({
-      name: fileName,
-      size: fileSize,
+      name: asset.fileName,
+      size: bytes.length,
       read: async () => bytes,
     });
   } finally {
-    // Android leaves a copy in the cache, though some galleries give the original.
-    if (path.startsWith(CachesDirectoryPath)) await remove(path);
+    // The picker leaves a copy, though some of Android's galleries give the original.
+    if (Platform.OS === 'ios' || path.startsWith(CachesDirectoryPath))
+      await remove(path);
   }
 }
