@@ -17,6 +17,8 @@ test.each([
   ["y'=2y,\\ y(0)=3", 'separable', 'y=3e^{2x}'],
   ["y'=y^2,\\ y(0)=0", 'separable', 'y=0'],
   ["y'=\\frac{x}{y},\\ y(0)=-2", 'separable', 'y=-\\sqrt{x^2+4}'],
+  ["yy'=x,\\ y(0)=0", 'separable', 'y^2=x^2'],
+  ["yy'=-x,\\ y(0)=a", 'separable', 'y=\\sqrt{a^2-x^2},\\quad a>0'],
   ["y'=y(1-y),\\ y(0)=\\frac12", 'separable', 'y=\\frac{1}{e^{-x}+1}'],
   ['\\frac{di}{dt}=i^2,\\ i(0)=1', 'separable', 'i=\\frac{1}{1-t}'],
   ["y'+2y=e^{-x}", 'linear', 'y=e^{-x}+Ce^{-2x}'],
@@ -37,6 +39,7 @@ test.each([
 });
 
 test.each([
+  ["y''+y'=0,\\ y(0)=1,\\ y(\\infty)=0", 'not-fitted'],
   ["y'=x^2+y^2", 'not-recognised'],
   ["y''+y=x", 'not-recognised'],
   ["y''+xy=0", 'not-recognised'],

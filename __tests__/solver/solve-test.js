@@ -173,6 +173,7 @@ describe('refusals', () => {
     x>2 → not-equation
     x+y=2 → needs-unknown
     2=2 → no-unknown
+    \int1\,dt=x^3+x → not-solved
     e^x=x → not-solved
     x=\infty → not-solved
     x=\frac10 → undefined
@@ -254,6 +255,7 @@ describe('with the angle unit set to degrees', () => {
 
   test.each(rows`
     system → a\cos60=b,a\sin30=5 → a=10,b=5
+    matrix → \arccos((1,0)\cdot(0,1)) → \arccos((1,0)\cdot(0,1))=90^{\circ}
     matrix → (\cos60,1)\cdot(4,1) → (\cos60,1)\cdot(4,1)=3
   `)('the %s %s gives %s', (task, latex, answer) => {
     expect(answerOf(task, latex, options)).toBe(answer);

@@ -24,6 +24,7 @@ export {
   build,
   findNode,
   freeSymbols,
+  isAntiderivative,
   isConstantName,
   mapArgs,
   matrixRows,

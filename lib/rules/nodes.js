@@ -26,8 +26,6 @@ export const opposite = (node) =>
 export const isWhole = (node) => Number.isSafeInteger(node.value);
 export const isCall = (node, name) =>
   node.type === 'call' && node.name === name;
-export const isAntiderivative = ({type, args}) =>
-  type === 'integral' && args.length === 1;
 export const isStatement = ({type}) =>
   type === 'relation' || type === 'list' || type === 'unit';
 

@@ -1,8 +1,8 @@
-import {build, findNode, freeSymbols} from '../latex';
+import {build, findNode, freeSymbols, isAntiderivative} from '../latex';
 import {statementsIn} from '../solver';
 import {message} from '../work';
 import {keyOf} from './conditions';
-import {isAntiderivative, replaced, ungrouped} from './nodes';
+import {replaced, ungrouped} from './nodes';
 import {spliced} from './splice';
 import {stepsFor} from './steps';
 import {print} from './subject';

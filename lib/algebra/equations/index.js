@@ -1,4 +1,10 @@
-import {build, findNode, freeSymbols, isConstantName} from '../../latex';
+import {
+  build,
+  findNode,
+  freeSymbols,
+  isAntiderivative,
+  isConstantName,
+} from '../../latex';
 import {Refusal} from '../../work';
 import {unlessGivenUp} from '../budget';
 import {checkEquivalence} from '../equivalence';
@@ -145,7 +151,7 @@ function* solveReal(problem) {
 export function* solveEquation(sides, name, {domain, budget}) {
   const gap = build.sub(...sides);
   const form = Form.from(gap);
-  if (form.isOpaque) throw notSolved();
+  if (form.isOpaque || findNode(gap, isAntiderivative)) throw notSolved();
   const names = freeSymbols(gap);
   const hasLetters = names.some(
     (letter) => letter !== name && !isConstantName(letter),

@@ -2,6 +2,7 @@ import {
   build,
   findNode,
   freeSymbols,
+  isAntiderivative,
   isConstantName,
   nodesIn,
   sameExpression,
@@ -143,8 +144,6 @@ const isStatement = ({type}) =>
   type === 'relation' || type === 'list' || type === 'unit';
 const frameOf = ({type, operators, joiner, unit}) =>
   [type, operators, joiner, unit].join();
-const isAntiderivative = ({type, args}) =>
-  type === 'integral' && args.length === 1;
 
 /**
  * Whether two expressions have the same value wherever both have one, with a

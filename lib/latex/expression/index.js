@@ -7,6 +7,7 @@ export {join as joinLatex, script} from './print-parts';
 export {
   findNode,
   freeSymbols,
+  isAntiderivative,
   isConstantName,
   mapArgs,
   matrixRows,

@@ -86,7 +86,7 @@ function printFactor(node, next) {
 function needsSign(left, right, rightLatex) {
   if (/^\d/.test(rightLatex)) return true;
   if (rightLatex.startsWith('\\frac')) return right.type !== 'derivative';
-  if (left.text?.includes('.') && /^[eE]$/.test(rightLatex)) return true;
+  if (/^1$|\./.test(left.text) && /^[eE]$/.test(rightLatex)) return true;
   if (left.type === 'degrees' || left.type === 'percent') return true;
   if (/^\\(Omega|text|overline|bar|dot|angle)/.test(rightLatex)) return true;
   const letter = left.type === 'pow' ? left.args[0] : left;

@@ -120,7 +120,11 @@ function readMinutes(degrees, cursor) {
   return placeFrom({type: 'degrees', args}, degrees, cursor);
 }
 
-/** 6.02e23 and 1.5E-3. With a whole number and a sign, 2e-3 has Euler's e. */
+// Nobody writes 1e, 12.5e or e-06 with Euler's number in mind.
+const isSurelyExponent = (mantissa, power) =>
+  /^(1$|[1-9]\d*\.)/.test(mantissa.text) || /^0\d/.test(power.text);
+
+/** 6.02e23, 1e-6 and 1.5E-3. With another whole number and a sign, 2e-3 has Euler's e. */
 function readExponent(piece, cursor) {
   const [letter, second, third] = cursor.pieces.slice(cursor.at, cursor.at + 3);
   const isSigned = second?.text === '-' || second?.text === '+';
@@ -129,7 +133,7 @@ function readExponent(piece, cursor) {
     isPlain(power, 'number') &&
     /^\d{1,3}$/.test(power.text) &&
     !letter.scripts &&
-    (!isSigned || (/^[1-9]\./.test(piece.text) && !second.afterBlank));
+    (!isSigned || (isSurelyExponent(piece, power) && !second.afterBlank));
   if (!isExponent) return null;
   cursor.at += isSigned ? 3 : 2;
   const written = `${piece.text}e${isSigned ? second.text : ''}${power.text}`;

@@ -17,7 +17,7 @@ import {Complex, Rational, valueLatex} from '../../numbers';
 import {Refusal} from '../../work';
 import {lastWorking} from '../evaluate/working';
 import {pickStatement} from '../statements';
-import {withAngleUnit} from './degrees';
+import {givesAngle, withAngleUnit} from './degrees';
 import {plainLetters, runOnLetters, unknownsOf} from './letters';
 import {rootList} from './root-list';
 import {listed, writerFor} from './writing';
@@ -157,7 +157,8 @@ export function* matrixTask(ast, options) {
   const applied =
     operation && !operation.isWritten(working) ? operation.of : (node) => node;
   const letters = plainLetters({definitionOf}, runOnLetters(expression));
-  const writer = writerFor(expression, options, letters);
+  const isAngle = options.angle === 'deg' && givesAngle(expression);
+  const writer = writerFor(expression, {...options, isAngle}, letters);
   const question = letters.hide(applied(expression));
   if (options.operation === 'eigenvalues') {
     const matrix = yield* exactValue(question, options.budget);

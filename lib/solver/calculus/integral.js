@@ -2,6 +2,7 @@ import {Form, antiderivative, hasDecimals} from '../../algebra';
 import {
   build,
   findNode,
+  isAntiderivative,
   mapArgs,
   parseFormula,
   printExpression,
@@ -15,16 +16,14 @@ import {holds, lettersOf, plainName, readSubject, variablesOf} from './subject';
 import {
   assumptionsOf,
   constantLetterFor,
-  mustBePositive,
+  positivityOf,
   sideBySide,
 } from './writing';
 
-const isIndefinite = ({type, args}) => type === 'integral' && args.length === 1;
-
 /** Whether the constants of an expression's integrals add up to one at its end. That of x∫x dx doesn't. */
 function addsConstants(node, variable) {
-  const holdsIndefinite = (part) => findNode(part, isIndefinite) !== null;
-  if (isIndefinite(node) || !holdsIndefinite(node)) return true;
+  const holdsIndefinite = (part) => findNode(part, isAntiderivative) !== null;
+  if (isAntiderivative(node) || !holdsIndefinite(node)) return true;
   const {type, args} = node;
   const varying = args.filter(
     (arg) => holdsIndefinite(arg) || lettersOf(arg).includes(variable),
@@ -42,7 +41,7 @@ function withOwnConstants(question) {
   const letter = constantLetterFor(question);
   let count = 0;
   const withConstant = (node) =>
-    isIndefinite(node)
+    isAntiderivative(node)
       ? build.add(node, build.symbol(`${letter}_${++count}`))
       : mapArgs(node, withConstant);
   const numbered = withConstant(question);
@@ -61,7 +60,7 @@ function* workedOut(node, context) {
   if (node.type !== 'integral')
     return Form.toExpression(Form.from(inner), context.style);
   // The inner constant of integration would be lost.
-  if (findNode(node.args[0], isIndefinite))
+  if (findNode(node.args[0], isAntiderivative))
     throw new Refusal('calculus.needsLimits');
   const variable = plainName(node.variable);
   const body = substitute(args[0], {[node.variable]: build.symbol(variable)});
@@ -69,7 +68,7 @@ function* workedOut(node, context) {
   const found = yield* antiderivative(integrand, variable);
   const result =
     found &&
-    (isIndefinite(node)
+    (isAntiderivative(node)
       ? {value: found.integral, positive: []}
       : yield* confirmedValue(
           {...node, variable, args: [body, ...args.slice(1)]},
@@ -85,7 +84,7 @@ function* workedOut(node, context) {
   context.assumptions.push(
     ...[...found.positive, ...result.positive]
       .filter((letter) => context.letters.includes(letter))
-      .map(mustBePositive),
+      .flatMap((letter) => positivityOf(Form.symbol(letter))),
     ...assumptionsOf(result.value, integrand, [...bound, ...result.positive]),
   );
   return substitute(
@@ -116,7 +115,7 @@ export function* integralTask(ast, options) {
     options.from === undefined ? [] : [options.from, options.to].map(readLimit);
   const isPlain = !holds(body, 'integral');
   const withLimits = (node) =>
-    isIndefinite(node)
+    isAntiderivative(node)
       ? {...node, args: [...node.args, ...limits]}
       : mapArgs(node, withLimits);
   const asked = (node) =>
@@ -133,7 +132,7 @@ export function* integralTask(ast, options) {
   const left = printExpression(name && !isPlain ? name : asked(name ?? body));
   const assumptions = [];
   const letters = lettersOf(question);
-  const indefinite = findNode(question, isIndefinite);
+  const indefinite = findNode(question, isAntiderivative);
   const endsInConstant =
     indefinite && addsConstants(question, indefinite.variable);
   const answer = yield* workedOut(

@@ -16,7 +16,11 @@ const compared = (sign, form) =>
     build.relation([sign], [Form.toExpression(form), build.number(0)]),
   );
 
-export const mustBePositive = (name) => compared('>', Form.symbol(name));
+/** That a form is positive, unless that goes without saying. */
+export const positivityOf = (form) =>
+  Form.isNeverNegative(form) || lettersOf(Form.toExpression(form)).length === 0
+    ? []
+    : [compared('>', form)];
 
 /** What an answer assumes of its constant letters that the question didn't, such as n+1≠0. */
 export function assumptionsOf(answer, question, variables) {

@@ -1,5 +1,10 @@
 import {readVariables} from '../../algebra';
-import {findNode, parseFormula, printExpression} from '../../latex';
+import {
+  findNode,
+  isAntiderivative,
+  parseFormula,
+  printExpression,
+} from '../../latex';
 import {statementsIn} from '../statements';
 import {factsOf} from './facts';
 
@@ -18,9 +23,6 @@ function operationsOn({type, rows, columns}) {
 }
 
 const isSum = ({type}) => type === 'add';
-
-const isWithoutLimits = ({type, args}) =>
-  type === 'integral' && args.length === 1;
 
 const calculusOffer = (choice, {isAlgebra, isOde, isSystem}) => ({
   fits: {
@@ -87,7 +89,7 @@ const OFFERS = {
     ...calculusOffer(facts.integral, facts),
     asks:
       (facts.integral?.isAsked === false ||
-        findNode(facts.body, isWithoutLimits)) &&
+        findNode(facts.body, isAntiderivative)) &&
       'limits',
   }),
   ode: ({isOde}) => ({fits: {asked: isOde}, takesWhole: true}),

@@ -11,7 +11,9 @@ export const withValues = (form, values) =>
 export function fitConstants({general, constants}, {x, y, conditions}) {
   const values = [];
   conditions.forEach(({order, point, value}) => {
-    if (order > 0 && !Form.equals(general.left, y))
+    // A value at ∞ is a limit, which isn't worked out.
+    const isAtInfinity = point.isOpaque || value.isOpaque;
+    if (isAtInfinity || (order > 0 && !Form.equals(general.left, y)))
       throw new Refusal('calculus.notFitted');
     const right = Form.replace(
       Form.differentiate(general.right, x.name, order),

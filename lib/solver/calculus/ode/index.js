@@ -7,7 +7,12 @@ import {
   substitute,
 } from '../../../latex';
 import {Refusal, message} from '../../../work';
-import {assumptionsOf, constantLetterFor, sideBySide} from '../writing';
+import {
+  assumptionsOf,
+  constantLetterFor,
+  positivityOf,
+  sideBySide,
+} from '../writing';
 import {satisfies} from './check';
 import {fitConstants, withValues} from './conditions';
 import {solveFirstOrder} from './first-order';
@@ -55,13 +60,18 @@ function particular(solved, problem) {
       Form.isZero(Form.replace(solved.divisor, y, initialValue)),
     );
   if (isAtRest) return {left: y, right: initialValue};
-  const solution = isolate(solved.general, y, initialValue);
+  const assumed = [];
+  const solution = isolate(solved.general, y, initialValue, assumed);
   if (!satisfies(solution, solved.general, problem))
     throw new Refusal('calculus.notConfirmed');
   const values = unlessRefused(() => fitConstants(solved, problem));
   if (!values?.every(([, value]) => Form.isReal(value)))
     throw new Refusal('calculus.notFitted');
-  return {left: solution.left, right: withValues(solution.right, values)};
+  return {
+    left: solution.left,
+    right: withValues(solution.right, values),
+    assumed,
+  };
 }
 
 export function* odeTask(ast, options) {
@@ -75,7 +85,11 @@ export function* odeTask(ast, options) {
   yield;
   const {type, formula, general, constants} = solved;
   const isClosed = !hasIntegral(general.left) && !hasIntegral(general.right);
-  const {left, right} = isClosed ? particular(solved, problem) : general;
+  const {
+    left,
+    right,
+    assumed = [],
+  } = isClosed ? particular(solved, problem) : general;
   const style = {variable: x.name, decimals: hasDecimals(ast)};
   const sides = [left, right].map((side) =>
     withConstantsLast(
@@ -95,6 +109,7 @@ export function* odeTask(ast, options) {
     formula,
     latex: sideBySide([
       ...[build.equation(...sides), ...lost].map(print),
+      ...assumed.flatMap(positivityOf),
       ...assumptionsOf(Form.sub(left, right), residual, [
         x.name,
         y.name,

@@ -72,25 +72,32 @@ const STEPS = [
     if (top.length !== 3 || bottom.length !== 1 || !signOf) return null;
     const [c, b, a] = top;
     const shift = div(b, mul(TWO, a));
-    return {
-      left: pow(add(y, shift), TWO),
-      right: add(div(add(mul(right, bottom[0]), neg(c)), a), pow(shift, TWO)),
-    };
+    const square = pow(add(y, shift), TWO);
+    return (
+      !Form.equals(square, left) && {
+        left: square,
+        right: add(div(add(mul(right, bottom[0]), neg(c)), a), pow(shift, TWO)),
+      }
+    );
   },
 ];
 
-/** An equation `{left, right}` with y only on the left, solved for y as far as that has one answer. */
-export function isolate(equation, y, initialValue) {
+/**
+ * An equation `{left, right}` with y only on the left, solved for y as far as that has one answer.
+ * Where the initial value picks a sign, what is taken to be positive joins `assumed`.
+ */
+export function isolate(equation, y, initialValue, assumed = []) {
   if (Form.equals(equation.left, y)) return equation;
   function signOf(form) {
     const value = Form.replace(form, y, initialValue);
-    return (
-      !Form.isZero(value) && (isTypicallyNegative(value) ? MINUS_ONE : ONE)
-    );
+    if (Form.isZero(value)) return null;
+    const sign = isTypicallyNegative(value) ? MINUS_ONE : ONE;
+    assumed.push(mul(sign, value));
+    return sign;
   }
   for (const step of STEPS) {
     const next = step(equation, y, initialValue && signOf);
-    if (next) return isolate(next, y, initialValue);
+    if (next) return isolate(next, y, initialValue, assumed);
   }
   return equation;
 }
