@@ -112,3 +112,48 @@ test.each([texFile, String])(
     );
   },
 );
+
+const numbered = (count, write) =>
+  Array.from({length: count}, (_, at) => write(at)).join('');
+
+test.each([
+  ['word', 'a'.repeat(400000)],
+  ['paragraph', numbered(30000, (at) => `so $x+${at}$ `)],
+  ['list', '- an item of a list\n'.repeat(20000)],
+  ['formula', `$$${numbered(40000, (at) => `\\sqrt{${at}}+`)}1$$`],
+  [
+    'environment',
+    `\\begin{center}${'\\emph{some} words\n\n'.repeat(20000)}\\end{center}`,
+  ],
+  [
+    'HTML table',
+    `<table>${'<tr><td>a</td><td>b</td></tr>'.repeat(5000)}</table>`,
+  ],
+])('one huge %s is read in many steps', (_, body) => {
+  const steps = [...readSourceInSteps(`# Title\n\n- a\n\n${body}`)];
+  expect(steps.length).toBeGreaterThan(body.length / 20000);
+});
+
+test('a table that is read in parts keeps its header and every row', () => {
+  const rows = numbered(3000, (at) => `| row | ${at} |\n`);
+  const head = '| a | b |\n| --- | --- |\n';
+  const tables = readSource(head + rows).blocks.map(blockSource);
+  expect(tables.length).toBeGreaterThan(1);
+  expect(tables.map((table) => `${table.slice(head.length)}\n`).join('')).toBe(
+    rows,
+  );
+});
+
+test('a long embedded picture is one placeholder', () => {
+  const source = `See ![](data:image/png;base64,${'AbCd'.repeat(20000)}) here`;
+  expect(readSource(source).blocks.map(({kind}) => kind)).toEqual([
+    'text',
+    'figure',
+    'text',
+  ]);
+});
+
+test('a \\def with no body leaves the words after it', () => {
+  const {blocks} = readSource(texFile('\\def\\a Some words\n\n\\textbf{More}'));
+  expect(blocks.map(blockSource)).toEqual(['Some words', '**More**']);
+});

@@ -82,6 +82,8 @@ test.each([
     '|a|b|\n|-|-|\n|1|2|3|',
     ['| a | b |  |\n| --- | --- | --- |\n| 1 | 2 | 3 |'],
   ],
+  ['- |a|\n  |-|\n  |1|2|', ['> -', '> | a |  |\n| --- | --- |\n| 1 | 2 |']],
+  [tex`\item Up 20% = 4 marks`, [tex`> - Up 20% = 4 marks`]],
   ['The volume is w*h*d here', [tex`The volume is w\*h\*d here`]],
   ['The *n*th and *m*th terms', ['The *n*th and *m*th terms']],
   ['Take 5%% now and 6%% later', ['Take 5%% now and 6%% later']],
@@ -114,4 +116,17 @@ test.each([
   '【4:0†source】',
 ])('a chat’s citation mark %s is left out', (mark) => {
   expect(outline(`It is prime${mark}.`)).toEqual(['It is prime.']);
+});
+
+test('blanks at line ends and a terminal’s colours make no difference', () => {
+  const lines = [
+    'Read each of the questions with care before you start to write.',
+    'Then find _x_ in',
+    '$x+1=2$',
+  ];
+  const clean = outline(lines.join('\n'));
+  expect(clean).toEqual([`${lines[0]}\\\nThen find *x* in`, '⟦x+1=2⟧']);
+  expect(
+    outline(lines.map((line) => `\x1b[32m${line}\x1b[0m `).join('\n')),
+  ).toEqual(clean);
 });

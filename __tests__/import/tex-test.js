@@ -187,3 +187,47 @@ test.each([
 ])('a package’s %s leaves no settings behind', (body, expected) => {
   expect(outline(texFile(body))).toEqual(expected);
 });
+
+test.each([
+  [
+    tex`\begin{tabular}{r@{.}l}3&14\\2&5\end{tabular}`,
+    '|  |  |\n| --: | :-- |\n| 3. | 14 |\n| 2. | 5 |',
+  ],
+  [
+    tex`\[\begin{array}{@{}r@{\;=\;}l@{\quad}l}x&1&a\\y&2\end{array}\]`,
+    tex`⟦\begin{array}{rll}x&\;=\;1&a\\y&\;=\;2\end{array}⟧`,
+  ],
+  [
+    tex`\[\begin{array}{*{2}{r@{+}}r}1&2&3\end{array}\]`,
+    tex`⟦\begin{array}{rrr}1&+2&+3\end{array}⟧`,
+  ],
+])('keeps the signs between the columns of %s', (body, expected) => {
+  expect(outline(texFile(body))).toEqual([expected]);
+});
+
+test.each([
+  [tex`Then x_1 = 50\% of the rest`, [tex`Then $x_1 = 50\%$ of the rest`]],
+  [
+    tex`$$\begin{tabular}{cc}a word&$x^2$\end{tabular}$$`,
+    ['|  |  |\n| :-: | :-: |\n| a word | $x^2$ |'],
+  ],
+  [
+    tex`\newcolumntype{E}{r@{=}}\begin{tabular}{QEl}a&b&c\end{tabular}`,
+    ['|  |  |  |\n| --- | --: | :-- |\n| a | b= | c |'],
+  ],
+  [
+    tex`\begin{longtable}{ll}a&b\\\endfirsthead a&b\\\endhead more&\\\endfoot c&d\end{longtable}`,
+    ['|  |  |\n| :-- | :-- |\n| a | b |\n| c | d |'],
+  ],
+  [
+    tex`\setlist[enumerate,1]{label=(\alph*)}\begin{enumerate}\item One\end{enumerate}`,
+    ['> (a) One'],
+  ],
+  [tex`\NewDocumentCommand\f{d()m}{f_{#1}(#2)}\[\f(1){x}\]`, ['⟦f_{1}(x)⟧']],
+  [
+    tex`\DeclarePairedDelimiterX\inner[2]{\langle}{\rangle}{#1,#2}\[\inner*{a}{b}\]`,
+    [tex`⟦\left\langle a,b\right\rangle⟧`],
+  ],
+])('shows what LaTeX would for %s', (body, expected) => {
+  expect(outline(texFile(body))).toEqual(expected);
+});

@@ -210,3 +210,13 @@ test('any inlines read back with the same styles, in a paragraph and in a cell',
     {seed: 1, numRuns: 2000},
   );
 });
+
+test.each(['+ - -', '<br>$$>$$', '~~~a`\nb\n~~~'])(
+  'the words of %j survive being written',
+  (source) => {
+    const blocks = parseMarkdown(source);
+    expect(plainText(parseMarkdown(writeMarkdown(blocks)))).toBe(
+      plainText(blocks),
+    );
+  },
+);

@@ -15,7 +15,7 @@ const COMMANDS = /\\begin ?\{[^{}]*\}|\\[a-zA-Z]+|\\[^]/g;
 const LETTERS = /[a-zA-ZÀ-ÖØ-öø-ɏ]+/g;
 const OTHER_SCRIPT = /[À-ÖØ-öø-ɏ\u0400-\u1fff\u3001-\ud7ff，：；？]|[ά-ώ]{3}/;
 const OTHER_MARKUP =
-  /[\ufdd4`@]|\*\*|:\/\/|^[#$]|^\W?[_*]+[a-zA-Z]{2}|[a-zA-Z]{2}[_*]+[.,;:]?$|^\*\w\*|^\W*__|\]\([\w#.]*[./#]/;
+  /[\ufdd4`@]|\*\*|:\/\/|^[#$]|^\W?[_*]+[a-zA-Z]{2}|[a-zA-Z]{2}[_*]+[.,;:]?$|^\*\w\*|^_[a-zA-Z]_\W*$|^\W*__|\]\([\w#.]*[./#]/;
 const BOLD_SYMBOL =
   /^\\text(?:bf|it)\{(?:[a-zA-Z]\}|[^{}]*\}\\(?:text\{|math))/;
 const HAN = /[\u3001-\u9fff，：；？]/;
@@ -29,6 +29,7 @@ const QUESTION_LABEL = /^(?:[A-Z][a-z]?\d+[a-h]?|\d+[a-h])[.):] /;
 // Text from a PDF has lost its scripts: a2 + b2 = c2 would compute wrongly.
 const FLATTENED_SCRIPTS = /[a-zA-Z]\d[^]*[a-zA-Z]\d/;
 const LONGEST_PLAIN = 200;
+const LONGEST_JUDGED = 20000;
 
 const isMathCommand = (command) =>
   command.startsWith('\\begin')
@@ -135,7 +136,9 @@ const isTyped = (shape, text) =>
 const RUNS_ON = /(?:\\\\|[=+&([{-]) *\n|\n *(?:[=+&]|\\right|\\begin)/;
 
 /** Whether a whole source is one formula with no delimiters. */
-export function isBareFormula(source) {
+export function isBareFormula(whole) {
+  const source = whole.slice(0, LONGEST_JUDGED);
+  if (whole.includes('\n\n')) return false;
   if (/^(?:[a-z]+|[A-Z]{3})$/.test(source)) return true;
   if (
     /\n *\n|^(?:\(?[a-z\d]\)|\d+\.) +[^\s=+^_-]|^\[\n|^%.*\n|^<[a-z]+[ >]/.test(

@@ -7,15 +7,20 @@ const TEX_SIGNS =
 const MARKDOWN_SIGNS =
   /^(?:#{1,6} |[-*>] [^\\\n]|\d{1,3}[.)] |\|.*\|$|```)|\*\*[^\s*]|!\[[^\]\n]{0,200}\]\(|<\/[a-z]+>/gm;
 
-const count = (source, signs) => source.match(signs)?.length ?? 0;
+// The start of a long source tells as much as all of it.
+const SAMPLE = 100000;
+
+const count = (source, signs) =>
+  source.slice(0, SAMPLE).match(signs)?.length ?? 0;
 
 /**
  * Whether the source is TeX, where % starts a comment and every $ is maths.
  * Anything else is read as Markdown, which may still hold TeX commands.
  */
 export function isTex(source) {
-  const fileAt = source.search(WHOLE_FILE);
-  const fenceAt = source.search(FENCE);
+  const sample = source.slice(0, SAMPLE);
+  const fileAt = sample.search(WHOLE_FILE);
+  const fenceAt = sample.search(FENCE);
   if (fileAt >= 0) return fenceAt < 0 || fileAt < fenceAt;
   return (
     fenceAt < 0 && count(source, TEX_SIGNS) > 4 * count(source, MARKDOWN_SIGNS)

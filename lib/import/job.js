@@ -15,12 +15,14 @@ export class Job {
 
   counters = new Counters();
 
-  /** The source's own commands, environments and kinds of theorem, by name. */
+  /** The source's own commands, environments, kinds of theorem and of column, by name. */
   macros = new Map();
 
   environments = new Map();
 
   theorems = new Map();
+
+  columnTypes = new Map();
 
   /** The names of the conditions that are true. */
   switches = new Set();

@@ -27,6 +27,9 @@ const unusual = (fullWidth) =>
 const UNUSUAL = unusual('！-～〖〗');
 const UNUSUAL_AMONG_HAN = unusual(FULL_WIDTH_SIGNS);
 
+// eslint-disable-next-line no-control-regex -- recognisers that run in a terminal print these
+const TERMINAL_COLOR = /\x1b\[[\d;]*m/g;
+
 // Word groups the parts of a copied equation with these.
 const WORD_BRACKETS = {'〖': '(', '〗': ')'};
 
@@ -36,8 +39,27 @@ const plainForm = (character) =>
   String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET);
 
 /** The text as a clean file would have it, whatever saved or typed it. */
-export const normalise = (text) =>
+export const normalise = (text, isAmongHan = HAN_OR_KANA.test(text)) =>
   text
     .replaceAll('\r\n', '\n')
-    .replace(HAN_OR_KANA.test(text) ? UNUSUAL_AMONG_HAN : UNUSUAL, plainForm)
+    .replace(TERMINAL_COLOR, '')
+    .replace(isAmongHan ? UNUSUAL_AMONG_HAN : UNUSUAL, plainForm)
     .normalize();
+
+const STRETCH = 100000;
+// Nothing joins with the character before one of these.
+const STANDS_ALONE = /[ -~\u4e00-\u9fff]/g;
+
+export function* normaliseInSteps(text) {
+  const isAmongHan = HAN_OR_KANA.test(text);
+  const stretches = [];
+  let start = 0;
+  while (start < text.length) {
+    STANDS_ALONE.lastIndex = start + STRETCH;
+    const end = STANDS_ALONE.exec(text)?.index ?? text.length;
+    stretches.push(normalise(text.slice(start, end), isAmongHan));
+    start = end;
+    yield 0;
+  }
+  return stretches.join('');
+}

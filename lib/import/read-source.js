@@ -2,11 +2,17 @@ import {LIMITS} from '../document';
 import {finish, message} from '../work';
 import {isBareFormula} from './bare-maths';
 import {isTex} from './dialect';
-import {blocksOf, firstLineOf, isLoneSymbol, plainTextOf} from './draft';
+import {
+  blocksInSteps,
+  firstLineOf,
+  isLoneSymbol,
+  plainTextOf,
+  runsOf,
+} from './draft';
 import {Job} from './job';
 import {checkBlockCount, checkSize} from './limits';
 import {readMarkdown} from './markdown';
-import {normalise} from './normalise';
+import {normaliseInSteps} from './normalise';
 import {readTex} from './tex';
 
 const SHORT_SOURCE = 1000;
@@ -32,7 +38,7 @@ const isLiftable = (run) => run.type === 'math' && !isLoneSymbol(run.text);
 const wantsLifting = (source, pieces) =>
   source.length <= SHORT_SOURCE &&
   pieces.every((piece) => piece.type !== 'formula') &&
-  pieces.some((piece) => (piece.runs ?? piece.rows?.flat(2))?.some(isLiftable));
+  pieces.some((piece) => runsOf(piece).some(isLiftable));
 
 function titleOf({frontMatter, draft, references}) {
   const firstHeading = draft.pieces
@@ -59,7 +65,7 @@ function notesOf(job, blocks) {
 /** As `readSource`, yielding its progress. */
 export function* readSourceInSteps(text, options = {}) {
   checkSize(text.length);
-  const source = normalise(text).trim();
+  const source = (yield* normaliseInSteps(text)).trim();
   const job = new Job(source);
   yield* readDraft(source, job);
 
@@ -67,11 +73,12 @@ export function* readSourceInSteps(text, options = {}) {
   const liftInline = options.liftInline ?? wantsLifting(source, pieces);
   const blocks = [];
   for (let at = 0; at < pieces.length; at++) {
-    blocksOf(pieces[at], job, liftInline).forEach((block) =>
-      blocks.push(block),
-    );
-    checkBlockCount(blocks.length);
-    yield READING_SHARE + ((1 - READING_SHARE) * (at + 1)) / pieces.length;
+    const progress =
+      READING_SHARE + ((1 - READING_SHARE) * (at + 1)) / pieces.length;
+    for (const finished of blocksInSteps(pieces[at], job, liftInline)) {
+      checkBlockCount(blocks.push(...finished));
+      yield progress;
+    }
   }
   const notes = source ? notesOf(job, blocks) : [];
   return {title: titleOf(job), blocks, notes, liftInline};

@@ -93,7 +93,8 @@ const INLINES = {
 
 /** The first character that a node writes, or one of the same kind. */
 function openingOf(node) {
-  if (!node) {
+  // At the start of a line, a display would be a block.
+  if (!node || node.display) {
     return '';
   }
   return {text: node.text?.charAt(0), link: '['}[node.type] ?? '<';

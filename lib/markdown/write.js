@@ -14,7 +14,9 @@ function writeItem({label, blocks}) {
   const indent = ' '.repeat(marker.length + 1);
   const content = writeMarkdown(blocks).replace(/\n(?=.)/g, `\n${indent}`);
   const gap = mayBeInitial(`${marker} ${content}`) ? '  ' : ' ';
-  return content ? marker + gap + content : marker;
+  const item = content ? marker + gap + content : marker;
+  // Three bullets in a row would be a rule.
+  return /^- - -(?:\n|$)/.test(item) ? item.replace('-', '+') : item;
 }
 
 const BLOCKS = {
@@ -25,7 +27,7 @@ const BLOCKS = {
   quote: ({blocks}) => writeMarkdown(blocks).replace(/^/gm, '> '),
   codeBlock({language, text}) {
     const fence = backticksAround(text, 3);
-    return `${fence}${language ?? ''}\n${text}\n${fence}`;
+    return `${fence}${language?.replaceAll('`', '') ?? ''}\n${text}\n${fence}`;
   },
   mathBlock: ({latex}) => `$$\n${latex}\n$$`,
   rule: () => '***',

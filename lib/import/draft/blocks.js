@@ -3,8 +3,8 @@ import {repairFormula} from '../../latex';
 import {listLabelAt, writeMarkdown} from '../../markdown';
 import {message} from '../../work';
 import {isLoneSymbol} from './lone-symbol';
-import {inlinesOf, textRun, tidyRuns} from './runs';
-import {splitLatex, splitPiece} from './split';
+import {inlinesOf, runsOf, textRun, tidyRuns} from './runs';
+import {isOverlong, splitLatex, splitPiece} from './split';
 
 /** A repaired formula. The same few symbols come up again and again. */
 function repaired(source, job) {
@@ -175,6 +175,21 @@ function textBlocks(piece, job, liftInline) {
 
 const BLOCKS = {formula: formulaBlocks, figure: figureBlocks};
 
-/** The finished blocks for one piece of a draft. */
-export const blocksOf = (piece, job, liftInline) =>
-  (BLOCKS[piece.type] ?? textBlocks)(piece, job, liftInline);
+const RUNS_PER_STEP = 100;
+
+/** Yields the finished blocks of one piece of a draft, a list of them at each step. */
+export function* blocksInSteps(piece, job, liftInline) {
+  const parts = isOverlong(piece) ? splitPiece(piece) : [];
+  if (parts.length > 0) {
+    yield [];
+    for (const part of parts) yield* blocksInSteps(part, job, liftInline);
+    return;
+  }
+  const runs = runsOf(piece);
+  // Repairs are remembered, so those of a long text can be made ahead, in steps.
+  for (let at = RUNS_PER_STEP; at < runs.length; at++) {
+    if (runs[at].type === 'math') repaired(runs[at].text, job);
+    if (at % RUNS_PER_STEP === 0) yield [];
+  }
+  yield (BLOCKS[piece.type] ?? textBlocks)(piece, job, liftInline);
+}

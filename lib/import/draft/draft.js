@@ -6,6 +6,8 @@ import {textRun, trimRuns} from './runs';
 const LONGEST_GAP = 400;
 // A look at the end of a growing string copies all of it, so a long run ends at a blank.
 const LONG_RUN = 2000;
+// A paragraph of this many runs would be split anyway, and ends at its next gap.
+const MOST_RUNS = 4000;
 
 /**
  * What the readers of every dialect write to. It gathers runs into paragraphs,
@@ -40,6 +42,7 @@ export class Draft {
   }
 
   text(text) {
+    if (text === ' ') this.endOverlongParagraph();
     const {runs, style, href} = this;
     const last = runs[runs.length - 1];
     if (
@@ -65,7 +68,12 @@ export class Draft {
       });
   }
 
+  endOverlongParagraph() {
+    if (this.runs.length > MOST_RUNS && !this.isInline) this.endParagraph();
+  }
+
   lineBreak() {
+    this.endOverlongParagraph();
     this.runs.push({type: 'break', text: ' ', style: 0, href: null});
   }
 

@@ -1,9 +1,10 @@
-export {blocksOf} from './blocks';
+export {blocksInSteps} from './blocks';
 export {Draft} from './draft';
 export {
   STYLE,
   firstLineOf,
   plainTextOf,
+  runsOf,
   scriptLatex,
   textRun,
   withStyle,

@@ -61,6 +61,8 @@ export function tidyRuns(runs, references) {
   return trimRuns(tidy);
 }
 
+export const runsOf = (piece) => piece.runs ?? piece.rows?.flat(2) ?? [];
+
 export const plainTextOf = (runs) => runs.map((run) => run.text).join('');
 
 export function firstLineOf(runs) {

@@ -1,6 +1,20 @@
 import {LIMITS} from '../../document';
+import {runsOf} from './runs';
 
-const lengthOf = (runs) => runs.reduce((sum, run) => sum + run.text.length, 0);
+// Repair may cut a long formula down, as when a recogniser has looped.
+const LONGEST_SURE_FORMULA = 1000;
+// The least that a row's bars and line end take.
+const ROW_MARKS = 8;
+
+const lengthOf = (runs) =>
+  runs.reduce(
+    (sum, {type, text}) =>
+      sum +
+      (type === 'math'
+        ? Math.min(text.length, LONGEST_SURE_FORMULA) + 2
+        : text.length),
+    0,
+  );
 
 function halveText(text, separator) {
   const middle = text.length >> 1;
@@ -39,6 +53,12 @@ const HALVES = {
         })),
   codeBlock: (piece) => halveText(piece.text, '\n').map((text) => ({text})),
 };
+
+/** Whether a text is too long for one item, as far as that shows before it is written. */
+export const isOverlong = (piece) =>
+  piece.type in HALVES &&
+  ((piece.rows?.length ?? 0) * ROW_MARKS > LIMITS.markdown ||
+    (piece.text?.length ?? lengthOf(runsOf(piece))) > LIMITS.markdown);
 
 /** Smaller pieces for one that is too long for a text item; none if it can't be cut. */
 export const splitPiece = (piece) =>

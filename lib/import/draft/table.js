@@ -23,6 +23,9 @@ export class Table {
   /** For each column, the first row that a tall cell above it leaves free. */
   freeFrom = [];
 
+  /** How many rows a long table's head has taken so far. */
+  headRows = 0;
+
   columnSpan = 1;
 
   rowSpan = 1;

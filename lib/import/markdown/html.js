@@ -1,24 +1,28 @@
-import {Parser} from 'htmlparser2';
+import {finish} from '../../work';
 import {STYLE, Table, scriptLatex} from '../draft';
-import {checkNesting} from '../limits';
 import {normalise} from '../normalise';
 import {each, rowsFrom} from '../rows';
+import {stepThrough} from '../steps';
 import {NUMERALS} from '../tex';
 import {latexOfMathMl, textOf} from './mathml';
+import {TAG, parseHtml} from './parse-html';
 
 const CELLS = ['td', 'th'];
 
-function writeChildren({children}, reader) {
+function* writeChildren({children}, reader) {
   for (const child of children) {
-    if (typeof child === 'string')
+    if (typeof child === 'string') {
       reader.inlineMarkdown(child.replace(/\s+/g, ' '));
-    else writeElement(child, reader);
+    } else {
+      yield* stepThrough(writeElement(child, reader));
+      yield;
+    }
   }
 }
 
-function writeBlock(element, reader) {
+function* writeBlock(element, reader) {
   reader.draft.endParagraph();
-  writeChildren(element, reader);
+  yield* writeChildren(element, reader);
   reader.draft.endParagraph();
 }
 
@@ -39,38 +43,39 @@ const without = (element, names) => ({
     .flatMap((child) => (child.name ? without(child, names).children : child)),
 });
 
-function writeTable(element, reader) {
-  elementsIn(element, ['caption']).forEach((caption) =>
-    writeBlock(caption, reader),
-  );
-  writeBlock(without(element, ['caption', ...CELLS]), reader);
+function* writeTable(element, reader) {
+  for (const caption of elementsIn(element, ['caption']))
+    yield* writeBlock(caption, reader);
+  yield* writeBlock(without(element, ['caption', ...CELLS]), reader);
   const table = new Table(reader.draft);
   for (const row of elementsIn(element, ['tr', ...CELLS])) {
     for (const cell of row.name === 'tr' ? elementsIn(row, CELLS) : [row]) {
       reader.styled(cell.name === 'th' ? STYLE.strong : 0, () =>
-        writeChildren(cell, reader),
+        finish(writeChildren(cell, reader)),
       );
       table.columnSpan = Number(cell.attributes.colspan) || 1;
       table.rowSpan = Number(cell.attributes.rowspan) || 1;
       table.endCell();
     }
     table.endRow();
+    yield;
   }
   table.close();
 }
 
-function writeList(element, reader) {
+function* writeList(element, reader) {
   const {start, type} = element.attributes;
   const first = Number(start) || 1;
   const numeral = NUMERALS[/^[aAiI]$/.test(type) ? type : 1];
-  writeBlock(without(element, ['li']), reader);
-  elementsIn(element, ['li']).forEach((item, at) =>
+  yield* writeBlock(without(element, ['li']), reader);
+  for (const [at, item] of elementsIn(element, ['li']).entries()) {
     reader.listItem(
       element.name === 'ol' ? `${numeral(first + at)}.` : '•',
       1,
-      () => writeChildren(item, reader),
-    ),
-  );
+      () => finish(writeChildren(item, reader)),
+    );
+    yield;
+  }
 }
 
 function writeMath(element, {draft}) {
@@ -92,12 +97,12 @@ const WHOLE = {
   ...rowsFrom(
     STYLES,
     (style) => (element, reader) =>
-      reader.styled(style, () => writeChildren(element, reader)),
+      reader.styled(style, () => finish(writeChildren(element, reader))),
   ),
   ...each('h1 h2 h3 h4 h5 h6', (element, reader) =>
     reader.draft.heading(
       Number(element.name[1]),
-      reader.draft.capture(() => writeChildren(element, reader)),
+      reader.draft.capture(() => finish(writeChildren(element, reader))),
     ),
   ),
   ...rowsFrom(
@@ -136,49 +141,13 @@ const LONE = {
 const ELEMENTS = {__proto__: null, ...WHOLE, ...LONE};
 
 function writeElement(element, reader) {
-  (ELEMENTS[element.name] ?? writeChildren)(element, reader);
-}
-
-const ATTRIBUTES = `(?:\\s+[\\w:-]+=(?:"[^"<]*"|'[^'<]*'|[\\w%]+))*\\s*/?>`;
-const TAG = new RegExp(`< ?(/?) ?([a-zA-Z][\\w-]*)${ATTRIBUTES}`, 'y');
-// Recognisers leave the < of an inequality unescaped in a cell.
-const NOT_A_TAG = new RegExp(`<(?!!|/?[a-zA-Z][\\w:-]*${ATTRIBUTES})`, 'g');
-
-function parseHtml(html) {
-  const source = html.replace(NOT_A_TAG, '&lt;');
-  const open = [{children: []}];
-  const parser = new Parser(
-    {
-      onopentag(name, attributes) {
-        const element = {
-          name,
-          attributes,
-          children: [],
-          start: parser.startIndex,
-        };
-        open.at(-1).children.push(element);
-        checkNesting(open.push(element));
-      },
-      ontext(decoded) {
-        const text = normalise(decoded);
-        const {children} = open.at(-1);
-        children.push(
-          typeof children.at(-1) === 'string' ? children.pop() + text : text,
-        );
-      },
-      onclosetag() {
-        const element = open.pop();
-        element.source = source.slice(element.start, parser.endIndex + 1);
-      },
-    },
-    {recognizeSelfClosing: true},
-  );
-  parser.end(source);
-  return open[0];
+  return (ELEMENTS[element.name] ?? writeChildren)(element, reader);
 }
 
 const htmlIsland = (html) => ({
-  write: (reader) => writeChildren(parseHtml(html), reader),
+  *write(reader) {
+    yield* writeChildren(yield* parseHtml(html), reader);
+  },
   isBlock: true,
 });
 

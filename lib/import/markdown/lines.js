@@ -1,6 +1,6 @@
 // Where Markdown would read a text otherwise than its writer meant it.
 const WRAPPED = {shortest: 55, longest: 130};
-const ONLY_AN_ISLAND = /^\s*\ufdd4\d+\ufdd5[.,;]?$/;
+const ONLY_AN_ISLAND = /^\s*\ufdd4\d+\ufdd5[.,;]? *$/;
 const ENDS_SENTENCE = /[.:!?。：\ufdd5][*_)”]{0,3}$/;
 // A table straight under a list item would be read as more of its words.
 const TABLE_RULE = /^\| ?:?--/;
@@ -9,12 +9,12 @@ const CARRIES_ON = /^[\s>]*[a-zß-ÿа-я,.;)]/;
 function endsOnPurpose(line, next, page) {
   if (!line || !next || line.endsWith('\\')) return false;
   if (ONLY_AN_ISLAND.test(line) || ONLY_AN_ISLAND.test(next)) return true;
-  const {length} = page.raw(line);
+  const {length} = page.raw(line.trimEnd());
   if (CARRIES_ON.test(next)) return length < WRAPPED.shortest / 2;
   return (
     length < WRAPPED.shortest ||
     length > WRAPPED.longest ||
-    ENDS_SENTENCE.test(line)
+    ENDS_SENTENCE.test(line.trimEnd())
   );
 }
 
@@ -31,7 +31,7 @@ export const withLineBreaks = (text, page) =>
     })
     .join('\n');
 
-const PRODUCT = /(?<=[^\W_]|\))\*\*?(?=[\w(])(?:[^*\n]*[\w)]\*\*?(?=[\w(]))+/g;
+const PRODUCT = /(?<=[^\W_]|\))\*\*?(?=[\w(])(?:[^*\n]*[\w)]\*\*?(?=\(*\w))+/g;
 
 /** The stars of x*y*z and x**2 + y**2 are no emphasis. */
 export const withProducts = (text) =>
@@ -39,11 +39,12 @@ export const withProducts = (text) =>
 
 const TABLE = /^(?=.*\|)(.+)\n(?=.*-)([ \t>|:-]+)$((?:\n.+)*)/gm;
 
+const ROW_START_OR_ESCAPED_BAR =
+  /^[ \t>]*(?:(?:(?:[-+*]|\(?\w{1,3}[.)]) +)*\|)?|\\\|/g;
+
 const withoutLastBar = (row) => row.trimEnd().replace(/(?<!\\)\|$/, '');
 const cellsIn = (row) =>
-  withoutLastBar(row)
-    .replace(/^[ \t>]*\|?|\\\|/g, '')
-    .split('|').length;
+  withoutLastBar(row).replace(ROW_START_OR_ESCAPED_BAR, '').split('|').length;
 
 function widened(table, header, rule, body) {
   const most = body
@@ -57,3 +58,11 @@ function widened(table, header, rule, body) {
 /** Markdown drops the cells of a row that is longer than its table's header. */
 export const withWholeRows = (text) =>
   text.includes('|') ? text.replace(TABLE, widened) : text;
+
+/** The first two lines of a table that was cut off at the end of this text, to start the rest with. */
+export function openTableHead(text) {
+  if (text.endsWith('\n\n') || !text.includes('|')) return '';
+  const last = [...text.matchAll(TABLE)].at(-1);
+  const isOpen = last && last.index + last[0].length === text.length - 1;
+  return isOpen && last[2].includes('|') ? `${last[1]}\n${last[2]}\n` : '';
+}

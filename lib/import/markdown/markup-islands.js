@@ -1,4 +1,5 @@
 // What note-taking apps, converters and recognisers add to Markdown.
+import {finish} from '../../work';
 import {isBareFormula} from '../bare-maths';
 import {isTex} from '../dialect';
 import {STYLE, scriptLatex, textRun} from '../draft';
@@ -30,16 +31,16 @@ function fence(page, {0: opening, 1: indent, 2: marks, 3: name, index}) {
   const isSource =
     SOURCE_LANGUAGES.has(language) ||
     (UNNAMED_LANGUAGES.has(language) && SURE_LATEX.test(text));
-  const write = (reader) => {
+  function* write(reader) {
     const {draft} = reader;
     draft.endParagraph();
     if (language === 'math' || (isSource && isBareFormula(text)))
-      display(text)(reader);
+      yield* display(text)(reader);
     else if (!isSource) draft.add({type: 'codeBlock', language, text});
-    else if (isTex(text)) reader.tex(text, true);
-    else reader.markdown(text);
+    else if (isTex(text)) yield* reader.tex(text, true);
+    else yield* reader.markdown(text);
     draft.endParagraph();
-  };
+  }
   return {end: closing.lastIndex || source.length, write, isBlock: true};
 }
 
@@ -90,7 +91,7 @@ function footnoteFor({job}, key) {
 const footnoteText = (page, [, key, words]) => ({
   write(reader) {
     footnoteFor(page, key).runs = reader.draft.capture(() =>
-      reader.markdown(words),
+      finish(reader.markdown(words)),
     );
   },
 });
@@ -98,7 +99,8 @@ const footnoteText = (page, [, key, words]) => ({
 const inlineFootnote = ({job}, [, words]) => ({
   write: (reader) =>
     job.draft.text(
-      job.addFootnote(job.draft.capture(() => reader.markdown(words))).mark,
+      job.addFootnote(job.draft.capture(() => finish(reader.markdown(words))))
+        .mark,
     ),
 });
 
@@ -110,6 +112,12 @@ export const MARKUP_ISLANDS = [
     find: fence,
   },
   {starts: '`', opening: /`+/y, find: codeSpan},
+  // A picture that is written into the page shows as a placeholder, like any other.
+  {
+    starts: ':',
+    opening: /(?<=data):image\/[\w+.-]+;base64,[\w+/=]+/y,
+    find: () => ({text: ':image/png;'}),
+  },
   // Nougat, Docling and DeepSeek-OCR
   {
     starts: '[',

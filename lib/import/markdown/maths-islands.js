@@ -2,7 +2,7 @@ import {closingBrace} from '../../latex';
 import {mathAt} from '../../markdown';
 
 import {isBareFormula} from '../bare-maths';
-import {expandMath} from '../tex';
+import {expandMathInSteps} from '../tex';
 import {hasSpacedTokens} from './bare-islands';
 
 const HAS_LATEX = /\\[a-zA-Z]|[\^_]|=/;
@@ -15,17 +15,16 @@ const LONGEST_WIKIPEDIA = 4000;
 
 const QUOTE_MARKS = /\n[ \t]*(?:> ?)+/g;
 
-const inline =
-  (latex) =>
-  ({draft, job}) =>
-    draft.math(expandMath(latex, job));
+const inline = (latex) =>
+  function* write({draft, job}) {
+    draft.math(yield* expandMathInSteps(latex, job));
+  };
 
-export const display =
-  (latex) =>
-  ({draft, job}) =>
-    draft.formula(
-      expandMath(draft.quoted ? latex.replace(QUOTE_MARKS, '\n') : latex, job),
-    );
+export const display = (latex) =>
+  function* write({draft, job}) {
+    const unquoted = draft.quoted ? latex.replace(QUOTE_MARKS, '\n') : latex;
+    draft.formula(yield* expandMathInSteps(unquoted, job));
+  };
 
 /** Words outside braces mean that a dollar sign was no delimiter. */
 const isSentence = (text) =>

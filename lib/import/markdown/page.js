@@ -3,6 +3,7 @@
 // bars and backslashes mean nothing, and is written when the walk comes to it.
 import {SEARCH_COST} from '../limits';
 import {isFormulaLine, maskBareMaths} from './bare-islands';
+import {cutAfter} from './cuts';
 import {HTML_ISLANDS} from './html';
 import {MARKUP_ISLANDS} from './markup-islands';
 import {MATHS_ISLANDS} from './maths-islands';
@@ -31,6 +32,9 @@ const ANY_START = new RegExp(
   `[${STARTS.join('').replace(/[\\^[\]-]/g, '\\$&')}]`,
   'g',
 );
+
+// How many times its size a stretch may grow while it waits for a paragraph's end.
+const OVERRUN = 4;
 
 const PLACEHOLDER = /\ufdd4(\d+)\ufdd5/;
 const UNDERLINE = /^ *\n[-=]{3}/;
@@ -108,33 +112,39 @@ export class Page {
     return null;
   }
 
-  /** Yields the masked source in stretches of about `size` that can be parsed apart. */
+  /**
+   * Yields the masked source as `{text, end}`, in stretches of about `size` that
+   * can be parsed apart. A very long `island` ends its stretch, to be written in steps.
+   */
   *maskedParts(size) {
     const {source} = this;
-    let [masked, copied, at, partEnd] = ['', 0, 0, 0];
+    let [masked, copied, at, partStart, partEnd] = ['', 0, 0, 0, 0];
     let start = -1;
+    const endPart = (textEnd, end, island) => {
+      const text = maskBareMaths(masked + source.slice(copied, textEnd), this);
+      [masked, copied, at, partStart, partEnd] = ['', end, end, end, end];
+      return {text, end, island};
+    };
     while (copied < source.length || masked) {
-      if (partEnd <= at)
-        partEnd = this.paragraphStartAfter(masked ? at : at + size);
+      if (partEnd <= at) {
+        const from = masked ? at : at + size;
+        partEnd = cutAfter(source, from, partStart + OVERRUN * size);
+      }
       if (start < at) {
         ANY_START.lastIndex = at;
         start = ANY_START.exec(source)?.index ?? source.length;
       }
       if (start >= partEnd) {
-        const text = maskBareMaths(
-          masked + source.slice(copied, partEnd),
-          this,
-        );
-        yield {
-          text,
-          end: partEnd,
-        };
-        [masked, copied, at] = ['', partEnd, partEnd];
+        yield endPart(partEnd, partEnd);
         continue;
       }
       const island = this.islandAt(start);
       at = island?.end ?? start + (source[start] === '\\' ? 2 : 1);
       if (!island) continue;
+      if (island.write && at - start > OVERRUN * size && island.isBlock) {
+        yield endPart(start, at, island);
+        continue;
+      }
       masked +=
         source.slice(copied, island.start ?? start) +
         (island.text ??
@@ -144,12 +154,6 @@ export class Page {
         masked += '\n';
       copied = at;
     }
-  }
-
-  paragraphStartAfter(at) {
-    const boundary = /\n\n(?=\S)/g;
-    boundary.lastIndex = at;
-    return boundary.test(this.source) ? boundary.lastIndex : this.source.length;
   }
 
   /** Masked text as its strings and islands, in order. */

@@ -1,11 +1,16 @@
 import {capitalLabelsIn, parseInlines, parseMarkdown} from '../../markdown';
-import {finish} from '../../work';
 import {STYLE, textRun} from '../draft';
 import {checkNesting} from '../limits';
 import {each} from '../rows';
+import {finishRow, stepThrough} from '../steps';
 import {readTex} from '../tex';
 import {labelLevel} from './labels';
-import {withLineBreaks, withProducts, withWholeRows} from './lines';
+import {
+  openTableHead,
+  withLineBreaks,
+  withProducts,
+  withWholeRows,
+} from './lines';
 import {Page} from './page';
 
 const PART_SIZE = 4000;
@@ -19,7 +24,7 @@ const FILE_NAME = /^(?:image|img|figure|picture|\S+\.(?:png|jpe?g))?$/i;
 const INLINES = {
   text({text}, reader) {
     for (const part of reader.page.unmask(text)) {
-      if (part.write) part.write(reader);
+      if (part.write) finishRow(part.write(reader));
       else if (part)
         reader.draft.text(
           part.replace(SOFT_BREAK, (found, hyphenated) => hyphenated ?? ' '),
@@ -135,13 +140,14 @@ class Reader {
     this.draft.figure({name, caption, source: `![](${name})`});
   }
 
+  /** This and `markdown` give their work, for the caller to run. */
   tex(source, hasComments = false) {
-    finish(readTex(source, this.job, {hasComments}));
+    return readTex(source, this.job, {hasComments});
   }
 
   markdown(source) {
     this.job.spend(source.length);
-    finish(readMarkdown(source, this.job, this.nesting + 1));
+    return readMarkdown(source, this.job, this.nesting + 1);
   }
 
   inlineMarkdown(source) {
@@ -176,13 +182,15 @@ export function* readMarkdown(source, job, nesting = 0) {
   const reader = new Reader(body, job, nesting);
   writeFrontMatter(fields, reader);
   const labels = capitalLabelsIn(body);
-  for (const {text, end} of reader.page.maskedParts(PART_SIZE)) {
-    reader.blocks(
-      parseMarkdown(
-        withLineBreaks(withWholeRows(withProducts(text)), reader.page),
-        labels,
-      ),
-    );
+  let tableHead = '';
+  for (const {text, end, island} of reader.page.maskedParts(PART_SIZE)) {
+    const part = withLineBreaks(withProducts(tableHead + text), reader.page);
+    reader.blocks(parseMarkdown(withWholeRows(part), labels));
+    tableHead = openTableHead(part);
+    if (island) {
+      yield* stepThrough(island.write(reader), end / body.length);
+      job.draft.blankLine();
+    }
     yield end / body.length;
   }
 }

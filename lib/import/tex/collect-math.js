@@ -7,7 +7,7 @@ import {stepCounter} from './numbering';
 import {readShorthand} from './constructs/symbols';
 import {applyMacro, expand} from './expansion';
 import {byCommand, each} from '../rows';
-import {isBlankLine} from './scanner';
+import {TOKENS_PER_STEP, isBlankLine} from './scanner';
 
 const PLAIN_MATH = /[^\\{}$%\n]+/y;
 
@@ -165,9 +165,10 @@ function readComment(formula, scanner, {text, start}) {
   }
 }
 
-/** Within text, or alone within a display's braces, a dollar opens inner maths. */
-const isInnerDollar = ({depth, textDepth, isDisplay}, scanner) =>
-  depth >= textDepth || (isDisplay && depth > 0 && scanner.peek() !== '$');
+/** Within text, or alone within a display's braces or table, a dollar opens inner maths. */
+const isInnerDollar = ({depth, environments, textDepth, isDisplay}, scanner) =>
+  depth >= textDepth ||
+  (isDisplay && depth + environments > 0 && scanner.peek() !== '$');
 
 function readToken(formula, reader, token) {
   const {text} = token;
@@ -199,7 +200,7 @@ function readToken(formula, reader, token) {
  * Reads up to `closer`, or the \end of `environment`. `numbering` is 'whole' or
  * 'rows' for a numbered one. Gives `{latex, numbers, isClosed}`.
  */
-export function collectMath(
+export function* collectMath(
   reader,
   {closer, environment, numbering, endsAtBlankLine, isDisplay},
 ) {
@@ -222,7 +223,8 @@ export function collectMath(
     hasEnded: false,
   };
   reader.inMath = true;
-  while (!formula.hasEnded) {
+  for (let count = 1; !formula.hasEnded; count++) {
+    if (count % TOKENS_PER_STEP === 0) yield;
     const plain = scanner.take(PLAIN_MATH);
     const isProse =
       formula.depth >= formula.textDepth || QUOTE_IN_WORD.test(plain ?? '');

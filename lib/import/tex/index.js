@@ -1,5 +1,5 @@
 export {isTextCommand, isTextOnlyCommand} from './constructs';
 export {isInnerMathEnvironment, isMathEnvironment} from './constructs/maths';
 export {Counters, NUMERALS} from './counters';
-export {expandMath, readTex} from './reader';
+export {expandMath, expandMathInSteps, readTex} from './reader';
 export {Scanner} from './scanner';

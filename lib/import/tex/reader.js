@@ -1,15 +1,15 @@
 import {isKnownCommand} from '../../latex';
 import {finish} from '../../work';
 import {checkNesting} from '../limits';
+import {isLongWork, stepThrough} from '../steps';
 import {collectMath} from './collect-math';
 import {COMMANDS} from './constructs';
 import {readBareMaths, readDollar} from './constructs/maths';
 import {withLigatures, readShorthand} from './constructs/symbols';
+import {readAmpersand} from './constructs/tables';
 import {readUnknownCommand} from './constructs/unknown';
 import {expand} from './expansion';
-import {isBlankLine, Scanner} from './scanner';
-
-const TOKENS_PER_STEP = 500;
+import {TOKENS_PER_STEP, isBlankLine, Scanner} from './scanner';
 
 const TYPED_LABEL = /^(?:\(?[a-h]\) |§ \$)/;
 
@@ -18,8 +18,7 @@ const SPECIALS = {
   '}': (reader) => reader.closeGroup(),
   $: readDollar,
   '~': ({draft}) => draft.text(' '),
-  '&': ({context, draft}) =>
-    context.table ? context.table.endCell() : draft.text('&'),
+  '&': readAmpersand,
   '^': readBareMaths,
   _(reader, mark) {
     const answerLine = reader.scanner.take(/_+/y);
@@ -30,19 +29,21 @@ const SPECIALS = {
 
 function readCommand(reader, token) {
   const name = expand(reader, token.text);
-  if (!name) return;
-  const row = reader.context.commands?.get(name) ?? COMMANDS.get(name);
-  if (row) row(reader, name);
-  else if (isKnownCommand(name)) readBareMaths(reader, name);
-  else readUnknownCommand(reader, name);
+  if (!name) return null;
+  const row =
+    reader.context.commands?.get(name) ??
+    COMMANDS.get(name) ??
+    (isKnownCommand(name) ? readBareMaths : readUnknownCommand);
+  return row(reader, name);
 }
 
 function readComment({scanner, draft, context}, {text, start}) {
+  const before = scanner.source.slice(Math.max(0, start - 2), start);
+  const startsWords = /^% ?[a-z,.)]/.test(text);
   // Only a whole file is sure to have been through LaTeX, where "5 % of" is a comment.
-  const number = context.isWholeFile ? /\d$/ : /\d ?$/;
-  const isPercentage =
-    /^% ?[a-z,.)]/.test(text) &&
-    number.test(scanner.source.slice(Math.max(0, start - 2), start));
+  const isPercentage = /\d$/.test(before)
+    ? startsWords || (!context.isWholeFile && /^% *[^\s%]/.test(text))
+    : startsWords && !context.isWholeFile && /\d $/.test(before);
   if (isPercentage && !context.isPreamble) {
     draft.text('%');
     scanner.at = start + 1;
@@ -72,7 +73,7 @@ const TOKEN_READERS = {
   special: (reader, {text}) =>
     SPECIALS[text] ? SPECIALS[text](reader, text) : reader.draft.text(text),
   text(reader, {text}) {
-    const words = text + reader.scanner.take(/(?: +[^\s\\{}$&^_~%]+)*/y);
+    const words = text + reader.scanner.take(/(?: +[^\s\\{}$&^_~%]+){0,40}/y);
     reader.draft.text(
       withLigatures(readShorthand(words, reader.job), reader.draft.style),
     );
@@ -176,10 +177,13 @@ class Reader {
 }
 
 /** A formula's LaTeX, made to stand alone. */
-export const expandMath = (latex, job) =>
-  latex.includes('\\')
-    ? collectMath(new Reader(latex, job, {hasComments: false}), {}).latex
-    : latex;
+export function* expandMathInSteps(latex, job) {
+  if (!latex.includes('\\')) return latex;
+  const reader = new Reader(latex, job, {hasComments: false});
+  return (yield* collectMath(reader, {})).latex;
+}
+
+export const expandMath = (latex, job) => finish(expandMathInSteps(latex, job));
 
 export function* readTex(source, job, options = {}) {
   const reader = new Reader(source, job, options);
@@ -187,7 +191,8 @@ export function* readTex(source, job, options = {}) {
   reader.open('source');
   let count = 0;
   for (let token = scanner.next(); token; token = scanner.next()) {
-    TOKEN_READERS[token.type](reader, token);
+    const work = TOKEN_READERS[token.type](reader, token);
+    if (isLongWork(work)) yield* stepThrough(work, scanner.progress);
     if (++count % TOKENS_PER_STEP === 0) yield scanner.progress;
   }
   reader.closeTo(0);

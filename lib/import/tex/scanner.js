@@ -2,6 +2,8 @@ import {tokenAt} from '../../latex';
 import {Refusal} from '../../work';
 import {IMPORT_LIMITS} from '../limits';
 
+export const TOKENS_PER_STEP = 500;
+
 const BLANK_LINE = /\n[ \t]*\n/y;
 const BLANKS = /[ \t]*(?:\n(?![ \t]*\n)[ \t]*)?/y;
 const NESTING_MARKS = /\\[^]|[{}\])>%]|\n[ \t]*\n/g;

@@ -57,8 +57,8 @@ function distinct(messages) {
  */
 export function repairFormula(original) {
   const found = {repairs: [], labels: [], keys: []};
-  let latex = withoutIdleBlanks(original);
-  let work = latex.length;
+  let work = original.length;
+  let latex = work > MAX_WORK ? original : withoutIdleBlanks(original);
   for (let pass = 0; pass < MAX_PASSES && work <= MAX_WORK; pass++) {
     const tree = parseSyntax(latex);
     if (tree.tooDeep) break;

@@ -103,16 +103,37 @@ export const environmentHead = {
   },
 };
 
-const COLUMN_SETTING = /[@!<>]\{(?:[^{}]|\{[^{}]*\})*\}/g;
+const COLUMN_SETTING = /[@!<>]\s*\{((?:[^{}]|\{[^{}]*\})*)\}/g;
+const REPEATED_COLUMNS =
+  /\*\s*\{?\s*(\d\d?)\s*\}?\s*\{((?:[^{}]|\{(?:[^{}]|\{[^{}]*\})*\}){1,20})\}/g;
+const SPACING =
+  /\\(?:[hm]space\*?|extracolsep)\s*\{[^{}]*\}|\\(?:q?quad|[,;:! ]|(?:[hm]skip|m?kern)[^\\]*|\w+(?:sep|space|skip))|[\s~{}]/g;
 
-function plainColumns(written) {
-  return written
-    .replace(/\s/g, '')
+const writtenOut = (columns) =>
+  columns.replace(REPEATED_COLUMNS, (_, count, each) => each.repeat(count));
+
+const plainColumns = (columns) =>
+  columns
     .replace(COLUMN_SETTING, '')
-    .replace(/[pmb]\{[^{}]*\}/g, 'l')
-    .replace(/\*\{?(\d\d?)\}?\{([lcr|]{1,9})\}/g, (_, count, columns) =>
-      columns.repeat(count),
-    );
+    .replace(/\s/g, '')
+    .replace(/[pmb]\{[^{}]*\}/g, 'l');
+
+/** What `r@{=}l` puts between two columns moves into the second. */
+function separatorEdits(columns, body) {
+  const separators = [];
+  for (const {0: setting, 1: latex, index} of columns.matchAll(
+    COLUMN_SETTING,
+  )) {
+    if (!'@!'.includes(setting[0]) || !latex.replace(SPACING, '')) continue;
+    const passed = plainColumns(columns.slice(0, index)).replace(/[|:]/g, '');
+    separators[passed.length] = latex.trim();
+  }
+  let column = 0;
+  return body.flatMap(({name, end}) => {
+    if (name === '\\\\') column = 0;
+    const separator = name === '&' && separators[++column];
+    return separator ? insertAt(end, separator) : [];
+  });
 }
 
 export const arrayColumns = {
@@ -120,7 +141,8 @@ export const arrayColumns = {
   mend({node: {name, begin, args, body}}) {
     if (name !== 'array') return null;
     const [argument] = args;
-    const columns = argument.open ? plainColumns(argument.text) : null;
+    const written = argument.open && writtenOut(argument.text);
+    const columns = argument.open ? plainColumns(written) : null;
     const needed = tableOf(body).reduce(
       (most, cells) => Math.max(most, cells.length),
       1,
@@ -134,8 +156,10 @@ export const arrayColumns = {
       Math.max(0, needed - letters.length),
     );
     return (
-      columns + more !== argument.text &&
-      replaceNode(argument, `{${columns}${more}}`)
+      columns + more !== argument.text && [
+        replaceNode(argument, `{${columns}${more}}`),
+        ...separatorEdits(written, body),
+      ]
     );
   },
 };

@@ -8,7 +8,8 @@ const NAME = /\\(?:[a-zA-Z@]+|[^])/y;
 // A body built from TeX's boxes and internals says nothing that we can show.
 const PLUMBING =
   /\\[a-zA-Z]*@[a-zA-Z]|\\(?:setbox|ooalign|mathpalette|mathchoice|futurelet|catcode|vrule)/;
-const XPARSE_PARAMETER = /[mos]|O\{([^{}]*)\}/g;
+const PARAMETER_TEXT = /(?:[^{}\n]|\n(?! *\n)){0,200}/y;
+const XPARSE_PARAMETER = /[mos]|[dr]([[(<]).|(?:O|[DR]([[(<]).)\{([^{}]*)\}/g;
 
 const isBuiltIn = (name) => isTextCommand(name) || isKnownCommand(name);
 
@@ -54,8 +55,14 @@ function countedParameters(scanner) {
 /** xparse's {s O{default} m}. */
 const specifiedParameters = (scanner) =>
   [...scanner.argument().matchAll(XPARSE_PARAMETER)].map(
-    ([letter, fallback]) =>
-      letter === 'm' ? {} : {opener: letter === 's' ? '*' : '[', fallback},
+    ([letter, bracket, bracketWithFallback, fallback]) =>
+      letter === 'm'
+        ? {}
+        : {
+            opener:
+              letter === 's' ? '*' : (bracket ?? bracketWithFallback ?? '['),
+            fallback,
+          },
   );
 
 const newCommand =
@@ -118,7 +125,12 @@ const frozen = (body, {macros, spend}) =>
 function def(reader, command) {
   const {scanner, job} = reader;
   const name = definedName(scanner);
-  const [prefix, ...delimiters] = scanner.take(/[^{}]{0,200}/y).split(/#\d/);
+  const goBack = scanner.bookmark();
+  const [prefix, ...delimiters] = scanner.take(PARAMETER_TEXT).split(/#\d/);
+  if (scanner.peek() !== '{') {
+    goBack();
+    return;
+  }
   const parameters = delimiters.map((text) => ({until: text.trim()}));
   const expands = /[ex]def/.test(command);
   const body = expands ? frozen(scanner.argument(), job) : scanner.argument();
@@ -144,11 +156,20 @@ function mathOperator(reader) {
   define(reader, name, {body: `\\operatorname${star}{${scanner.argument()}}`});
 }
 
-function pairedDelimiter(reader) {
+function pairedDelimiter(reader, command) {
   const {scanner} = reader;
   const name = scanner.name();
-  const body = `\\left${scanner.name()} #3\\right${scanner.name()} `;
-  define(reader, name, {parameters: [{opener: '*'}, {opener: '['}, {}], body});
+  const hasBody = command.endsWith('X');
+  const own = hasBody ? countedParameters(scanner) : [{}];
+  const [left, right] = [scanner.name(), scanner.name()];
+  // The star and the size come before the command's own arguments.
+  const inside = (hasBody ? scanner.argument() : '#1')
+    .replace(/#(\d)/g, (_, number) => `#${Number(number) + 2}`)
+    .replaceAll('\\delimsize', '\\middle');
+  define(reader, name, {
+    parameters: [{opener: '*'}, {opener: '['}, ...own],
+    body: `\\left${left} ${inside}\\right${right} `,
+  });
 }
 
 function newIf(reader) {
@@ -197,7 +218,7 @@ export const commands = {
   ...each('def gdef edef xdef', def),
   ...each('let LetLtxMacro NewCommandCopy', alias),
   DeclareMathOperator: mathOperator,
-  DeclarePairedDelimiter: pairedDelimiter,
+  ...each('DeclarePairedDelimiter DeclarePairedDelimiterX', pairedDelimiter),
   newif: newIf,
   font(reader) {
     const {scanner} = reader;

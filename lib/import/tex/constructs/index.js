@@ -45,14 +45,11 @@ function begin(reader) {
   const name = scanner.name();
   const own = job.environments.get(name);
   reader.open(own ? `${name}@` : name);
-  if (own) applyMacro(scanner, name, own);
-  else if (job.theorems.has(name))
-    theorems.readTheorem(reader, job.theorems.get(name));
-  else
-    (ENVIRONMENTS.get(name.replace('*', '')) ?? readUnknownEnvironment)(
-      reader,
-      name,
-    );
+  if (own) return applyMacro(scanner, name, own);
+  if (job.theorems.has(name))
+    return theorems.readTheorem(reader, job.theorems.get(name));
+  const row = ENVIRONMENTS.get(name.replace('*', '')) ?? readUnknownEnvironment;
+  return row(reader, name);
 }
 
 function end(reader) {

@@ -22,7 +22,7 @@ const SILENT = {
     makeatletter makeatother tableofcontents listoffigures listoftables frontmatter
     mainmatter backmatter makeindex printindex onehalfspacing doublespacing singlespacing
     raggedbottom raggedcolumns onecolumn FloatBarrier phantomsection tightlist thepage today
-    arraybackslash endhead endfirsthead endfoot endlastfoot hline hdashline qedhere bye endinput
+    arraybackslash endlastfoot hline hdashline qedhere bye endinput
     nopagenumbers textwidth linewidth columnwidth fill hss vss vline center newblock
     offinterlineskip heiti songti kaishu fangsong`,
     '',
@@ -38,12 +38,12 @@ const SILENT = {
     everymath everydisplay noalign cline hhline extracolsep newlength newboolean newtoggle
     newbool urlstyle vphantom enlargethispage needspace AtBeginDocument AtEndDocument
     addbibresource defaultfontfeatures titlegraphic logo zihao sethlcolor setulcolor CJKfamily
-    ctexset pgfkeys pgfmathparse`,
+    ctexset excludecomment includecomment pgfkeys pgfmathparse`,
     '{',
   ),
   ...each(
     `column color pagecolor rowcolor cellcolor arrayrulecolor index todo fancyhf fancyhead fancyfoot lhead
-    chead rhead lfoot cfoot rfoot setlist captionsetup usetheme usecolortheme usefonttheme
+    chead rhead lfoot cfoot rfoot captionsetup usetheme usecolortheme usefonttheme
     useinnertheme useoutertheme AtBeginSection setmainlanguage setotherlanguages`,
     '[{',
   ),
@@ -57,9 +57,11 @@ const SILENT = {
     '{{',
   ),
   ...each('definecolor addcontentsline newlist crefname', '{{{'),
-  ...each('colorlet algrenewcommand', '{{'),
+  ...each(
+    'colorlet algrenewcommand pgfmathsetmacro pgfmathtruncatemacro',
+    '{{',
+  ),
   ...each('ProvidesPackage ProvidesClass NeedsTeXFormat', '{['),
-  newcolumntype: '{[{',
   newtheoremstyle: '{{{{{{{{{',
   titleformat: '{[{{{{[',
   titlespacing: '*{{{{',

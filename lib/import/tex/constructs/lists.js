@@ -4,6 +4,7 @@ import {each} from '../../rows';
 
 // A list's format is its first label: '(a)' goes on as (b), (c).
 const FORMATS = ['1.', '(a)', 'i.', 'A.'];
+const LABEL_OPTION = /label\*? ?= ?([^,]{1,80})/;
 const SHORT_LABEL = /^(?![A-Z]?[a-z]{3,}$)[^:]{1,6}$/;
 // Plain TeX writes \item{a)}.
 const BRACED_LABEL = /\{\(?(?:\d{1,3}|[a-zA-Z]|[ivx]{2,4})[.)]\}/y;
@@ -17,7 +18,7 @@ function labelFrom(format, value) {
 /** The format in enumitem's [label=(\alph*)], or in the short [(a)]. */
 function formatIn(options, reader) {
   const written =
-    /label\*? ?= ?([^,]{1,80})/.exec(options)?.[1] ??
+    LABEL_OPTION.exec(options)?.[1] ??
     (/=|^[a-z, ]{3}/.test(options) ? '' : options.slice(0, 80));
   const first = written.replace(
     /\\([a-zA-Z]+) ?(?:\*|\{enum\w+\})/g,
@@ -102,11 +103,24 @@ function item(reader) {
   else draft.lead(withStyle(runs, STYLE.strong));
 }
 
-export const commands = each('item task', item);
+/** enumitem's label for a level of every list is what \labelenumi says. */
+function setList({scanner, job}) {
+  scanner.accept('*');
+  const lists = scanner.option() ?? '';
+  const body = LABEL_OPTION.exec(scanner.argument())?.[1];
+  if (!body || !lists.includes('enumerate')) return;
+  const level = NUMERALS.i(Number(/\d/.exec(lists) ?? 1));
+  job.macros.set(`\\labelenum${level}`, {parameters: [], body});
+}
+
+export const commands = {...each('item task', item), setlist: setList};
 
 export const environments = {
   ...each('enumerate compactenum inparaenum asparaenum', numberedList()),
-  ...each('itemize compactitem description trivlist', bulletList('[')),
+  ...each(
+    'itemize compactitem inparaitem description trivlist',
+    bulletList('['),
+  ),
   list: bulletList('{{'),
   tasks: numberedList('a)'),
 };

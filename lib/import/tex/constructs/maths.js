@@ -8,6 +8,9 @@ import {stepCounter} from '../numbering';
 const LONGEST_DISPLAY = 20000;
 const BARE_REACH = {before: 60, after: 400};
 
+const BARE_STRETCH = /^(?:[^\n$&%\\]|\\[^\\[( \n])*/;
+const ONLY_A_TABLE = /^\s*\\begin\{tabular\}[^]*\\end\{tabular\}\s*$/;
+
 const INNER = {keepsName: true};
 
 const MATH_ENVIRONMENTS = {
@@ -41,10 +44,12 @@ function numberOf({numbers}) {
     : `(${numbers[0]}–${numbers.at(-1)})`;
 }
 
-function addDisplay({draft}, formula, latex = formula.latex) {
+function addDisplay(reader, formula, latex = formula.latex) {
   const repair = formula.isClosed ? null : message('importing.closedFormula');
-  if (formula.latex.trim())
-    draft.formula(latex, {number: numberOf(formula), repair});
+  // A display is a common way to centre a table, whose cells are still prose.
+  if (ONLY_A_TABLE.test(latex)) reader.read(latex);
+  else if (formula.latex.trim())
+    reader.draft.formula(latex, {number: numberOf(formula), repair});
 }
 
 /** A blank line ends a formula only if its own end isn't coming. */
@@ -55,10 +60,10 @@ function lacksEnd({scanner}, opening, closing) {
 }
 
 function readEnvironment({numbering, keepsName, signature = ''}) {
-  return (reader, name) => {
+  return function* read(reader, name) {
     const [opening, closing] = [`\\begin{${name}}`, `\\end{${name}}`];
     reader.scanner.skip(signature);
-    const formula = collectMath(reader, {
+    const formula = yield* collectMath(reader, {
       environment: name,
       numbering: name.endsWith('*') ? undefined : numbering,
       endsAtBlankLine: lacksEnd(reader, opening, closing),
@@ -76,12 +81,12 @@ function closesSoon(scanner) {
   return latex !== undefined && !/\n\n[ \t]*[A-Za-z]{2,}[ ,:\n]/.test(latex);
 }
 
-export function readDollar(reader) {
+export function* readDollar(reader) {
   const {scanner, draft} = reader;
   const isDisplay = scanner.peek() === '$';
   if (isDisplay) scanner.at++;
   const goBack = scanner.bookmark();
-  const formula = collectMath(reader, {
+  const formula = yield* collectMath(reader, {
     closer: '$',
     isDisplay,
     endsAtBlankLine: !(isDisplay && closesSoon(scanner)),
@@ -104,7 +109,7 @@ export function readBareMaths(reader, mark) {
   const last = draft.runs.at(-1);
   const before =
     last?.type === 'text' ? last.text.slice(-BARE_REACH.before) : '';
-  const [after] = scanner.ahead(BARE_REACH.after).split(/[\n$&%]|\\[\\[( ]/, 1);
+  const [after] = BARE_STRETCH.exec(scanner.ahead(BARE_REACH.after));
   const line = before + mark + withinGroup(after);
   const range = findBareMaths(line).find(
     ({start, end}) => start <= before.length && end > before.length,
@@ -136,19 +141,21 @@ const quantity = (count) => (reader, name) => {
   reader.read(`\\(${name}${values.join('')}\\)`);
 };
 
+function* readInline(reader, extent) {
+  reader.draft.math((yield* collectMath(reader, extent)).latex);
+}
+
+function* readBracketed(reader) {
+  const endsAtBlankLine = lacksEnd(reader, '\\[', '\\]');
+  addDisplay(
+    reader,
+    yield* collectMath(reader, {closer: '\\]', endsAtBlankLine}),
+  );
+}
+
 export const commands = {
-  '(': (reader) =>
-    reader.draft.math(
-      collectMath(reader, {closer: '\\)', endsAtBlankLine: true}).latex,
-    ),
-  '[': (reader) =>
-    addDisplay(
-      reader,
-      collectMath(reader, {
-        closer: '\\]',
-        endsAtBlankLine: lacksEnd(reader, '\\[', '\\]'),
-      }),
-    ),
+  '(': (reader) => readInline(reader, {closer: '\\)', endsAtBlankLine: true}),
+  '[': readBracketed,
   ...each(') ]', () => {}),
   ensuremath: (reader) => reader.read(`\\(${reader.scanner.argument()}\\)`),
   ...each('si unit num np numprint nombre ang ce systeme', quantity(1)),
@@ -176,6 +183,5 @@ export const environments = {
     reader.defineLocally('\\theequation', {parameters: [], body});
     reader.atClose(() => job.counters.set('equation', outer));
   },
-  math: (reader) =>
-    reader.draft.math(collectMath(reader, {environment: 'math'}).latex),
+  math: (reader) => readInline(reader, {environment: 'math'}),
 };

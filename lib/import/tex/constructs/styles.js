@@ -34,7 +34,7 @@ const WRAPPERS = {
     lowercase textcyrillic textgreek textlatin smash rlap llap ovalbox shadowbox doublebox pandocbounded marginnote`,
     '',
   ),
-  ...each('only uncover visible', '<'),
+  ...each('only uncover visible invisible', '<'),
   ...each('textcolor colorbox foreignlanguage rotatebox', '[{'),
   ...each('makebox framebox', '([['),
   ...each('adjustbox hypertarget hyperlink', '{'),

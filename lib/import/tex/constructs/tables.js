@@ -1,5 +1,6 @@
 import {Table} from '../../draft';
 import {byCommand, each, rowsFrom} from '../../rows';
+import {applyMacro} from '../expansion';
 import {Scanner} from '../scanner';
 import {commands as SYMBOLS} from './symbols';
 
@@ -16,9 +17,12 @@ const TABLES = {
   ...each('tabularx tabulary xltabular', '{['),
 };
 
-function alignmentsOf(columns, spend) {
+/** Each column's alignment, and what stands between it and the next, as in r@{.}l. */
+function readColumns(written, {spend, columnTypes}) {
+  const columns = /colspec ?= ?\{?([^,]*)/.exec(written)?.[1] ?? written;
   const scanner = new Scanner(columns, spend, true);
   const alignments = [];
+  const separators = [];
   while (scanner.peek()) {
     const letter = scanner.take(/[^{\\]/y);
     if (letter === '*') {
@@ -27,16 +31,34 @@ function alignmentsOf(columns, spend) {
         MOST_REPEATS,
       );
       scanner.insert(scanner.argument().repeat(count), '*');
+    } else if (letter === '@' || letter === '!') {
+      separators[alignments.length - 1] = scanner.argument();
     } else if (letter === null) scanner.argument();
-    else if (ALIGNMENTS[letter]) alignments.push(ALIGNMENTS[letter]);
+    else if (columnTypes.has(letter))
+      applyMacro(scanner, letter, columnTypes.get(letter));
+    else if (/[a-z]/i.test(letter)) {
+      alignments.push(ALIGNMENTS[letter] ?? null);
+      if (scanner.peek() === '[') scanner.option();
+    }
   }
-  return alignments;
+  return {alignments, separators};
 }
 
-function openTable(reader, alignments) {
+function openTable(reader, {alignments, separators = []} = {}) {
   const table = new Table(reader.draft, alignments);
-  reader.within({table});
+  reader.within({table, separators});
   reader.atClose(() => table.close());
+}
+
+export function readAmpersand(reader) {
+  const {table, separators} = reader.context;
+  if (!table) {
+    reader.draft.text('&');
+    return;
+  }
+  const separator = table.columnSpan === 1 && separators[table.cells.length];
+  if (separator) reader.read(separator);
+  table.endCell();
 }
 
 // Here some accents move between tab stops, and are themselves written \a'e.
@@ -54,7 +76,7 @@ export const environments = {
   ...rowsFrom(TABLES, (signature) => (reader, name) => {
     const {scanner, job} = reader;
     scanner.skip(name === 'tabular*' ? '{[' : signature);
-    openTable(reader, alignmentsOf(scanner.argument(), job.spend));
+    openTable(reader, readColumns(scanner.argument(), job));
   }),
   tabbing(reader) {
     openTable(reader);
@@ -63,6 +85,20 @@ export const environments = {
 };
 
 export const commands = {
+  newcolumntype({scanner, job}) {
+    const name = scanner.name();
+    const length = Math.min(9, parseInt(scanner.option(), 10) || 0);
+    const parameters = Array.from({length}, () => ({}));
+    job.columnTypes.set(name, {parameters, body: scanner.argument()});
+  },
+  ...each('endfirsthead endhead endfoot', ({context: {table}}, name) => {
+    if (!table) return;
+    // What a long table repeats on later pages has no place on one sheet.
+    const isRepeated =
+      name === '\\endfoot' || (name === '\\endhead' && table.headRows);
+    if (isRepeated) table.rows.length = table.headRows;
+    table.headRows = table.rows.length;
+  }),
   multicolumn({scanner, context}) {
     const span = parseInt(scanner.argument(), 10) || 1;
     scanner.skip('{');
