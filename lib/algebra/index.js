@@ -27,7 +27,6 @@ export {
   divisorOfRank,
   eigenvaluesOf,
   exactValue,
-  holdsMatrix,
   isMatrix,
   mapValue,
   simplifyEach,

@@ -2,9 +2,6 @@ import {readVariables, unlessRefused} from '../algebra';
 
 export const NOT_NUMBERS = new Set(['relation', 'list', 'tuple', 'matrix']);
 
-export const isEquation = ({type, operators}) =>
-  type === 'relation' && operators.join() === '=';
-
 /** The entries of a variable table that the `readers` of that table ask for: null if undefined. */
 export function variablesReadBy(readers, variables) {
   const used = {};

@@ -10,7 +10,14 @@ import {
   splitCommonFactor,
   unlessRefused,
 } from '../algebra';
-import {build, findNode, mapArgs, nodesIn, signChoices} from '../latex';
+import {
+  build,
+  findNode,
+  isStatement,
+  mapArgs,
+  nodesIn,
+  signChoices,
+} from '../latex';
 import {Rational, primeFactors} from '../numbers';
 import {factoredExpression, unknownsOf} from '../solver';
 import {finish} from '../work';
@@ -21,7 +28,6 @@ import {
   hasComplexLetter,
   isCall,
   isNumeric,
-  isStatement,
   isWhole,
   operandsOf,
   remembered,

@@ -26,8 +26,6 @@ export const opposite = (node) =>
 export const isWhole = (node) => Number.isSafeInteger(node.value);
 export const isCall = (node, name) =>
   node.type === 'call' && node.name === name;
-export const isStatement = ({type}) =>
-  type === 'relation' || type === 'list' || type === 'unit';
 
 // Any other letter is taken to be real.
 export const COMPLEX_LETTERS = ['z', 'w'];

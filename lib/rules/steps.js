@@ -2,11 +2,11 @@
 // `replacement`, and `before` → `after` is as much of that as changes.
 import {group, least} from 'd3-array';
 import {checkEquivalence, nodeCount} from '../algebra';
-import {findNode, freeSymbols, nodesIn} from '../latex';
+import {findNode, freeSymbols, isStatement, nodesIn} from '../latex';
 import {ruleSteps} from './apply';
 import {distinct} from './conditions';
 import {GENERAL_METHODS, methodStep, methodSteps} from './methods';
-import {formOf, isNegated, isStatement, replaced, shapeOf} from './nodes';
+import {formOf, isNegated, replaced, shapeOf} from './nodes';
 import {pathTo} from './parts';
 import {GAIN_OF_AGREEMENT, costOf} from './ranking';
 

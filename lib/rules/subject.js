@@ -1,12 +1,8 @@
-import {
-  definitionIn,
-  holdsMatrix,
-  readVariables,
-  unlessRefused,
-} from '../algebra';
+import {definitionIn, readVariables, unlessRefused} from '../algebra';
 import {
   build,
   freeSymbols,
+  holdsMatrix,
   isConstantName,
   mapArgs,
   parseFormula,

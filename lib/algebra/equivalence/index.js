@@ -4,6 +4,7 @@ import {
   freeSymbols,
   isAntiderivative,
   isConstantName,
+  isStatement,
   nodesIn,
   sameExpression,
   signChoices,
@@ -140,8 +141,6 @@ function comparePairs(lefts, rights, options) {
   return verdicts.find(({equivalent}) => !equivalent) ?? EQUAL;
 }
 
-const isStatement = ({type}) =>
-  type === 'relation' || type === 'list' || type === 'unit';
 const frameOf = ({type, operators, joiner, unit}) =>
   [type, operators, joiner, unit].join();
 

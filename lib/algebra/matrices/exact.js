@@ -1,4 +1,4 @@
-import {findNode, matrixRows} from '../../latex';
+import {holdsMatrix, matrixRows} from '../../latex';
 import {Rational} from '../../numbers';
 import {vanishes} from '../evaluate/forms';
 import {noValue} from '../evaluate/nodes';
@@ -47,9 +47,6 @@ export function exactField(budget) {
     },
   };
 }
-
-export const holdsMatrix = (node) =>
-  findNode(node, ({type}) => type === 'matrix' || type === 'tuple') !== null;
 
 const FROM_NUMBERS = {
   add: (args, node, {add}) => args.reduce(add),

@@ -11,7 +11,7 @@ import {asFraction} from '../simplify/fractions';
 import {characteristic, eliminate, mapEntries} from './arithmetic';
 import {exactField} from './exact';
 
-export {exactValue, holdsMatrix} from './exact';
+export {exactValue} from './exact';
 export {isMatrix, mapValue} from './operations';
 
 const EIGENVALUE = Form.symbol('text:eigenvalue');

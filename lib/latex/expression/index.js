@@ -7,7 +7,6 @@ export {join as joinLatex, script} from './print-parts';
 export {
   findNode,
   freeSymbols,
-  isAntiderivative,
   isConstantName,
   mapArgs,
   matrixRows,
@@ -17,3 +16,11 @@ export {
   substitute,
 } from './walk';
 export {writeOutIndexed} from './indexed';
+export {
+  holdsMatrix,
+  isAntiderivative,
+  isLetterless,
+  isMatrixNode,
+  isStatement,
+  isTwoSidedEquation,
+} from './kinds';

@@ -16,9 +16,6 @@ const MEANINGFUL_FIELDS = [
 
 export const isConstantName = (name) => CONSTANT_NAMES.has(name);
 
-export const isAntiderivative = ({type, args}) =>
-  type === 'integral' && args.length === 1;
-
 /** Whether the node's `variable` exists only inside its first child. */
 const binds = (node) => Boolean(node.variable) && node.args.length > 1;
 

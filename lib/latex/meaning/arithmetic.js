@@ -1,4 +1,4 @@
-import {build, findNode} from '../expression';
+import {build, findNode, isMatrixNode} from '../expression';
 import {MAX_DEPTH} from '../syntax';
 import {readFactor} from './factors';
 import {
@@ -116,9 +116,7 @@ export function productOf(factors, first, last, sign) {
   return product;
 }
 
-const isArray = ({type}) => type === 'matrix' || type === 'tuple';
-
-const mayBeVector = (node) => isArray(node) || node.type === 'symbol';
+const mayBeVector = (node) => isMatrixNode(node) || node.type === 'symbol';
 
 /** In a·b×c the cross comes first, since a·b is no vector. */
 const isTripleProduct = (sign, operator, factors, run) =>
@@ -130,7 +128,7 @@ const isTripleProduct = (sign, operator, factors, run) =>
 function factorsBesideSign({factors, first, last}) {
   const staysWhole =
     factors.length > 1 &&
-    factors.filter((factor) => findNode(factor, isArray)).length > 1;
+    factors.filter((factor) => findNode(factor, isMatrixNode)).length > 1;
   return staysWhole ? [productOf(factors, first, last)] : factors;
 }
 

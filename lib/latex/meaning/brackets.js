@@ -1,4 +1,4 @@
-import {build, findNode, freeSymbols, isConstantName} from '../expression';
+import {build, findNode, isLetterless} from '../expression';
 import {readValue} from './arithmetic';
 import {readEvaluated} from './evaluation-bars';
 import {leadingPoints} from './names';
@@ -82,8 +82,7 @@ function readBars({body}, context) {
 function readAngled(bracket, context) {
   const tuple = readTuple(bracket, context);
   const isVector =
-    tuple.args.length > 2 ||
-    (tuple.args.length === 2 && freeSymbols(tuple).every(isConstantName));
+    tuple.args.length > 2 || (tuple.args.length === 2 && isLetterless(tuple));
   if (!isVector) throw forDisplay(bracket);
   return tuple;
 }

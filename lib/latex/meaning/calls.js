@@ -1,5 +1,5 @@
 import {functionSpelled} from '../../numbers';
-import {build, findNode, freeSymbols, isConstantName} from '../expression';
+import {build, findNode, freeSymbols, isLetterless} from '../expression';
 import {
   checkAdjacent,
   placeFrom,
@@ -18,8 +18,6 @@ import {forDisplay} from './trouble';
 
 const ENDS_ARGUMENT = new Set(['function', 'operator', 'words', 'angle']);
 const TAKE_MATRICES = new Set(['det', 'rank', 'trace']);
-
-const isConstant = (node) => freeSymbols(node).every(isConstantName);
 
 const isFunctionOfItsOwn = ({type, args}) =>
   type === 'call' ||
@@ -78,10 +76,10 @@ function readBareArgument(row, cursor) {
       break;
     checkAdjacent(pieces[at - 1], piece);
     const factor = readArgumentFactor(cursor);
-    hasVariable ||= !isConstant(factors.at(-1));
+    hasVariable ||= !isLetterless(factors.at(-1));
     if (
       findNode(factor, isFunctionOfItsOwn) &&
-      (hasVariable || (piece.kind !== 'root' && !isConstant(factor)))
+      (hasVariable || (piece.kind !== 'root' && !isLetterless(factor)))
     ) {
       // Kept, so that the factor is read once however deeply such calls nest.
       cursor.pieces[at] = {

@@ -8,6 +8,19 @@ import {withTurnsMarked} from './turns';
 
 const LONGEST_TOKEN = 24;
 
+const isBracket = (node) => /^[()[\]]$/.test((node.base ?? node).name);
+
+/** A formula cut out of a line of prose may keep one of the line's brackets, as \left.t>0\right) does. */
+function withoutCutBracket(nodes) {
+  const [{open, close, body} = {}, next] = nodes;
+  const isCut =
+    !next &&
+    open === '.' &&
+    close === ')' &&
+    body.filter(isBracket).length % 2 === 0;
+  return isCut ? body : nodes;
+}
+
 function readFormula(source, options) {
   const context = {
     source,
@@ -28,7 +41,7 @@ function readFormula(source, options) {
   };
   const tree = parseStandard(source);
   if (tree.tooDeep) throw broken(tree);
-  const rows = rowsOf(tree.body);
+  const rows = rowsOf(withoutCutBracket(tree.body));
   const ast = readStatements(rows, context);
   const isOnlyProse = !ast || /^text:.*( |[^ -~])/.test(ast.name);
   if (rows.length > 0 && isOnlyProse) {

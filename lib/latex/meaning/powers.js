@@ -1,4 +1,4 @@
-import {build, findNode, freeSymbols} from '../expression';
+import {build, findNode, freeSymbols, holdsMatrix} from '../expression';
 import {readScript} from './arithmetic';
 import {flatten} from './pieces';
 import {forDisplay} from './trouble';
@@ -15,15 +15,12 @@ function soleSign(nodes) {
 
 export const isDegreeSign = (nodes) => soleSign(nodes) === '\\circ';
 
-const holdsArray = (node) =>
-  findNode(node, ({type}) => type === 'matrix' || type === 'tuple');
-
 const isScalarLeaf = ({type, name}) =>
   type === 'number' || (type === 'symbol' && !/^([A-Z](_|$)|vec:)/.test(name));
 
 function isTranspose(base, sign, context) {
   if (sign !== 'T' && sign !== 't') return TRANSPOSE_SIGNS.has(sign);
-  if (holdsArray(base)) return true;
+  if (holdsMatrix(base)) return true;
   return (
     sign === 'T' &&
     !context.variables.includes('T') &&
@@ -37,7 +34,7 @@ const isConjugate = (base, sup) =>
   sup.length === 1 &&
   base.type !== 'symbol' &&
   freeSymbols(base).includes('i') &&
-  !holdsArray(base);
+  !holdsMatrix(base);
 
 export const endsInDegrees = ({scripts}) =>
   Boolean(scripts?.sup) && soleSign(scripts.sup) === '\\circ';

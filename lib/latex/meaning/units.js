@@ -1,5 +1,5 @@
 import {functionNamed} from '../../numbers';
-import {findNode, freeSymbols, isConstantName} from '../expression';
+import {findNode, isLetterless} from '../expression';
 import {contentOf} from '../syntax';
 import {
   endsOperand,
@@ -85,8 +85,6 @@ function scanUnit(pieces, from) {
   return unit;
 }
 
-const isAmount = (node) => freeSymbols(node).every(isConstantName);
-
 function scanTemperature({pieces, at}, factors) {
   const hasOwnSign =
     pieces[at].kind === 'prescript' && isDegreeSign(pieces[at].scripts?.sup);
@@ -145,7 +143,7 @@ function readsAsUnit(cursor, factors, after) {
   if (context.hasUprightVariables) {
     return (
       first.gap > 0 &&
-      factors.every(isAmount) &&
+      factors.every(isLetterless) &&
       !(isOneLetter && (context.depth > 0 || isInSum(cursor)))
     );
   }
@@ -154,7 +152,7 @@ function readsAsUnit(cursor, factors, after) {
   if (letters.every(({text}) => context.variables.includes(text))) return false;
   if (letters.at(-1).text === 'Omega') return pieces[at - 1].kind === 'number';
   return (
-    factors.every(isAmount) &&
+    factors.every(isLetterless) &&
     (!isOneLetter || (after === pieces.length && context.depth === 0))
   );
 }

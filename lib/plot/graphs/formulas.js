@@ -7,12 +7,13 @@ import {
 import {
   build,
   freeSymbols,
+  isTwoSidedEquation,
   parseFormula,
   signChoices,
   substitute,
 } from '../../latex';
 import {Refusal} from '../../work';
-import {NOT_NUMBERS, isEquation, variablesReadBy} from '../formulas';
+import {NOT_NUMBERS, variablesReadBy} from '../formulas';
 import {MODES} from './graph';
 
 const PLANE = ['x', 'y'];
@@ -53,7 +54,7 @@ function read(latex, mode, table) {
   if (error) throw new Refusal(error.code, error.values);
   const {names} = MODES[mode];
   const body = isNamed(ast, names, table) ? bodyOf(ast, names) : ast;
-  if (mode === 'xy' && isEquation(body)) {
+  if (mode === 'xy' && isTwoSidedEquation(body)) {
     const branches = signChoices(build.sub(...body.args));
     return {names: PLANE, isImplicit: true, branches};
   }

@@ -1,7 +1,7 @@
 import {functionOf, readVariables} from '../../algebra';
-import {build, parseFormula} from '../../latex';
+import {build, isTwoSidedEquation, parseFormula} from '../../latex';
 import {Refusal} from '../../work';
-import {NOT_NUMBERS, isEquation, variablesReadBy} from '../formulas';
+import {NOT_NUMBERS, variablesReadBy} from '../formulas';
 
 export const COORDINATES = ['x', 'y', 'z'];
 
@@ -23,7 +23,7 @@ const KINDS = {
 function expressionAt({kind, exprs}, at, {valueNames}) {
   const {ast, error} = parseFormula(exprs[at], {variables: valueNames});
   if (error) throw new Refusal(error.code, error.values);
-  const expression = isEquation(ast)
+  const expression = isTwoSidedEquation(ast)
     ? KINDS[kind].fromEquation(...ast.args, at)
     : ast;
   if (!expression || NOT_NUMBERS.has(expression.type))

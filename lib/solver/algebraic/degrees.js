@@ -1,7 +1,6 @@
 import {Form, hasDegreeSign} from '../../algebra';
-import {build, findNode, freeSymbols, mapArgs} from '../../latex';
+import {build, findNode, freeSymbols, isLetterless, mapArgs} from '../../latex';
 import {functionNamed} from '../../numbers';
-import {unknownsOf} from './letters';
 
 const DEGREE = Form.div(Form.PI, Form.integer(180));
 
@@ -21,19 +20,17 @@ export const isWrittenInDegrees = (ast) => holdsDegrees(ast) && !holdsPi(ast);
 const isMarked = (node, ...names) =>
   hasDegreeSign(node, {angleNames: new Set(names)});
 
-const isConstant = (node) => unknownsOf(node).length === 0;
-
 /** An angle with a degree sign on each plain number that it adds up. */
 function asAngle(node) {
   const {type, args} = node;
   if (type === 'neg' || (type === 'add' && !node.mixed))
     return mapArgs(node, asAngle);
-  if (isConstant(node)) {
+  if (isLetterless(node)) {
     const isPlain =
       !holdsPi(node) && !isMarked(node) && !findNode(node, givesAngle);
     return isPlain ? {type: 'degrees', args: [node]} : node;
   }
-  const varying = args?.filter((arg) => !isConstant(arg));
+  const varying = args?.filter((arg) => !isLetterless(arg));
   const isScaled =
     varying?.length === 1 &&
     (type === 'mul' || (type === 'div' && varying[0] === args[0]));
@@ -65,7 +62,7 @@ export function withAngleUnit(ast, {angle}) {
       node.args.some((side) => isAngleSide(side, ast));
     return comparesAngles
       ? mapArgs(node, (side) =>
-          isConstant(side) || isMarked(asMarked(side)) ? asAngle(side) : side,
+          isLetterless(side) || isMarked(asMarked(side)) ? asAngle(side) : side,
         )
       : node;
   }

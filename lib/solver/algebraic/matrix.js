@@ -4,7 +4,6 @@ import {
   eigenvaluesOf,
   evaluate,
   exactValue,
-  holdsMatrix,
   isMatrix,
   mapValue,
   plainValue,
@@ -12,7 +11,7 @@ import {
   simplifyEach,
   unlessGivenUp,
 } from '../../algebra';
-import {build, findNode, mapArgs} from '../../latex';
+import {build, findNode, holdsMatrix, mapArgs} from '../../latex';
 import {Complex, Rational, valueLatex} from '../../numbers';
 import {Refusal} from '../../work';
 import {lastWorking} from '../evaluate/working';

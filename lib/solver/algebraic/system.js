@@ -1,5 +1,11 @@
-import {exactValue, holdsMatrix, solveLinear} from '../../algebra';
-import {build, findNode, freeSymbols, symbolLatex} from '../../latex';
+import {exactValue, solveLinear} from '../../algebra';
+import {
+  build,
+  findNode,
+  freeSymbols,
+  holdsMatrix,
+  symbolLatex,
+} from '../../latex';
 import {Complex} from '../../numbers';
 import {Refusal, message} from '../../work';
 import {statementsIn} from '../statements';

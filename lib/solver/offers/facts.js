@@ -1,5 +1,5 @@
-import {definitionIn, holdsMatrix, unlessRefused} from '../../algebra';
-import {build} from '../../latex';
+import {definitionIn, unlessRefused} from '../../algebra';
+import {build, holdsMatrix} from '../../latex';
 import {unknownsOf} from '../algebraic';
 import {isEquation} from '../algebraic/equations';
 import {withMatrices} from '../algebraic/matrix';

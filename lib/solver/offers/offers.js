@@ -2,6 +2,7 @@ import {readVariables} from '../../algebra';
 import {
   findNode,
   isAntiderivative,
+  isMatrixNode,
   parseFormula,
   printExpression,
 } from '../../latex';
@@ -11,8 +12,6 @@ import {factsOf} from './facts';
 // How well a task fits, best first: the formula asks for it; it is the likely
 // one; it can be done; it can once the user has said more; it can't.
 const FITS = ['asked', 'likely', 'possible', 'open', 'none'];
-
-const isLoneMatrix = ({type}) => type === 'matrix' || type === 'tuple';
 
 function operationsOn({type, rows, columns}) {
   if (type === 'tuple' || rows === 1 || columns === 1)
@@ -79,7 +78,7 @@ const OFFERS = {
       asked: matrix && !isSystem && (isDefinition || !isEquation),
       possible: matrix && !isSystem,
     },
-    operations: matrix && isLoneMatrix(matrix) ? operationsOn(matrix) : [],
+    operations: matrix && isMatrixNode(matrix) ? operationsOn(matrix) : [],
   }),
   derivative: (facts) => ({
     ...calculusOffer(facts.derivative, facts),

@@ -3,6 +3,7 @@ import {
   build,
   findNode,
   freeSymbols,
+  isTwoSidedEquation,
   mapArgs,
   parseFormula,
   printExpression,
@@ -28,11 +29,8 @@ const differentialsIn = (node) =>
     .filter((name) => name.startsWith(DIFFERENTIAL))
     .map((name) => name.slice(DIFFERENTIAL.length));
 
-const isEquation = ({type, operators}) =>
-  type === 'relation' && operators.join() === '=';
-
 const isDifferential = (statement) =>
-  isEquation(statement) &&
+  isTwoSidedEquation(statement) &&
   (findNode(statement, isDerivativeOfName) ||
     differentialsIn(statement).length === 2);
 
@@ -152,7 +150,8 @@ export function readProblem(ast, options) {
   const conditions = found.others
     .filter(
       (other) =>
-        isEquation(other) && findNode(other, (node) => node.name === name),
+        isTwoSidedEquation(other) &&
+        findNode(other, (node) => node.name === name),
     )
     .map((other) => readCondition(other, name, variable));
   return {
