@@ -1,7 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {languages} from '../../lib/app/languages';
 import {documentFromBlocks} from '../../lib/document';
+import {SearchSheet} from '../../lib/screens/online/SearchSheet';
 import {activate, openOnPhone, settle, tap} from './helpers';
 
+jest.mock('../../lib/screens/online/SearchSheet');
 jest.useFakeTimers();
 
 const formulaNames = () =>
@@ -47,4 +50,18 @@ test('Transform rewrites the part that was touched', async () => {
   expect(screen.queryByText('Logarithm of a product')).toBeNull();
   await tap('Double angle, sine only');
   expect(formulaNames()[1]).toMatch(/^Formula: 1,? minus,? 2,? sine/);
+});
+
+test('a sheet that fails closes, and the draft is kept', async () => {
+  await editOnPhone('Faults', 'x');
+  fireEvent.changeText(screen.getByDisplayValue('x'), 'x+1');
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  SearchSheet.mockImplementation(() => {
+    throw new Error('A fault of our own');
+  });
+  await tap('Search');
+  logError.mockRestore();
+  expect(screen.getByText(languages.en.common.failed)).toBeOnTheScreen();
+  await tap('Save');
+  expect(formulaNames()).toEqual(['Formula: x, plus, 1']);
 });

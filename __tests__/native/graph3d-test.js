@@ -86,3 +86,14 @@ test('a photo reaches expo-gl as a file with its size', async () => {
     height: 480,
   });
 });
+
+test('a view that fails leaves the scene to be edited and placed', async () => {
+  await openSample();
+  await layOut('scene', {width: 390, height: 320});
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await send(screen.getByTestId('gl'), 'contextCreate', {});
+  logError.mockRestore();
+  expect(screen.getByText(/^This part stopped working/)).toBeOnTheScreen();
+  await press('Place on canvas');
+  expect(screen.getByTestId('item-graph3d')).toBeOnTheScreen();
+});

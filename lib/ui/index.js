@@ -20,6 +20,7 @@ export {errorText, toastError} from './feedback/errors';
 export {FloatingProgress} from './feedback/FloatingProgress';
 export {Message} from './feedback/Message';
 export {Notice} from './feedback/Notice';
+export {PartBoundary} from './feedback/PartBoundary';
 export {Progress} from './feedback/Progress';
 export {UnopenedDocument} from './feedback/UnopenedDocument';
 export {Card} from './layout/Card';
@@ -29,6 +30,7 @@ export {Screen, TAB_EDGES} from './layout/Screen';
 export {
   useIsBroad,
   useIsNarrow,
+  useIsRoomy,
   useIsSideways,
   useIsWide,
   useLayoutSize,

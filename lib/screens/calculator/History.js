@@ -16,23 +16,27 @@ import {Result} from './Result';
 
 const styles = StyleSheet.create({
   list: {flex: 1},
+  // A result with no room beside its input goes under it.
   entry: {
     flexDirection: 'row',
-    gap: space.md,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.md,
     marginHorizontal: space.lg,
     borderBottomWidth: 1,
     borderColor: colors.hairline,
   },
   part: {
+    maxWidth: '100%',
     minHeight: TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     paddingVertical: space.xs,
   },
-  input: {flex: 1},
+  input: {flexGrow: 1},
   formula: {flexShrink: 1},
-  result: {minWidth: TARGET, maxWidth: '60%', justifyContent: 'flex-end'},
+  result: {minWidth: TARGET, justifyContent: 'flex-end'},
   empty: {
     flex: 1,
     justifyContent: 'center',

@@ -69,14 +69,7 @@ const Strip = memo(
     const used = Object.entries(latest?.result.inputs ?? {}).filter(
       ([, input]) => input !== null,
     );
-    const defineButton = (
-      <DefineButton
-        latex={latex}
-        variables={variables}
-        edit={edit}
-        disabled={!isCurrent}
-      />
-    );
+    const defining = {latex, variables, edit, disabled: !isCurrent};
 
     return (
       <View style={styles.strip}>
@@ -115,7 +108,7 @@ const Strip = memo(
             {used.length > 0 ? (
               <VariableChips entries={used} onEdit={setEditedName} />
             ) : (
-              defineButton
+              <DefineButton {...defining} />
             )}
           </ScrollView>
         </ScrollView>
@@ -138,7 +131,7 @@ const Strip = memo(
             document={document}
             edit={edit}
             onClose={() => setShowsTable(false)}>
-            {defineButton}
+            <DefineButton inTable {...defining} />
           </VariablesSheet>
         )}
       </View>

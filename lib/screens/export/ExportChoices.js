@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
   note: {minHeight: TARGET, justifyContent: 'center'},
 });
 
-export function ExportChoices({choices, selectedItem, onChange}) {
+export function ExportChoices({choices, hasScope, selectedItem, onChange}) {
   const {t} = useTranslation();
   const isNarrow = useIsNarrow();
   const {note} = FORMATS[choices.format];
@@ -20,14 +20,16 @@ export function ExportChoices({choices, selectedItem, onChange}) {
     selectedItem && selectedItem.kind !== 'formula' ? 'other' : 'formula';
   const options = {
     format: Object.entries(FORMATS).map(([value, {label}]) => ({value, label})),
-    scope: [
-      {value: 'document', label: t('exporting.wholeDocument')},
-      {
-        value: 'selection',
-        label: t(`exporting.selected.${selectedKind}`),
-        disabled: !selectedItem,
-      },
-    ],
+    ...(hasScope && {
+      scope: [
+        {value: 'document', label: t('exporting.wholeDocument')},
+        {
+          value: 'selection',
+          label: t(`exporting.selected.${selectedKind}`),
+          disabled: !selectedItem,
+        },
+      ],
+    }),
     ...(choices.format === 'pdf' && {
       page: ['a4', 'letter'].map((value) => ({
         value,

@@ -10,6 +10,7 @@ export function ExportSheet({
   document,
   selectedItem,
   scope = 'document',
+  hasScope = true,
   visible,
   onClose,
 }) {
@@ -22,6 +23,7 @@ export function ExportSheet({
         document={document}
         selectedItem={selectedItem}
         scope={selectedItem ? scope : 'document'}
+        hasScope={hasScope}
         visible={visible}
         onClose={onClose}
         onClosed={() => setIsMounted(false)}

@@ -32,6 +32,7 @@ export function OpenExportSheet({
   document: whole,
   selectedItem,
   scope,
+  hasScope,
   visible,
   onClose,
   onClosed,
@@ -130,6 +131,7 @@ export function OpenExportSheet({
         <View style={isBroad ? styles.half : styles.stacked}>
           <ExportChoices
             choices={choices}
+            hasScope={hasScope}
             selectedItem={selectedItem}
             onChange={choose}
           />

@@ -6,6 +6,7 @@ import {
   Button,
   FloatingProgress,
   Header,
+  PartBoundary,
   Screen,
   colors,
   space,
@@ -69,7 +70,7 @@ export function GraphFrame({
     <Screen header={header}>
       <View style={isBeside ? styles.row : styles.column}>
         <View style={styles.plot}>
-          {plot}
+          <PartBoundary>{plot}</PartBoundary>
           {work.busy && (
             <FloatingProgress
               label={t('graph.preparing')}
@@ -101,6 +102,7 @@ export function GraphFrame({
       {exported && (
         <ExportSheet
           {...exported}
+          hasScope={false}
           onClose={() => setExported({...exported, visible: false})}
         />
       )}

@@ -2,7 +2,7 @@ import Box from 'lucide-react-native/icons/box';
 import MonitorX from 'lucide-react-native/icons/monitor-x';
 import Shapes from 'lucide-react-native/icons/shapes';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useStayAwake} from '../../services';
 import {
   Button,
@@ -14,11 +14,10 @@ import {
   shadows,
   space,
   useIsNarrow,
+  useIsRoomy,
 } from '../../ui';
 import {Orbit} from './Orbit';
 import {SceneView} from './SceneView';
-
-const ROOMY_HEIGHT = 700;
 
 const styles = StyleSheet.create({
   viewer: {flex: 1, backgroundColor: colors.paper},
@@ -57,7 +56,7 @@ export function Viewer({
 }) {
   const {t} = useTranslation();
   const isNarrow = useIsNarrow();
-  const hasRoom = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const hasRoom = useIsRoomy();
   useStayAwake(meshing.busy || isPlacing);
   const blank =
     canDraw === false ? NO_GL : scene.surfaces.length === 0 && NO_SURFACES;

@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     paddingHorizontal: space.lg,
   },
-  counts: {flexGrow: 1, maxWidth: '100%', paddingVertical: space.xs},
+  counts: {flexGrow: 1, maxWidth: '100%', paddingVertical: space.sm},
   flags: {flexDirection: 'row', gap: space.sm},
 });
 

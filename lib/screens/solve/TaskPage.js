@@ -1,20 +1,13 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
 import {symbolLatex} from '../../latex';
 import {offerFor} from '../../solver';
-import {Button, space} from '../../ui';
-import {Answer} from './Answer';
+import {AnswerPage} from './AnswerPage';
 import {ChoiceChips} from './ChoiceChips';
 import {EquationPicker} from './EquationPicker';
 import {DivisorField, LimitFields, OrderField} from './fields';
 import {OPERATIONS} from './tasks';
 import {useAnswer} from './use-answer';
-
-const styles = StyleSheet.create({
-  scroller: {flexGrow: 0, flexShrink: 1},
-  content: {gap: space.md},
-});
 
 const FIELDS = {
   divisor: DivisorField,
@@ -36,56 +29,44 @@ export function TaskPage({opened, question, formula, onPlace}) {
   const Field = FIELDS[offer.asks];
 
   return (
-    <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.content}>
-        {!offer.takesWhole && (
-          <ChoiceChips
-            label={t('solveSheet.part')}
-            options={question.statements.map((latex, value) => ({
-              value,
-              latex,
-            }))}
-            value={choices.statement}
-            onChange={(statement) => setChoices({statement})}
-          />
-        )}
+    <AnswerPage work={work} formula={formula} onPlace={onPlace}>
+      {!offer.takesWhole && (
         <ChoiceChips
-          label={t('solveSheet.variable')}
-          options={offer.variables.map((value) => ({
+          label={t('solveSheet.part')}
+          options={question.statements.map((latex, value) => ({
             value,
-            latex: symbolLatex(value),
+            latex,
           }))}
-          value={choices.variable}
-          onChange={(variable) => choose({variable})}
+          value={choices.statement}
+          onChange={(statement) => setChoices({statement})}
         />
-        <ChoiceChips
-          label={t('solveSheet.operation')}
-          options={offer.operations.map((value) => ({
-            value,
-            label: t(OPERATIONS[value]),
-          }))}
-          value={choices.operation}
-          onChange={(operation) => choose({operation})}
-        />
-        {Field && (
-          <Field
-            choices={choices}
-            question={question}
-            formula={formula}
-            onChange={choose}
-          />
-        )}
-        <Answer work={work} formula={formula} />
-      </ScrollView>
-      <Button
-        variant="primary"
-        label={t('solveSheet.place')}
-        disabled={!work.value?.latex}
-        onPress={() => onPlace(work.value)}
+      )}
+      <ChoiceChips
+        label={t('solveSheet.variable')}
+        options={offer.variables.map((value) => ({
+          value,
+          latex: symbolLatex(value),
+        }))}
+        value={choices.variable}
+        onChange={(variable) => choose({variable})}
       />
-    </>
+      <ChoiceChips
+        label={t('solveSheet.operation')}
+        options={offer.operations.map((value) => ({
+          value,
+          label: t(OPERATIONS[value]),
+        }))}
+        value={choices.operation}
+        onChange={(operation) => choose({operation})}
+      />
+      {Field && (
+        <Field
+          choices={choices}
+          question={question}
+          formula={formula}
+          onChange={choose}
+        />
+      )}
+    </AnswerPage>
   );
 }

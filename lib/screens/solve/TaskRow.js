@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
   ruled: {borderTopWidth: 1, borderColor: colors.hairline},
   best: {borderRadius: radius.control, backgroundColor: colors.mint},
   task: {flex: 1},
+  answer: {marginVertical: 2},
 });
 
 function Preview({answer, hint, tone}) {
@@ -43,6 +44,7 @@ function Preview({answer, hint, tone}) {
           latex={`\\mathstrut ${latex}`}
           size={PREVIEW_SIZE}
           minScale={0.75}
+          style={styles.answer}
           color={tone === 'ink' ? colors.ink : colors.softInk}
         />
       )}

@@ -1,4 +1,4 @@
 export {SolveSheet} from './SolveSheet';
-export {Answer} from './Answer';
+export {AnswerPage} from './AnswerPage';
 export {ChoiceChips} from './ChoiceChips';
 export {useAnswer} from './use-answer';

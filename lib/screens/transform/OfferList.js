@@ -1,7 +1,7 @@
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView} from 'react-native';
 import {applyOffer, offersWork} from '../../rules';
 import {useComputed} from '../../services';
 import {EmptyState, Notice, Progress, useLayoutSize} from '../../ui';
@@ -26,7 +26,7 @@ export function OfferList({subject, part, onPlace}) {
   );
   const offers = work.value;
   return (
-    <View
+    <ScrollView
       role="group"
       aria-label={t('transform.rules')}
       aria-busy={work.busy}
@@ -50,6 +50,6 @@ export function OfferList({subject, part, onPlace}) {
           onPress={() => onPlace({latex: applyOffer(subject, offer)})}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }

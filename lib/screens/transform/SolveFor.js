@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {symbolLatex} from '../../latex';
 import {equationsOf} from '../../rules';
 import {offerFor, readQuestion} from '../../solver';
-import {Button, Notice} from '../../ui';
-import {Answer, ChoiceChips, useAnswer} from '../solve';
+import {Notice} from '../../ui';
+import {AnswerPage, ChoiceChips, useAnswer} from '../solve';
 
 const firstChoices = ({statement, unknowns}) => ({
   statement,
@@ -25,7 +25,7 @@ function Rearrangement({equations, formula, onPlace}) {
   const equationAt = (at) => equations.find(({statement}) => statement === at);
 
   return (
-    <>
+    <AnswerPage work={work} formula={formula} onPlace={onPlace}>
       <ChoiceChips
         label={t('solveSheet.part')}
         options={equations.map(({statement}) => ({
@@ -46,14 +46,7 @@ function Rearrangement({equations, formula, onPlace}) {
         value={choices.variable}
         onChange={(variable) => setChoices({...choices, variable})}
       />
-      <Answer work={work} formula={formula} />
-      <Button
-        variant="primary"
-        label={t('solveSheet.place')}
-        disabled={!work.value?.latex}
-        onPress={() => onPlace(work.value)}
-      />
-    </>
+    </AnswerPage>
   );
 }
 

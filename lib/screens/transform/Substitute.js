@@ -1,8 +1,8 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {lettersOf, substituted} from '../../rules';
-import {Button, MathInput, Notice} from '../../ui';
-import {Answer, ChoiceChips} from '../solve';
+import {MathInput, Notice} from '../../ui';
+import {AnswerPage, ChoiceChips} from '../solve';
 
 export function Substitute({subject, formula, onPlace}) {
   const {t} = useTranslation();
@@ -22,7 +22,10 @@ export function Substitute({subject, formula, onPlace}) {
   }
 
   return (
-    <>
+    <AnswerPage
+      work={{latest: answer, value: answer}}
+      formula={formula}
+      onPlace={onPlace}>
       <ChoiceChips
         label={t('transform.variable')}
         options={letters.map(({latex}, at) => ({value: at, latex}))}
@@ -37,13 +40,6 @@ export function Substitute({subject, formula, onPlace}) {
         validate={(latex) => faultIn(latex)}
         onChange={setValue}
       />
-      <Answer work={{latest: answer}} formula={formula} />
-      <Button
-        variant="primary"
-        label={t('solveSheet.place')}
-        disabled={!answer?.latex}
-        onPress={() => onPlace(answer)}
-      />
-    </>
+    </AnswerPage>
   );
 }

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {answerItems} from '../../document';
 import {mainPart, partAt, readSubject} from '../../rules';
 import {
@@ -23,7 +23,6 @@ const styles = StyleSheet.create({
   stacked: {flexShrink: 1, gap: space.md},
   sideBySide: {flexShrink: 1, flexDirection: 'row', gap: space.xl},
   half: {flex: 1},
-  page: {gap: space.md, paddingBottom: space.sm},
 });
 
 const PAGES = [
@@ -67,17 +66,16 @@ function Transformations({subject, formula}) {
           onChange={setOpened}
         />
       </View>
-      <ScrollView
+      <View
         key={`${opened} ${part.start} ${part.end}`}
-        style={isSideways && styles.half}
-        contentContainerStyle={styles.page}>
+        style={[styles.stacked, isSideways && styles.half]}>
         <Page
           subject={subject}
           part={part}
           formula={formula}
           onPlace={(answer) => place(answer)}
         />
-      </ScrollView>
+      </View>
     </View>
   );
 }

@@ -34,10 +34,11 @@ function BrokenScreen() {
 export function ErrorBoundary({
   fallback = <BrokenScreen />,
   resetKey,
+  onError,
   children,
 }) {
   return (
-    <Boundary fallback={fallback} resetKeys={[resetKey]}>
+    <Boundary fallback={fallback} resetKeys={[resetKey]} onError={onError}>
       {children}
     </Boundary>
   );

@@ -3,6 +3,7 @@ import {useWindowDimensions} from 'react-native';
 
 const WIDE_FROM = 900;
 const LOW_BELOW = 500;
+const ROOMY_FROM = 700;
 const NARROW_BELOW = 360;
 
 /** A large phone on its side has the width for a panel, but not the height. */
@@ -19,6 +20,9 @@ export function useIsSideways() {
 
 /** Whether a sheet has the width for two columns. */
 export const useIsBroad = () => [useIsWide(), useIsSideways()].includes(true);
+
+/** Whether the window has height to spare, as a small phone has not. */
+export const useIsRoomy = () => useWindowDimensions().height >= ROOMY_FROM;
 
 /** A small phone, or a larger one with large text. */
 export function useIsNarrow() {

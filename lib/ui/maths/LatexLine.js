@@ -6,6 +6,7 @@ import {useKeys, usePlatform} from '../../services';
 import {IconButton} from '../controls/IconButton';
 import {LATEX_INPUT} from '../controls/TextField';
 import {toastError} from '../feedback/errors';
+import {useIsRoomy} from '../layout/sizes';
 import {toast} from '../overlays/prompts';
 import {TARGET, colors, space, textStyles} from '../theme';
 import {useEditorState} from './use-math-editor';
@@ -34,7 +35,9 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  opened: {height: 104},
+  fourLines: {height: 104},
+  // More would leave the formula itself no room.
+  twoLines: {height: 64},
   // Hides the top of a second line.
   hem: {
     position: 'absolute',
@@ -74,6 +77,7 @@ export function LatexLine({editor, onSubmit}) {
   // Closing it on blur would move the very button that is being pressed.
   const [isOpened, setIsOpened] = useState(false);
   useEffect(() => editor.onFieldUse(() => setIsOpened(false)), [editor]);
+  const opened = useIsRoomy() ? styles.fourLines : styles.twoLines;
   const isTall =
     isOpened && (latex.length > SHORT_SOURCE || latex.includes('\n'));
 
@@ -102,7 +106,7 @@ export function LatexLine({editor, onSubmit}) {
           setIsOpened(true);
         }}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, isTall && styles.opened]}
+        style={[styles.input, isTall && opened]}
       />
       {!isOpened && <View style={styles.hem} />}
       <CopyButton editor={editor} disabled={!latex} />

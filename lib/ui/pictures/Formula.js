@@ -15,8 +15,10 @@ const styles = StyleSheet.create({
 
 // Layout rounds widths, and a frame that hugs its formula mustn't shrink it.
 const ROUNDING = 1;
+// One line reads better than two, until it has to be smaller than this.
+const BREAKS_BELOW = 0.85;
 
-/** A typeset formula. Too wide, it shrinks as far as `minScale`, then scrolls. */
+/** A typeset formula. Too wide, it breaks, shrinks as far as `minScale`, then scrolls. */
 export function Formula({
   latex,
   size = 18,
@@ -27,17 +29,24 @@ export function Formula({
 }) {
   const {t} = useTranslation();
   const [frame, onLayout] = useLayoutSize();
-  const picture = useMemo(
+  const unbroken = useMemo(
     () => typesetFormula(latex, {fontSize: size, color}),
     [latex, size, color],
   );
   const spoken = useMemo(() => spokenFormula(t, latex), [t, latex]);
-  const isTooWide = frame !== null && picture.width > frame.width + ROUNDING;
-  const scale = isTooWide ? frame.width / picture.width : 1;
+  const isTooWide = frame !== null && unbroken.width > frame.width + ROUNDING;
+  const maxWidth =
+    frame?.width < BREAKS_BELOW * unbroken.width ? frame.width : null;
+  const picture = useMemo(
+    () =>
+      maxWidth
+        ? typesetFormula(latex, {fontSize: size, color, maxWidth, minScale: 1})
+        : unbroken,
+    [latex, size, color, maxWidth, unbroken],
+  );
+  const scale = isTooWide ? Math.min(1, frame.width / picture.width) : 1;
   return (
-    <View
-      onLayout={onLayout}
-      style={[styles.frame, styles[isTooWide ? 'left' : align], style]}>
+    <View onLayout={onLayout} style={[styles.frame, styles[align], style]}>
       {scale < minScale ? (
         <ScrollView horizontal tabIndex={0} style={{width: frame.width}}>
           <LargePicture picture={picture} scale={minScale} label={spoken} />
@@ -46,7 +55,7 @@ export function Formula({
         <LargePicture picture={picture} scale={scale} label={spoken} />
       )}
       {/* Asks for the full width, so that the formula grows back when it can. */}
-      {isTooWide && <View style={{width: picture.width}} />}
+      {isTooWide && <View style={{width: unbroken.width}} />}
     </View>
   );
 }

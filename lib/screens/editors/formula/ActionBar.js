@@ -1,7 +1,12 @@
 import {memo, startTransition, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {Toolbar, useStableCallback} from '../../../ui';
+import {
+  ErrorBoundary,
+  Toolbar,
+  toastError,
+  useStableCallback,
+} from '../../../ui';
 import {ACTIONS} from './actions';
 
 const ActionTools = memo(({disabled, onStart, style}) => {
@@ -24,12 +29,19 @@ export function ActionBar({formula, disabled, style}) {
     run?.(formula);
     if (getPanel) startTransition(() => setOpened({Panel: getPanel()}));
   });
+  const close = () => setOpened(null);
+  const abandon = (error) => {
+    close();
+    toastError(error);
+  };
 
   return (
     <>
       <ActionTools disabled={disabled} onStart={start} style={style} />
       {opened && (
-        <opened.Panel formula={formula} onClose={() => setOpened(null)} />
+        <ErrorBoundary fallback={null} onError={abandon}>
+          <opened.Panel formula={formula} onClose={close} />
+        </ErrorBoundary>
       )}
     </>
   );

@@ -4,6 +4,7 @@ import {selectedRange} from '../../../editor';
 import {
   LatexLine,
   MathKeyboard,
+  PartBoundary,
   space,
   useEditorState,
   useIsSideways,
@@ -48,13 +49,15 @@ export function FormulaEditor({
   return (
     <View style={isSideways ? styles.row : styles.fill}>
       <View style={styles.fill}>
-        <FormulaPaper
-          editor={editor}
-          latex={draft.latex}
-          error={error}
-          onSubmit={save}
-        />
-        <ResultStrip formula={formula} />
+        <PartBoundary resetKey={draft.latex}>
+          <FormulaPaper
+            editor={editor}
+            latex={draft.latex}
+            error={error}
+            onSubmit={save}
+          />
+          <ResultStrip formula={formula} />
+        </PartBoundary>
         <LatexLine editor={editor} onSubmit={save} />
         <ActionBar
           formula={formula}

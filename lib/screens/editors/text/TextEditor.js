@@ -6,6 +6,7 @@ import {createItem, inlineFormulaAt} from '../../../document';
 import {
   Button,
   Paper,
+  PartBoundary,
   TextField,
   colors,
   space,
@@ -70,12 +71,14 @@ export function TextEditor({draft, target, error, onChange, onSave}) {
   return (
     <View style={isSideways ? styles.row : styles.fill}>
       <Paper style={styles.paper}>
-        <TextPreview
-          markdown={previewed}
-          fontSize={fontSize}
-          chosenLatex={chosenLatex}
-          onChoose={setChosenLatex}
-        />
+        <PartBoundary resetKey={previewed}>
+          <TextPreview
+            markdown={previewed}
+            fontSize={fontSize}
+            chosenLatex={chosenLatex}
+            onChoose={setChosenLatex}
+          />
+        </PartBoundary>
         <View style={styles.floating}>
           <FontSizeStepper
             value={fontSize}
