@@ -4,7 +4,7 @@ import {
   createItem,
   itemPicture,
   staleGraphIn,
-  usedFiles,
+  keptFiles,
 } from '../../lib/document';
 import {
   FIRST_SCENE,
@@ -92,7 +92,7 @@ test('a placed graph shows its snapshot, and keeps its photos', () => {
   expect(itemPicture(item).marks).toEqual([
     {type: 'image', name: 'view.png', x: 0, y: 0, width: 400, height: 300},
   ]);
-  expect(usedFiles({items: [item]})).toEqual(['view.png', 'cat.png']);
+  expect(keptFiles({items: [item]})).toEqual(['view.png', 'cat.png']);
 });
 
 test.each([
