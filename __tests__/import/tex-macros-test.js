@@ -94,3 +94,16 @@ test('a title that stands before the class shows once', () => {
     '# Sums',
   ]);
 });
+
+test.each([
+  [tex`\isempty{}`, 'yes'],
+  [tex`\equal{a}{b}`, 'no'],
+  [tex`\NOT\equal{a}{b}`, 'yes'],
+  [tex`\isodd{3}`, 'yes'],
+  [tex`\value{section}<1`, 'yes'],
+  ['2>3', 'no'],
+])('\\ifthenelse{%s} says %s', (condition, expected) => {
+  expect(outline(texFile(tex`\ifthenelse{${condition}}{yes}{no}`))).toEqual([
+    expected,
+  ]);
+});

@@ -206,6 +206,8 @@ test.each([
 });
 
 test.each([
+  [tex`Take 5\% \times 80 in all`, [tex`Take $5\% \times 80$ in all`]],
+  [tex`\[\sqrt25+\log_10 x+\log_28\]`, [tex`⟦\sqrt{25}+\log_{10} x+\log_28⟧`]],
   [tex`Then x_1 = 50\% of the rest`, [tex`Then $x_1 = 50\%$ of the rest`]],
   [
     tex`$$\begin{tabular}{cc}a word&$x^2$\end{tabular}$$`,

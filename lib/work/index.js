@@ -1,6 +1,7 @@
 export {joinBytes} from './bytes';
 export {clamp} from './clamp';
 export {record, redo, startHistory, undo} from './history';
-export {Refusal, message} from './message';
+export {createMemory} from './memory';
+export {Refusal, distinctMessages, message} from './message';
 export {observable} from './observable';
 export {finish, partOf, runInSlices, isCancelled} from './runner';

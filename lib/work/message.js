@@ -10,3 +10,12 @@ export class Refusal extends Error {
     this.values = values;
   }
 }
+
+export const distinctMessages = (messages) =>
+  messages.length < 2
+    ? messages
+    : [
+        ...new Map(
+          messages.map((each) => [JSON.stringify(each), each]),
+        ).values(),
+      ];

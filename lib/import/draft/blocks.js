@@ -1,7 +1,7 @@
 import {LIMITS} from '../../document';
 import {repairFormula} from '../../latex';
 import {listLabelAt, writeMarkdown} from '../../markdown';
-import {message} from '../../work';
+import {distinctMessages, message} from '../../work';
 import {isLoneSymbol} from './lone-symbol';
 import {inlinesOf, runsOf, textRun, tidyRuns} from './runs';
 import {isOverlong, splitLatex, splitPiece} from './split';
@@ -16,15 +16,6 @@ function repaired(source, job) {
   }
   return formula;
 }
-
-const distinct = (messages) =>
-  messages.length < 2
-    ? messages
-    : [
-        ...new Map(
-          messages.map((each) => [JSON.stringify(each), each]),
-        ).values(),
-      ];
 
 function paragraphNode({label, innerLabel, runs}, inlines) {
   if (!label) return {type: 'paragraph', children: inlines(runs)};
@@ -120,14 +111,16 @@ function figureBlocks(piece, job) {
 }
 
 function changesOf(piece, job, markdown, formulas) {
-  const repairs = distinct(formulas.flatMap((formula) => formula.repairs));
+  const repairs = distinctMessages(
+    formulas.flatMap((formula) => formula.repairs),
+  );
   return {
     original:
       repairs.length > 0
         ? writePiece(piece, job, 'original').markdown
         : markdown,
     repairs,
-    doubts: distinct(formulas.flatMap((formula) => formula.doubts)),
+    doubts: distinctMessages(formulas.flatMap((formula) => formula.doubts)),
   };
 }
 

@@ -1,4 +1,4 @@
-import {message} from '../../work';
+import {distinctMessages, message} from '../../work';
 import {applyEdits, parseSyntax} from '../syntax';
 import {DOUBTS} from './doubts';
 import {RULES} from './rules';
@@ -44,13 +44,6 @@ function doubtsOf(source, sitesByRank) {
   return doubts;
 }
 
-function distinct(messages) {
-  if (messages.length < 2) return messages;
-  return [
-    ...new Map(messages.map((each) => [JSON.stringify(each), each])).values(),
-  ];
-}
-
 /**
  * Mends a formula until no rule has more to do, so that repairing the result
  * changes nothing. One that is past the limits comes back as it was.
@@ -67,8 +60,8 @@ export function repairFormula(original) {
     if (mended === null) {
       return {
         latex,
-        repairs: distinct(found.repairs),
-        doubts: distinct(doubtsOf(latex, sitesByRank)),
+        repairs: distinctMessages(found.repairs),
+        doubts: distinctMessages(doubtsOf(latex, sitesByRank)),
         label: found.labels.join(' ') || null,
         keys: found.keys,
       };

@@ -1,6 +1,7 @@
 import {withoutAliases} from '../aliases';
 import {replaceNode} from '../syntax';
 import * as braces from './braces';
+import * as columns from './columns';
 import * as commands from './commands';
 import * as copying from './copying';
 import * as fences from './fences';
@@ -51,7 +52,7 @@ export const RULES = [
   tables.unopenedEnvironment,
   tables.unknownEnvironment,
   tables.environmentHead,
-  tables.matrixColumns,
+  columns.matrixColumns,
   tables.braceAcrossCells,
   wrappers.referenceKey,
   wrappers.plainTexNumber,
@@ -79,8 +80,8 @@ export const RULES = [
 
   wrappers.outerSpacing,
   tables.rowsWithoutTable,
-  tables.wideCases,
-  tables.arrayColumns,
+  columns.wideCases,
+  columns.arrayColumns,
   tables.strayRule,
   tables.bracketAfterBreak,
   wrappers.writtenNumber,
@@ -88,6 +89,7 @@ export const RULES = [
   scripts.raisedPrime,
   scripts.typedExponent,
   scripts.typedSubscript,
+  scripts.typedRoot,
   scripts.doubleScript,
   scripts.scatteredPrimes,
   words.operatorName,

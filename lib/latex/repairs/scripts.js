@@ -94,10 +94,39 @@ export const typedExponent = {
   },
 };
 
+/** As in `a_(n+1)` and `\log_10 x`: no logarithm has the base 1. */
 export const typedSubscript = {
   code: 'repairs.typedSubscript',
   on: ['_'],
-  mend: (site) => site.node.arg.name === '(' && bracketedScript(site),
+  mend(site, source) {
+    const {
+      node: {arg},
+      row,
+      index,
+    } = site;
+    if (arg.name === '(') return bracketedScript(site);
+    const isTen =
+      row[index].base?.name === '\\log' &&
+      matchAt(/10(?!\d)/y, source, arg.start);
+    return isTen && surround({start: arg.start, end: arg.start + 2}, '{', '}');
+  },
+};
+
+/** TeX takes the root of only the 2 in `\sqrt25`. */
+export const typedRoot = {
+  code: 'repairs.typedRoot',
+  on: ['\\sqrt'],
+  mend(
+    {
+      node: {
+        args: [{start}],
+      },
+    },
+    source,
+  ) {
+    const [number] = matchAt(/\d+\.\d+|\d\d+/y, source, start) ?? [];
+    return number && surround({start, end: start + number.length}, '{', '}');
+  },
 };
 
 /** A row of underscores is a blank to fill in. */

@@ -1,4 +1,5 @@
 import katex from 'katex';
+import {createMemory} from '../../work';
 import {COMMAND_ALIASES} from '../aliases';
 import {commandSet} from '../syntax';
 
@@ -15,14 +16,8 @@ function katexError(latex) {
 
 /** KaTeX is asked once about each name, so no list of its names is kept here. */
 function remembered(ask) {
-  const answers = new Map();
-  return (name) => {
-    if (!answers.has(name)) {
-      if (answers.size === MAX_REMEMBERED) answers.clear();
-      answers.set(name, ask(name));
-    }
-    return answers.get(name);
-  };
+  const remember = createMemory(MAX_REMEMBERED);
+  return (name) => remember(name, ask);
 }
 
 export const isKnownCommand = remembered(

@@ -1,7 +1,7 @@
 // Prints a syntax tree as LaTeX that KaTeX takes. Each node is tried by itself, with x for
 // its contents, so a bad part turns red and everything around and inside it is still typeset.
 import {cellsOf, contentOf, isOperandSlot, printSyntax} from '../../latex';
-import {createMemory} from '../remember';
+import {createMemory} from '../../work';
 import {
   CLOSERS,
   INFIXES,

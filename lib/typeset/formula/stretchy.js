@@ -1,7 +1,6 @@
 // KaTeX's inline SVGs (roots, wide accents, arrows, tall brackets, cancel lines) as path marks.
 import svgpath from 'svgpath';
-import {clamp} from '../../work';
-import {createMemory} from '../remember';
+import {clamp, createMemory} from '../../work';
 import {ems} from './stylesheet';
 
 const ANCHORS = {xMin: 0, xMid: 0.5, xMax: 1};

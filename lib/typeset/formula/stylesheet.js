@@ -1,7 +1,7 @@
 // What katex.css says about each class. Lengths are in ems.
 import tinycolor from 'tinycolor2';
+import {createMemory} from '../../work';
 import {faceOf} from '../fonts/glyphs';
-import {createMemory} from '../remember';
 
 export const LEFT = 0;
 export const CENTER = 0.5;
@@ -159,13 +159,19 @@ export function changeLook(look, changes) {
   return next;
 }
 
+const rememberColor = createMemory(200);
+
+function hexOf(name) {
+  const color = tinycolor(name);
+  return (
+    color.isValid() && (color.getAlpha() === 0 ? null : color.toHexString())
+  );
+}
+
 /** A CSS colour as hex; null for a phantom's, which draws nothing. */
 export function inkColor(name, inheritedColor) {
-  const color = tinycolor(name);
-  if (!color.isValid()) {
-    return inheritedColor;
-  }
-  return color.getAlpha() === 0 ? null : color.toHexString();
+  const hex = rememberColor(name, hexOf);
+  return hex === false ? inheritedColor : hex;
 }
 
 export const ems = (length) => (length ? parseFloat(length) : 0);

@@ -1,7 +1,7 @@
 // A formula that is being edited is laid out term by term, so that a key press
 // costs only the term that it changed.
 import {parseSyntax} from '../../latex';
-import {createMemory} from '../remember';
+import {createMemory} from '../../work';
 import {INFIXES, SWITCHES, TAKES_SLOTS} from './commands';
 import {DEFINES_MACRO} from './katex-tree';
 import {limitPassed, readFormula} from './read';

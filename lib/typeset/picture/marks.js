@@ -1,10 +1,10 @@
+import {createMemory} from '../../work';
 import {
   glyphOf,
   SYSTEM_ASCENT,
   SYSTEM_DESCENT,
   UNITS_PER_EM,
 } from '../fonts/glyphs';
-import {createMemory} from '../remember';
 
 const SCALED_FIELDS = {
   glyph: ['size'],

@@ -1,6 +1,6 @@
+import {createMemory} from '../../work';
 import {glyphOf, UNITS_PER_EM} from '../fonts/glyphs';
 import {contoursOf} from '../fonts/outlines';
-import {createMemory} from '../remember';
 import {imageMatrix, turnedSize} from './orientation';
 
 const PRECISION = 100;

@@ -1,3 +1,4 @@
+import {createMemory} from '../../work';
 import {typesetFormula} from '../formula';
 import {
   breakCost,
@@ -8,7 +9,6 @@ import {
 import {readFormula} from '../formula/read';
 import {walkTree} from '../formula/walk';
 import {inkEdges} from '../picture/marks';
-import {createMemory} from '../remember';
 import {canBreakBefore} from './text-atoms';
 
 // A formula up to this share of the line stays whole.

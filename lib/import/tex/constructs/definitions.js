@@ -1,7 +1,7 @@
 import {closingBrace, isKnownCommand} from '../../../latex';
 import {each} from '../../rows';
 import {spaced} from '../expansion';
-import {stepCounter} from '../numbering';
+import {countedParameters, specifiedParameters} from '../parameters';
 import {isKnownEnvironment, isTextCommand} from '.';
 
 const NAME = /\\(?:[a-zA-Z@]+|[^])/y;
@@ -9,7 +9,6 @@ const NAME = /\\(?:[a-zA-Z@]+|[^])/y;
 const PLUMBING =
   /\\[a-zA-Z]*@[a-zA-Z]|\\(?:setbox|ooalign|mathpalette|mathchoice|futurelet|catcode|vrule)/;
 const PARAMETER_TEXT = /(?:[^{}\n]|\n(?! *\n)){0,200}/y;
-const XPARSE_PARAMETER = /[mos]|[dr]([[(<]).|(?:O|[DR]([[(<]).)\{([^{}]*)\}/g;
 
 const isBuiltIn = (name) => isTextCommand(name) || isKnownCommand(name);
 
@@ -42,28 +41,6 @@ function define(reader, name, macro, isGlobal = false) {
   if (isLocal) reader.defineLocally(name, {parameters: [], ...macro});
   else macros.set(name, {parameters: [], ...macro});
 }
-
-/** LaTeX's [2][default]. */
-function countedParameters(scanner) {
-  const length = Math.min(9, parseInt(scanner.option(), 10) || 0);
-  const fallback = scanner.option();
-  return Array.from({length}, (_, at) =>
-    at === 0 && fallback !== null ? {opener: '[', fallback} : {},
-  );
-}
-
-/** xparse's {s O{default} m}. */
-const specifiedParameters = (scanner) =>
-  [...scanner.argument().matchAll(XPARSE_PARAMETER)].map(
-    ([letter, bracket, bracketWithFallback, fallback]) =>
-      letter === 'm'
-        ? {}
-        : {
-            opener:
-              letter === 's' ? '*' : (bracket ?? bracketWithFallback ?? '['),
-            fallback,
-          },
-  );
 
 const newCommand =
   (readParameters, replaces = true) =>
@@ -182,11 +159,6 @@ function newIf(reader) {
   }
 }
 
-function setSwitch({switches}, name, isOn) {
-  if (isOn) switches.add(name);
-  else switches.delete(name);
-}
-
 export const commands = {
   ...each(
     'newcommand renewcommand DeclareRobustCommand',
@@ -225,30 +197,4 @@ export const commands = {
     define(reader, definedName(scanner), {body: ''});
     scanner.take(/[ =]*\w+(?: (?:at|scaled) ?\S+)?/y);
   },
-  ...each('setboolean setbool settoggle', ({scanner, job}) =>
-    setSwitch(job, scanner.name(), scanner.name() === 'true'),
-  ),
-  ...each('toggletrue togglefalse booltrue boolfalse', ({scanner, job}, name) =>
-    setSwitch(job, scanner.name(), name.endsWith('true')),
-  ),
-  newcounter({scanner, job}) {
-    const name = scanner.name();
-    job.counters.set(name, 0);
-    scanner.skip('[');
-  },
-  setcounter: ({scanner, job: {counters}}) =>
-    counters.set(scanner.name(), counters.evaluate(scanner.name())),
-  addtocounter({scanner, job: {counters}}) {
-    const name = scanner.name();
-    counters.set(
-      name,
-      counters.value(name) + counters.evaluate(scanner.name()),
-    );
-  },
-  ...each('stepcounter refstepcounter', (reader) => {
-    reader.job.currentNumber = stepCounter(reader, reader.scanner.name());
-  }),
-  ...each('numberwithin counterwithin', ({scanner, job}) =>
-    job.counters.numberWithin(scanner.name(), scanner.name()),
-  ),
 };

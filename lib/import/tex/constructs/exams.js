@@ -1,24 +1,10 @@
 // The exam and exam-zh classes.
-import {each, rowsFrom} from '../../rows';
+import {each} from '../../rows';
 import {ANSWER_ROOM, leaveRoom} from './layout';
 import {nextItem, numberedList, openList} from './lists';
 import {heading} from './structure';
 import {ANSWER_BLANK} from './styles';
 import {readTheorem} from './theorems';
-
-const SILENT = {
-  ...each(
-    'noprintanswers pointsinmargin pointsinrightmargin bracketedpoints droppoints headrule runningheadrule secret',
-    '',
-  ),
-  ...each('gradetable pointtable', '[['),
-  ...each('examsetup qformat pointname', '{'),
-  ...each(
-    'header footer firstpageheader runningheader firstpagefooter runningfooter',
-    '{{{',
-  ),
-  ...each('uplevel fullwidth', ''),
-};
 
 /** Adds to a total that the paper's cover may already have quoted. */
 function addToTotal({counters, references}, name, amount) {
@@ -61,12 +47,6 @@ const answerSlot = (before, empty, after) => (reader) => {
 };
 
 export const commands = {
-  ...rowsFrom(
-    SILENT,
-    (signature) =>
-      ({scanner}) =>
-        scanner.skip(signature),
-  ),
   addpoints: ({job}) => job.switches.delete('noaddpoints'),
   noaddpoints: ({job}) => job.switches.add('noaddpoints'),
   ...each('question bonusquestion titledquestion', question),

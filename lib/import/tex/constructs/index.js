@@ -12,6 +12,8 @@ import * as layout from './layout';
 import * as lists from './lists';
 import * as maths from './maths';
 import * as references from './references';
+import * as registers from './registers';
+import * as silent from './silent';
 import * as structure from './structure';
 import * as styles from './styles';
 import * as symbols from './symbols';
@@ -28,6 +30,8 @@ const FAMILIES = [
   lists,
   maths,
   references,
+  registers,
+  silent,
   structure,
   styles,
   symbols,

@@ -123,7 +123,9 @@ export function readBareMaths(reader, mark) {
   const written = before.slice(range.start);
   if (written) last.text = last.text.slice(0, -written.length);
   scanner.at += Math.max(0, range.end - before.length - mark.length);
-  reader.read(`\\(${line.slice(range.start, range.end)} \\)`);
+  const rest = line.slice(range.start + written.length, range.end);
+  // What was already read is plain text again.
+  reader.read(`\\(${written.replace(/[%#&$]/g, '\\$&')}${rest} \\)`);
 }
 
 function withinGroup(text) {

@@ -1,6 +1,7 @@
 import {Table} from '../../draft';
 import {byCommand, each, rowsFrom} from '../../rows';
 import {applyMacro} from '../expansion';
+import {countedParameters} from '../parameters';
 import {Scanner} from '../scanner';
 import {commands as SYMBOLS} from './symbols';
 
@@ -87,8 +88,7 @@ export const environments = {
 export const commands = {
   newcolumntype({scanner, job}) {
     const name = scanner.name();
-    const length = Math.min(9, parseInt(scanner.option(), 10) || 0);
-    const parameters = Array.from({length}, () => ({}));
+    const parameters = countedParameters(scanner);
     job.columnTypes.set(name, {parameters, body: scanner.argument()});
   },
   ...each('endfirsthead endhead endfoot', ({context: {table}}, name) => {
