@@ -36,3 +36,23 @@ test('endless work reports progress, lets a timer cancel it and cleans up', asyn
   expect(onProgress).toHaveBeenCalledWith(0.5);
   expect(cleanUp).toHaveBeenCalledTimes(1);
 });
+
+test('a run of short jobs lets a timer through', async () => {
+  let clock = Date.now();
+  const now = jest.spyOn(Date, 'now').mockImplementation(() => clock);
+  function* shortJob() {
+    clock += 5;
+    yield;
+  }
+  const events = [];
+  setTimeout(() => events.push('timer'), 0);
+
+  await Array.from({length: 10}).reduce(
+    (earlier) => earlier.then(() => runInSlices(shortJob())),
+    Promise.resolve(),
+  );
+  events.push('done');
+  now.mockRestore();
+
+  expect(events).toEqual(['timer', 'done']);
+});

@@ -6,11 +6,23 @@ import {Refusal} from './message';
 const SLICE_MS = 12;
 const CANCELLED = 'common.cancelled';
 
+// All work in one turn shares a slice, or a run of short jobs would never pause.
+let sliceEnd = null;
+
 // A timer, since a promise alone never lets a touch through.
 const nextTurn = () =>
   new Promise((resolve) => {
-    setTimeout(resolve, 0);
+    setTimeout(() => {
+      sliceEnd = null;
+      resolve();
+    }, 0);
   });
+
+function joinSlice() {
+  if (sliceEnd !== null) return;
+  sliceEnd = Date.now() + SLICE_MS;
+  nextTurn();
+}
 
 export const isCancelled = (error) => error?.code === CANCELLED;
 
@@ -24,7 +36,7 @@ export function finish(work) {
 /** Runs work between frames. Rejects, as `isCancelled`, once `signal` aborts. */
 export async function runInSlices(work, {signal, onProgress} = {}) {
   while (!signal?.aborted) {
-    const sliceEnd = Date.now() + SLICE_MS;
+    joinSlice();
     let step = work.next();
     while (!step.done && Date.now() < sliceEnd) step = work.next();
     if (step.done) return step.value;
