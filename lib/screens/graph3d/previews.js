@@ -36,7 +36,7 @@ const drawSamples = (ids, keep, controls) =>
         resolution: Math.min(surface.resolution, SAMPLE_RESOLUTION),
       }));
       stage.show(await runInSlices(buildParts(coarse, {}), controls));
-      await keep(id, stage.capture(camera, SAMPLE_SIZE));
+      await keep(id, await stage.capture(camera, SAMPLE_SIZE));
     }),
   );
 

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {
   DoubleSide,
   Mesh,
@@ -12,8 +13,14 @@ import {
 // the size and shrinking.
 const OVERSIZE = 2;
 
-/** What `render` draws, as RGBA `pixels` with the top row first. */
-export function capturePixels(renderer, {width, height}, render) {
+// The wait for the GPU needn't block, but expo-gl has no fences.
+const READ = Platform.select({
+  web: 'readRenderTargetPixelsAsync',
+  default: 'readRenderTargetPixels',
+});
+
+/** Promises what `render` draws, as RGBA `pixels` with the top row first. */
+export async function capturePixels(renderer, {width, height}, render) {
   const [large, small] = [OVERSIZE, 1].map(
     (scale) =>
       new WebGLRenderTarget(scale * width, scale * height, {
@@ -32,7 +39,7 @@ export function capturePixels(renderer, {width, height}, render) {
   render();
   renderer.setRenderTarget(small);
   renderer.render(sheet, upsideDown);
-  renderer.readRenderTargetPixels(small, 0, 0, width, height, pixels);
+  await renderer[READ](small, 0, 0, width, height, pixels);
   renderer.setRenderTarget(null);
 
   [large, small, sheet.geometry, sheet.material].forEach((held) =>
