@@ -1,8 +1,9 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
-import {ErrorBoundary, colors} from '../ui';
+import {colors} from '../ui';
 import {linking, screens} from './routes';
+import {screenLayout} from './screen-layout';
 import {Tabs} from './Tabs';
 
 const Stack = createNativeStackNavigator();
@@ -19,10 +20,6 @@ const theme = {
   },
 };
 
-const withErrorBoundary = ({children}) => (
-  <ErrorBoundary>{children}</ErrorBoundary>
-);
-
 export function Navigator() {
   const {t} = useTranslation();
   const browserTitle = (options) =>
@@ -33,7 +30,7 @@ export function Navigator() {
       linking={linking}
       documentTitle={{formatter: browserTitle}}>
       <Stack.Navigator
-        screenLayout={withErrorBoundary}
+        screenLayout={screenLayout}
         screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {screens.map(({name, title, getComponent, options}) => (

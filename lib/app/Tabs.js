@@ -4,6 +4,7 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, colors, textStyles} from '../ui';
 import {tabs} from './routes';
+import {screenLayout} from './screen-layout';
 
 const styles = StyleSheet.create({
   label: {...textStyles.small, fontWeight: '500'},
@@ -28,6 +29,7 @@ export function Tabs() {
   const isNarrow = useWindowDimensions().width < NARROW_BELOW;
   return (
     <Tab.Navigator
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

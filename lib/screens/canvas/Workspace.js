@@ -1,5 +1,5 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo, useState} from 'react';
+import {startTransition, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View, useWindowDimensions} from 'react-native';
 import {findItem} from '../../document';
@@ -49,6 +49,7 @@ export function Workspace({session, firstItemId}) {
   const [exportScope, setExportScope] = useState(null);
   const [isChoosingGraph, setIsChoosingGraph] = useState(false);
   const chooseGraph = () => setIsChoosingGraph(true);
+  const openExport = (scope) => startTransition(() => setExportScope(scope));
   const closeExport = () => setExportScope(null);
   const isUpdating = useUpdates(session);
 
@@ -130,7 +131,7 @@ export function Workspace({session, firstItemId}) {
       canvas={canvas}
       onBack={goBack}
       onImport={onImport}
-      onExport={() => setExportScope('document')}
+      onExport={() => openExport('document')}
     />
   );
 
@@ -181,7 +182,7 @@ export function Workspace({session, firstItemId}) {
       <ItemMenu
         canvas={canvas}
         anchor={menuAnchor}
-        onExport={() => setExportScope('selection')}
+        onExport={() => openExport('selection')}
         onClose={() => setMenuAnchor(null)}
       />
       <AddGraphSheet

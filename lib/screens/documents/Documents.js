@@ -5,7 +5,6 @@ import Settings from 'lucide-react-native/icons/settings';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useDocumentList} from '../../services';
 import {
   Button,
   EmptyState,
@@ -22,6 +21,7 @@ import {openImport, useImportOnPasteOrDrop} from '../import';
 import {useDocumentActions} from './actions';
 import {BlankPages} from './BlankPages';
 import {DocumentGrid} from './DocumentGrid';
+import {useShownList} from './use-shown-list';
 
 const styles = StyleSheet.create({
   loading: {margin: 'auto'},
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
 
 export function Documents({navigation}) {
   const {t} = useTranslation();
-  const {status, documents, reload} = useDocumentList();
+  const {status, documents, reload} = useShownList();
   const isNarrow = useIsNarrow();
   const [renamed, setRenamed] = useState(null);
   const actions = useDocumentActions({askForTitle: setRenamed});

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {startTransition, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useComputed, usePlatform, useStore} from '../../services';
 import {confirm} from '../../ui';
@@ -52,8 +52,8 @@ function SceneEditor({session, start, isNew}) {
         destructive: true,
       }));
     if (!mayReplace) return;
-    actions.load(id);
     setIsChoosing(false);
+    startTransition(() => actions.load(id));
   };
 
   return (

@@ -1,4 +1,4 @@
-import {memo, useState} from 'react';
+import {memo, startTransition, useState} from 'react';
 import {PHOTO} from '../../plot';
 import {useImageUris} from '../../services';
 import {ValuePrompt} from '../variables';
@@ -40,7 +40,7 @@ export const Panel = memo(
               <SurfaceRow
                 key={at}
                 {...propsOf(surfaces[at])}
-                onPress={() => actions.open(at)}
+                onPress={() => startTransition(() => actions.open(at))}
               />
             ))}
           </SurfaceList>

@@ -12,6 +12,7 @@ import {
   space,
   spokenFormula,
   spokenProse,
+  useDeferredMount,
 } from '../../ui';
 import {clamp} from '../../work';
 import {blockPicture} from './preview';
@@ -43,6 +44,18 @@ function indentOf({depth, label, opensItem}) {
   return space.lg * clamp(steps, 0, DEEPEST_INDENT);
 }
 
+// The list measures a screenful of rows in one go, which needs only their sizes.
+function Drawing({block, picture}) {
+  const {t} = useTranslation();
+  const isDrawn = useDeferredMount();
+  const spoken = useMemo(
+    () => isDrawn && spokenBlock(t, block),
+    [isDrawn, t, block],
+  );
+  if (!isDrawn) return <View style={{height: picture.height}} />;
+  return <LargePicture picture={picture} label={spoken} />;
+}
+
 export function BlockPicture({block, width}) {
   const {t} = useTranslation();
   const indent = indentOf(block);
@@ -50,7 +63,6 @@ export function BlockPicture({block, width}) {
     () => blockPicture(block, width - indent),
     [block, width, indent],
   );
-  const spoken = useMemo(() => spokenBlock(t, block), [t, block]);
   return (
     <View style={[styles.block, {marginLeft: indent}]}>
       {block.kind === 'figure' && (
@@ -65,9 +77,7 @@ export function BlockPicture({block, width}) {
           </Label>
         </View>
       )}
-      {picture.marks.length > 0 && (
-        <LargePicture picture={picture} label={spoken} />
-      )}
+      {picture.marks.length > 0 && <Drawing block={block} picture={picture} />}
     </View>
   );
 }

@@ -1,4 +1,10 @@
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import {useWork} from '../../services';
 import {Refusal} from '../../work';
 import {readPreview, withChange} from './preview';
@@ -21,7 +27,7 @@ export function usePreview({text, isTyped}) {
   useEffect(() => {
     const read = () =>
       run(readPreview(text, options)).then(
-        (outcome) => outcome && settle(outcome),
+        (outcome) => outcome && startTransition(() => settle(outcome)),
         (problem) => settle({problem}),
       );
     const timer = setTimeout(read, isTyped ? TYPING_PAUSE_MS : 0);

@@ -59,6 +59,7 @@ export function FormulaList({sheets, isAtTop, onInsert}) {
       keyExtractor={({title, label}) => title ?? label}
       renderItem={renderItem}
       windowSize={7}
+      maxToRenderPerBatch={3}
       keyboardDismissMode={KEYBOARD_DISMISS}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.list, isAtTop && styles.atTop]}

@@ -25,6 +25,7 @@ export function Licences() {
   return (
     <Screen header={<Header title={t('settings.licences')} onBack={goBack} />}>
       <FlatList
+        maxToRenderPerBatch={4}
         data={licences}
         keyExtractor={({name}) => name}
         contentContainerStyle={styles.column}

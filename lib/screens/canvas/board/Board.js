@@ -1,10 +1,10 @@
-import {memo, useCallback, useRef} from 'react';
+import {memo, useCallback, useDeferredValue, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {inflate, overlaps, usedFiles} from '../../../document';
 import {useImageUris} from '../../../services';
-import {colors, radius} from '../../../ui';
+import {colors, radius, useStableCallback} from '../../../ui';
 import {Handles} from './Handles';
 import {ItemPictures} from './ItemPictures';
 import {ItemTargets} from './ItemTargets';
@@ -39,6 +39,12 @@ const styles = StyleSheet.create({
 // A browser follows a tap with a click, on whatever the tap has just opened.
 const preventClick = (event) => event.cancelable && event.preventDefault();
 
+/** New items are drawn after the tap that adds them. A shape can't wait: it replaces the pen's line. */
+function withoutNew(items, earlier) {
+  const known = new Set(earlier.map(({id}) => id));
+  return items.filter(({id, kind}) => kind === 'shape' || known.has(id));
+}
+
 function Tints({items, zoom}) {
   return items.map((item) => (
     <View
@@ -67,20 +73,17 @@ export const Board = memo(
     const {selected, select, isGroup} = selection;
     const boardRef = useRef(null);
 
-    const openMenu = useCallback(
+    const open = useStableCallback(onOpen);
+    const openMenu = useStableCallback(
       (item, point = toBoard(camera.read(), item)) =>
         boardRef.current.measureInWindow((x, y) =>
           onMenu(item, {x: x + point.x, y: y + point.y}),
         ),
-      [camera, onMenu],
     );
-    const focus = useCallback(
-      (item) => {
-        select([item.id]);
-        reveal(item);
-      },
-      [reveal, select],
-    );
+    const focus = useStableCallback((item) => {
+      select([item.id]);
+      reveal(item);
+    });
 
     const dragging = useDragging({items, edit, select});
     const {live, grab, resized} = dragging;
@@ -105,7 +108,8 @@ export const Board = memo(
     const near = items.filter((item) => overlaps(item, area));
     const chosen = new Set(selected);
     const isMoving = grab?.mode === 'move';
-    const settled = near
+    const earlier = useDeferredValue(items);
+    const settled = (earlier === items ? near : withoutNew(near, earlier))
       .filter((item) => !(isMoving && chosen.has(item)))
       .map((item) => (item.id === resized?.id ? resized : item));
 
@@ -148,12 +152,12 @@ export const Board = memo(
               )}
             </View>
             <ItemTargets
-              current={selection.only}
+              currentId={selection.only?.id}
               isEditing={isEditing}
-              items={items}
+              items={earlier}
               zoom={zoom}
               area={area}
-              onOpen={onOpen}
+              onOpen={open}
               onMenu={openMenu}
               onFocus={focus}
             />

@@ -19,6 +19,7 @@ const styles = StyleSheet.create({
 
 const Target = memo(({item, zoom, hasFocus, t, onOpen, onMenu, onFocus}) => {
   const ref = useRef(null);
+  const name = useMemo(() => itemName(t, item), [t, item]);
   useEffect(() => {
     if (hasFocus) ref.current.focus({preventScroll: true});
   }, [hasFocus]);
@@ -38,7 +39,7 @@ const Target = memo(({item, zoom, hasFocus, t, onOpen, onMenu, onFocus}) => {
       accessible
       role="button"
       testID={`item-${item.kind}`}
-      aria-label={itemName(t, item)}
+      aria-label={name}
       accessibilityActions={[
         {name: 'activate'},
         {name: 'longpress', label: t('canvas.itemMenu')},
@@ -64,7 +65,7 @@ Target.displayName = 'Target';
  */
 export function ItemTargets({
   items,
-  current,
+  currentId,
   isEditing,
   zoom,
   area,
@@ -75,7 +76,7 @@ export function ItemTargets({
   const {t} = useTranslation();
   const ordered = useMemo(() => readingOrder(items), [items]);
   const isNear = ordered.map(
-    (item) => item === current || overlaps(item, area),
+    (item) => item.id === currentId || overlaps(item, area),
   );
   return ordered
     .filter(
@@ -86,7 +87,7 @@ export function ItemTargets({
         key={item.id}
         item={item}
         zoom={zoom}
-        hasFocus={item === current && !isEditing}
+        hasFocus={item.id === currentId && !isEditing}
         t={t}
         onOpen={onOpen}
         onMenu={onMenu}

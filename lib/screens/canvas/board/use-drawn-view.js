@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {startTransition, useCallback, useEffect, useRef, useState} from 'react';
 import {useAnimatedReaction, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {DRAWN_MARGIN} from './views';
@@ -30,6 +30,7 @@ export function useDrawnView(camera, size, onRest) {
   const requested = useSharedValue(camera.firstView);
   const isMoving = useSharedValue(false);
   const timer = useRef(null);
+  const draw = useCallback((view) => startTransition(() => setDrawn(view)), []);
 
   const awaitRest = useCallback(
     function check(last) {
@@ -39,12 +40,12 @@ export function useDrawnView(camera, size, onRest) {
         isMoving.set(false);
         if (view.zoom !== requested.get().zoom) {
           requested.set(view);
-          setDrawn(view);
+          draw(view);
         }
         return onRest(view);
       }, REST_CHECK_MS);
     },
-    [camera, isMoving, onRest, requested],
+    [camera, draw, isMoving, onRest, requested],
   );
   useEffect(() => () => clearTimeout(timer.current), []);
 
@@ -54,7 +55,7 @@ export function useDrawnView(camera, size, onRest) {
     (view, previous) => {
       if (outruns(view, requested.get(), size)) {
         requested.set(view);
-        scheduleOnRN(setDrawn, view);
+        scheduleOnRN(draw, view);
       }
       if (previous && !isMoving.get()) {
         isMoving.set(true);

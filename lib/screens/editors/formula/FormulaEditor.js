@@ -6,6 +6,7 @@ import {
   MathKeyboard,
   PartBoundary,
   space,
+  useDeferredMount,
   useEditorState,
   useIsSideways,
   useMathEditor,
@@ -17,6 +18,7 @@ import {FormulaPaper} from './FormulaPaper';
 const styles = StyleSheet.create({
   fill: {flex: 1},
   row: {flex: 1, flexDirection: 'row'},
+  unseen: {opacity: 0},
   actions: {width: 'auto', margin: space.sm, marginBottom: space.xs},
 });
 
@@ -29,6 +31,8 @@ export function FormulaEditor({
   onSave,
 }) {
   const isSideways = useIsSideways();
+  // The field comes first, so that no key is lost, and shows once the rest is round it.
+  const isWhole = useDeferredMount();
   const editor = useMathEditor(draft.latex, (latex) =>
     onChange({latex, lastResult: null}),
   );
@@ -47,7 +51,11 @@ export function FormulaEditor({
   const save = () => onSave();
 
   return (
-    <View style={isSideways ? styles.row : styles.fill}>
+    <View
+      style={[
+        isSideways ? styles.row : styles.fill,
+        !isWhole && styles.unseen,
+      ]}>
       <View style={styles.fill}>
         <PartBoundary resetKey={draft.latex}>
           <FormulaPaper
@@ -56,16 +64,22 @@ export function FormulaEditor({
             error={error}
             onSubmit={save}
           />
-          <ResultStrip formula={formula} />
+          {isWhole && <ResultStrip formula={formula} />}
         </PartBoundary>
-        <LatexLine editor={editor} onSubmit={save} />
-        <ActionBar
-          formula={formula}
-          disabled={Boolean(error) || !draft.latex.trim()}
-          style={styles.actions}
-        />
+        {isWhole && (
+          <>
+            <LatexLine editor={editor} onSubmit={save} />
+            <ActionBar
+              formula={formula}
+              disabled={Boolean(error) || !draft.latex.trim()}
+              style={styles.actions}
+            />
+          </>
+        )}
       </View>
-      <MathKeyboard editor={editor} style={isSideways && styles.fill} />
+      {isWhole && (
+        <MathKeyboard editor={editor} style={isSideways && styles.fill} />
+      )}
     </View>
   );
 }

@@ -1,5 +1,11 @@
 import {bisectRight, cumsum} from 'd3-array';
-import {useEffect, useLayoutEffect, useMemo, useState} from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
 import {Platform, StyleSheet, View, useWindowDimensions} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useLayoutSize} from '../../layout/sizes';
@@ -37,6 +43,7 @@ export function KeyGrid({rows, onPress, style}) {
   const height = rows.length * ROW_HEIGHTS[isShort ? 'short' : 'tall'];
   const [measured, onLayout] = useLayoutSize();
   const size = measured ?? UNMEASURED;
+  const drawnSize = useDeferredValue(size);
   const hasKeys = useDeferredMount();
   const [pressed, setPressed] = useState([]);
   const [touches] = useState(() => createKeyTouches(setPressed));
@@ -68,8 +75,8 @@ export function KeyGrid({rows, onPress, style}) {
                 <Key
                   key={idOf(key)}
                   spec={key}
-                  width={size.width / row.length}
-                  height={size.height / rows.length}
+                  width={drawnSize.width / row.length}
+                  height={drawnSize.height / rows.length}
                   isPressed={pressed.includes(key)}
                   onPress={touches.activate}
                 />
