@@ -1,7 +1,12 @@
 import {hideBars, showBars} from './rules/maths';
 
 // markdown-it is slow to load, and a page of formulas never needs it.
-const tokenizer = () => require('./tokenizer').tokenizer;
+let loaded;
+
+function tokenizer() {
+  loaded ??= require('./tokenizer').tokenizer;
+  return loaded;
+}
 
 const textNode = (text) => ({type: 'text', text: showBars(text)});
 

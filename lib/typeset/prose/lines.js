@@ -1,5 +1,6 @@
 // A line is `{marks, width, ascent, descent, gap}`: its baseline is y = 0, and gap is
 // the room above it. Until the picture is finished, marks of type 'box' locate its formulas.
+import {UNITS_PER_EM} from '../fonts/glyphs';
 import {addGlyph, placeMarks, ruleMark, shiftMarks} from '../picture/marks';
 import {widthOf, wrapAtoms} from './wrap';
 
@@ -71,12 +72,23 @@ export function drawRow(atoms, fontSize, left = 0) {
           color,
         ),
       );
+    } else if (kind === 'word') {
+      const {glyphs, offsets} = atom.shape;
+      const unit = size / UNITS_PER_EM;
+      for (let each = 0; each < glyphs.length; each++) {
+        addGlyph(
+          line.marks,
+          glyphs[each],
+          x + offsets[each] * unit,
+          0,
+          size,
+          color,
+        );
+      }
     } else if (glyph) {
       // Words written from right to left keep their order only within one run.
       const isInRun =
-        kind === 'space' &&
-        isSystemText(atoms[at - 1]) &&
-        isSystemText(atoms[at + 1]);
+        isSystemText(atoms[at - 1]) && isSystemText(atoms[at + 1]);
       addGlyph(
         line.marks,
         isInRun ? {...glyph, font: null} : glyph,

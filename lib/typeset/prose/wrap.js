@@ -1,3 +1,5 @@
+import {hasSeveralGlyphs, spelledOut} from './text-atoms';
+
 // Sums of widths may differ in their last bits from the room measured for them.
 const TOLERANCE = 1e-6;
 
@@ -29,7 +31,7 @@ export function wrapAtoms(atoms, width) {
       wordText = 0;
     }
     used += atom.width;
-    wordText += atom.kind === 'glyph' ? atom.width : 0;
+    wordText += atom.kind === 'word' ? atom.width : 0;
     if (atom.kind === 'end') {
       const row = trimmed(atoms, start, at);
       if (row.length > 0 || atom.isHard) {
@@ -39,6 +41,8 @@ export function wrapAtoms(atoms, width) {
       used = 0;
     } else if (used > width + TOLERANCE && atom.kind !== 'space') {
       if (wordText > width + TOLERANCE) {
+        if (hasSeveralGlyphs(atom))
+          return wrapAtoms(atoms.flatMap(spelledOut), width);
         wordStart = at;
         wordText = atom.width;
       }
