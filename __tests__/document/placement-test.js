@@ -45,6 +45,13 @@ describe('a new item in view', () => {
     expect(document.items.at(-1).x).toBe(LEFT);
   });
 
+  test('follows the one that was just added to a full view', () => {
+    const full = column(48, 144, 240, 336, 432, 528);
+    const once = addInView(full, fresh, view);
+    const twice = addInView(once, block('next', 0, 0), view);
+    expect(topsOf(twice)).toMatchObject({new: 240, next: 336, c: 432});
+  });
+
   test('lands on the board when the column is out of view', () => {
     const {items} = addInView(column(48), fresh, {...view, x: 2000, y: 900});
     expect(items[1]).toMatchObject({x: 2024, y: 924});

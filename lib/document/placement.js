@@ -78,7 +78,8 @@ function laneInView(items, item, view) {
 
 /**
  * Adds an item on free space in `view`: after what is there or else in a gap,
- * and in the column if that shows. A full view has room made in its middle.
+ * and in the column if that shows. A full view has room made under the newest
+ * item, so that several keep their order, or else in its middle.
  */
 export function addInView(document, item, view) {
   const {x, lane} = laneInView(document.items, item, view);
@@ -94,7 +95,11 @@ export function addInView(document, item, view) {
   if (fits(inFirstGap)) return addAt(inFirstGap);
 
   const middle = view.y + view.height / 2;
-  const source = seen.findLast((other) => other.y <= middle) ?? seen[0];
+  const newest = document.items.at(-1);
+  const source =
+    seen.find(({items}) => items.includes(newest)) ??
+    seen.findLast((other) => other.y <= middle) ??
+    seen[0];
   return insertUnder(document, source, [{...item, x}]);
 }
 
