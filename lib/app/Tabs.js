@@ -1,18 +1,17 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Icon, colors, textStyles} from '../ui';
+import {Icon, colors, textStyles, useIsNarrow} from '../ui';
 import {tabs} from './routes';
 import {screenLayout} from './screen-layout';
 
 const styles = StyleSheet.create({
   label: {...textStyles.small, fontWeight: '500'},
-  narrowLabel: {fontSize: 11},
+  narrowLabel: {fontSize: textStyles.tiny.fontSize},
 });
 
 const BAR_HEIGHT = 56;
-const NARROW_BELOW = 360;
 
 const Tab = createBottomTabNavigator();
 
@@ -26,12 +25,13 @@ const tabOptions = ({title, icon}, t) => ({
 export function Tabs() {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const isNarrow = useWindowDimensions().width < NARROW_BELOW;
+  const isNarrow = useIsNarrow();
   return (
     <Tab.Navigator
       screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
+        tabBarAllowFontScaling: !isNarrow,
         tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: colors.softInk,
         tabBarLabelStyle: [styles.label, isNarrow && styles.narrowLabel],

@@ -1,7 +1,7 @@
 import FileInput from 'lucide-react-native/icons/file-input';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, Formula, Label, space} from '../../ui';
+import {Button, Formula, Label, space, useIsSideways} from '../../ui';
 
 const styles = StyleSheet.create({
   // The board under it still pans and zooms.
@@ -23,12 +23,15 @@ const styles = StyleSheet.create({
 
 export function EmptySheet({onImport}) {
   const {t} = useTranslation();
+  const hasArt = !useIsSideways();
   return (
     <View style={styles.cover}>
       <View style={styles.words}>
-        <View aria-hidden style={styles.art}>
-          <Formula latex={'x=\\frac{}{}'} size={28} align="center" />
-        </View>
+        {hasArt && (
+          <View aria-hidden style={styles.art}>
+            <Formula latex={'x=\\frac{}{}'} size={28} align="center" />
+          </View>
+        )}
         <Label variant="heading" style={styles.centred}>
           {t('canvas.emptyTitle')}
         </Label>
