@@ -62,3 +62,15 @@ test('a PNG with a changed byte is refused', async () => {
 test.each(['', 'GIF89a', 'x^2'])('%j is no photo', (text) => {
   expect(() => clean(Buffer.from(text))).toThrow('store.imageUnreadable');
 });
+
+test('a photo of more than 210 megapixels is refused', async () => {
+  const file = await photo().jpeg().toBuffer();
+  const frame = file.indexOf(Buffer.from([0xff, 0xc0, 0, 17, 8]));
+  const cleanAt = (width) => {
+    file.writeUInt16BE(14000, frame + 5);
+    file.writeUInt16BE(width, frame + 7);
+    return clean(file);
+  };
+  expect(cleanAt(15000).widthPx).toBe(15000);
+  expect(() => cleanAt(15001)).toThrow('store.imageTooManyPixels');
+});

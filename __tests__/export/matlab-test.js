@@ -18,6 +18,7 @@ test.each([
   ['0<x\\le1', ['holds = @(x) 0 < x & x <= 1;']],
   ['\\begin{pmatrix}1&2\\\\3&4\\end{pmatrix}^2', ['result = [1, 2; 3, 4]^2']],
   ['\\frac{1}{0}', ['% Has no value: \\frac{1}{0}']],
+  ['\\Gamma(i)', ['% Cannot be expressed in MATLAB: \\Gamma(i)']],
   ['1+2+\\cdots+n', ['% Cannot be expressed in MATLAB: 1+2+\\cdots+n']],
 ])('%s is written as %j', async (latex, expected) => {
   expect(await linesOf(formula(latex))).toEqual(expected);

@@ -1,7 +1,9 @@
+import {addItems, createShape} from '../../lib/document';
 import {writeTex} from '../../lib/export';
 import {
   documentOf,
   formula,
+  formulasAt,
   labelledTriangle,
   markedWorksheet,
   text,
@@ -69,4 +71,25 @@ test('a photo on its side is sized as stored, and then turned', async () => {
   expect((await writeTex(document, {readImage})).text).toContain(
     '[width=2.54cm, height=1.27cm, angle=-90, origin=c]',
   );
+});
+
+test('a ring on a text of several pages does not shrink it into a picture', async () => {
+  const ring = createShape({
+    type: 'ellipse',
+    points: [200, 60, 300, 90],
+    strokeWidth: 2,
+  });
+  const document = addItems(documentOf(text('A lazy dog. '.repeat(900))), [
+    ring,
+  ]);
+  const {text: tex} = await writeTex(document);
+  expect(tex.match(/begin\{tikzpicture[^]*?end\{tikzpicture/)[0]).not.toContain(
+    'dog',
+  );
+  expect(tex.match(/dog/g)).toHaveLength(900);
+});
+
+test('no gap is longer than a page, since TeX has a longest length', async () => {
+  const {text: tex} = await writeTex(formulasAt([200, 0], [200, 90000]));
+  expect(tex).toContain('\\vspace{20.11cm}');
 });

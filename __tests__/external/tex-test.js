@@ -131,6 +131,14 @@ test.each([
     'a long sum with its own tag',
     formula(`${'123x+'.repeat(30)}1\\tag{2}`, {label: '(a)', depth: 1}),
   ],
+  [
+    'a table of many columns',
+    text(
+      ['heading|', '-|', '1234.56|']
+        .map((cell) => `|${cell.repeat(16)}`)
+        .join('\n'),
+    ),
+  ],
   ['an address', text(`See https://example.org/${'long_name/'.repeat(20)}`)],
 ])('%s stays on the page', async (_, block) => {
   const {faults, overflow} = await compile([block]);

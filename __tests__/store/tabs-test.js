@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {moveItems, removeItems, renameDocument} from '../../lib/document';
 import {adding, linesOf, open, rewriting, startWith, wait} from './helpers';
 
@@ -104,6 +105,36 @@ describe('tabs side by side', () => {
     await wait(1000);
     expect(canvas.formulas()).toEqual(['a', 'b', 'c']);
     expect(other.formulas()).toEqual(['a', 'b', 'c']);
+  });
+
+  test('lose and double nothing, in 300 runs of adding, moving and hiding', () => {
+    const steps = fc.array(
+      fc.tuple(
+        fc.nat(1),
+        fc.constantFrom('add', 'move', 'leave', 'resume'),
+        fc.nat(400),
+      ),
+      {minLength: 5, maxLength: 20},
+    );
+    return fc.assert(
+      fc.asyncProperty(steps, fc.boolean(), async (run, isAsleep) => {
+        const tabs = await twoTabs(['a'], {isAsleep});
+        const added = ['a'];
+        for (const [at, [tab, action, pause]] of run.entries()) {
+          const store = [tabs.store, tabs.otherStore][tab];
+          const canvas = [tabs.canvas, tabs.other][tab];
+          if (action === 'add') {
+            added.push(`x_{${at}}`);
+            canvas.edit(adding(added.at(-1)));
+          } else if (action === 'move') canvas.edit(movingFirst);
+          else store[action]();
+          if (pause > 100) await wait(pause);
+        }
+        await wait(1000);
+        expect((await tabs.reopen()).formulas().sort()).toEqual(added.sort());
+      }),
+      {seed: 1, numRuns: 300},
+    );
   });
 
   test("follow each other's renaming, Settings and deleting", async () => {

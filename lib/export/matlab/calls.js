@@ -1,20 +1,30 @@
 import {hasDegreeSign} from '../../algebra';
 import {build} from '../../latex';
 import {functionNamed} from '../../numbers';
-import {atom, BINDING, bracketed, called, isVector} from './code';
+import {atom, BINDING, bracketed, called, isVector, joined} from './code';
 import {writeExpression} from './expression';
-import {isReal, wholeValueOf} from './values';
+import {inexpressible, isReal, valueOf, wholeValueOf} from './values';
 
 const ONE = build.number(1);
 
 const isCount = (node, scope) => (wholeValueOf(node, scope) ?? -1) >= 0;
 
-/** The product of a range of MATLAB's, from:step:to. */
-function productOfRange(from, step, to, scope) {
-  const [first, last] = [from, to].map((end) =>
-    bracketed(writeExpression(end, scope), BINDING.product),
+/** For the functions that MATLAB has only for real numbers. */
+function writeReal(node, scope) {
+  if (!isReal(node, scope)) throw inexpressible();
+  return writeExpression(node, scope);
+}
+
+const asTerm = (node, scope) =>
+  bracketed(writeExpression(node, scope), BINDING.product);
+
+/** Beyond 1, MATLAB's atanh takes the other side of the cut. */
+function asLogarithms(name, x, ratio, scope) {
+  const ln = (side) => build.call('ln', side(ONE, ratio));
+  return (
+    valueOf(build.call(name, x), scope)?.im !== 0 &&
+    build.div(build.sub(ln(build.add), ln(build.sub)), build.number(2))
   );
-  return atom(`prod(${first}:${step}:${last})`);
 }
 
 // Where MATLAB's function is missing or narrower than ours. Each gives code, an
@@ -26,10 +36,17 @@ const OWN_FORMS = {
     !(wholeValueOf(index, scope) % 2 && isReal(x, scope)) &&
     build.pow(x, build.div(ONE, index)),
   factorial: ([n], scope) =>
-    !isCount(n, scope) && build.call('gamma', build.add(n, ONE)),
-  doubleFactorial: ([n], scope) => productOfRange(n, -2, ONE, scope),
+    !isCount(n, scope) &&
+    called('gamma', [
+      joined(writeReal(n, scope), ' + ', atom('1'), BINDING.sum),
+    ]),
+  doubleFactorial: ([n], scope) => atom(`prod(${asTerm(n, scope)}:-2:1)`),
+  // A range down from n itself could lose its last factor to rounding.
   perm: ([n, k], scope) =>
-    productOfRange(n, -1, build.add(n, build.neg(k), ONE), scope),
+    atom(`prod(${asTerm(n, scope)} - (0:${asTerm(k, scope)} - 1))`),
+  gamma: ([x], scope) => called('gamma', [writeReal(x, scope)]),
+  artanh: ([x], scope) => asLogarithms('artanh', x, x, scope),
+  arcoth: ([x], scope) => asLogarithms('arcoth', x, build.div(ONE, x), scope),
   binom: ([n, k], scope) =>
     !(isCount(k, scope) && isCount(build.sub(n, k), scope)) &&
     build.div(build.call('perm', n, k), build.call('factorial', k)),
@@ -62,5 +79,8 @@ export function writeCall({name, args}, scope) {
   const inDegrees =
     scope.angle === 'deg' &&
     (angle === 'gives' || (angle && !hasDegreeSign(args[0], scope)));
+  // The one function of angles that has no twin for degrees.
+  if (inDegrees && name === 'arg')
+    return called('rad2deg', [called(matlab, written)]);
   return called(inDegrees ? `${matlab}d` : matlab, written);
 }

@@ -7,7 +7,7 @@ const RESERVED = new Set([
   ),
   ...`break case catch classdef continue do else elseif end for function global if otherwise parfor
   persistent return spmd switch try until while ans pi Inf NaN true false format integral arrayfun sum
-  prod dot cross deg2rad choose extrapolate figure hold grid axis axes plot linspace meshgrid imagesc
+  prod dot cross deg2rad rad2deg choose extrapolate figure hold grid axis axes plot linspace meshgrid imagesc
   contour colorbar surf isosurface view patch camlight colormap where_real within xs ys zs us vs`.split(
     /\s+/,
   ),

@@ -1,7 +1,7 @@
 import {escapeText} from './characters';
 import {writeDisplayFormula, writeInlineFormula} from './formula';
 import {writeInlines} from './inlines';
-import {centimetres, environment} from './layout';
+import {centimetres, environment, TEXT_BLOCK} from './layout';
 import {writeTable} from './table';
 
 // The first level is the title's, and a section where it comes again.
@@ -78,7 +78,8 @@ const BLOCKS = {
   mathBlock: (block, {preamble}) => writeDisplayFormula(block, preamble),
   rule: () => '\\rule{\\linewidth}{0.4pt}',
   table: (table, {preamble}) => writeTable(table, preamble),
-  gap: ({height}) => `\\vspace{${centimetres(height)}cm}`,
+  gap: ({height}) =>
+    `\\vspace{${centimetres(Math.min(height, TEXT_BLOCK.height))}cm}`,
   written: ({text}) => text,
 };
 

@@ -1,10 +1,10 @@
-import {markedWholesOf, readingOrder} from '../../document';
+import {readingOrder} from '../../document';
 import {plainText} from '../../markdown';
 import {writerOf} from '../writer';
 import {writeBlock} from './blocks';
 import {escapeText} from './characters';
 import {writeInlines} from './inlines';
-import {blocksOf} from './items';
+import {blocksOf, partsOf} from './items';
 import {outlineOf} from './outline';
 import {Preamble} from './preamble';
 import {typefaceFor} from './typefaces';
@@ -14,7 +14,7 @@ function* tex({title, items}, {images}) {
   const context = {preamble, images, figures: new Map(), depth: 0};
 
   const parts = [];
-  for (const whole of readingOrder(markedWholesOf(items))) {
+  for (const whole of readingOrder(partsOf(items))) {
     parts.push({...whole, blocks: yield* blocksOf(whole, context)});
     yield 0;
   }

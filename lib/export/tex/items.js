@@ -1,9 +1,11 @@
-import {itemPicture, withResult} from '../../document';
+import {groups} from 'd3-array';
+
+import {itemPicture, markedWholesOf, withResult} from '../../document';
 import {parseMarkdown} from '../../markdown';
 import {asComment} from '../comment';
 import {writeBlocks} from './blocks';
 import {writeImage} from './image';
-import {environment} from './layout';
+import {environment, TEXT_BLOCK} from './layout';
 import {writeTikz} from './tikz-items';
 
 const centred = (latex) => ({
@@ -50,7 +52,20 @@ const BLOCKS_BY_KIND = {
   graph3d: imageBlocks,
 };
 
-/** Work that gives the blocks of one of `markedWholesOf`'s wholes. */
+// Shrunk to one page, the words in anything taller could not be read.
+const TALLEST_PICTURE = 1.5 * TEXT_BLOCK.height;
+
+/** The items and drawings that are written one after another. */
+export const partsOf = (items) =>
+  markedWholesOf(items).flatMap((whole) =>
+    whole.height > TALLEST_PICTURE
+      ? groups(whole.items, ({kind}) => kind === 'shape').flatMap(([, some]) =>
+          markedWholesOf(some),
+        )
+      : whole,
+  );
+
+/** Work that gives the blocks of one of those parts. */
 export function* blocksOf(whole, context) {
   const [first] = whole.items;
   return whole.ink || first.kind === 'graph2d'
