@@ -1,5 +1,12 @@
 import {fileName, pngSize, writeHtmlPages, writePdf} from '../../lib/export';
-import {documentOf, formula, formulasAt, pagesOf, text} from './documents';
+import {
+  documentOf,
+  formula,
+  formulasAt,
+  markedWorksheet,
+  pagesOf,
+  text,
+} from './documents';
 
 test.each([
   ['Week 3: limits / sums?', 'Week 3 limits sums.pdf'],
@@ -52,6 +59,12 @@ test('a title and a text stay text in the HTML pages', async () => {
   });
   expect(html).not.toContain('<script');
   expect(html).toContain('&lt;script&gt;');
+});
+
+test('HTML pages of more than 40 MB are given up', async () => {
+  const {document} = markedWorksheet();
+  const readImage = () => new Uint8Array(30e6);
+  expect(await writeHtmlPages(document, {readImage})).toBeNull();
 });
 
 test('an empty document is refused', async () => {

@@ -7,8 +7,8 @@ import {writerOf} from './writer';
 // Glyphs further apart than this, in ems, start a new run.
 const WIDEST_STEP = 1.2;
 
-// Android's web view loads a page of more than 15 MB as a blank one.
-const MOST_CHARACTERS = 12e6;
+// A phone holds several copies of the text while it prints.
+const MOST_CHARACTERS = 40e6;
 
 /**
  * The phone prints without waiting for fonts, so glyphs are paths. Unseen

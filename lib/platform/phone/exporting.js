@@ -1,4 +1,5 @@
 import {CachesDirectoryPath} from '@dr.pogodin/react-native-fs';
+import {Platform} from 'react-native';
 import {generatePDF} from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
 import {Refusal} from '../../work';
@@ -7,6 +8,8 @@ import {withDeadline} from './deadline';
 import {readBytes, remove, uriOf, writeBytes} from './disk';
 
 const PRINT_MS = 60000;
+// Android's web view loads a page of more than 15 MB as a blank one.
+const LONGEST_HTML = Platform.OS === 'android' ? 12e6 : Infinity;
 // In points. At A4's true height of 842, iOS adds a blank page.
 const PAPER = {
   a4: {width: 595, height: 841},
@@ -53,7 +56,8 @@ function drawCharacter() {
 
 export async function makePdf({page, html, pdf}) {
   const pages = await html();
-  if (pages === null) return pdf({drawCharacter});
+  if (pages === null || pages.length > LONGEST_HTML)
+    return pdf({drawCharacter});
   return inTurn('printer', () => print(pages, page)).catch(() => {
     throw new Refusal('store.pdfFailed');
   });
