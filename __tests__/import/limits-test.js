@@ -157,3 +157,10 @@ test('a \\def with no body leaves the words after it', () => {
   const {blocks} = readSource(texFile('\\def\\a Some words\n\n\\textbf{More}'));
   expect(blocks.map(blockSource)).toEqual(['Some words', '**More**']);
 });
+
+test('hundreds of repeated columns are not written out', () => {
+  const columns = '*{99}{c@{+}}'.repeat(700);
+  const {blocks} = readSource(`$$\\begin{array}{${columns}}1&2\\end{array}$$`);
+  expect(blocks).toHaveLength(1);
+  expect(blocks[0].latex).toContain('1&2');
+});

@@ -8,8 +8,13 @@ const REPEATED_COLUMNS =
 const SPACING =
   /\\(?:[hm]space\*?|extracolsep)\s*\{[^{}]*\}|\\(?:q?quad|[,;:! ]|(?:[hm]skip|m?kern)[^\\]*|\w+(?:sep|space|skip))|[\s~{}]/g;
 
+// Repeats may grow a hundredfold, and no real list of columns is longer.
+const LONGEST_REPEATED = 200;
+
 const writtenOut = (columns) =>
-  columns.replace(REPEATED_COLUMNS, (_, count, each) => each.repeat(count));
+  columns.length > LONGEST_REPEATED
+    ? columns
+    : columns.replace(REPEATED_COLUMNS, (_, count, each) => each.repeat(count));
 
 const plainColumns = (columns) =>
   columns
@@ -20,12 +25,17 @@ const plainColumns = (columns) =>
 /** What `r@{=}l` puts between two columns moves into the second. */
 function separatorEdits(columns, body) {
   const separators = [];
+  let [passed, from] = [0, 0];
   for (const {0: setting, 1: latex, index} of columns.matchAll(
     COLUMN_SETTING,
   )) {
-    if (!'@!'.includes(setting[0]) || !latex.replace(SPACING, '')) continue;
-    const passed = plainColumns(columns.slice(0, index)).replace(/[|:]/g, '');
-    separators[passed.length] = latex.trim();
+    passed += plainColumns(columns.slice(from, index)).replace(
+      /[|:]/g,
+      '',
+    ).length;
+    from = index + setting.length;
+    if ('@!'.includes(setting[0]) && latex.replace(SPACING, ''))
+      separators[passed] = latex.trim();
   }
   let column = 0;
   return body.flatMap(({name, end}) => {
