@@ -75,7 +75,7 @@ export const screens = [
     path: 'documents/:documentId/graph3d/:itemId',
     title: 'graph.title3d',
     getComponent: getGraph3D,
-    options: {gestureEnabled: false},
+    options: {gestureEnabled: false, loadsSlowly: true},
   },
 ];
 

@@ -1,12 +1,27 @@
-import {ErrorBoundary, useDeferredMount} from '../ui';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {ErrorBoundary, colors, useDeferredMount} from '../ui';
 
-function Deferred({children}) {
-  return useDeferredMount() && children;
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+});
+
+function Deferred({options: {title, loadsSlowly}, children}) {
+  if (useDeferredMount()) return children;
+  return (
+    loadsSlowly && (
+      <ActivityIndicator
+        aria-label={title}
+        size="large"
+        color={colors.blue}
+        style={styles.fill}
+      />
+    )
+  );
 }
 
 /** What goes round every screen. It is loaded and drawn after the tap, and fails alone. */
-export const screenLayout = ({children}) => (
+export const screenLayout = ({options, children}) => (
   <ErrorBoundary>
-    <Deferred>{children}</Deferred>
+    <Deferred options={options}>{children}</Deferred>
   </ErrorBoundary>
 );
