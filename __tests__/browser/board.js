@@ -13,11 +13,23 @@ export const latexField = (page) =>
 export const choose = (page, name) =>
   page.getByRole('menuitem', {name}).click();
 
-export async function addFormula(page, latex) {
+/** Writes a new formula, and presses one of the editor's buttons. */
+export async function startFormula(page, latex, action) {
   await button(page, 'Add formula').click();
   await latexField(page).fill(latex);
-  await button(page, 'Save').click();
+  await button(page, action).click();
 }
+
+export const addFormula = (page, latex) => startFormula(page, latex, 'Save');
+
+/** Writes in the maths sheet or dock that is open in `scope`. */
+export async function enter(scope, latex) {
+  await latexField(scope).fill(latex);
+  await button(scope, 'Done').click();
+}
+
+export const answerPrompt = (page, name, latex) =>
+  enter(page.getByRole('dialog', {name}), latex);
 
 /** Where something is on the screen, once it has stopped moving. */
 export async function boxOf(locator) {

@@ -1,4 +1,12 @@
-import {addFormula, choose, formulas, latexField, texts} from './board';
+import {
+  addFormula,
+  answerPrompt,
+  choose,
+  formulas,
+  latexField,
+  startFormula,
+  texts,
+} from './board';
 import {button, createDocument, expect, test} from './helpers';
 
 test.beforeEach(({page}) => createDocument(page));
@@ -8,22 +16,10 @@ const result = (page) =>
 const task = (page, name) =>
   page.getByRole('dialog').getByRole('button', {name: new RegExp(`^${name}`)});
 
-async function start(page, latex, action) {
-  await button(page, 'Add formula').click();
-  await latexField(page).fill(latex);
-  await button(page, action).click();
-}
-
-async function answerPrompt(page, name, latex) {
-  const prompt = page.getByRole('dialog', {name});
-  await latexField(prompt).fill(latex);
-  await button(prompt, 'Done').click();
-}
-
 test('a result stands beside its formula until that is edited', async ({
   page,
 }) => {
-  await start(page, '\\int_0^1 x^2 dx', 'Evaluate');
+  await startFormula(page, '\\int_0^1 x^2 dx', 'Evaluate');
   await expect(button(page, 'Remove result')).toBeVisible();
   await expect(result(page)).toHaveAccessibleName(/0\D+333333$/);
   await button(page, 'Save').click();
@@ -37,7 +33,7 @@ test('a result stands beside its formula until that is edited', async ({
 test('missing values are asked for, and results follow the table', async ({
   page,
 }) => {
-  await start(page, 'F=ma', 'Evaluate');
+  await startFormula(page, 'F=ma', 'Evaluate');
   await answerPrompt(page, 'Value of m', '2');
   await answerPrompt(page, 'Value of a', '5m');
   await expect(result(page)).toHaveAccessibleName(/20$/);
@@ -54,7 +50,7 @@ test('missing values are asked for, and results follow the table', async ({
 });
 
 test('the table names a cycle, and warns about i', async ({page}) => {
-  await start(page, 'a=i+1', 'Add to variables');
+  await startFormula(page, 'a=i+1', 'Add to variables');
   await button(page, 'Variables').click();
   await button(page, 'Add variable').click();
   await answerPrompt(page, 'New variable', 'i=2a');
@@ -63,13 +59,13 @@ test('the table names a cycle, and warns about i', async ({page}) => {
 });
 
 test('one of several statements is picked', async ({page}) => {
-  await start(page, 'a=0,\\ 1/a', 'Evaluate');
+  await startFormula(page, 'a=0,\\ 1/a', 'Evaluate');
   await task(page, '.*(over|fraction)').click();
   await expect(result(page)).toHaveAccessibleName(/Undefined/);
 });
 
 test('the roots of an equation become a new formula', async ({page}) => {
-  await start(page, 'x^2-5x+6=0', 'Solve');
+  await startFormula(page, 'x^2-5x+6=0', 'Solve');
   await task(page, 'Solve equation').click();
   await expect(formulas(page)).toHaveCount(2);
   await expect(formulas(page).last()).toHaveAccessibleName(
@@ -78,8 +74,14 @@ test('the roots of an equation become a new formula', async ({page}) => {
   await expect(formulas(page).last()).toBeInViewport();
 });
 
+test('a long answer breaks into lines, and shows whole', async ({page}) => {
+  await startFormula(page, 'x^7-3x^4+2x-11=0', 'Solve');
+  const roots = task(page, 'Solve equation').getByRole('img').first();
+  await expect(roots).toBeInViewport({ratio: 0.99});
+});
+
 test('a singular system gives its rank', async ({page}) => {
-  await start(page, 'x+y=3, 2x+2y=6', 'Solve');
+  await startFormula(page, 'x+y=3, 2x+2y=6', 'Solve');
   await expect(page.getByText('No unique solution: rank 1')).toBeVisible();
   await task(page, 'Linear system').click();
   await expect(texts(page)).toHaveAccessibleName(/No unique solution: rank 1/);
@@ -87,7 +89,7 @@ test('a singular system gives its rank', async ({page}) => {
 
 test('a system is ticked from the document', async ({page}) => {
   await addFormula(page, 'x-y=1');
-  await start(page, 'x+y=3', 'Solve');
+  await startFormula(page, 'x+y=3', 'Solve');
   await task(page, 'Linear system').click();
   await page.getByRole('checkbox').click();
   await button(page, 'Place on canvas').click();
@@ -97,7 +99,7 @@ test('a system is ticked from the document', async ({page}) => {
 });
 
 test('an integral with no closed form asks for limits', async ({page}) => {
-  await start(page, '\\int e^{-x^2}dx', 'Solve');
+  await startFormula(page, '\\int e^{-x^2}dx', 'Solve');
   await task(page, 'Integral').click();
   await expect(page.getByText('Enter both limits')).toBeVisible();
   await button(page, 'Lower limit').click();

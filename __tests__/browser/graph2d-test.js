@@ -3,13 +3,21 @@ import {
   boxOf,
   choose,
   dragMouse,
+  enter,
   formulas,
   latexField,
   shifted,
   swipe,
 } from './board';
 import {exportAs} from './exporting';
-import {button, createDocument, expect, expectCanvas, test} from './helpers';
+import {
+  button,
+  createDocument,
+  expect,
+  expectCanvas,
+  pick,
+  test,
+} from './helpers';
 
 const RED = [255, 22, 84];
 const YELLOW = [253, 231, 37];
@@ -17,8 +25,6 @@ const YELLOW = [253, 231, 37];
 const plot = (page) => page.getByRole('img', {name: /^Graph of/});
 const placed = (page) => page.getByRole('button', {name: /^Graph of/});
 const bound = (page, name) => page.getByRole('textbox', {name, exact: true});
-const pick = (page, name) =>
-  page.getByRole('radio', {name, exact: true}).click();
 
 async function startGraph(page) {
   await createDocument(page);
@@ -28,8 +34,7 @@ async function startGraph(page) {
 
 async function addFunction(page, latex) {
   await button(page, 'Add function').click();
-  await latexField(page).fill(latex);
-  await button(page, 'Done').click();
+  await enter(page, latex);
 }
 
 /** How many of a PNG file's pixels are near a colour. */
@@ -123,8 +128,7 @@ test('a heat map is exported alone, and its snapshot follows its variable', asyn
   await pick(page, 'z = f(x, y)');
   await addFunction(page, '\\min(x,a)');
   await button(page, 'Give it a value').click();
-  await latexField(page).fill('5');
-  await button(page, 'Done').click();
+  await enter(page, '5');
   await seen(YELLOW, plot(page)).toBeGreaterThan(500);
 
   await button(page, 'Export graph').click();
@@ -140,8 +144,7 @@ test('a heat map is exported alone, and its snapshot follows its variable', asyn
   await button(page, 'More').click();
   await choose(page, 'Variables');
   await button(page, /^a,? equals/).click();
-  await latexField(page).fill('0');
-  await button(page, 'Done').click();
+  await enter(page, '0');
   await button(page, 'Close').click();
   await seen(YELLOW, placed(page)).toBeGreaterThan(5 * before);
 });

@@ -1,8 +1,16 @@
 import UPNG from 'upng-js';
 
-import {boxOf, choose, dragMouse, latexField, shifted, swipe} from './board';
+import {boxOf, choose, dragMouse, enter, shifted, swipe} from './board';
 import {exportAs} from './exporting';
-import {button, createDocument, expect, expectCanvas, test} from './helpers';
+import {
+  button,
+  createDocument,
+  expect,
+  expectCanvas,
+  pickFile,
+  radio,
+  test,
+} from './helpers';
 
 const HUES = {
   red: (red, green, blue) => red > 2.5 * green && red > 1.5 * blue && red > 90,
@@ -12,7 +20,6 @@ const HUES = {
 };
 
 const view = (page) => page.getByRole('img', {name: /^3D view/});
-const radio = (page, name) => page.getByRole('radio', {name, exact: true});
 const placed = (page) => page.getByRole('button', {name: /^3D graph/});
 
 /** The share of a PNG that has a hue, and how far down that lies on average. */
@@ -40,11 +47,6 @@ async function openGraph3D(page) {
 async function loadSample(page, name) {
   await button(page, 'Samples').click();
   await button(page, name).click();
-}
-
-async function enter(page, latex) {
-  await latexField(page).fill(latex);
-  await button(page, 'Done').click();
 }
 
 async function addImplicit(page, latex) {
@@ -92,11 +94,7 @@ test('a photo lies upright on an implicit surface', async ({page}) => {
   );
   await addImplicit(page, 'x^2+y^2+z^2=4');
   await radio(page, 'Colour and texture').click();
-  const choosing = page.waitForEvent('filechooser');
-  await radio(page, 'Photo').click();
-  await (
-    await choosing
-  ).setFiles({
+  await pickFile(radio(page, 'Photo'), {
     name: 'flag.png',
     mimeType: 'image/png',
     buffer: Buffer.from(UPNG.encode([redOverBlue.buffer], 64, 64, 0)),
@@ -132,7 +130,7 @@ test('a snapshot follows its variables, and reopens with its definition', async 
   const exportedShare = async () =>
     measure((await exportAs(page, 'PNG')).bytes, 'teal').share;
   await addImplicit(page, 'ax^2+ay^2+z^2=4');
-  await button(page, 'Define').click();
+  await button(page, 'Give it a value').click();
   await enter(page, '1');
   await button(page, 'Place on canvas').click();
   await expectCanvas(page);

@@ -18,6 +18,21 @@ export const test = base.extend({
 export const button = (scope, name) =>
   scope.getByRole('button', {name, exact: true});
 
+export const radio = (scope, name) =>
+  scope.getByRole('radio', {name, exact: true});
+
+export const pick = (scope, name) => radio(scope, name).click();
+
+/** Presses `control`, which opens the file picker, and picks a file there. */
+export async function pickFile(control, file) {
+  const choosing = control.page().waitForEvent('filechooser');
+  await control.click();
+  await (await choosing).setFiles(file);
+}
+
+export const pickPhoto = (control, buffer) =>
+  pickFile(control, {name: 'photo.jpg', mimeType: 'image/jpeg', buffer});
+
 /** A sheet has its place, its contrast and its role only once it has come in. */
 export const animationsEnded = (page) =>
   page.waitForFunction(

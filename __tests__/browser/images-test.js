@@ -2,22 +2,20 @@ import sharp from 'sharp';
 import {SECRET, photo} from '../photos';
 import {choose} from './board';
 import {exportAs} from './exporting';
-import {button, createDocument, expect, importSource, test} from './helpers';
+import {
+  button,
+  createDocument,
+  expect,
+  importSource,
+  pickPhoto,
+  test,
+} from './helpers';
 
 const images = (page) => page.getByTestId('item-image');
 const shown = (page) => page.getByTestId('board').locator('image');
 
-async function pick(page, control, buffer) {
-  const choosing = page.waitForEvent('filechooser');
-  await control.click();
-  await (
-    await choosing
-  ).setFiles({name: 'photo.jpg', mimeType: 'image/jpeg', buffer});
-}
-
 async function addPhoto(page, orientation) {
-  await pick(
-    page,
+  await pickPhoto(
     button(page, 'Add image'),
     await photo(orientation).jpeg().toBuffer(),
   );
@@ -108,8 +106,7 @@ test('an imported figure is filled, and its caption edited', async ({page}) => {
     page,
     '\\begin{figure}\\includegraphics{ramp}\\caption{A ramp}\\end{figure} $$F=ma$$',
   );
-  await pick(
-    page,
+  await pickPhoto(
     page.getByTestId('item-figure'),
     await photo().jpeg().toBuffer(),
   );
@@ -127,7 +124,7 @@ test('a huge or incomplete file is refused with the reason', async ({page}) => {
     [Buffer.concat([whole], 21 * 2 ** 20), 'larger than 20 MB'],
     [whole.subarray(0, -40), 'damaged or incomplete'],
   ]) {
-    await pick(page, button(page, 'Add image'), bytes);
+    await pickPhoto(button(page, 'Add image'), bytes);
     await expect(page.getByText(reason)).toBeVisible();
   }
   expect(await storedImages(page)).toEqual([]);
@@ -137,7 +134,7 @@ test('a WebP picture is taken, even under the name of a JPEG', async ({
   page,
 }) => {
   await createDocument(page);
-  await pick(page, button(page, 'Add image'), await photo().webp().toBuffer());
+  await pickPhoto(button(page, 'Add image'), await photo().webp().toBuffer());
   await expect(shown(page)).toHaveCount(1);
 });
 

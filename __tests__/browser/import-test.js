@@ -1,7 +1,15 @@
 import {AxeBuilder} from '@axe-core/playwright';
 import {formulas, texts} from './board';
 import {exportAs} from './exporting';
-import {button, expect, expectCanvas, importSource, test} from './helpers';
+import {
+  button,
+  expect,
+  expectCanvas,
+  importSource,
+  pick,
+  pickFile,
+  test,
+} from './helpers';
 
 const EXERCISE = String.raw`## Exercise 2
 
@@ -12,7 +20,6 @@ $$\frac{1}{2$$
 $$v=\sqrt{2gh}+\vO$$`;
 
 const sourceField = (page) => page.getByRole('textbox', {name: 'LaTeX source'});
-const show = (page, name) => page.getByRole('radio', {name}).click();
 const block = (page, position) =>
   page.getByRole('group', {name: `Block ${position}`, exact: true});
 const manyFormulas = (length) =>
@@ -26,16 +33,15 @@ const exportedTex = async (page) =>
 async function preview(page, text) {
   await page.goto('/import');
   await sourceField(page).fill(text);
-  await show(page, 'Preview');
+  await pick(page, 'Preview');
 }
 
-async function pickFile(page, name, contents) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Pick file').click();
-  await (
-    await choosing
-  ).setFiles({name, mimeType: 'text/plain', buffer: Buffer.from(contents)});
-}
+const pickSource = (page, name, contents) =>
+  pickFile(button(page, 'Pick file'), {
+    name,
+    mimeType: 'text/plain',
+    buffer: Buffer.from(contents),
+  });
 
 async function dropFile(page, name, text) {
   const dataTransfer = await page.evaluateHandle(
@@ -89,7 +95,7 @@ test('blocks that are edited or left out stay so when the source changes', async
   await button(block(page, 4), 'Edit').click();
   await block(page, 4).getByRole('textbox').fill('v=v_0');
   await expect(button(page, '1 to check')).toBeHidden();
-  await show(page, 'Source');
+  await pick(page, 'Source');
   await sourceField(page).fill(`First words.\n\n${EXERCISE}`);
   await button(page, 'Import').click();
   const tex = await exportedTex(page);
@@ -139,7 +145,7 @@ test('a bad file names its cause, and what was typed stays', async ({page}) => {
     ['old.tex', [0x63, 0xe9, 0x20], 'old.tex isn’t saved as UTF-8'],
     ['huge.tex', 'x'.repeat(6e6), 'larger than 5 MB'],
   ]) {
-    await pickFile(page, name, contents);
+    await pickSource(page, name, contents);
     await expect(page.getByText(cause)).toBeVisible();
   }
   await expect(sourceField(page)).toHaveValue('x^2');
@@ -162,7 +168,7 @@ test('among 5,000 blocks few are mounted, and a count jumps to its block', async
   page,
 }) => {
   await page.goto('/import');
-  await pickFile(
+  await pickSource(
     page,
     'long.md',
     `${manyFormulas(3999)}$$\\vO$$\n\n${manyFormulas(1000)}`,
@@ -180,7 +186,7 @@ test('a count visits each of its blocks in turn, among rows of any height', asyn
 }) => {
   const stretch = `${manyFormulas(150)}${'Some words. '.repeat(60)}\n\n`;
   await page.goto('/import');
-  await pickFile(page, 'mixed.md', `${stretch}$$\\vO$$\n\n`.repeat(3));
+  await pickSource(page, 'mixed.md', `${stretch}$$\\vO$$\n\n`.repeat(3));
   for (const position of [152, 304, 456, 152]) {
     await button(page, '3 to check').click();
     await expect(block(page, position)).toBeInViewport({ratio: 0.9});
@@ -200,7 +206,7 @@ test('a block that is edited at the foot of the screen comes into view', async (
 
 test('a long reading can be cancelled', async ({page}) => {
   await page.goto('/import');
-  await pickFile(page, 'longer.md', manyFormulas(45000));
+  await pickSource(page, 'longer.md', manyFormulas(45000));
   await button(page, 'Cancel').click();
   await expect(button(page, 'Read again')).toBeVisible();
   await expect(button(page, 'Import')).toBeDisabled();

@@ -11,7 +11,7 @@ import {
   texts,
 } from './board';
 import {exportAs} from './exporting';
-import {button, expect, test} from './helpers';
+import {button, expect, pickPhoto, radio, test} from './helpers';
 
 const DEVICES = {
   'by touch on a phone': {
@@ -43,18 +43,10 @@ $$x ^ { 2 } - 5 x + b = 0$$
 
 $$y = x ^ { 2 } - 5 x + \frac { 1 2 } { 2$$`;
 
-const radio = (page, name) => page.getByRole('radio', {name, exact: true});
 const starting = (scope, words) => button(scope, new RegExp(`^${words}`));
 const items = (page, kind) => page.getByTestId(`item-${kind}`);
 
-async function pickPhoto(page, openPicker) {
-  const choosing = page.waitForEvent('filechooser');
-  await openPicker();
-  const buffer = await photo(6).jpeg().toBuffer();
-  await (
-    await choosing
-  ).setFiles({name: 'photo.jpg', mimeType: 'image/jpeg', buffer});
-}
+const turnedPhoto = () => photo(6).jpeg().toBuffer();
 
 /** Nothing but the photo is a pure green. */
 async function expectPhotoIn({bytes}) {
@@ -142,7 +134,7 @@ async function teacher(page, {press, drag, write}) {
   });
 
   await test.step('adds a photo', async () => {
-    await pickPhoto(page, () => press(button(page, 'Add image')));
+    await pickPhoto(button(page, 'Add image'), await turnedPhoto());
     await expect(items(page, 'image')).toBeInViewport();
   });
 
@@ -197,7 +189,7 @@ async function hobbyist(page, {press, drag, write}) {
 
   await test.step('wraps it in a photo, and turns it', async () => {
     await press(radio(page, 'Colour and texture'));
-    await pickPhoto(page, () => press(radio(page, 'Photo')));
+    await pickPhoto(radio(page, 'Photo'), await turnedPhoto());
     await expect(radio(page, 'Photo')).toBeChecked();
     const {middle} = await boxOf(view);
     await drag(page, middle, shifted(middle, -30, 10));

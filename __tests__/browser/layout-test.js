@@ -1,6 +1,7 @@
 import {animationsEnded, button, expect, importSource, test} from './helpers';
 import {enlargeText, layoutFaults} from './layout';
 import {LEGS, userOf} from './walk';
+import {phoneFaults} from './yoga';
 
 const SMALL = {width: 320, height: 568};
 const UPRIGHT = {width: 390, height: 844};
@@ -16,7 +17,7 @@ for (const [name, locale, viewport, textScale] of [
   test.describe(name, () => {
     test.use({locale, viewport});
 
-    test('every screen fits, and turns on its side and back', async ({
+    test('every screen fits, upright and on its side, in a browser and in Yoga', async ({
       page,
     }) => {
       test.setTimeout(600000);
@@ -25,7 +26,10 @@ for (const [name, locale, viewport, textScale] of [
       const faults = async () => {
         await animationsEnded(page);
         const labels = await page.evaluate(layoutFaults);
-        return labels.filter((label) => !isTitle(label));
+        return [
+          ...labels.filter((label) => !isTitle(label)),
+          ...(await phoneFaults(page)),
+        ];
       };
       const see = async (stop) => {
         for (const size of [SIDEWAYS, viewport]) {

@@ -1,6 +1,4 @@
-import {button, createDocument, expect, test} from './helpers';
-
-const choice = (page, name) => page.getByRole('radio', {name, exact: true});
+import {button, createDocument, expect, radio, test} from './helpers';
 
 test('settings survive a restart, and deleting all data leaves a fresh install', async ({
   page,
@@ -8,12 +6,12 @@ test('settings survive a restart, and deleting all data leaves a fresh install',
   await createDocument(page);
   await button(page, 'Back').click();
   await button(page, 'Settings').click();
-  await choice(page, 'Degrees').click();
-  await choice(page, 'Español').click();
-  await expect(choice(page, 'Grados')).toBeChecked();
+  await radio(page, 'Degrees').click();
+  await radio(page, 'Español').click();
+  await expect(radio(page, 'Grados')).toBeChecked();
 
   await page.reload();
-  await expect(choice(page, 'Grados')).toBeChecked();
+  await expect(radio(page, 'Grados')).toBeChecked();
   await button(page, 'Eliminar todos los datos').click();
   await button(page, 'Eliminar').click();
   await expect(page.getByText('No documents yet')).toBeVisible();
@@ -21,7 +19,7 @@ test('settings survive a restart, and deleting all data leaves a fresh install',
   await page.reload();
   await expect(page.getByText('No documents yet')).toBeVisible();
   await button(page, 'Settings').click();
-  await expect(choice(page, 'Radians')).toBeChecked();
+  await expect(radio(page, 'Radians')).toBeChecked();
 });
 
 test('the licences of what is bundled can be read', async ({page}) => {

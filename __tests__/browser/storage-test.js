@@ -1,15 +1,11 @@
+import {addFormula, formulas} from './board';
 import {button, createDocument, expect, expectCanvas, test} from './helpers';
 
-const formulas = (page) => page.getByTestId('item-formula');
 const notice = (page) =>
   page.getByText('Your latest changes are not saved').filter({visible: true});
 
 async function addFormulas(page, ...latexes) {
-  for (const latex of latexes) {
-    await button(page, 'Add formula').click();
-    await page.getByRole('textbox', {name: 'LaTeX'}).fill(latex);
-    await button(page, 'Save').click();
-  }
+  for (const latex of latexes) await addFormula(page, latex);
 }
 
 async function openSecondTab(page) {

@@ -1,5 +1,5 @@
-import {boxOf, formulas, latexField} from './board';
-import {button, createDocument, expect, test} from './helpers';
+import {answerPrompt, boxOf, formulas, latexField, startFormula} from './board';
+import {button, createDocument, expect, pick, test} from './helpers';
 
 const tex = String.raw;
 
@@ -9,14 +9,8 @@ const sheet = (page) => page.getByRole('dialog', {name: 'Transform'});
 const selection = (page) => page.getByRole('img', {name: /^Selected: /});
 const offers = (page) =>
   page.getByRole('group', {name: 'Rules'}).getByRole('button');
-const pick = (page, name) =>
-  sheet(page).getByRole('radio', {name, exact: true}).click();
 
-async function transform(page, latex) {
-  await button(page, 'Add formula').click();
-  await latexField(page).fill(latex);
-  await button(page, 'Transform').click();
-}
+const transform = (page, latex) => startFormula(page, latex, 'Transform');
 
 async function expectPlacedBelow(page, latex) {
   await expect(formulas(page)).toHaveCount(2);
@@ -39,6 +33,19 @@ test('a tapped part is rewritten, and the rest stays as it was', async ({
   await expectPlacedBelow(page, tex`\dfrac{1-2\sin^2 x}{\cos x - \sin x}`);
 });
 
+test('Place on canvas stays in view under a long answer', async ({page}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await transform(page, 'x^2-5x+6=a+b+c+d+f+g+h+k');
+  await pick(page, 'Solve for');
+  await expect(button(page, 'Place on canvas')).toBeEnabled();
+  await expect(button(page, 'Place on canvas')).toBeInViewport({ratio: 1});
+});
+
+test('a rule that factors is not also named Factor', async ({page}) => {
+  await transform(page, 'x^2-5x+6');
+  await expect(offers(page).first()).toHaveText('Factor the trinomial');
+});
+
 test('a condition shows in the sheet and in the result', async ({page}) => {
   await transform(page, tex`\sqrt{(x+8)^2}`);
   const conditional = offers(page).nth(1);
@@ -51,11 +58,25 @@ test('Substitute brackets what needs it', async ({page}) => {
   await transform(page, 'x^2-x');
   await pick(page, 'Substitute');
   await button(page, 'Replace with').click();
-  const prompt = page.getByRole('dialog', {name: 'Replace with'});
-  await latexField(prompt).fill('a+1');
-  await button(prompt, 'Done').click();
+  await answerPrompt(page, 'Replace with', 'a+1');
   await button(page, 'Place on canvas').click();
   await expectPlacedBelow(page, '(a+1)^2-(a+1)');
+});
+
+test('a value stands on the baseline of its letter', async ({page}) => {
+  await transform(page, 'x^2');
+  await pick(page, 'Substitute');
+  await button(page, 'Replace with').click();
+  const prompt = page.getByRole('dialog', {name: 'Replace with'});
+  const footOf = async (name) => {
+    const ink = prompt.getByRole('img', {name, exact: true}).locator('g');
+    const {y, height} = await boxOf(ink.first());
+    return y + height;
+  };
+  for (const letter of ['a', 'b']) {
+    await latexField(prompt).fill(letter);
+    expect(await footOf(letter)).toBeCloseTo(await footOf('x, equals'), 0);
+  }
 });
 
 test('Solve for keeps both signs of a root', async ({page}) => {

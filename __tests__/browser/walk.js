@@ -1,7 +1,7 @@
 import {createInstance} from 'i18next';
 import {languages} from '../../lib/app/languages';
 import {photo} from '../photos';
-import {button, expect} from './helpers';
+import {button, expect, pickPhoto} from './helpers';
 
 const EXERCISE = String.raw`## A ball thrown straight upwards
 
@@ -102,17 +102,16 @@ async function writing({page, press, choose}, see) {
   await press('common.close');
 }
 
-async function drawing({page, press}, see) {
+async function drawing({page, find, press}, see) {
   await press('drawing.draw');
   await button(page, /#222222/).click();
   await see('drawing');
   await press('common.done');
 
-  const choosing = page.waitForEvent('filechooser');
-  await press('drawing.addImage');
-  const chooser = await choosing;
-  const buffer = await photo().jpeg().toBuffer();
-  await chooser.setFiles({name: 'photo.jpg', mimeType: 'image/jpeg', buffer});
+  await pickPhoto(
+    find('button', 'drawing.addImage'),
+    await photo().jpeg().toBuffer(),
+  );
   await page.getByTestId('item-image').press('Enter');
   await see('image editor');
   await page.keyboard.press('Escape');

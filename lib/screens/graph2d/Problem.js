@@ -27,7 +27,7 @@ export function Problem({problem, session, style}) {
       {problem.code === 'maths.needsVariable' && (
         <Button
           variant="link"
-          label={t('graph.giveValue')}
+          label={t('common.giveValue')}
           onPress={() => setAsked(problem.values.name)}
         />
       )}

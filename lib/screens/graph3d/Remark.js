@@ -8,7 +8,7 @@ export function Remark({part, onDefine}) {
   const {surface, mesh, problem} = part;
   if (problem) {
     const action = problem.code === 'maths.needsVariable' && {
-      label: t('graph3d.define'),
+      label: t('common.giveValue'),
       onPress: () => onDefine(problem.values.name),
     };
     return (

@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
   visited: {outlineWidth: 2, outlineStyle: 'solid', outlineColor: colors.blue},
   body: {flex: 1},
   picture: {minHeight: TARGET, justifyContent: 'center', paddingVertical: 10},
+  field: {marginBottom: space.md},
   input: {height: 104},
 });
 
@@ -58,6 +59,16 @@ export const BlockRow = memo(
             style={styles.picture}>
             <BlockPicture block={block} width={width - TARGET - space.md} />
           </Touchable>
+          {!isLeftOut && (
+            <BlockRemarks
+              key={key}
+              row={row}
+              isEditing={isEditing}
+              onToggleEditing={toggleEditing}
+              onChange={change}
+            />
+          )}
+          {/* Last, since it is the row's foot that is kept above the keyboard. */}
           {isEditing && !isLeftOut && (
             <LatexField
               autoFocus
@@ -68,16 +79,8 @@ export const BlockRow = memo(
                 block.kind === 'formula' ? LIMITS.latex : LIMITS.markdown
               }
               onChangeText={(editedSource) => change({editedSource})}
+              style={styles.field}
               inputStyle={styles.input}
-            />
-          )}
-          {!isLeftOut && (
-            <BlockRemarks
-              key={key}
-              row={row}
-              isEditing={isEditing}
-              onToggleEditing={toggleEditing}
-              onChange={change}
             />
           )}
         </View>

@@ -43,7 +43,7 @@ function Notes({answer, formula}) {
   const {status, latex, notes, name} = answer;
   const offersNumber = status === 'no-closed-form' && !latex;
   const askForValue = {
-    label: t('solveSheet.giveValue'),
+    label: t('common.giveValue'),
     onPress: () => setAskedName(name),
   };
   return (

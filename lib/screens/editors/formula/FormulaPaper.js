@@ -4,10 +4,18 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {typesetFormula} from '../../../typeset';
-import {Chip, MathField, Paper, space, useSettled} from '../../../ui';
+import {
+  Chip,
+  MathField,
+  Paper,
+  space,
+  useIsRoomy,
+  useSettled,
+} from '../../../ui';
 import {FullSizeButton} from './FullSizeButton';
 
 const FORMULA_SIZE = 26;
+const SMALL_SIZE = 21;
 
 const styles = StyleSheet.create({
   paper: {flex: 1},
@@ -27,7 +35,7 @@ export function FormulaPaper({editor, latex, error, onSubmit}) {
         editor={editor}
         label={t('formula.field')}
         placeholder={t('formula.hint')}
-        size={FORMULA_SIZE}
+        size={useIsRoomy() ? FORMULA_SIZE : SMALL_SIZE}
         active={useIsFocused()}
         onSubmit={onSubmit}
         style={styles.field}
