@@ -3,15 +3,18 @@ import {finish} from '../../work';
 import {checkNesting} from '../limits';
 import {isLongWork, stepThrough} from '../steps';
 import {collectMath} from './collect-math';
-import {COMMANDS} from './constructs';
-import {readBareMaths, readDollar} from './constructs/maths';
+import {COMMANDS, isKnownEnvironment} from './constructs';
+import {readDollar} from './constructs/maths';
 import {withLigatures, readShorthand} from './constructs/symbols';
 import {readAmpersand} from './constructs/tables';
 import {readUnknownCommand} from './constructs/unknown';
 import {expand} from './expansion';
 import {TOKENS_PER_STEP, isBlankLine, Scanner} from './scanner';
+import {readBareMaths} from './undelimited';
 
 const TYPED_LABEL = /^(?:\(?[a-h]\) |§ \$)/;
+
+const isBuiltIn = (name) => COMMANDS.has(name) || isKnownCommand(name);
 
 const SPECIALS = {
   '{': (reader) => reader.open('{'),
@@ -88,6 +91,11 @@ class Reader {
   scopes = [];
 
   inMath = false;
+
+  // The rows ask here, since importing their own table would be a cycle.
+  isBuiltIn = isBuiltIn;
+
+  isKnownEnvironment = isKnownEnvironment;
 
   /** Whether a branch of an \ifcase is being read. */
   isInCase = false;

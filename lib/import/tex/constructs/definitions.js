@@ -1,16 +1,13 @@
-import {closingBrace, isKnownCommand} from '../../../latex';
+import {closingBrace} from '../../../latex';
 import {each} from '../../rows';
 import {spaced} from '../expansion';
 import {countedParameters, specifiedParameters} from '../parameters';
-import {isKnownEnvironment, isTextCommand} from '.';
 
 const NAME = /\\(?:[a-zA-Z@]+|[^])/y;
 // A body built from TeX's boxes and internals says nothing that we can show.
 const PLUMBING =
   /\\[a-zA-Z]*@[a-zA-Z]|\\(?:setbox|ooalign|mathpalette|mathchoice|futurelet|catcode|vrule)/;
 const PARAMETER_TEXT = /(?:[^{}\n]|\n(?! *\n)){0,200}/y;
-
-const isBuiltIn = (name) => isTextCommand(name) || isKnownCommand(name);
 
 function definedName(scanner) {
   scanner.accept('*');
@@ -30,12 +27,12 @@ const LASTING_SCOPES = new Set([undefined, 'source', 'document']);
 function define(reader, name, macro, isGlobal = false) {
   const {macros} = reader.job;
   const keepsOurs =
-    isBuiltIn(name) &&
+    reader.isBuiltIn(name) &&
     (callsItself(name, macro.body) || PLUMBING.test(macro.body));
   if (keepsOurs) return;
   const isLocal =
     !isGlobal &&
-    (macros.get(name) || isBuiltIn(name)) &&
+    (macros.get(name) || reader.isBuiltIn(name)) &&
     !reader.context.isPreamble &&
     !LASTING_SCOPES.has(reader.scopes.at(-1)?.name);
   if (isLocal) reader.defineLocally(name, {parameters: [], ...macro});
@@ -51,7 +48,7 @@ const newCommand =
       parameters: readParameters(scanner),
       body: scanner.argument(),
     };
-    if (replaces || !(job.macros.get(name) || isBuiltIn(name)))
+    if (replaces || !(job.macros.get(name) || reader.isBuiltIn(name)))
       define(reader, name, macro);
   };
 
@@ -60,13 +57,14 @@ const twoArguments = (scanner) => [scanner.argument(), scanner.argument()];
 /** `readEnds(scanner)` gives what \begin and \end stand for. */
 const newEnvironment =
   (readParameters, readEnds = twoArguments) =>
-  ({scanner, job}) => {
+  (reader) => {
+    const {scanner, job} = reader;
     scanner.skip('[');
     const name = definedName(scanner);
     const parameters = readParameters(scanner);
     const [body, ending] = readEnds(scanner);
     if (
-      isKnownEnvironment(name) &&
+      reader.isKnownEnvironment(name) &&
       (PLUMBING.test(body) || body.includes(`{${name}}`))
     )
       return;
