@@ -84,6 +84,10 @@ test.each([
   ],
   ['- |a|\n  |-|\n  |1|2|', ['> -', '> | a |  |\n| --- | --- |\n| 1 | 2 |']],
   [tex`\item Up 20% = 4 marks`, [tex`> - Up 20% = 4 marks`]],
+  [
+    '|a|\n|--|\n> |b|\n> |--|\n> |1|2|',
+    ['| a |\n| --- |', '| b |  |\n| --- | --- |\n| 1 | 2 |'],
+  ],
   ['The volume is w*h*d here', [tex`The volume is w\*h\*d here`]],
   ['The *n*th and *m*th terms', ['The *n*th and *m*th terms']],
   ['Take 5%% now and 6%% later', ['Take 5%% now and 6%% later']],

@@ -233,3 +233,9 @@ test.each([
 ])('shows what LaTeX would for %s', (body, expected) => {
   expect(outline(texFile(body))).toEqual(expected);
 });
+
+test('a file whose \\begin{document} is commented out keeps its text', () => {
+  expect(
+    outline('\\documentclass{article}\n% \\begin{document}\nSums'),
+  ).toEqual(['Sums']);
+});

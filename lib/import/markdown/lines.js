@@ -37,7 +37,8 @@ const PRODUCT = /(?<=[^\W_]|\))\*\*?(?=[\w(])(?:[^*\n]*[\w)]\*\*?(?=\(*\w))+/g;
 export const withProducts = (text) =>
   text.replace(PRODUCT, (product) => product.replaceAll('*', '\\*'));
 
-const TABLE = /^(?=.*\|)(.+)\n(?=.*-)([ \t>|:-]+)$((?:\n[ \t>]*[^\s>].*)*)/gm;
+const TABLE =
+  /^(?=.*\|)(.+)\n(?=.*-)([ \t>|:-]+)$((?:\n(?!.*\n[ \t>]*\| ?:?--)[ \t>]*[^\s>].*)*)/gm;
 
 const ROW_START_OR_ESCAPED_BAR =
   /^[ \t>]*(?:(?:(?:[-+*]|\(?\w{1,3}[.)]) +)*\|)?|\\\|/g;

@@ -18,7 +18,7 @@ const FRONT_MATTER = [
   'institute',
   'date',
 ];
-const BEGINS_DOCUMENT = /\\begin ?\{document\}/g;
+const BEGINS_DOCUMENT = /\\begin(?<!%[ \t]*\\begin) ?\{document\}/g;
 
 export const heading = (level, counter) => (reader) => {
   const {scanner, job, draft} = reader;
