@@ -120,3 +120,21 @@ test('a selection widens part by part', () => {
 test('a function keeps the brackets around a product with a bracket', () => {
   expect(resultsFor(tex`\sin(2x+6)`)).toContain(tex`\sin(2(x+3))`);
 });
+
+test('the fraction of a mixed number is not rewritten alone', () => {
+  expect(resultsFor(tex`2\frac{2}{4}`, {piece: tex`\frac{2}{4}`})).toEqual([
+    tex`\frac{5}{2}`,
+  ]);
+});
+
+test('no rule is offered whose condition the formula rules out', () => {
+  const results = resultsFor(tex`\sqrt{x^2},x<0`).join();
+  expect(results).toContain(tex`x\le0`);
+  expect(results).not.toContain(tex`x\ge0`);
+});
+
+test('bold letters are not taken to commute', () => {
+  expect(
+    resultsFor(tex`\mathbf a\times\mathbf b+\mathbf b\times\mathbf a`),
+  ).toEqual([]);
+});

@@ -71,3 +71,9 @@ test('only equations can be ticked, and related ones come first', () => {
     {latex: 'a=b'},
   ]);
 });
+
+test("with f in the table, f'(x)=0 is an equation in x", () => {
+  const question = readQuestion("f'(x)=0", {f: 'x^2-4x'});
+  const [offer] = offersFor(question);
+  expect(finish(answerWork(question, offer, {})).latex).toBe('x=2');
+});

@@ -26,6 +26,7 @@ export {
   freeSymbols,
   holdsMatrix,
   isAntiderivative,
+  isCondition,
   isConstantName,
   isLetterless,
   isMatrixNode,
@@ -41,5 +42,5 @@ export {
   writeOutIndexed,
   symbolLatex,
 } from './expression';
-export {parseFormula} from './meaning';
+export {isAngle, isInDegrees, parseFormula, withDegreesMarked} from './meaning';
 export {parseStandard, standardLatex} from './aliases';

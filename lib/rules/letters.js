@@ -1,9 +1,8 @@
 // The letters of a formula: which can be replaced or solved for, and replacing one.
-import {findNode, substitute, symbolLatex} from '../latex';
+import {findNode, isCondition, substitute, symbolLatex} from '../latex';
 import {statementsIn, unknownsOf} from '../solver';
 import {message} from '../work';
 import {ungrouped} from './nodes';
-import {isCondition} from './parts';
 import {print, writtenName} from './subject';
 
 /** Likeliest first. The y of y = … is solved for already, and seldom replaced. */

@@ -1,4 +1,5 @@
 // A part is a node of a formula's expression that the user can select.
+import {isCondition} from '../latex';
 
 /** The nodes from the root down to `target`, or none if it isn't there. */
 export function pathTo(node, target) {
@@ -15,17 +16,13 @@ const covers = (node, {start, end}) => node.start <= start && end <= node.end;
 function smallestAround(node, range) {
   // No rule rewrites a lone letter or digit, so its term is taken instead.
   if (!node.args) return null;
-  for (const arg of node.args) {
+  // The ½ of 2½ can't be rewritten where it stands.
+  for (const arg of node.mixed ? [] : node.args) {
     const found = smallestAround(arg, range);
     if (found) return found;
   }
   return covers(node, range) ? node : null;
 }
-
-export const isCondition = ({type, operators}) =>
-  type === 'in' ||
-  (type === 'relation' &&
-    !operators.some((sign) => sign === '=' || sign === 'approx'));
 
 /** The whole formula, without any conditions that follow it. */
 export const mainPart = ({ast}) =>

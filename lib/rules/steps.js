@@ -2,7 +2,13 @@
 // `replacement`, and `before` → `after` is as much of that as changes.
 import {group, least} from 'd3-array';
 import {checkEquivalence, nodeCount} from '../algebra';
-import {findNode, freeSymbols, isStatement, nodesIn} from '../latex';
+import {
+  findNode,
+  freeSymbols,
+  isCondition,
+  isStatement,
+  nodesIn,
+} from '../latex';
 import {ruleSteps} from './apply';
 import {distinct} from './conditions';
 import {GENERAL_METHODS, methodStep, methodSteps} from './methods';
@@ -134,6 +140,35 @@ export function isSound({before, after, conditions}) {
   }).equivalent;
 }
 
+/** The conditions that the formula already puts on a node: those after it, and that of its case. */
+function givenConditions(root, node) {
+  const path = pathTo(root, node);
+  const given = path.flatMap(({type, joiner, args}, depth) => {
+    if (type === 'list' && !joiner)
+      return args.filter((arg) => !path.includes(arg));
+    return type === 'piecewise'
+      ? (args[args.indexOf(path[depth + 1]) + 1] ?? [])
+      : [];
+  });
+  return given.filter((one) => one.type === 'relation' && isCondition(one));
+}
+
+/** Beside x < 0, a step that needs x ≥ 0 says nothing. */
+function isPossible(step, root) {
+  const letters = step.conditions.flatMap((condition) =>
+    freeSymbols(condition),
+  );
+  const given = (
+    letters.length > 0 ? givenConditions(root, step.node) : []
+  ).filter((condition) =>
+    freeSymbols(condition).every((name) => letters.includes(name)),
+  );
+  return (
+    given.length === 0 ||
+    isSound({...step, conditions: [...step.conditions, ...given]})
+  );
+}
+
 /** Every checked step on a part of `root`, and the best few on what it holds, the most useful first. */
 export function* stepsFor(root, selection, matrices = []) {
   const candidates = yield* candidatesFor(selection, matrices);
@@ -148,7 +183,7 @@ export function* stepsFor(root, selection, matrices = []) {
   for (const step of ranked) {
     const hasRoom = step.depth === 0 || innerSteps < MOST_INNER_STEPS;
     const conditions = hasRoom && statedConditions(step, root);
-    if (conditions && isSound(step)) {
+    if (conditions && isSound(step) && isPossible(step, root)) {
       steps.push({...step, conditions});
       if (step.depth > 0) innerSteps++;
     }

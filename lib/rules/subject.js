@@ -5,7 +5,6 @@ import {
   holdsMatrix,
   isConstantName,
   mapArgs,
-  parseFormula,
   printExpression,
 } from '../latex';
 import {statementsIn} from '../solver';
@@ -51,6 +50,16 @@ function asWritten(node) {
 
 export const print = (node) => printExpression(asWritten(node));
 
+const BOLD_LETTER = /\\(?:mathbf|boldsymbol|bm)\s*\{?\s*([a-z])\b/gi;
+
+/** Two bold letters may be vectors or matrices, whose order matters. */
+function boldNames(latex) {
+  const names = new Set(
+    [...latex.matchAll(BOLD_LETTER)].map(([, name]) => name),
+  );
+  return names.size > 1 ? [...names] : [];
+}
+
 function matrixNames(ast, definitionOf) {
   const definitions = statementsIn(ast).map(definitionIn);
   return freeSymbols(ast).filter((name) => {
@@ -66,13 +75,18 @@ function matrixNames(ast, definitionOf) {
  * matrices, read}`, or `{error}`. `read` parses other LaTeX the same way.
  */
 export function readSubject(latex, variables = {}) {
-  const {valueNames, definitionOf} = readVariables(variables);
+  const {valueNames, parse, definitionOf} = readVariables(variables);
   function read(source) {
-    const {ast, error} = parseFormula(source, {variables: valueNames});
+    const {ast, error} = parse(source);
     return {ast: ast && asMeant(ast, valueNames.filter(isConstantName)), error};
   }
   const {ast, error} = read(latex);
   return ast
-    ? {latex, ast, read, matrices: matrixNames(ast, definitionOf)}
+    ? {
+        latex,
+        ast,
+        read,
+        matrices: [...matrixNames(ast, definitionOf), ...boldNames(latex)],
+      }
     : {error};
 }

@@ -1,5 +1,4 @@
 import {createBudget, readVariables} from '../algebra';
-import {parseFormula} from '../latex';
 import {Refusal, finish, message} from '../work';
 import {TASKS} from './tasks';
 
@@ -12,8 +11,8 @@ const statusOf = (code) =>
 /** A task as work that can be run in slices. A refusal becomes its result. */
 export function* taskWork(task, latex, options = {}) {
   try {
-    const {valueNames, definitionOf} = readVariables(options.variables);
-    const {ast, error} = parseFormula(latex, {variables: valueNames});
+    const {parse, definitionOf} = readVariables(options.variables);
+    const {ast, error} = parse(latex);
     if (!ast) throw new Refusal(error.code, error.values);
     const result = yield* TASKS[task](ast, {
       ...options,

@@ -2,7 +2,6 @@ import {definitionIn, readVariables} from '../algebra';
 import {
   build,
   freeSymbols,
-  parseFormula,
   printExpression,
   substitute,
   symbolLatex,
@@ -39,8 +38,7 @@ function functionEntry({name, expression, parameters}) {
 
 /** The entry, {name, latex}, that a formula such as g=9.81 makes in the table, or null. */
 export function entryIn(latex, variables) {
-  const {valueNames} = readVariables(variables);
-  const {ast} = parseFormula(latex, {variables: valueNames});
+  const {ast} = readVariables(variables).parse(latex);
   const definition = ast && definitionIn(ast);
   if (!definition || definition.name === 'infty') return null;
   return definition.parameters

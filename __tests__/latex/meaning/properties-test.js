@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {build, parseFormula, printExpression} from '../../../lib/latex';
-import {withBareDegreesMarked} from '../../../lib/latex/meaning/bare-degrees';
+import {withDegreesMarked} from '../../../lib/latex/meaning/bare-degrees';
 import {outline} from './outline';
 
 const SETTINGS = {seed: 20, numRuns: 500};
@@ -59,7 +59,7 @@ function reading(latex) {
 }
 
 // The generator can make 30° + 1, which means 30° + 1°.
-const meaningOf = (ast) => outline(withBareDegreesMarked(ast));
+const meaningOf = (ast) => outline(withDegreesMarked(ast));
 
 test('a printed expression reads back the same', () => {
   fc.assert(

@@ -28,6 +28,12 @@ export function definitionIn({type, operators, args}) {
   };
 }
 
+/** The x or t that a value such as 3t² varies with, if it has just one of them. */
+export function argumentOf(expression) {
+  const names = freeSymbols(expression).filter((name) => /^[xt]$/.test(name));
+  return names.length === 1 ? names[0] : null;
+}
+
 /** A variable table, `{name: latex}`, whose entries are read when first used. */
 export function readVariables(variables = {}) {
   const names = Object.keys(variables).filter(
@@ -41,12 +47,18 @@ export function readVariables(variables = {}) {
   const valueNames = names.filter((name) => !isFunctionOfX(name));
   const read = new Map();
 
+  function varies(name) {
+    const ast =
+      valueNames.includes(name) && parseFormula(String(variables[name])).ast;
+    return Boolean(ast && argumentOf(ast));
+  }
+
+  const parse = (latex) => parseFormula(latex, {variables: valueNames, varies});
+
   function define(name) {
     if (Number.isFinite(variables[name]))
       return {expression: build.number(variables[name])};
-    const {ast} = parseFormula(String(variables[name]), {
-      variables: valueNames,
-    });
+    const {ast} = parse(String(variables[name]));
     if (!ast) throw new Refusal('maths.badVariable', {name});
     return {
       expression: ast,
@@ -55,8 +67,10 @@ export function readVariables(variables = {}) {
   }
 
   return {
-    /** For `parseFormula`: the letters that multiply a bracket. */
+    /** The letters that multiply a bracket. */
     valueNames,
+    /** `parseFormula` for a formula that uses the table. */
+    parse,
     definitionOf(name) {
       if (!read.has(name) && names.includes(name)) read.set(name, define(name));
       return read.get(name);

@@ -34,6 +34,7 @@ function* prepare(
     used: {
       angle: null,
       tinyValue: false,
+      hugeValue: false,
       cancellation: false,
       outOfRange: false,
       nearJump: false,

@@ -13,6 +13,7 @@ import {evaluateProduct, evaluateSum} from './series';
 const STEPS_PER_NODE = 50;
 const BITS_PER_STEP = 32;
 const TINY = 1e-6;
+const HUGE = 1e12;
 
 const CONSTANTS = new Map([
   ['e', Scalar.E],
@@ -31,7 +32,8 @@ function evaluateCall(args, node, scope) {
   if (angle === 'takes')
     return call(node.name, toRadians(args[0], node.args[0], scope));
   const value = call(node.name, ...args);
-  if (discrete && !args[0].exact) scope.used.nearJump ||= isAtJump(node, args);
+  if (discrete && !Scalar.rationalOf(args[0]))
+    scope.used.nearJump ||= isAtJump(node, args);
   // tanh 30 is 1 but for something tiny.
   if (value.exact === null && args.length === 1 && args[0].re)
     scope.used.tinyValue ||=
@@ -156,6 +158,7 @@ function noteOperand(scalar, {used, budget, staysReal}) {
   if (staysReal && im !== 0) throw new Refusal('maths.undefined');
   if (scalar.error > 0 && Scalar.isOutOfRange(scalar)) used.outOfRange = true;
   if (re !== 0 && Math.abs(re) < TINY) used.tinyValue = true;
+  if (Math.abs(re) > HUGE) used.hugeValue = true;
   if (!exact) used.cancellation ||= re === 0 && im === 0;
   else if (!Rational.isSmall(exact))
     budget.spend((Rational.bits(exact) / BITS_PER_STEP) ** 2);

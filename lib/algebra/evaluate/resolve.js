@@ -1,15 +1,20 @@
 import {
   build,
+  findNode,
   freeSymbols,
+  isAngle,
   isConstantName,
+  isInDegrees,
   mapArgs,
   substitute,
+  withDegreesMarked,
   writeOutIndexed,
 } from '../../latex';
 import {Refusal} from '../../work';
 import {createBudget} from '../budget';
 import * as Form from '../normal';
 import {nodeCount} from '../size';
+import {argumentOf} from './definitions';
 import {noValue} from './nodes';
 
 const MOST_NODES = 200000;
@@ -40,6 +45,11 @@ const namesIn = (node) => [
   ),
 ];
 
+const withAngles = (node, {marks}) =>
+  marks.size > 0 && findNode(node, isInDegrees)
+    ? withDegreesMarked(node)
+    : node;
+
 function refuseCycle(name, path) {
   if (!path.includes(name)) return;
   const names = [...path.slice(path.indexOf(name)), name];
@@ -63,11 +73,43 @@ function reachOf(name, state, path = []) {
   return state.reach.get(name);
 }
 
+/** Where z is complex, a bar or a star on it that has no value of its own is its conjugate. */
+function conjugateNamed(name, state) {
+  const [, letter] = name.match(/^(?:bar|star):(.+)/) ?? [];
+  const {expression} = (letter && state.definitionOf(letter)) ?? {};
+  const isComplex =
+    expression &&
+    freeSymbols(expression).includes('i') &&
+    !state.definitionOf('i');
+  return isComplex ? build.call('conj', build.symbol(letter)) : null;
+}
+
+/** Marks a letter so that 180 - A is read as 180 - 30° is, and 180° - B as 180° - 40. */
+function markFor(name, value) {
+  if (isAngle(value)) return {holdsAngle: true};
+  // Up to 2π it may as well be radians, and the t of 100t + 30° is a time.
+  const isPlain = value.value > 2 * Math.PI && name !== 't';
+  return isPlain ? {holdsPlainNumber: true} : null;
+}
+
+function resolveValue(node, {expression}, state) {
+  const {name} = node;
+  if (!state.needed.has(name)) {
+    const value = withAngles(resolve(expression, [], state), state);
+    const mark = markFor(name, value);
+    state.needed.set(name, value);
+    if (mark) state.marks.set(name, mark);
+  }
+  return {...node, ...state.marks.get(name)};
+}
+
 function resolveSymbol(node, bound, state) {
   const {name} = node;
   if (bound.includes(name)) return node;
   const definition = state.definitionOf(name);
   if (!definition) {
+    const conjugate = conjugateNamed(name, state);
+    if (conjugate) return resolve(conjugate, bound, state);
     if (!isConstantName(name)) state.missing.add(name);
     return node;
   }
@@ -80,9 +122,7 @@ function resolveSymbol(node, bound, state) {
       inlined: [...state.inlined, name],
     });
   }
-  if (!state.needed.has(name))
-    state.needed.set(name, resolve(definition.expression, [], state));
-  return node;
+  return resolveValue(node, definition, state);
 }
 
 /** A derivative, kept with the function so that its jumps can be seen. */
@@ -98,12 +138,14 @@ function slopeOf(body, {variable, order}, bound, state) {
 function resolveApplication(node, bound, state) {
   const {name, order} = node;
   const args = node.args.map((arg) => resolve(arg, bound, state));
-  const {expression, parameters} = state.definitionOf(name) ?? {};
-  if (!expression) {
+  const definition = state.definitionOf(name);
+  if (!definition) {
     state.missing.add(name);
     return node;
   }
-  if (parameters?.length !== args.length)
+  const {expression, parameters = [argumentOf(expression) ?? []].flat()} =
+    definition;
+  if (parameters.length !== args.length)
     throw new Refusal('maths.needsFunction', {name});
   reachOf(name, state);
   const body = resolve(expression, [...bound, ...parameters], state);
@@ -169,6 +211,9 @@ function resolve(node, bound, state) {
       state,
     ),
   );
+  // With A = 30°, the sign of A° adds nothing.
+  if (node.type === 'degrees' && isAngle(resolved.args[0]))
+    return resolved.args[0];
   if (node.type === 'add' && state.needed.size > 1)
     checkUnits(resolved.args, state);
   return resolved;
@@ -184,10 +229,11 @@ export function resolveNames(node, definitionOf, bound = []) {
     reach: new Map(),
     inlined: [],
     needed: new Map(),
+    marks: new Map(),
     missing: new Set(),
     budget: createBudget(MOST_NODES),
   };
-  const expression = resolve(node, bound, state);
+  const expression = withAngles(resolve(node, bound, state), state);
   if (state.missing.size > 0) {
     const names = [...state.missing];
     throw new Refusal('maths.needsVariable', {name: names[0], names});

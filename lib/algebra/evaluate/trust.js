@@ -30,7 +30,8 @@ function cancelledValue(computed, expression, used) {
 }
 
 function vouchedFor(computed, expression, used) {
-  if (used.tinyValue && used.nearJump) throw imprecise();
+  // Rounding can't tell log(10¹⁵ - 1) from 15, and the floor would.
+  if (used.nearJump && (used.tinyValue || used.hugeValue)) throw imprecise();
   const hasCancelled =
     Complex.isZero(computed) && (!computed.exact || used.cancellation);
   return hasCancelled

@@ -1,5 +1,5 @@
 import {definitionIn, resolveNames, unlessRefused} from '../../algebra';
-import {build, parseFormula, printExpression, signChoices} from '../../latex';
+import {build, printExpression, signChoices} from '../../latex';
 import {lastWorking, pickStatement, statementsIn} from '../../solver';
 import {asComment} from '../comment';
 import {writeHandle} from './calculus';
@@ -68,7 +68,7 @@ function writeStatement(statement, isEvaluated, scope) {
 
 export function writeFormula({latex, lastResult}, scope) {
   const angle = lastResult?.angleUnit ?? scope.angle;
-  const {ast} = parseFormula(latex, {variables: scope.valueNames});
+  const {ast} = scope.parse(latex);
   const writeEach = (statement, index) => {
     const {definitionOf} = pickStatement(ast, {
       statement: index,

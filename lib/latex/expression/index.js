@@ -19,6 +19,7 @@ export {writeOutIndexed} from './indexed';
 export {
   holdsMatrix,
   isAntiderivative,
+  isCondition,
   isLetterless,
   isMatrixNode,
   isStatement,

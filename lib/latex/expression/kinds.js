@@ -15,3 +15,8 @@ export const isStatement = ({type}) =>
 
 export const isTwoSidedEquation = ({type, operators}) =>
   type === 'relation' && operators.join() === '=';
+
+export const isCondition = ({type, operators}) =>
+  type === 'in' ||
+  (type === 'relation' &&
+    !operators.some((sign) => sign === '=' || sign === 'approx'));

@@ -1,10 +1,12 @@
 import {build, findNode, isMatrixNode} from '../expression';
 import {MAX_DEPTH} from '../syntax';
+import {combinesFunctions} from './call-or-product';
 import {readFactor} from './factors';
 import {
   QUAD,
   argumentPieces,
   hasKind,
+  isPlain,
   joinAtCommas,
   piecesOf,
   place,
@@ -57,7 +59,11 @@ function isSuspectBefore(before, number) {
   if (before.kind === 'root' || before.kind === 'fraction')
     return !number.scripts && runsOnFrom(before.node.args.at(-1), number);
   if (before.kind !== 'letter')
-    return before.kind === 'number' || before.text === '%';
+    return (
+      before.kind === 'number' ||
+      before.text === '%' ||
+      number.written?.startsWith('.')
+    );
   if (number.scripts) return /^x$/i.test(before.text) && number.text === '10';
   return !LEADING_CONSTANTS.has(before.text);
 }
@@ -90,8 +96,12 @@ function readRun(cursor) {
       if (pieces[cursor.at]?.text === '/') throw forDisplay(pieces[cursor.at]);
       factors.push(placeFrom({type: 'polar', args}, first, cursor));
     } else {
-      checkAdjacent(last, pieces[cursor.at]);
-      factors.push(readFactor(cursor));
+      const piece = pieces[cursor.at];
+      checkAdjacent(last, piece);
+      const factor = readFactor(cursor);
+      if (combinesFunctions(factors.at(-1), factor, piece, cursor.context))
+        throw forDisplay({start: last.start, end: pieces[cursor.at - 1].end});
+      factors.push(factor);
     }
     last = pieces[cursor.at - 1];
   }
@@ -159,6 +169,18 @@ function quotientOf(dividend, operator, before, run) {
     : build.div(dividend, divisor);
 }
 
+/** Whether the ×10ⁿ of a number in scientific notation starts here. */
+export const startsPowerOfTen = (pieces, at) =>
+  pieces[at]?.kind === 'times' &&
+  pieces[at + 1]?.text === '10' &&
+  Boolean(pieces[at + 1].scripts?.sup);
+
+/** Calculators disagree on whether the last power of 6×10⁸÷2×10⁴ divides. */
+const dividesScientificNumbers = ({pieces, at}) =>
+  startsPowerOfTen(pieces, at - 3) &&
+  isPlain(pieces[at], 'number') &&
+  startsPowerOfTen(pieces, at + 1);
+
 const joinsFactors = (piece) =>
   piece?.kind === 'times' || piece?.kind === 'divide';
 
@@ -176,9 +198,14 @@ export function readTerm(cursor) {
   while (joinsFactors(pieces[cursor.at])) {
     const operator = pieces[cursor.at++];
     const before = run.last;
+    // Set apart, /-1 is a note of what is done to both sides.
+    if (operator.text === '/' && operator.gap >= QUAD)
+      throw forDisplay(operator);
     // a:b:c is a ratio of three parts, not two divisions.
     if (isRatio && operator.text === ':') throw forDisplay(operator);
     isRatio = operator.text === ':';
+    if (operator.kind === 'divide' && dividesScientificNumbers(cursor))
+      throw forDisplay({start: operator.start, end: pieces[cursor.at + 2].end});
     const {unit} = run;
     run = readRun(cursor);
     // A quantity keeps its unit when a plain number scales it.

@@ -4,6 +4,7 @@ import {
   readSigned,
   readTerm,
   readValue,
+  runsOnFrom,
 } from './arithmetic';
 import {readIntegral} from './integrals';
 import {nameWithSubscript, scriptText} from './names';
@@ -28,6 +29,28 @@ function readBody(variable, cursor) {
   return body;
 }
 
+/** Where the first body of ∏a·∏b ends: a product over the same index is not inside it. */
+function endOfProduct(variable, {pieces, at: from}) {
+  for (let at = from + 1; at < pieces.length; at++) {
+    const piece = pieces[at];
+    if (piece.kind === 'sign') break;
+    if (piece.kind === 'operator' && piece.text === 'product') {
+      if (splitSubscript(piece, '=').variable !== variable) break;
+      return /times|divide/.test(pieces[at - 1].kind) ? at - 1 : at;
+    }
+  }
+  return null;
+}
+
+function readSeriesBody({text}, variable, cursor) {
+  const end = text === 'product' && endOfProduct(variable, cursor);
+  if (!end) return readBody(variable, cursor);
+  const inner = {...cursor, pieces: cursor.pieces.slice(cursor.at, end), at: 0};
+  const body = readBody(variable, inner);
+  cursor.at += inner.at;
+  return body;
+}
+
 function readSeries(piece, cursor) {
   const {variable, rest} = splitSubscript(piece, '=');
   if (!piece.scripts.sup) throw forDisplay(piece);
@@ -35,7 +58,7 @@ function readSeries(piece, cursor) {
   if (rest.some(({kind}) => kind === 'separator')) throw forDisplay(piece);
   const from = readValue(rest, cursor.context);
   const to = readScript(piece.scripts.sup, cursor.context);
-  const args = [readBody(variable, cursor), from, to];
+  const args = [readSeriesBody(piece, variable, cursor), from, to];
   return placeFrom({type: piece.text, variable, args}, piece, cursor);
 }
 
@@ -69,5 +92,9 @@ const READERS = {
 export function readOperator(piece, cursor) {
   const isAlone = cursor.at === cursor.pieces.length;
   if (isAlone || piece.scripts?.primes) throw forDisplay(piece);
+  // TeX raises only the 1 of ^10, and no body starts with a factor 0.
+  const next = cursor.pieces[cursor.at];
+  if (/^0\d*$/.test(next.text) && runsOnFrom(piece.scripts?.sup?.[0], next))
+    throw forDisplay({start: piece.start, end: next.end});
   return READERS[piece.text](piece, cursor);
 }

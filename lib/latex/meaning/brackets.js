@@ -25,7 +25,11 @@ function holdsList({body, scripts}, context) {
     ({kind}, at) => kind !== 'separator' || isCommaInDigits(body, at),
   );
   const isWorkedOn =
-    /^\d$/.test(scripts?.sup?.[0].name) ||
+    /^[\d-]$/.test(scripts?.sup?.[0].name) ||
+    // No coordinate is written 05 or 000.
+    body
+      .slice(1)
+      .some(({kind, text}) => kind === 'number' && /^0\d/.test(text)) ||
     body.slice(1).some(({kind}) => /sign|times|divide/.test(kind));
   return !couldBeDecimal || !(isWorkedOn || context.hasDecimalCommas);
 }

@@ -1,5 +1,5 @@
-import {isConstantName} from '../expression';
-import {hasKind, isPlain} from './pieces';
+import {freeSymbols, isConstantName} from '../expression';
+import {hasKind, isPlain, isRoundBracket} from './pieces';
 
 export const isDeclaredFunction = (name, context) =>
   context.functions.includes(name) || /^f(_|$)/.test(name);
@@ -13,6 +13,28 @@ const isLoneLetter = ([first, second]) =>
 const isSignedNumber = (pieces) =>
   pieces.at(-1)?.kind === 'number' &&
   pieces.length === (pieces[0].kind === 'sign' ? 2 : 1);
+
+/** A product would need no brackets around these. */
+const isLoneArgument = (pieces) =>
+  isLoneLetter(pieces) || isSignedNumber(pieces);
+
+/** Whether two factors, the second read from `piece`, are really (f+g)(2) or fg(2). */
+export function combinesFunctions(before, factor, piece, context) {
+  if (factor.type === 'apply')
+    return (
+      /^(fg|gf)$/.test(before.name + factor.name) &&
+      before.type === 'symbol' &&
+      !context.variables.includes(before.name)
+    );
+  if (!isRoundBracket(piece) || !isLoneArgument(piece.body)) return false;
+  const names = before.args ? freeSymbols(before) : [];
+  return (
+    names.length > 1 &&
+    names.every(
+      (name) => /^[fgh]$/.test(name) && !context.variables.includes(name),
+    )
+  );
+}
 
 /** Whether a letter and its bracket are a whole side, as in v(t)=…. */
 export const isBeingDefined = ({pieces, context}) =>
@@ -37,6 +59,12 @@ const RULES = [
     when: ({scripts, cursor}) => !scripts?.sup && isBeingDefined(cursor),
   },
   {isCall: true, when: ({name, context}) => context.functions.includes(name)},
+  {
+    // v(2) and v(t), where v is 3t²
+    isCall: true,
+    when: ({name, scripts, body, context}) =>
+      !scripts?.sup && isLoneArgument(body) && context.varies?.(name),
+  },
   {
     isCall: false,
     when: ({name, context}) =>

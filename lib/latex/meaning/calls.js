@@ -8,12 +8,13 @@ import {
   readSigned,
   readValue,
   runsOnFrom,
+  startsPowerOfTen,
 } from './arithmetic';
 import {readBracket, readItems} from './brackets';
 import {readFactor} from './factors';
 import {scriptText} from './names';
 import {hasKind, isPlain, isUnitName, place, startsOperand} from './pieces';
-import {applySuperscript, isDegreeSign, raise} from './powers';
+import {applySuperscript, endsInDegrees, isDegreeSign, raise} from './powers';
 import {forDisplay} from './trouble';
 
 const ENDS_ARGUMENT = new Set(['function', 'operator', 'words', 'angle']);
@@ -110,6 +111,51 @@ function readSlashedAngle(angle, cursor) {
   return placeFrom(build.div(angle, readFactor(cursor)), angle, cursor);
 }
 
+/** Nobody means the sine of 2 in sin 2·15° or sin 2π·50·t, nor says where its angle ends. */
+function checkAngleEnds(angle, {pieces, at}) {
+  const [sign, next] = pieces.slice(at, at + 2);
+  if (sign?.kind !== 'times' || !next || next.kind === 'function') return;
+  const [first, ...others] = angle.type === 'mul' ? angle.args : [angle];
+  const isCoefficient =
+    (first.value === 2 && others.every(({name}) => name === 'pi')) ||
+    (endsInDegrees(next) && isLetterless(angle) && angle.type !== 'degrees');
+  if (isCoefficient) throw forDisplay({start: angle.start, end: next.end});
+}
+
+/** The argument of log 1.8×10⁻⁵ is all of that number. */
+function readPowerOfTen(mantissa, cursor) {
+  const isScientific =
+    mantissa.type === 'number' &&
+    mantissa.value < 10 &&
+    startsPowerOfTen(cursor.pieces, cursor.at);
+  if (!isScientific) return mantissa;
+  const sign = cursor.pieces[cursor.at++].text;
+  const factors = [mantissa, readFactor(cursor)];
+  return productOf(factors, mantissa, cursor.pieces[cursor.at - 1], sign);
+}
+
+/** ln 1/2 is no multiple of ln 1. */
+function readReciprocal(one, cursor) {
+  const [slash, next] = cursor.pieces.slice(cursor.at, cursor.at + 2);
+  if (one.value !== 1 || slash?.text !== '/' || !next) return one;
+  if (!/number|letter|root|bracket/.test(next.kind)) return one;
+  cursor.at++;
+  const quotient = placeFrom(build.div(one, readFactor(cursor)), one, cursor);
+  const after = cursor.pieces[cursor.at];
+  if (startsOperand(after) && after.kind !== 'function')
+    throw forDisplay(slash);
+  return quotient;
+}
+
+/** A bare argument, with what follows a sign and still belongs to it. */
+function readLongArgument(row, cursor) {
+  const start = readSigned(cursor, () => readBareArgument(row, cursor));
+  if (row.name === 'log' || row.name === 'ln')
+    return readReciprocal(readPowerOfTen(start, cursor), cursor);
+  if (row.angle === 'takes') checkAngleEnds(start, cursor);
+  return row.inverse || row.angle ? readSlashedAngle(start, cursor) : start;
+}
+
 const enclosesArguments = (piece) =>
   piece?.kind === 'bracket' &&
   /[([{]/.test(piece.text) &&
@@ -172,10 +218,12 @@ export function readFunction(piece, cursor) {
   if (!isBracketed && /^a(sin|cos|tan)$/.test(piece.text)) {
     context.gluedInverse = piece;
   }
+  const {isInAngle} = context;
+  context.isInAngle = row.angle === 'takes';
   const args = isBracketed
     ? readBracketedArguments(row, cursor)
-    : [readSigned(cursor, () => readBareArgument(row, cursor))];
-  if (!isBracketed && row.inverse) args[0] = readSlashedAngle(args[0], cursor);
+    : [readLongArgument(row, cursor)];
+  context.isInAngle = isInAngle;
   if (sub) args.push(readScript(sub, context));
   if (typedBase) args.push(typedBase);
   const [least, most] = row.arity;

@@ -18,12 +18,44 @@ const isSeparator = ({kind}) => kind === 'separator';
 const endsStatement = (piece) => endsOperand(piece) || piece?.kind === 'point';
 const isListMark = (link) => link === ',' || link === ';';
 
+const leftSideOf = (part) => part.slice(0, part.findIndex(isRelation));
+
+/** The 5·2=3 of A=1,5·2=3 is the rest of a working, and no statement. */
+function isArithmetic(part) {
+  const left = leftSideOf(part);
+  return (
+    left.length > 1 &&
+    part[left.length].text === '=' &&
+    left.every(({kind}) => /number|times|divide|sign/.test(kind))
+  );
+}
+
+/** x+y=3,2x-y=1,5 may be two equations or a chain through 3.2x. */
+function checkJoinedEquations(row, parts) {
+  parts.slice(1).forEach((part, at) => {
+    const comma = row.indexOf(part[0]) - 1;
+    const isDoubtful =
+      isCommaInDigits(row, comma) &&
+      [parts[at], part].every(
+        (one) =>
+          one.some(isRelation) &&
+          hasKind(leftSideOf(one), 'sign') &&
+          hasKind(leftSideOf(one), 'letter'),
+      );
+    if (isDoubtful)
+      throw forDisplay({start: row[comma - 1].start, end: part[0].end});
+  });
+}
+
 /** Tells x=1,5 (a decimal) from a>1,0<b<1 and 200,300,500 (lists). */
 function settleCommas(row, context) {
   const commaAt = row.findIndex((_, at) => isCommaInDigits(row, at));
   if (commaAt === -1) return row;
   const parts = splitAt(row, isSeparator).filter((part) => part.length > 0);
-  if (parts.every((part) => part.some(isRelation))) return row;
+  const areStatements =
+    parts.every((part) => part.some(isRelation)) &&
+    !parts.slice(1).some(isArithmetic);
+  if (areStatements) return row;
   const isValueList =
     !row.some(isRelation) &&
     row.some(
@@ -37,7 +69,9 @@ function settleCommas(row, context) {
     isCommaInDigits(row, commaAt + 2) &&
     parts.slice(1).every(isLoneNumber) &&
     (isLoneNumber(parts[0]) || parts[1][0].text.length !== 3);
-  return isSeries ? row : joinAtCommas(row, context);
+  if (isSeries) return row;
+  checkJoinedEquations(row, parts);
+  return joinAtCommas(row, context);
 }
 
 /** An arrow leads from one equation to the next, but in x→0 it is "tends to". */

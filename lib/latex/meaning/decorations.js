@@ -5,6 +5,7 @@ import {
   WIDE_GAP,
   endsOperand,
   flatten,
+  fractionParts,
   hasKind,
   isPlain,
   isRoundBracket,
@@ -47,10 +48,12 @@ function dropEquationNumber(pieces) {
     pieces.at(-3)?.kind === 'number'
   )
     return;
+  const isRoman =
+    /^[IVX]$/.test(last.body?.[0].text) && before.kind === 'number';
   if (
     !last.body ||
     isLeader(before) ||
-    (last.gap >= WIDE_GAP && endsOperand(before))
+    (last.gap >= (isRoman ? WORD_GAP : WIDE_GAP) && endsOperand(before))
   ) {
     pieces.pop();
     while (isLeader(pieces.at(-1))) pieces.pop();
@@ -58,7 +61,7 @@ function dropEquationNumber(pieces) {
   }
   // With its gap lost, the (7) of V=πr^3(7) could be a label or a factor.
   const isDoubtful =
-    last.body[0].kind === 'number' &&
+    (last.body[0].kind === 'number' || before.kind === 'number') &&
     hasKind(pieces, 'relation') &&
     endsOperand(before) &&
     (last.gap >= WORD_GAP || (before.kind === 'letter' && before.scripts?.sup));
@@ -83,14 +86,23 @@ function dropRunningOn(pieces) {
   if (runsOn) pieces.pop();
 }
 
+const mentions = (pieces, letter) =>
+  pieces.some(
+    (piece) =>
+      piece.text === letter ||
+      (piece.kind === 'bracket' && mentions(piece.body, letter)) ||
+      (piece.kind === 'fraction' &&
+        mentions(fractionParts(piece).flat(), letter)),
+  );
+
 /** The C: of C: y²=4x, which names a curve and is no ratio. */
 function curveNameLength(pieces) {
   const colonAt = pieces.findIndex(({text}) => text === ':');
   if (colonAt < 1 || colonAt > 2) return 0;
   const rest = pieces.slice(colonAt + 1);
-  const isName = pieces
-    .slice(0, colonAt)
-    .every(({text}) => /^([A-Z]|l|ell|odot)$/.test(text));
+  const isPlaneCurve = mentions(rest, 'x') && mentions(rest, 'y');
+  const names = isPlaneCurve ? /^([A-Za-w]|ell|odot)$/ : /^([A-Z]|l|ell|odot)$/;
+  const isName = pieces.slice(0, colonAt).every(({text}) => names.test(text));
   const equalsAt = rest.findIndex(({kind}) => kind === 'relation');
   const isEquation =
     equalsAt > 1 || (equalsAt === 1 && /^([xyz]|rho|div)$/.test(rest[0].text));

@@ -41,7 +41,9 @@ function readBinomial(piece, cursor) {
   const args = piece.node.args.map((arg) =>
     readArgument(arg, piece, cursor.context),
   );
-  return raise(place(build.call('binom', ...args), piece.node), piece, cursor);
+  const binomial = place(build.call('binom', ...args), piece.node);
+  cursor.context.stacks.push(binomial.start);
+  return raise(binomial, piece, cursor);
 }
 
 function readRoot(piece, cursor) {

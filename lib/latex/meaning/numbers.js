@@ -144,6 +144,9 @@ function readExponent(piece, cursor) {
 export function readNumber(piece, cursor) {
   const number = numberAt(exactDigits(piece, cursor.context.source), piece);
   if (piece.scripts) {
+    // Where a point is also a times sign, 3.10^8 is 3×10⁸.
+    if (/^[2-9]\.10$/.test(piece.text) && !endsInDegrees(piece))
+      throw forDisplay(piece);
     number.end = piece.scripts.start;
     const raised = raise(number, piece, cursor);
     return raised.type === 'degrees' ? readMinutes(raised, cursor) : raised;

@@ -1,10 +1,10 @@
 import {message} from '../../work';
 import {parseStandard} from '../aliases';
 import {freeSymbols} from '../expression';
-import {withBareDegreesMarked} from './bare-degrees';
+import {withDegreesMarked} from './bare-degrees';
+import {withColumns} from './columns';
 import {readStatements, rowsOf} from './statements';
 import {Trouble, broken, forDisplay} from './trouble';
-import {withTurnsMarked} from './turns';
 
 const LONGEST_TOKEN = 24;
 
@@ -25,6 +25,7 @@ function readFormula(source, options) {
   const context = {
     source,
     variables: options.variables ?? [],
+    varies: options.varies,
     functions: [...(options.functions ?? [])],
     timeDerivatives: options.timeDerivatives ?? false,
     depth: 0,
@@ -33,7 +34,9 @@ function readFormula(source, options) {
     hasLetterC: false,
     // An asin with no brackets, which may be the a·sin of a recogniser.
     gluedInverse: null,
+    stacks: [],
     isInEvaluation: false,
+    isInAngle: false,
     hasDegrees: false,
     hasUnits: false,
     hasUprightVariables: false,
@@ -50,7 +53,9 @@ function readFormula(source, options) {
   if (context.gluedInverse && freeSymbols(ast).includes('a')) {
     throw forDisplay(context.gluedInverse);
   }
-  return context.hasDegrees ? withBareDegreesMarked(withTurnsMarked(ast)) : ast;
+  const meant =
+    ast && context.stacks.length > 0 ? withColumns(ast, context.stacks) : ast;
+  return context.hasDegrees ? withDegreesMarked(meant) : meant;
 }
 
 function tokenAt(source, {start, end}) {

@@ -36,6 +36,11 @@ const isConjugate = (base, sup) =>
   freeSymbols(base).includes('i') &&
   !holdsMatrix(base);
 
+/** Keyboards have no degree sign, so people type 30^o and sin 30^0. */
+const standsForDegrees = (sign, {type, value}, context) =>
+  type === 'number' &&
+  (sign === 'o' || (sign === '0' && value >= 10 && context.isInAngle));
+
 export const endsInDegrees = ({scripts}) =>
   Boolean(scripts?.sup) && soleSign(scripts.sup) === '\\circ';
 
@@ -45,7 +50,7 @@ export function applySuperscript(base, piece, context) {
   if (!sup) return base;
   const sign = soleSign(sup);
   let node;
-  if (sign === '\\circ' || (sign === 'o' && base.type === 'number')) {
+  if (sign === '\\circ' || standsForDegrees(sign, base, context)) {
     node = {type: 'degrees', args: [base]};
     context.hasDegrees = true;
   } else if (isTranspose(base, sign, context)) {

@@ -1,4 +1,4 @@
-import {mapArgs} from '../expression';
+import {isLetterless, mapArgs} from '../expression';
 import {place} from './pieces';
 
 /** The factors `above` and `below` the line of a product or a quotient. */
@@ -12,23 +12,40 @@ export function factorsOf(node, above = [], below = []) {
   return {above, below};
 }
 
-const isInDegrees = ({type, args}) =>
-  type === 'degrees' || (type === 'add' && args.some(isInDegrees));
+export const isInDegrees = ({type, args, holdsAngle = false}) =>
+  holdsAngle ||
+  type === 'degrees' ||
+  (type === 'add' && args.some(isInDegrees));
 
-function unmarkedTurnIn(node) {
+export const isTurn = ({value}) => value === 180 || value === 360;
+
+/** A term's 180 or 360 whose degree sign doesn't match that across the line. */
+function mismatchedTurnIn(node) {
   const {above, below} = factorsOf(node);
-  const converts =
-    above.some(isInDegrees) &&
-    above.some(({name}) => name === 'pi') &&
-    !below.some(isInDegrees);
-  return converts
-    ? below.find(({value}) => value === 180 || value === 360)
-    : null;
+  const angles = [above, below].map((side) => side.filter(isInDegrees));
+  if (angles.flat().length !== 1) return null;
+  const [[over], [under]] = angles;
+  if (over) return below.find(isTurn);
+  const dividesPlainNumber =
+    under.type === 'degrees' &&
+    isTurn(under.args[0]) &&
+    (above.every(isLetterless) ||
+      above.some(({holdsPlainNumber}) => holdsPlainNumber));
+  return dividesPlainNumber ? under : above.find(isTurn);
 }
 
-/** In 30°·π/180 and 60°/360·2πr, the 180 and the 360 are degrees too. */
+/** In 30°·π/180 and 360/30°, the 180 and the 360 are degrees too. 40/360° is 40/360. */
 export function withTurnsMarked(node, outerTurn) {
-  if (node === outerTurn) return place({type: 'degrees', args: [node]}, node);
-  const turn = outerTurn ?? unmarkedTurnIn(node);
+  if (node === outerTurn)
+    return place(
+      node.type === 'degrees'
+        ? {...node.args[0]}
+        : {type: 'degrees', args: [node]},
+      node,
+    );
+  if (!['mul', 'neg', 'div'].includes(node.type))
+    return mapArgs(node, (arg) => withTurnsMarked(arg));
+  // A part of a term is never judged apart from the rest.
+  const turn = outerTurn ?? mismatchedTurnIn(node) ?? false;
   return mapArgs(node, (arg) => withTurnsMarked(arg, turn));
 }

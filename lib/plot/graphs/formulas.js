@@ -50,7 +50,7 @@ export const withConjugates = (node) =>
   substitute(node, {'bar:z': build.call('conj', build.symbol('z'))});
 
 function read(latex, mode, table) {
-  const {ast, error} = parseFormula(latex, {variables: table.valueNames});
+  const {ast, error} = table.parse(latex);
   if (error) throw new Refusal(error.code, error.values);
   const {names} = MODES[mode];
   const body = isNamed(ast, names, table) ? bodyOf(ast, names) : ast;

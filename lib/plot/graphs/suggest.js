@@ -3,11 +3,11 @@ import {
   build,
   freeSymbols,
   isConstantName,
-  parseFormula,
   printExpression,
   substitute,
 } from '../../latex';
 import {createSurface} from '../scenes/scene';
+import {drawnStatements} from './conditions';
 import {isNamed, withConjugates} from './formulas';
 import {MODES, createGraph} from './graph';
 
@@ -42,6 +42,10 @@ function inTermsOfX(statement, body, table) {
 }
 
 function curvesOf(written, table) {
+  const [left, right] = written.args ?? [];
+  // x = 2 is an upright line, and x = t² a position in time.
+  if (isNamed(written, [], table) && left.name === 'x' && !coordinatesIn(right))
+    return [inTermsOfX(written, right, table)];
   if (isNamed(written, ['x'], table))
     return [inTermsOfX(written, written.args[1], table)];
   const statement = inTermsOfX(written, written, table);
@@ -52,7 +56,25 @@ function curvesOf(written, table) {
     : args;
 }
 
-function graphOf(ast, table) {
+/** f(y) = y² is the same function as f(x) = x². */
+function withArgumentX(statement) {
+  const [left] = statement.args ?? [];
+  const isOfY =
+    left?.type === 'apply' &&
+    left.args.map(({name}) => name).join() === 'y' &&
+    coordinatesIn(statement) === 'y';
+  return isOfY ? substitute(statement, {y: build.symbol('x')}) : statement;
+}
+
+/** x = cos t, y = sin t is one curve, of a kind that isn't drawn. */
+const isParametricCurve = (statements, table) =>
+  statements.map(({args}) => args?.[0].name).join() === 'x,y' &&
+  statements.some(({args}) => inTermsOfX(null, args[1], table));
+
+function graphOf(written, table) {
+  const statements = drawnStatements(written).map(withArgumentX);
+  if (isParametricCurve(statements, table)) return null;
+  const ast = statements.length === 1 ? statements[0] : written;
   if (ast.type === 'tuple' && ast.args.length === 3)
     return solid('parametric', ast.args);
   const body = isNamed(ast, ['x'], table) ? ast.args[1] : ast;
@@ -60,7 +82,6 @@ function graphOf(ast, table) {
   const isRelation = body.type === 'relation';
   const value = isRelation ? build.sub(...body.args.slice(0, 2)) : ast;
   const hasTwoInputs = body !== ast && ast.args[0].args?.length === 2;
-  const statements = ast.type === 'list' ? ast.args : [ast];
   if (statements.length === 1) {
     if (coordinates === 'z') return flat('complex', [printExpression(value)]);
     if (coordinates.includes('z')) return solid('implicit', [ast]);
@@ -74,7 +95,7 @@ function graphOf(ast, table) {
 /** The graph that fits a formula, as `{kind, payload}`. */
 export function graphFor(latex, variables) {
   const table = readVariables(variables);
-  const {ast} = parseFormula(latex, {variables: table.valueNames});
+  const {ast} = table.parse(latex);
   return (
     (ast && unlessRefused(() => graphOf(ast, table))) ?? flat('xy', [latex])
   );

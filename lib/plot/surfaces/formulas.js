@@ -1,5 +1,5 @@
 import {functionOf, readVariables} from '../../algebra';
-import {build, isTwoSidedEquation, parseFormula} from '../../latex';
+import {build, isTwoSidedEquation} from '../../latex';
 import {Refusal} from '../../work';
 import {NOT_NUMBERS, variablesReadBy} from '../formulas';
 
@@ -20,8 +20,8 @@ const KINDS = {
   },
 };
 
-function expressionAt({kind, exprs}, at, {valueNames}) {
-  const {ast, error} = parseFormula(exprs[at], {variables: valueNames});
+function expressionAt({kind, exprs}, at, {parse}) {
+  const {ast, error} = parse(exprs[at]);
   if (error) throw new Refusal(error.code, error.values);
   const expression = isTwoSidedEquation(ast)
     ? KINDS[kind].fromEquation(...ast.args, at)

@@ -5,7 +5,13 @@ import {
   factorForm,
   isMatrix,
 } from '../../algebra';
-import {build, findNode, sameExpression} from '../../latex';
+import {
+  build,
+  findNode,
+  freeSymbols,
+  sameExpression,
+  substitute,
+} from '../../latex';
 import {Rational} from '../../numbers';
 import {Refusal, message} from '../../work';
 import {pickStatement} from '../statements';
@@ -94,10 +100,20 @@ const whyNoFactors = (subject) =>
     ? message('solving.noFactorsFound')
     : message('solving.irreducible');
 
+/** Beside a, b or d, as in ax + dx, the d of dx is one more coefficient. */
+function withoutDifferentials(statement) {
+  const names = freeSymbols(statement);
+  if (!names.some((name) => /^[abd]$/.test(name))) return statement;
+  const products = names
+    .filter((name) => name.startsWith('d:'))
+    .map((name) => [name, build.mul(...name.split(':').map(build.symbol))]);
+  return substitute(statement, Object.fromEntries(products));
+}
+
 export function* factorTask(ast, options) {
   const letters = plainLetters(options);
   const {subject, answer} = subjectOf(
-    letters.hide(pickStatement(ast, options).statement),
+    letters.hide(withoutDifferentials(pickStatement(ast, options).statement)),
   );
   const form = yield* exactValue(subject, options.budget);
   if (isMatrix(form)) throw new Refusal('maths.dimension_number');

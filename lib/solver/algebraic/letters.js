@@ -1,4 +1,11 @@
-import {build, freeSymbols, isConstantName, substitute} from '../../latex';
+import {unlessRefused} from '../../algebra';
+import {
+  build,
+  freeSymbols,
+  isConstantName,
+  nodesIn,
+  substitute,
+} from '../../latex';
 import {Refusal} from '../../work';
 
 const USUAL_UNKNOWNS = ['x', 'y', 'z', 'w', 't', 'u', 'v', 'theta', 'lambda'];
@@ -20,6 +27,27 @@ export const likeliestFirst = (names) =>
 /** The letters that a formula can be solved for, likeliest first. */
 export const unknownsOf = (ast) =>
   likeliestFirst(freeSymbols(ast).filter((name) => !isConstantName(name)));
+
+/** The derivatives of functions that the variable table defines. */
+export const tableSlopesIn = (ast, definitionOf) =>
+  [...nodesIn(ast)].filter(
+    ({type, args}) =>
+      type === 'derivative' &&
+      args[0].type === 'symbol' &&
+      unlessRefused(() => definitionOf(args[0].name))?.parameters,
+  );
+
+/** The unknowns once the table's functions are written out: x, and not f, in f'(x). */
+export function lettersIn(ast, definitionOf) {
+  const slopes = tableSlopesIn(ast, definitionOf);
+  const functions = slopes.map(({args}) => args[0].name);
+  return likeliestFirst(
+    new Set([
+      ...unknownsOf(ast).filter((name) => !functions.includes(name)),
+      ...slopes.map(({variable}) => variable ?? 'x'),
+    ]),
+  );
+}
 
 /** Those of e and i that only go on with the alphabet, as in a, b, c, d, e. */
 export function runOnLetters(ast) {

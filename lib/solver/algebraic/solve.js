@@ -20,7 +20,7 @@ import {pickStatement, statementsIn} from '../statements';
 import {withinConditions} from './conditions';
 import {isAngleIn, leavesRadians, withAngleUnit} from './degrees';
 import {isEquation, sidesOf} from './equations';
-import {plainLetters, unknownIn, unknownsOf} from './letters';
+import {lettersIn, plainLetters, unknownIn, unknownsOf} from './letters';
 import {withIdentity, withMatrices} from './matrix';
 import {provisoOf} from './proviso';
 import {
@@ -59,7 +59,7 @@ function twoSides(statement, definitionOf) {
 /** A side with the user's functions, derivatives and determinants worked out. */
 function* writtenOut(side, definitionOf, budget) {
   const plain = findNode(side, usesFunction)
-    ? resolveNames(side, definitionOf, unknownsOf(side)).expression
+    ? resolveNames(side, definitionOf, lettersIn(side, definitionOf)).expression
     : side;
   const spelled = findNode(plain, takesMatrix)
     ? withMatrices(plain, definitionOf)
@@ -100,6 +100,14 @@ function* equationIn(ast, options) {
   };
 }
 
+const needsEuler = ({type, name, args}) =>
+  (type === 'call' && name !== 'sqrt') ||
+  (type === 'pow' && args[1].type !== 'number');
+
+/** Among other letters, the i of V = iR and the e of b² = a²(1 - e²) are two more. */
+const constantsAsLetters = (equation) =>
+  findNode(equation, needsEuler) ? ['i'] : ['i', 'e'];
+
 const isEmpty = ({roots, intervals}) => roots.length + intervals.length === 0;
 
 const mayHaveMore = ({isComplete, intervals}) =>
@@ -122,11 +130,12 @@ export function* solveTask(question, options) {
   const {equation, unit} = yield* equationIn(ast, options);
   const unknown = unknownIn(equation, options);
   const others = unknownsOf(equation).filter((letter) => letter !== unknown);
-  // Among other letters, as in V = iR, i is one more of them.
-  const letters = plainLetters(
-    options,
-    others.length > 0 ? [unknown, 'i'] : [unknown],
-  );
+  if (/^[zw]$/.test(unknown) && others.includes(`bar:${unknown}`))
+    throw new Refusal('solving.notSolved');
+  const letters = plainLetters(options, [
+    unknown,
+    ...(others.length > 0 ? constantsAsLetters(equation) : []),
+  ]);
   const found = yield* solveEquation(
     letters.hide(equation).args,
     letters.nameOf(unknown),

@@ -85,14 +85,8 @@ const together = (lines) =>
     ? listed(lines)
     : `\\begin{cases}${lines.join('\\\\ ')}\\end{cases}`;
 
-export function* systemTask(question, options) {
-  const ast = withAngleUnit(question, options);
+function* solveFor(unknowns, ast, options) {
   const gaps = gapsIn(ast);
-  // A list under `variables` names the unknowns; a table there gives values.
-  const chosen = Array.isArray(options.variables)
-    ? options.variables
-    : options.unknowns;
-  const unknowns = chosen ?? likelyUnknowns(ast, gaps.length);
   const letters = plainLetters(options, unknowns);
   const forms = [];
   for (const gap of gaps)
@@ -146,4 +140,29 @@ export function* systemTask(question, options) {
     })),
     notes: [],
   };
+}
+
+export function* systemTask(question, options) {
+  const ast = withAngleUnit(question, options);
+  // A list under `variables` names the unknowns; a table there gives values.
+  const chosen = Array.isArray(options.variables)
+    ? options.variables
+    : options.unknowns;
+  const count = gapsIn(ast).length;
+  const unknowns = chosen ?? likelyUnknowns(ast, count);
+  const answer = yield* solveFor(unknowns, ast, options);
+  // i + j = 3, i - j = 1 has a solution once i is an unknown too.
+  const widened = likeliestFirst(
+    new Set([
+      ...unknowns,
+      ...freeSymbols(ast).filter((name) => /^[ei]$/.test(name)),
+    ]),
+  );
+  const lacksUnknowns =
+    !chosen &&
+    answer.solutions === 'none' &&
+    unknowns.length < count &&
+    widened.length === count &&
+    !unknowns.some(isUsualUnknown);
+  return lacksUnknowns ? yield* solveFor(widened, ast, options) : answer;
 }

@@ -1,5 +1,11 @@
 import {Form, hasDecimals, simplifyForm} from '../../algebra';
-import {build, mapArgs, printExpression, substitute} from '../../latex';
+import {
+  build,
+  freeSymbols,
+  mapArgs,
+  printExpression,
+  substitute,
+} from '../../latex';
 import {Refusal} from '../../work';
 import {pickStatement} from '../statements';
 import {holds, lettersOf, readSubject, variablesOf} from './subject';
@@ -30,6 +36,21 @@ const DEPENDENT_LETTERS = {x: ['y'], t: ['x', 'y']};
 
 const dependentsIn = (body, variable) =>
   lettersOf(body).filter((name) => DEPENDENT_LETTERS[variable]?.includes(name));
+
+const USUAL_CONSTANTS = /^[abcknCK](_|$)/;
+
+/** d/dt(mv) and (uv)' are not asked of constants, but don't say how their letters vary. */
+function refuseUnknownFunctions(body, {variable: written}, variable) {
+  const letters = lettersOf(body);
+  const [name, other] = letters.filter((one) => !USUAL_CONSTANTS.test(one));
+  const isUnclear = written
+    ? name &&
+      !freeSymbols(body).includes(written) &&
+      dependentsIn(body, written).length === 0
+    : other && !DEPENDENT_LETTERS[variable];
+  if (isUnclear)
+    throw new Refusal('maths.needsFunction', {name: other ?? name});
+}
 
 const asFunctions = (body, names, variable) =>
   substitute(
@@ -68,12 +89,15 @@ function* workedOut(node, context) {
   if (!(node.order <= HIGHEST_ORDER)) throw new Refusal('maths.tooLong');
   const isNamed =
     node.args[0].type === 'symbol' &&
-    lettersOf(node.args[0]).some((name) => name !== node.variable);
+    ![node.variable, 'pi'].includes(node.args[0].name) &&
+    (node.args[0].name !== 'e' || node.variable === 't');
   let body =
     isNamed && !context.isPlain
       ? definedBody(args[0], node.variable, context.definitionOf)
       : args[0];
   const variable = node.variable ?? context.variable ?? variablesOf({body})[0];
+  if (!node.partial && !context.isPlain && !holds(node.args[0], 'derivative'))
+    refuseUnknownFunctions(body, node, variable);
   const dependents =
     node.partial || context.isPlain ? [] : dependentsIn(body, variable);
   body = asFunctions(body, dependents, variable);

@@ -1,6 +1,6 @@
 import {isMatrix, plainValue} from '../../algebra';
-import {tokenize} from '../../latex';
-import {writeValue} from '../../numbers';
+import {build, tokenize} from '../../latex';
+import {Rational, writeValue} from '../../numbers';
 
 const UNIT_SIGNS = {
   '\\circ': '°',
@@ -27,6 +27,16 @@ function isRounded(value, roundedBy) {
   );
 }
 
+/** A Number can't tell 10²⁰ + 1 from the 10²⁰ that is shown. */
+const hidesDigits = ({exact, piPower, error}, text) =>
+  Boolean(exact) &&
+  error > 0 &&
+  (piPower !== 0 ||
+    !Rational.equals(
+      Rational.abs(exact),
+      Rational.fromDecimal(build.number(text.replace(/^-/, '')).text),
+    ));
+
 /** A value as the user sees it, followed by its unit or a degree sign. */
 export function display(value, {decimals, unit, isAngle}) {
   const error = value.im === 0 ? value.error : 0;
@@ -34,7 +44,11 @@ export function display(value, {decimals, unit, isAngle}) {
     decimals,
     error,
   });
-  const shown = {latex, text, isRounded: isRounded(value, roundedBy)};
+  const shown = {
+    latex,
+    text,
+    isRounded: isRounded(value, roundedBy) || hidesDigits(value, text),
+  };
   if (!unit && !isAngle) return shown;
   const enclosed = (digits) => (value.re && value.im ? `(${digits})` : digits);
   return {

@@ -2,6 +2,7 @@ import {definitionIn, unlessRefused} from '../../algebra';
 import {build, holdsMatrix} from '../../latex';
 import {unknownsOf} from '../algebraic';
 import {isEquation} from '../algebraic/equations';
+import {lettersIn, tableSlopesIn} from '../algebraic/letters';
 import {withMatrices} from '../algebraic/matrix';
 import {calculusChoices} from '../calculus';
 import {lastWorking} from '../evaluate/working';
@@ -59,7 +60,9 @@ export function factsOf({ast, definitionOf}, index) {
     hasLetters(writtenOut(statement));
   const isSeveral =
     statements.length > 1 && !ast.joiner && statements.every(isEquation);
-  const isOde = calculusChoices(ast).ode !== null;
+  const mayBeOde = calculusChoices(ast).ode !== null;
+  // With f in the table, f'(x) = 0 asks for x.
+  const isOde = mayBeOde && tableSlopesIn(ast, definitionOf).length === 0;
   const {derivative, integral} = calculusChoices(statement);
   const isCalculus = isOde || derivative?.isAsked || integral?.isAsked;
   const isAlgebra = !matrix && !isCalculus && hasLetters(body);
@@ -68,11 +71,15 @@ export function factsOf({ast, definitionOf}, index) {
     matrix,
     derivative,
     integral,
-    unknowns: unknownsOf(isDefinition && hasLetters(body) ? body : statement),
+    unknowns: lettersIn(
+      isDefinition && hasLetters(body) ? body : statement,
+      definitionOf,
+    ),
     isAlgebra,
     isDefinition,
     isFunction: definition?.name === 'y' || Boolean(definition?.parameters),
     isOde,
+    mayBeOde,
     isExpression: statement.type !== 'relation',
     isEquation: isEquation(statement) && !isOde && !equatesMatrices,
     isSystem: !isOde && (equatesMatrices || (isSeveral && !matrix)),

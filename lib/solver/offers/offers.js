@@ -3,7 +3,6 @@ import {
   findNode,
   isAntiderivative,
   isMatrixNode,
-  parseFormula,
   printExpression,
 } from '../../latex';
 import {statementsIn} from '../statements';
@@ -23,9 +22,9 @@ function operationsOn({type, rows, columns}) {
 
 const isSum = ({type}) => type === 'add';
 
-const calculusOffer = (choice, {isAlgebra, isOde, isSystem}) => ({
+const calculusOffer = (choice, {isAlgebra, mayBeOde, isSystem}) => ({
   fits: {
-    asked: choice?.isAsked && !isOde,
+    asked: choice?.isAsked && !mayBeOde,
     possible: choice && isAlgebra && !isSystem,
   },
   variables: choice?.variables,
@@ -91,13 +90,16 @@ const OFFERS = {
         findNode(facts.body, isAntiderivative)) &&
       'limits',
   }),
-  ode: ({isOde}) => ({fits: {asked: isOde}, takesWhole: true}),
+  ode: ({isOde, mayBeOde}) => ({
+    fits: {asked: isOde, possible: mayBeOde},
+    takesWhole: true,
+  }),
 };
 
 /** A formula as the tasks will read it, with the LaTeX of its `statements`; or its `error`. */
 export function readQuestion(latex, variables) {
-  const {valueNames, definitionOf} = readVariables(variables);
-  const {ast, error} = parseFormula(latex, {variables: valueNames});
+  const {parse, definitionOf} = readVariables(variables);
+  const {ast, error} = parse(latex);
   const statements = ast ? statementsIn(ast).map(printExpression) : [];
   return {latex, variables, ast, error, definitionOf, statements};
 }

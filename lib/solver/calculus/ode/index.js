@@ -49,17 +49,8 @@ function withConstantsLast(node, names) {
 const hasIntegral = (form) =>
   partsOf(form, ({type}) => type === 'other').length > 0;
 
-function particular(solved, problem) {
-  const {y, conditions} = problem;
-  const initialValue = conditions.find(({order}) => order === 0)?.value;
-  const isAtRest =
-    conditions.length === 1 &&
-    initialValue &&
-    solved.divisor &&
-    unlessRefused(() =>
-      Form.isZero(Form.replace(solved.divisor, y, initialValue)),
-    );
-  if (isAtRest) return {left: y, right: initialValue};
+function fitted(solved, problem, initialValue) {
+  const {y} = problem;
   const assumed = [];
   const solution = isolate(solved.general, y, initialValue, assumed);
   if (!satisfies(solution, solved.general, problem))
@@ -72,6 +63,24 @@ function particular(solved, problem) {
     right: withValues(solution.right, values),
     assumed,
   };
+}
+
+function particular(solved, problem) {
+  const {y, conditions} = problem;
+  const initialValue = conditions.find(({order}) => order === 0)?.value;
+  const isAtRest =
+    conditions.length === 1 &&
+    initialValue &&
+    solved.divisor &&
+    unlessRefused(() =>
+      Form.isZero(Form.replace(solved.divisor, y, initialValue)),
+    );
+  if (!isAtRest) return fitted(solved, problem, initialValue);
+  // y' = √y leaves y = 0 along a second solution.
+  const leaving = unlessRefused(() => fitted(solved, problem, initialValue));
+  return leaving && Form.dependsOn(leaving.right, problem.x.name)
+    ? {...leaving, rest: initialValue}
+    : {left: y, right: initialValue};
 }
 
 export function* odeTask(ast, options) {
@@ -89,6 +98,7 @@ export function* odeTask(ast, options) {
     left,
     right,
     assumed = [],
+    rest,
   } = isClosed ? particular(solved, problem) : general;
   const style = {variable: x.name, decimals: hasDecimals(ast)};
   const sides = [left, right].map((side) =>
@@ -103,6 +113,12 @@ export function* odeTask(ast, options) {
     solved.divisor && conditions.length === 0
       ? lostSolutions(solved, y, style)
       : [];
+  if (rest)
+    lost.push(
+      build.equation(
+        ...[y, rest].map((side) => Form.toExpression(side, style)),
+      ),
+    );
   return {
     type,
     typeName: message(TYPE_NAMES[type]),

@@ -1,0 +1,116 @@
+import {runTask} from '../../lib/solver';
+import {answerOf, rows} from './answers';
+
+const valueOf = (latex, variables) => {
+  const {text, status} = runTask('evaluate', latex, {decimals: 4, variables});
+  return text ?? status;
+};
+
+test.each(rows`
+  -\log1.8\times10^{-5} → 4.7447
+  \ln2\cdot3 → 2.0794
+  \log_2 1/8 → -3
+  \ln8/2 → 1.0397
+  \sin30^0 → 0.5
+  30^0 → 1
+  \prod_{k=1}^3k\cdot\prod_{k=1}^2k → 12
+  \prod_{k=1}^2\prod_{j=1}^2jk → 16
+  500(1,05) → 525
+  0.05(12,000) → 600
+  (1,5)^{-2} → 0.4444
+  A=1,5\cdot2=3 → 3
+  1.10^2 → 1.21
+  \vec c=\binom12+2\binom34 → [7; 10]
+  \begin{pmatrix}1&2\\3&4\end{pmatrix}\binom12 → [5; 11]
+  \binom52\begin{pmatrix}1\\2\end{pmatrix} → [10; 20]
+  \frac{360}{30^\circ} → 12
+  \frac{90^\circ}{360}\cdot100 → 25
+  \frac{40}{360^\circ}\pi\cdot9 → 3.1416
+  \frac{\pi}{180^\circ}\cdot30^\circ → 0.5236
+  \frac{5}{30^\circ} → 9.5493
+  400^\circ\bmod360 → 40°
+  \lfloor\log10^{20}\rfloor → 20
+  \lfloor\log(10^{15}-1)\rfloor → imprecise
+  \lfloor10^{20}\pi\rfloor\bmod10 → imprecise
+`)('%s is %s', (latex, value) => {
+  expect(valueOf(latex)).toBe(value);
+});
+
+test.each(rows`
+  6\times10^8\div2\times10^4
+  \sin2\cdot15^\circ
+  \sin2\pi\cdot50\cdot0.001
+  \arcsin1/2
+  3.10^8
+  \sum_{k=1}^10k
+  (f+g)(2)
+  fg(2)
+  2x+1=5\quad/-1
+  2x=4\ (i)
+  x+y=3,2x-y=1,5
+`)('%s has two readings, and is refused', (latex) => {
+  expect(valueOf(latex)).toBe('unsupported');
+});
+
+test.each(rows`
+  v(2) → 12
+  \int_0^2v(t)\,dt → 8
+  v(1+1) → 150
+  B(2) → 120
+  z\bar z → 2
+  180-a → 150°
+  180^\circ-A-B → 80°
+  \sin a^\circ → 0.5
+  \frac{a}{360}\cdot2\pi\cdot3 → 1.5708
+  \frac{A}{360^\circ}\pi\cdot9 → 3.1416
+  q+30^\circ → 58.6479°
+`)('with a variable table, %s is %s', (latex, value) => {
+  const table = {
+    v: '3t^2',
+    t: '5',
+    z: '1+i',
+    a: '30^\\circ',
+    A: '40',
+    B: '60',
+    q: '0.5',
+  };
+  expect(valueOf(latex, table)).toBe(value);
+});
+
+test.each(rows`
+  solve → \frac{360}{n}=30^\circ → n=12
+  solve → (n-2)180^\circ=540 → n=5
+  solve → (n-2)180=540^\circ → n=5
+  solve → 2x^\circ=60 → x=30
+  system → x+y=90^\circ,x-y=10 → x=50^{\circ},y=40^{\circ}
+  system → x+y=3\ (I)\\x-y=1\ (II) → x=2,y=1
+  system → g:y=2x+1\\h:y=4-x → x=1,y=3
+  system → i+j=3,i-j=1 → i=2,j=1
+  system → a=1+i,2a=2+2i → a=1+i
+  factor → ax+ay+dx+dy → ax+ay+d\cdotx+d\cdoty=(a+d)(x+y)
+  derivative → L\frac{di}{dt} → needs-function
+  derivative → \frac{d}{dt}(\pi r^2) → needs-function
+  derivative → (uv)' → needs-function
+  derivative → \frac{d}{dx}(2a) → \frac{d}{dx}(2a)=0
+  ode → y'=3y^{2/3},y(0)=0 → y=x^3,y=0
+  ode → y'=y^2,y(0)=0 → y=0
+`)('%s of %s gives %s', (task, latex, answer) => {
+  expect(answerOf(task, latex)).toBe(answer);
+});
+
+test.each([
+  ['b^2=a^2(1-e^2)', {variable: 'b'}, 'b=\\pma\\sqrt{1-e^2}'],
+  ['z+2\\bar z=3', {variable: 'z'}, 'not-solved'],
+  ["f'(x)=0", {variables: {f: 'x^2-4x'}}, 'x=2'],
+])('%s with %j is solved as %s', (latex, options, answer) => {
+  expect(answerOf('solve', latex, options)).toBe(answer);
+});
+
+test.each([
+  ['10^{20}+1', true],
+  ['1+10^{-20}', true],
+  ['10^{30}', false],
+  ['-0.1-0.2', false],
+])('whether %s is shown rounded is %s', (latex, isRounded) => {
+  expect(runTask('evaluate', latex).isRounded).toBe(isRounded);
+});
