@@ -28,3 +28,9 @@ test('the licences of what is bundled can be read', async ({page}) => {
   await button(page, '@babel/runtime').click();
   await expect(page.getByText('Permission is hereby granted')).toBeVisible();
 });
+
+test('the space bar picks a choice', async ({page}) => {
+  await page.goto('/settings');
+  await radio(page, 'Degrees').press('Space');
+  await expect(radio(page, 'Degrees')).toBeChecked();
+});

@@ -7,11 +7,23 @@ const styles = StyleSheet.create({
 });
 
 /** A button with no look of its own, beyond showing how it is being touched. */
-export function Touchable({style, disabled, ...pressableProps}) {
+export function Touchable({
+  role = 'button',
+  style,
+  disabled,
+  ...pressableProps
+}) {
+  // In a browser, Pressable answers the space bar only in the role of a button.
+  const pressOnSpace = (event) => {
+    if (event.key !== ' ' || disabled) return;
+    event.preventDefault();
+    pressableProps.onPress();
+  };
   return (
     <Pressable
-      role="button"
+      role={role}
       disabled={disabled}
+      onKeyDown={role === 'button' ? undefined : pressOnSpace}
       style={({hovered, pressed}) => [
         style,
         hovered && styles.hovered,
