@@ -13,7 +13,10 @@ import {PromptHost} from './PromptHost';
 
 // The overlay fades as a whole, and the sheet rises within it.
 const RISING = {
-  animationName: {from: {transform: [{translateY: 64}]}},
+  animationName: {
+    from: {transform: [{translateY: 64}]},
+    to: {transform: [{translateY: 0}]},
+  },
   animationDuration: 200,
   animationTimingFunction: 'ease-out',
 };
