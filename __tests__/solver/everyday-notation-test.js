@@ -1,3 +1,4 @@
+import {parseFormula, printExpression, sameExpression} from '../../lib/latex';
 import {runTask} from '../../lib/solver';
 import {answerOf, rows} from './answers';
 
@@ -27,6 +28,8 @@ test.each(rows`
   \frac{90^\circ}{360}\cdot100 → 25
   \frac{40}{360^\circ}\pi\cdot9 → 3.1416
   \frac{\pi}{180^\circ}\cdot30^\circ → 0.5236
+  \frac{90}{360}\cdot360^\circ → 90°
+  90^\circ\cdot\frac{3.14}{180} → 1.57
   \frac{5}{30^\circ} → 9.5493
   400^\circ\bmod360 → 40°
   \lfloor\log10^{20}\rfloor → 20
@@ -63,6 +66,8 @@ test.each(rows`
   \sin a^\circ → 0.5
   \frac{a}{360}\cdot2\pi\cdot3 → 1.5708
   \frac{A}{360^\circ}\pi\cdot9 → 3.1416
+  180^\circ-2A → 100°
+  \sin(A\cdot0.01+0^\circ) → 0.3894
   q+30^\circ → 58.6479°
 `)('with a variable table, %s is %s', (latex, value) => {
   const table = {
@@ -113,4 +118,18 @@ test.each([
   ['-0.1-0.2', false],
 ])('whether %s is shown rounded is %s', (latex, isRounded) => {
   expect(runTask('evaluate', latex).isRounded).toBe(isRounded);
+});
+
+test.each(rows`
+  f\cdot g(x)
+  (f+g)\cdot(-2)
+  (2.10)^2
+  \sin(2)\cdot x
+  \log(2)\cdot10^3
+  \prod_{k=1}^2(k\prod_{k=1}^3k)
+`)('%s is printed so that it reads the same', (latex) => {
+  const {ast} = parseFormula(latex);
+  expect(sameExpression(parseFormula(printExpression(ast)).ast, ast)).toBe(
+    true,
+  );
 });

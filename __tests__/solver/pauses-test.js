@@ -9,6 +9,7 @@ test.each(rows`
   solve → 2^x=x^2 → 100
   solve → \sin x=0.3,0<x<20 → 100
   integral → \int\frac{\sin^5x}{(\cos^7x+2)\cos x}dx → 25
+  evaluate → \int_0^1\sum_{n=1}^\infty\frac{x}{n^2}dx → 500
   ode → y'=e^{x^2} → 20
   evaluate → \int_0^1\int_0^x xy\,dy\,dx → 14
 `)('%s of %s pauses at least %s times', (task, latex, least) => {

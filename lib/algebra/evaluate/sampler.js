@@ -59,10 +59,10 @@ function createSampler({variable, args: [body]}, scope, part) {
     refusal: null,
     // The rounding that the points so far have had beyond the usual, added up.
     doubt: 0,
-    carefully(point, otherwise = NaN) {
+    *carefulWork(point, otherwise = NaN) {
       inner.values.set(variable, scalarAt(point));
       try {
-        const value = scalarOnly(finish(evaluateNode(body, inner)));
+        const value = scalarOnly(yield* evaluateNode(body, inner));
         sampler.isComplex ||= value.im !== 0;
         return value[part];
       } catch (error) {
@@ -71,6 +71,8 @@ function createSampler({variable, args: [body]}, scope, part) {
         return otherwise;
       }
     },
+    carefully: (point, otherwise) =>
+      finish(sampler.carefulWork(point, otherwise)),
     /** For a point where the compiled function overflowed, or had no real value. */
     again(point, otherwise) {
       wide ??=
@@ -89,7 +91,11 @@ function createSampler({variable, args: [body]}, scope, part) {
       return part === 're' ? value : 0;
     },
   };
-  sampler.at.isSlow = !sampler.compiled;
+  if (!sampler.compiled)
+    sampler.at.inSteps = (point) => {
+      scope.budget.spend((1 + WIDE_COST) * steps);
+      return sampler.carefulWork(point);
+    };
   return sampler;
 }
 

@@ -1,4 +1,4 @@
-import {unlessRefused} from '../budget';
+import {unlessRefused, unlessWorkRefused} from '../budget';
 import * as Form from '../normal';
 import {X, distribute, firstResult, splitConstant} from './forms';
 import {
@@ -10,7 +10,7 @@ import {byTerms} from './methods/linearity';
 import {byParts, byProductRule, byRepeatedParts} from './methods/parts';
 import {byQuadraticRoot} from './methods/quadratic-root';
 import {byFactorsUnderRoots, byIdentitiesUnderRoots} from './methods/radicands';
-import {byPartialFractions} from './methods/rational';
+import {partialFractionsWork} from './methods/rational';
 import {
   byCommonFactor,
   byExpanding,
@@ -34,7 +34,8 @@ import {
 } from './methods/trigonometric';
 
 // A method takes an integrand and `integrate`, for the simpler integrals that it
-// leads to, and gives a form or nothing. Those with the neatest answers come first.
+// leads to, and gives a form or nothing. One that leads to none may give it as work.
+// Those with the neatest answers come first.
 const METHODS = [
   byTable,
   byTerms,
@@ -45,7 +46,7 @@ const METHODS = [
   byShift,
   byTrigonometricPowers,
   byPowerOfVariable,
-  byPartialFractions,
+  partialFractionsWork,
   byQuadraticRoot,
   byExponential,
   byProductToSum,
@@ -73,7 +74,7 @@ const BASE_EFFORT = 5000;
 const EFFORT_PER_CHARACTER = 20;
 const EFFORT_BETWEEN_PAUSES = 300;
 
-// Methods can't yield, so a long search unwinds to pause. It finds its way back
+// Methods that integrate can't yield, so a long search unwinds to pause. It finds its way back
 // through the integrals that are `known` and the method that each has `reached`.
 class Pause extends Error {}
 
@@ -108,10 +109,8 @@ export function* candidatesFor(whole) {
       // A method that leads back to this integrand has failed.
       known.set(key, null);
       try {
-        known.set(
-          key,
-          unlessRefused(() => method(rest, integrate)),
-        );
+        const found = unlessRefused(() => method(rest, integrate));
+        known.set(key, found?.next ? yield* unlessWorkRefused(found) : found);
         reached.set(key, reached.get(key) + 1);
       } catch (error) {
         known.delete(key);

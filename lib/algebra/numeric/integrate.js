@@ -1,6 +1,6 @@
 import {Refusal} from '../../work';
 import {towardsInfinity, towardsPoint} from './improper';
-import {gaussKronrod, simpson, totalOf} from './quadrature';
+import {gaussKronrod, simpson, slowSample, totalOf} from './quadrature';
 
 const APPROACH = 16;
 const CLOSEST_TO_ZERO = 1e-45;
@@ -28,15 +28,16 @@ function hasSettled(farther, nearer, atEnd) {
  * there, or null if the function never calms down.
  */
 function* spansTowards(f, end, reach) {
-  const atEnd = f(end);
+  const atEnd = f.inSteps ? yield* slowSample(f, end) : f(end);
   const sizeAtEnd = Number.isFinite(atEnd) ? Math.abs(atEnd) : 0;
   const closest = Math.max(CLOSEST_TO_ZERO, CLOSEST_SHARE * Math.abs(end));
   const spans = [];
-  let farther = f(end + reach);
+  const start = end + reach;
+  let farther = f.inSteps ? yield* slowSample(f, start) : f(start);
   let largestArea = Math.abs(farther * reach);
   for (let gap = reach; Math.abs(gap) > closest; gap /= APPROACH) {
-    if (f.isSlow) yield;
-    const nearer = f(end + gap / APPROACH);
+    const point = end + gap / APPROACH;
+    const nearer = f.inSteps ? yield* slowSample(f, point) : f(point);
     if (Math.abs(nearer) === Infinity) return null;
     const width = Math.abs(gap / APPROACH);
     const isBounded = Math.abs(nearer) <= Math.abs(farther) * 1.001;
@@ -72,7 +73,7 @@ function* plan(f, from, to, breaks) {
     const origin = end * direction >= 1 ? 0 : end;
     const distance = start + Math.abs(end - origin);
     const outwards = (x) => f(origin + direction * x);
-    outwards.isSlow = f.isSlow;
+    outwards.inSteps = f.inSteps && ((x) => f.inSteps(origin + direction * x));
     improper.push(towardsInfinity(outwards, distance));
   }
 

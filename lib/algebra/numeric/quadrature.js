@@ -1,5 +1,5 @@
 // Two independent rules for a function that is finite between its limits.
-// One that `isSlow`, as an integral inside an integral is, gets pauses between its samples.
+// A slow one, such as an integral inside an integral, also gives its value `inSteps`, as work.
 
 const SIMPSON_INTERVALS = 1000;
 const TOLERANCE = 1e-12;
@@ -32,20 +32,26 @@ export function simpson(f, from, to) {
   return (total * step) / 3;
 }
 
+export function* slowSample(f, point) {
+  yield;
+  return yield* f.inSteps(point);
+}
+
 function* panelOver(f, from, to) {
   const middle = (from + to) / 2;
   const half = (to - from) / 2;
-  const centre = f(middle);
+  const centre = f.inSteps ? yield* slowSample(f, middle) : f(middle);
   let kronrod = KRONROD[0] * centre;
   let gauss = GAUSS[0] * centre;
   let size = Math.abs(kronrod);
   for (let at = 1; at < NODES.length; at++) {
-    const left = f(middle - half * NODES[at]);
-    const right = f(middle + half * NODES[at]);
+    const before = middle - half * NODES[at];
+    const after = middle + half * NODES[at];
+    const left = f.inSteps ? yield* slowSample(f, before) : f(before);
+    const right = f.inSteps ? yield* slowSample(f, after) : f(after);
     kronrod += KRONROD[at] * (left + right);
     gauss += GAUSS[at] * (left + right);
     size += KRONROD[at] * (Math.abs(left) + Math.abs(right));
-    if (f.isSlow) yield;
   }
   const mass = size * half;
   // Once the two rules nearly agree, the finer is far better than their gap.

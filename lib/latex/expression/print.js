@@ -46,7 +46,8 @@ export const printAsFactor = (node) =>
     : printExpression(node);
 
 export const printAsBase = (node) =>
-  SELF_CONTAINED.has(node.type) || ENCLOSED_CALLS.has(node.name)
+  (SELF_CONTAINED.has(node.type) && !/^\d\.10$/.test(node.text)) ||
+  ENCLOSED_CALLS.has(node.name)
     ? printExpression(node)
     : printBracketed(node);
 
@@ -82,6 +83,13 @@ function printFactor(node, next) {
     : printAsFactor(node);
 }
 
+/** fg(x) and (f+g)(-2) would read as functions combined. */
+const looksLikeCombinedCall = (left, right) =>
+  right.type === 'apply'
+    ? /^(fg|gf)$/.test(left.name + right.name)
+    : right.type === 'neg' &&
+      freeSymbols(left).some((name) => /^[fgh]$/.test(name));
+
 /** Whether two factors side by side would read as something else. */
 function needsSign(left, right, rightLatex) {
   if (/^\d/.test(rightLatex)) return true;
@@ -89,6 +97,7 @@ function needsSign(left, right, rightLatex) {
   if (/^1$|\./.test(left.text) && /^[eE]$/.test(rightLatex)) return true;
   if (left.type === 'degrees' || left.type === 'percent') return true;
   if (/^\\(Omega|text|overline|bar|dot|angle)/.test(rightLatex)) return true;
+  if (looksLikeCombinedCall(left, right)) return true;
   const letter = left.type === 'pow' ? left.args[0] : left;
   if (letter.type === 'derivative') return /^(\\left)?\(/.test(rightLatex);
   if (letter.type !== 'symbol') return false;
@@ -132,7 +141,13 @@ function printSum({args, mixed}) {
 
 function printSeries(sign, {variable, args: [body, from, to]}) {
   const lower = `_{${symbolLatex(variable)}=${printExpression(from)}}`;
-  return `${sign}${lower}^{${printExpression(to)}}${printAsTerm(body)}`;
+  // A second product over the index would end this one.
+  const reusesIndex = findNode(
+    body,
+    (part) => part.type === 'product' && part.variable === variable,
+  );
+  const printBody = reusesIndex ? printBracketed : printAsTerm;
+  return `${sign}${lower}^{${printExpression(to)}}${printBody(body)}`;
 }
 
 function printIntegral({variable, args: [body, from, to]}) {

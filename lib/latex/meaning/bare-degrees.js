@@ -4,11 +4,15 @@ import {factorsOf, isInDegrees, isTurn, withTurnsMarked} from './turns';
 
 const ARITHMETIC = new Set(['number', 'add', 'neg', 'plusMinus', 'mul', 'div']);
 
-const isPlain = (node) =>
-  !findNode(
-    node,
-    ({type, holdsPlainNumber}) => !ARITHMETIC.has(type) && !holdsPlainNumber,
-  );
+const isPlain = (node) => !findNode(node, ({type}) => !ARITHMETIC.has(type));
+
+/** A or 2A, where the table makes A a plain number. A longer product, as ωT is, may be radians. */
+const isPlainVariable = ({type, args, holdsPlainNumber}) =>
+  holdsPlainNumber ||
+  (type === 'mul' &&
+    args.length === 2 &&
+    /^\d$/.test(args[0].text) &&
+    args[1].holdsPlainNumber);
 
 const isSumWithUnknown = (node) =>
   node.type === 'add' &&
@@ -25,7 +29,9 @@ function marked(node) {
   const isSigned = node.type === 'neg' || node.type === 'plusMinus';
   if (isSigned || (node.type === 'add' && !node.mixed))
     return mapArgs(node, marked);
-  return isPlain(node) ? place({type: 'degrees', args: [node]}, node) : node;
+  return isPlain(node) || isPlainVariable(node)
+    ? place({type: 'degrees', args: [node]}, node)
+    : node;
 }
 
 const turnAbove = (node) => factorsOf(node).above.find(isTurn);

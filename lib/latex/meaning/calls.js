@@ -114,7 +114,8 @@ function readSlashedAngle(angle, cursor) {
 /** Nobody means the sine of 2 in sin 2·15° or sin 2π·50·t, nor says where its angle ends. */
 function checkAngleEnds(angle, {pieces, at}) {
   const [sign, next] = pieces.slice(at, at + 2);
-  if (sign?.kind !== 'times' || !next || next.kind === 'function') return;
+  if (sign?.kind !== 'times' || !next) return;
+  if (next.kind === 'function' || next.text === 'e') return;
   const [first, ...others] = angle.type === 'mul' ? angle.args : [angle];
   const isCoefficient =
     (first.value === 2 && others.every(({name}) => name === 'pi')) ||

@@ -1,4 +1,4 @@
-import {isLetterless, mapArgs} from '../expression';
+import {findNode, isLetterless, mapArgs} from '../expression';
 import {place} from './pieces';
 
 /** The factors `above` and `below` the line of a product or a quotient. */
@@ -19,13 +19,31 @@ export const isInDegrees = ({type, args, holdsAngle = false}) =>
 
 export const isTurn = ({value}) => value === 180 || value === 360;
 
+const isPi = ({name, text}) => name === 'pi' || /^3\.14/.test(text);
+
+const dividesBy = (term, top, bottom) =>
+  findNode(
+    term,
+    (node) =>
+      node.type === 'div' &&
+      factorsOf(node).above.includes(top) &&
+      factorsOf(node).below.includes(bottom),
+  ) !== null;
+
 /** A term's 180 or 360 whose degree sign doesn't match that across the line. */
 function mismatchedTurnIn(node) {
   const {above, below} = factorsOf(node);
   const angles = [above, below].map((side) => side.filter(isInDegrees));
   if (angles.flat().length !== 1) return null;
   const [[over], [under]] = angles;
-  if (over) return below.find(isTurn);
+  if (over) {
+    const turn = below.find(isTurn);
+    // 90/360·360° is a share of an angle, and 90°/360 a share of the turn.
+    const converts =
+      above.some(isPi) ||
+      (dividesBy(node, over, turn) && !isTurn(over.args?.[0] ?? over));
+    return converts ? turn : null;
+  }
   const dividesPlainNumber =
     under.type === 'degrees' &&
     isTurn(under.args[0]) &&

@@ -1,3 +1,4 @@
+import {finish} from '../../../work';
 import * as Form from '../../normal';
 import {asFraction, asOneFraction} from '../../simplify/fractions';
 import {
@@ -105,9 +106,8 @@ function ratioOverRoot(ratio, radical) {
     pole.factor.length === 3 && vanishesWithRoot(pole);
   const withRadicand = withSplitPoles(ratio, ratio.poles.find(isRadicand));
   const isCoprime = withRadicand.poles.filter(vanishesWithRoot).length < 2;
-  const {integrated, polynomial, fractions} = reducePoles(
-    isCoprime ? withRadicand : withSplitPoles(ratio),
-    quadratic,
+  const {integrated, polynomial, fractions} = finish(
+    reducePoles(isCoprime ? withRadicand : withSplitPoles(ratio), quadratic),
   );
   const atPoles = fractions.map((fraction) =>
     BY_POLE_DEGREE[fraction.factor.length - 1]?.(fraction, radical),

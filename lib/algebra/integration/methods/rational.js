@@ -1,3 +1,4 @@
+import {finish} from '../../../work';
 import * as Form from '../../normal';
 import {logOfSize, raised} from '../forms';
 import {
@@ -65,12 +66,13 @@ const integralOfPolynomial = (polynomial) =>
     ...polynomial.map((entry, degree) => over(entry, Form.integer(degree + 1))),
   ]);
 
-export function byPartialFractions(integrand) {
+export function* partialFractionsWork(integrand) {
   const ratio = ratioOf(integrand);
   if (!ratio) return null;
-  const {integrated, polynomial, fractions} = reducePoles(
+  const {integrated, polynomial, fractions} = yield* reducePoles(
     withSplitPoles(ratio),
   );
+  yield;
   const logarithms = fractions.map(partialFraction);
   if (logarithms.includes(null)) return null;
   return Form.add(
@@ -81,3 +83,6 @@ export function byPartialFractions(integrand) {
     ...logarithms,
   );
 }
+
+export const byPartialFractions = (integrand) =>
+  finish(partialFractionsWork(integrand));

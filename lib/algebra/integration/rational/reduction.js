@@ -34,7 +34,7 @@ function derivativeTop(top, factor, power, radicand) {
  * - `integrated`: each {top, factor, power} is the term top·√Q / factor^power of the answer.
  * - `polynomial` and the `fractions`, each {top, factor}, are left to integrate over √Q.
  */
-export function reducePoles(ratio, radicand = Dense.ONE) {
+export function* reducePoles(ratio, radicand = Dense.ONE) {
   let {top} = ratio;
   const poles = ratio.poles.map((pole) => ({...pole}));
   const cofactorOf = (pole) =>
@@ -47,25 +47,32 @@ export function reducePoles(ratio, radicand = Dense.ONE) {
     for (; pole.count > lowestCount; pole.count--) {
       const power = pole.count - lowestCount;
       const cofactor = cofactorOf(pole);
-      const imageOf = (source) => {
-        const image = Dense.mul(
-          cofactor,
-          derivativeTop(source, factor, power, radicand),
-        );
+      const imageOf = function* imageWork(source) {
+        const slope = derivativeTop(source, factor, power, radicand);
+        yield;
+        const image = Dense.mul(cofactor, slope);
+        yield;
         return lowestCount === 0 ? Dense.divide(image, factor).quotient : image;
       };
-      const part = Dense.divideModulo(top, imageOf(Dense.ONE), factor);
+      const part = Dense.divideModulo(top, yield* imageOf(Dense.ONE), factor);
       integrated.push({top: part, factor, power});
-      top = Dense.divide(Dense.sub(top, imageOf(part)), factor).quotient;
+      yield;
+      const left = Dense.sub(top, yield* imageOf(part));
+      yield;
+      top = Dense.divide(left, factor).quotient;
+      yield;
     }
   }
   const {quotient, remainder} = Dense.divide(top, productOfPoles(poles));
-  const fractions = poles
-    .filter(({count}) => count > 0)
-    .map((pole) => ({
-      top: Dense.divideModulo(remainder, cofactorOf(pole), pole.factor),
-      factor: pole.factor,
-    }));
+  const fractions = [];
+  for (const pole of poles.filter(({count}) => count > 0)) {
+    yield;
+    const {factor} = pole;
+    fractions.push({
+      top: Dense.divideModulo(remainder, cofactorOf(pole), factor),
+      factor,
+    });
+  }
   const isPresent = (part) => part.top.length > 0;
   return {
     integrated: integrated.filter(isPresent),
