@@ -235,3 +235,55 @@ test.each([
 ])('the number and keys of %s are kept', (source, latex, label, keys) => {
   expect(repairFormula(source)).toMatchObject({latex, label, keys});
 });
+
+test.each([
+  ['1 1/2 + 12 3/4', raw`1\frac{1}{2} + 12\frac{3}{4}`, 'mixedNumber'],
+  ['6 x 7 = 42', raw`6 \times 7 = 42`, 'letterAsTimes'],
+  ['y=+-3', raw`y=\pm3`, 'typedRelation'],
+  ['e^-t', 'e^{-t}', 'typedExponent'],
+  ['9^1/2', '9^{1/2}', 'typedExponent'],
+  [raw`\log2(8)`, raw`\log_{2}(8)`, 'typedSubscript'],
+  ['sum_{k=1}^n k', raw`\sum_{k=1}^n k`, 'bareFunctionName'],
+  [raw`\int t^2 , dt`, raw`\int t^2 \, dt`, 'lostBackslash'],
+  [raw`y ;=; \ln!(2)`, raw`y \;=\; \ln\!(2)`, 'lostBackslash'],
+  ['S = {2,4,6}', raw`S = \{2,4,6\}`, 'setBraces'],
+  [raw`{1, 2} \cup {4}`, raw`\{1, 2\} \cup \{4\}`, 'setBraces'],
+  ['{t | t>0}', raw`\{t | t>0\}`, 'setBraces'],
+  ['2 . 3 = 6', '2.3=6', 'joinedDigits'],
+  ['y=7 ... (1)', 'y=7', 'typedNumber'],
+])('%s is read as it was meant, and says so', (written, latex, name) => {
+  const repaired = repairFormula(written);
+  expect([repaired.latex, namesOf(repaired.repairs)]).toEqual([latex, [name]]);
+  expectSettled(latex);
+});
+
+test.each([
+  [raw`4\longdiv{128}`, raw`4\overline{)128}`],
+  [raw`\longdiv{128}{4}`, raw`128\div4`],
+  [raw`\lim\below{n}\sin\funcapply n`, raw`\lim_{n}\sin n`],
+  ['(n¦k)', raw`\binom{n}{k}`],
+  ['1+³√8', raw`1+\sqrt[3]{8}`],
+  ['2³√8', raw`2^{3}\sqrt{8}`],
+  ['3 + _ = 7', raw`3 + \underline{\qquad} = 7`],
+  [raw`1\vrule width 1pt 2`, raw`1\vert 2`],
+  ['{x=1, y=2}', '{x=1, y=2}'],
+  [raw`a\mspace{2mu}b`, raw`a\mkern2mu b`],
+  ['a+-b', 'a+-b'],
+  ['y={1,5}+{1,000,000}', 'y={1,5}+{1,000,000}'],
+  ['n!=n(n-1)...(1)', 'n!=n(n-1)...(1)'],
+])('%s needs no word to be %s', (written, latex) => {
+  expect(repairFormula(written)).toMatchObject({
+    latex,
+    repairs: [],
+    doubts: [],
+  });
+});
+
+test.each([
+  ['3x2+5x=0', 'lostScript'],
+  ['34 + 27 ---- 61', 'ruledLine'],
+  ['x-y=1 (2)', 'numberOrFactor'],
+])('%s is ambiguous', (latex, name) => {
+  const repaired = repairFormula(latex);
+  expect([repaired.latex, namesOf(repaired.doubts)]).toEqual([latex, [name]]);
+});

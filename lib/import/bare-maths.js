@@ -2,7 +2,8 @@
 // the blanks outside braces, and each word is prose, sure maths (it has LaTeX
 // in it) or possible maths (a letter, a number, a sign).
 import {isKnownCommand} from '../latex';
-import {isMathEnvironment, isTextOnlyCommand} from './tex';
+import {isTextOnlyCommand} from './tex/constructs';
+import {isMathEnvironment} from './tex/constructs/maths';
 
 const FUNCTION_NAME =
   /^(?:(?:arc|ar|a)?(?:sin|cos|tan|cot|sec|csc)h?|log|ln|lg|exp|lim|det|gcd|lcm|sqrt|abs|mod|max|min)[xyzt]?$/;
@@ -18,13 +19,16 @@ const OTHER_MARKUP =
   /[\ufdd4`@]|\*\*|:\/\/|^[#$]|^\W?[_*]+[a-zA-Z]{2}|[a-zA-Z]{2}[_*]+[.,;:]?$|^\*\w\*|^_[a-zA-Z]_\W*$|^\W*__|\]\([\w#.]*[./#]/;
 const BOLD_SYMBOL =
   /^\\text(?:bf|it)\{(?:[a-zA-Z]\}|[^{}]*\}\\(?:text\{|math))/;
+// Word's matrices, and Symbolab's blanks.
+const EDITORS_OWN = /[■█]\(.*[&@]|^[a-z]+\\:/;
 const HAN = /[\u3001-\u9fff，：；？]/;
 const SCRIPT = /\^|_[{\w\\]|^_$/;
-const TYPED_SIGNS = /^[ -~×÷−·±²³°√π≤≥≠]+$/;
-const RELATION = /^[-−]?[\w(|.√π].*?[=<>≤≥≠] ?=? ?[-−±]?[\w(|.√π]/;
-// A sum, a product, a difference of fractions, or a function of something.
+const TYPED_SIGNS = /^[ -~×÷−–·±²³°√π≤≥≠≈⁰-⁹¹ⁿ⁺⁻₀-₉]+$/;
+const RELATION = /^[-−]?[\w(|.√π].*?[=<>≤≥≠≈] ?=? ?[-−±]?[\w(|.√π]/;
+// A sum, a product, a difference of fractions, a function of something, or a sum to work out.
 const EXPRESSION =
-  /^-?[\w(].*\+ ?[\w(]|(?:[a-z)]|^\d+\/[1-9]\d*) - [\w(]|[\d)] ?[*×÷·] ?[\w(]|^\d*(?:[a-z]+|[A-Z])'*\([^()]+\)/;
+  /^-?[\w(].*\+ ?[\w(]|(?:[a-z)]|^\d+\/[1-9]\d*) - [\w(]|[\d)] ?[*×÷·] ?[\w(]|^\d*(?:[a-z]+|[A-Z])'*\([^()]+\)|^[\d(].*[-−–:/].*= ?\??$|^√[\w(]|^\d*[a-z][²³][a-z]/;
+const ARITHMETIC = /[\w)] ?[-−–+*×÷·/:] ?[\w(]/;
 const QUESTION_LABEL = /^(?:[A-Z][a-z]?\d+[a-h]?|\d+[a-h])[.):] /;
 // Text from a PDF has lost its scripts: a2 + b2 = c2 would compute wrongly.
 const FLATTENED_SCRIPTS = /[a-zA-Z]\d[^]*[a-zA-Z]\d/;
@@ -38,6 +42,7 @@ const isMathCommand = (command) =>
 
 /** `outer` is what a word has outside its braces and commands. */
 function kindOfWord(text, outer) {
+  if (EDITORS_OWN.test(text)) return 'sure';
   if (OTHER_MARKUP.test(outer) || OTHER_SCRIPT.test(outer)) return 'prose';
   const commands = text.match(COMMANDS) ?? [];
   const isPath = /^[A-Z]:\\/.test(text) && !isKnownCommand(commands[0] ?? '');
@@ -89,7 +94,32 @@ function wordsOf(line) {
   }
   endWord(at);
   if (QUESTION_LABEL.test(line)) words[0].kind = 'prose';
-  return withOperands(words);
+  return withOperands(withLabels(words));
+}
+
+const NEXT_LABEL = /^(?:[b-hB-H2-9]\)|\([b-hB-H]\)|[B-H]\.)$/;
+const ENDS_ANSWER = /[\d)}=?;]$/;
+const STARTS_ANSWER = /^(?:[\w(\\√]|[-−]\S)/;
+
+/** The labels of "a) x+1=2 b) x-1=3" part two formulas. */
+function withLabels(words) {
+  let unclosed = 0;
+  words.forEach((word, at) => {
+    const {text} = word;
+    word.isLabel =
+      unclosed === 0 &&
+      at > 0 &&
+      NEXT_LABEL.test(text) &&
+      (/^.\)/.test(text) || ENDS_ANSWER.test(words[at - 1].text)) &&
+      STARTS_ANSWER.test(words[at + 1]?.text ?? '');
+    if (word.isLabel) word.kind = 'prose';
+    else if (/[()[\]]/.test(text))
+      unclosed = Math.max(
+        0,
+        unclosed + text.split(/[([]/).length - text.split(/[)\]]/).length,
+      );
+  });
+  return words;
 }
 
 const isSure = (word) => word.kind === 'sure';
@@ -135,13 +165,17 @@ const isTyped = (shape, text) =>
 /** Whether the next line carries on the formula that this one began. */
 const RUNS_ON = /(?:\\\\|[=+&([{-]) *\n|\n *(?:[=+&]|\\right|\\begin)/;
 
+// As Wikipedia's formulas are copied.
+const SPELLED_THEN_TEX = /^[^\\^_]*[^\s\\^_=+-]\s+\{\\(?:display|text)style /;
+
 /** Whether a whole source is one formula with no delimiters. */
 export function isBareFormula(whole) {
   const source = whole.slice(0, LONGEST_JUDGED);
   if (whole.includes('\n\n')) return false;
+  if (SPELLED_THEN_TEX.test(source)) return false;
   if (/^(?:[a-z]+|[A-Z]{3})$/.test(source)) return true;
   if (
-    /\n *\n|^(?:\(?[a-z\d]\)|\d+\.) +[^\s=+^_-]|^\[\n|^%.*\n|^<[a-z]+[ >]/.test(
+    /\n *\n|^(?:\(?[a-mA\d]\)|\d+\.) +[^\s=+^_-]|^\[\n|^%.*\n|^:*<[a-z:]+[ >]/.test(
       source,
     )
   )
@@ -175,12 +209,12 @@ const isConvincing = ({text, kind}) =>
 
 const isLoose = (word, neighbour) =>
   /^(?:[aAIeoy]|[-–—:>|*]|\d+[.)]|\(?[a-z]\))$/.test(word.text) &&
-  !/^[-=+<>^_/]|[-=+<>/]$|^\\(?:[lgn]eq?|in|cdot|times|to)$/.test(
+  !/^[-=+<>^_/]|[-−–=+<>/×÷·≤≥≠≈±]$|^\\(?:[lgn]eq?|in|cdot|times|to)$/.test(
     neighbour.text,
   );
 
 /** The range of a stretch of words, without the sentence's own words and signs. */
-function rangeInSentence(line, stretch) {
+function rangeInSentence(line, stretch, isItem) {
   let [first, last] = [0, stretch.length - 1];
   while (first < last && isLoose(stretch[first], stretch[first + 1])) first++;
   while (first < last && isLoose(stretch[last], stretch[last - 1])) last--;
@@ -199,9 +233,11 @@ function rangeInSentence(line, stretch) {
   if (text.startsWith('\\$')) start += 2;
   if (unclosed > 0 && text.startsWith('(')) start++;
   if (unclosed < 0 && text.endsWith(')')) end--;
-  return stretch.some(isConvincing) || isTyped(RELATION, text)
-    ? [{start, end}]
-    : [];
+  const isMaths =
+    stretch.some(isConvincing) ||
+    isTyped(RELATION, text) ||
+    (isItem && isTyped(ARITHMETIC, text));
+  return isMaths ? [{start, end}] : [];
 }
 
 /** The ranges of a line that are maths. */
@@ -221,7 +257,8 @@ export function findBareMaths(line) {
     if (!isProse(word)) stretches.at(-1).push(word);
     if (isProse(word) || /[^\\][.:;?]$/.test(word.text)) stretches.push([]);
   }
+  const areItems = words.some(({isLabel}) => isLabel);
   return stretches.flatMap((stretch) =>
-    stretch.length > 0 ? rangeInSentence(line, stretch) : [],
+    stretch.length > 0 ? rangeInSentence(line, stretch, areItems) : [],
   );
 }

@@ -13,6 +13,7 @@ import {Job} from './job';
 import {checkBlockCount, checkSize} from './limits';
 import {readMarkdown} from './markdown';
 import {normaliseInSteps} from './normalise';
+import {mendPaste} from './paste';
 import {readTex} from './tex';
 
 const SHORT_SOURCE = 1000;
@@ -65,7 +66,8 @@ function notesOf(job, blocks) {
 /** As `readSource`, yielding its progress. */
 export function* readSourceInSteps(text, options = {}) {
   checkSize(text.length);
-  const source = (yield* normaliseInSteps(text)).trim();
+  const paste = mendPaste(text);
+  const source = (yield* normaliseInSteps(paste.text)).trim();
   const job = new Job(source);
   yield* readDraft(source, job);
 
@@ -80,7 +82,7 @@ export function* readSourceInSteps(text, options = {}) {
       yield progress;
     }
   }
-  const notes = source ? notesOf(job, blocks) : [];
+  const notes = source ? [...paste.notes, ...notesOf(job, blocks)] : [];
   return {title: titleOf(job), blocks, notes, liftInline};
 }
 

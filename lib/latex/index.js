@@ -1,4 +1,4 @@
-export {isKnownCommand, repairFormula} from './repairs';
+export {charactersOf, isKnownCommand, repairFormula} from './repairs';
 export {
   COMMAND_SIGNATURES,
   MAX_DEPTH,

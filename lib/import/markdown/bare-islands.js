@@ -4,9 +4,9 @@ import {findBareMaths, isBareFormula} from '../bare-maths';
 import {expandMath, isTextCommand} from '../tex';
 
 const MAY_HOLD_MATHS =
-  /[\\^_=+<>≤≥≠×÷·]|[\w)] - [\w(]|[\d)] ?\* ?[\w(]|[a-zA-Z']\(/;
+  /[\\^_=+<>≤≥≠≈×÷·√]|[\w)] - [\w(]|[\d)] ?\* ?[\w(]|[a-zA-Z']\(/;
 const LINE_MARKS =
-  /^(?:\s*(?:>|#{1,6} |[-*+•] |\(?(?:\d{1,3}|[a-zA-Z]|[ivx]{2,4})[.)] +(?![=+^])))*/;
+  /^(?:\s*(?:>|#{1,6} |[-*+•] |（\d{1,3}） *|[①-⑳] +|\(?(?:\d{1,3}|[a-zA-Z]|[ivx]{2,4})[.)] +(?![=+^])))*/;
 
 /** As recognisers of single formulas write: x ^ { 2 }. They add no Markdown. */
 export const hasSpacedTokens = (latex) => latex.includes(' { ');

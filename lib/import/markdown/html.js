@@ -5,7 +5,7 @@ import {each, rowsFrom} from '../rows';
 import {stepThrough} from '../steps';
 import {NUMERALS} from '../tex';
 import {latexOfMathMl, textOf} from './mathml';
-import {TAG, parseHtml} from './parse-html';
+import {TAG, elementName, parseHtml} from './parse-html';
 
 const CELLS = ['td', 'th'];
 
@@ -111,7 +111,7 @@ const WHOLE = {
       (element, {draft}) =>
         draft.math(scriptLatex(mark, textOf(element))),
   ),
-  ...each('math eq formula', writeMath),
+  ...each('math eq formula latex', writeMath),
   ...each('ul ol', writeList),
   ...each('head script style page_number watermark', () => {}),
   html: writeChildren,
@@ -152,7 +152,7 @@ const htmlIsland = (html) => ({
 });
 
 function tag(page, {0: written, 1: slash, 2: tagName, index}) {
-  const name = tagName.toLowerCase();
+  const name = elementName(tagName);
   if (!ELEMENTS[name]) return null;
   const start = index + written.length;
   const isPartnered = slash || page.findNearby(`</${tagName}>`, start) >= 0;

@@ -3,7 +3,7 @@ const WRAPPED = {shortest: 55, longest: 130};
 const ONLY_AN_ISLAND = /^\s*\ufdd4\d+\ufdd5[.,;]? *$/;
 const ENDS_SENTENCE = /[.:!?。：\ufdd5][*_)”]{0,3}$/;
 // A table straight under a list item would be read as more of its words.
-const TABLE_RULE = /^\| ?:?--/;
+const TABLE_RULE = /^([ \t>]*)\| ?:?--/;
 const CARRIES_ON = /^[\s>]*[a-zß-ÿа-я,.;)]/;
 
 function endsOnPurpose(line, next, page) {
@@ -26,7 +26,9 @@ export const withLineBreaks = (text, page) =>
   text
     .split('\n')
     .map((line, at, lines) => {
-      if (line && TABLE_RULE.test(lines[at + 2] ?? '')) return `${line}\n`;
+      const rule = line && TABLE_RULE.exec(lines[at + 2] ?? '');
+      if (rule)
+        return `${line}\n${line.includes('>') ? rule[1].trimEnd() : ''}`;
       return endsOnPurpose(line, lines[at + 1], page) ? `${line}  ` : line;
     })
     .join('\n');

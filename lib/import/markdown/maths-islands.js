@@ -187,6 +187,20 @@ export const MATHS_ISLANDS = [
   },
   {starts: '$', opening: /\$latex /y, find: inlineUntil('$')},
   {starts: ':{', opening: /(?::math:|\{math\})`/y, find: inlineUntil('`')},
+  {
+    starts: '\\',
+    opening: /(\\\$(?:\\\$)?)([^$\n]{1,400})\1(?!\d)/y,
+    find: (page, [, , latex]) =>
+      HAS_LATEX.test(latex) &&
+      !/^[\d.,]+ |\s$/.test(latex) &&
+      isBareFormula(latex) && {write: inline(latex)},
+  },
+  // A currency, as in R$ 10,00
+  {
+    starts: '$',
+    opening: /(?<=\b(?:R|US|AU|CA|HK|NZ|MX))\$(?= ?\d[\d.,]*(?:[\s;)?]|$))/y,
+    find: () => ({text: '\\$'}),
+  },
   // TeX's own delimiters
   {
     starts: '$',

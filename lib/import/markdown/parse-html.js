@@ -5,9 +5,16 @@ import {normalise} from '../normalise';
 const STRETCH = 20000;
 
 const ATTRIBUTES = `(?:\\s+[\\w:-]+=(?:"[^"<]*"|'[^'<]*'|[\\w%]+))*\\s*/?>`;
-export const TAG = new RegExp(`< ?(/?) ?([a-zA-Z][\\w-]*)${ATTRIBUTES}`, 'y');
+export const TAG = new RegExp(
+  `< ?(/?) ?((?:mml:)?[a-zA-Z][\\w-]*)${ATTRIBUTES}`,
+  'y',
+);
 // Recognisers leave the < of an inequality unescaped in a cell.
 const NOT_A_TAG = new RegExp(`<(?!!|/?[a-zA-Z][\\w:-]*${ATTRIBUTES})`, 'g');
+
+/** Word puts a prefix on MathML's names. */
+export const elementName = (tagName) =>
+  tagName.toLowerCase().replace('mml:', '');
 
 /** A tree of `{name, attributes, children, source}`, whose leaves are strings. */
 export function* parseHtml(html) {
@@ -17,7 +24,7 @@ export function* parseHtml(html) {
     {
       onopentag(name, attributes) {
         const element = {
-          name,
+          name: elementName(name),
           attributes,
           children: [],
           start: parser.startIndex,

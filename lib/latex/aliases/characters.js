@@ -28,16 +28,26 @@ function takeRun(call, test) {
   return source.slice(node.start, call.at);
 }
 
-const script = (mark, characters) => (call) => {
-  const run = takeRun(call, (next) => characters.includes(next));
-  return `${mark}{${run.normalize('NFKC')}}`;
-};
-
 /** A root sign covers the whole number after it, where `\sqrt` takes a digit. */
 const root = (command) => (call) => {
   const number = call.take(/\s*(\d+(?:\.\d+)?)/y);
   if (number) return `${command}{${number[1]}}`;
   return '√∛∜'.includes(call.peek()) ? command : `${command}{#}`;
+};
+
+// With nothing before it to raise, the ³ of ³√8 is the root's index.
+const STARTS_TERM = /(?:^|[\s=+({−-])$/;
+
+const script = (mark, characters) => (call) => {
+  const run = takeRun(call, (next) => characters.includes(next));
+  const plain = run.normalize('NFKC');
+  const isIndex =
+    mark === '^' &&
+    STARTS_TERM.test(
+      call.source.slice(Math.max(0, call.node.start - 2), call.node.start),
+    ) &&
+    call.take(/√/y);
+  return isIndex ? root(`\\sqrt[${plain}]`)(call) : `${mark}{${plain}}`;
 };
 
 const primes = (count) => (call) =>

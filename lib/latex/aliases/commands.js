@@ -22,7 +22,7 @@ const SETS = rows`
 const FUNCTION_NAMES = each(
   `sen senh arcsen tg tgh arctg cotg ctg arcctg arccotg cosec cossec sh ch th
   cth sech csch arccot arcsec arccsc arsinh arcosh artanh arcoth arcsinh arccosh
-  arctanh asin acos atan sgn sign lcm mcd mcm ggT kgV rank rk rg tr Tr
+  arctanh Arcsin Arccos Arctan cotan asin acos atan sgn sign lcm mcd mcm ggT kgV rank rk rg tr Tr
   diag adj span Span im id ord grad rot curl erf erfc sinc cis Arg Log Ln Res
   Var Cov Corr Hom End Aut Ker Dom dom supp proj card dist`,
   (name) => `\\operatorname{${name}}`,
@@ -66,7 +66,7 @@ const SYMBOLS = rows`
   \mleft => \left
   \mright => \right
   \sp => ^
-  \sb => _
+  \sb \below => _
   \cr \newline \tabularnewline => \\
   \infin \infinity => \infty
   \plusmn \textpm => \pm
@@ -132,7 +132,7 @@ const SYMBOLS = rows`
   \plim => \operatorname*{plim}
   \qed \qedsymbol => \square
   \percent => \%
-  \AA \angstrom => \mathring{\mathrm{A}}
+  \AA \angstrom \Angstrom => \mathring{\mathrm{A}}
   \argmax => \operatorname*{arg\,max}
   \argmin => \operatorname*{arg\,min}
   \exponentialE \eu \ee \rme \me => \mathrm{e}
@@ -248,6 +248,8 @@ export const COMMAND_ALIASES = new Map([
         : '\\,\\mathrm{d}s',
   ),
   ...each('dj dbar', () => '\\text{đ}'),
+  ...each('parallelogram', () => '\\text{▱}'),
+  ...each('cent', () => '\\text{¢}'),
   ...each('lightning', () => '\\text{↯}'),
   ...each('degree textdegree', () => degrees('')),
   ...each('celsius degreeCelsius textcelsius', () => degrees('\\mathrm{C}')),

@@ -14,6 +14,8 @@ const afterSettings = (count, template) => (call) => {
   return template;
 };
 
+const RULE_SIZES = /(?:\s*(?:height|depth|width) ?-?[\d.]+ ?[a-z]{2})*/y;
+
 const columnsOf = (call) => Number(/^\d\d?$/.exec(call.raw())) || 1;
 
 // These place things on a page, and have no work to do in a lone formula.
@@ -22,7 +24,7 @@ const IGNORED = each(
   allowdisplaybreaks noindent centering smallskip medskip bigskip newpage
   pagebreak linebreak nolinebreak par strut xspace hfil hss vspace vskip noalign
   tabcolsep arraycolsep raise lower displaylimits mathlarger mathsmaller
-  numberthis adjustlimits nobreakdash cramped null`,
+  numberthis adjustlimits nobreakdash cramped null begingroup endgroup funcapply`,
   () => whole(''),
 );
 
@@ -34,6 +36,10 @@ export const LAYOUT = [
   ),
   ...Object.entries({
     '\\hfill': '\\quad',
+    '\\mspace': (call) => `\\mkern${/^-?[\d.]+mu$/.exec(call.raw()) ?? '3mu'} `,
+    // With a height of its own it is a strut or a dash, and no bar.
+    '\\vrule': (call) =>
+      /height|depth/.test(call.take(RULE_SIZES)) ? '' : '\\vert',
     '\\dotfill': '\\ldots',
     '\\scalebox': afterSettings(1, '\\text'),
     '\\resizebox': afterSettings(2, '\\text'),

@@ -7,7 +7,7 @@ const ARITHMETIC = rows`
   \opadd => #+#
   \opsub => #-#
   \opmul => #\times#
-  \opdiv \opidiv \longdiv \longdivision \intlongdivision => #\div#
+  \opdiv \opidiv \longdivision \intlongdivision => #\div#
   \polylongdiv => (#)\div(#)
 `.map(([name, template]) => [
   name,
@@ -17,9 +17,11 @@ const ARITHMETIC = rows`
   },
 ]);
 
+const LONG_DIVISION = '\\overline{)#}';
+
 const ENCLOSURES = [
   [/strike/, '\\cancel{#}'],
-  [/longdiv/, '\\overline{)#}'],
+  [/longdiv/, LONG_DIVISION],
   [/^/, '\\boxed{#}'],
 ];
 
@@ -31,6 +33,9 @@ export const WORKSHEETS = [
     return ANSWER_BLANK;
   }),
   ...Object.entries({
+    // With one argument, as Mathpix writes it, the divisor stands before it.
+    '\\longdiv': (call) =>
+      call.countGroups(2) === 2 ? '#\\div#' : LONG_DIVISION,
     '\\hrulefill': ANSWER_BLANK,
     '\\systeme': (call) => {
       call.star();

@@ -9,6 +9,7 @@ import {
 import {after, before, isInside, matchAt} from './sites';
 import {
   coreOf,
+  decodeEntities,
   isDigit,
   isKnownCommand,
   isLetter,
@@ -60,7 +61,7 @@ export const htmlEntity = {
   mend({node}, source) {
     const [written] = matchAt(ENTITY, source, node.start) ?? [];
     if (!written) return null;
-    const text = require('./entities').decodeHTMLStrict(written);
+    const text = decodeEntities(written);
     return (
       text !== written &&
       replaceRange(node.start, node.start + written.length, text)
@@ -146,6 +147,81 @@ export const escapedSign = {
   code: 'repairs.escapedSign',
   on: ['\\*', '\\+', '\\-', '\\=', '\\<', '\\^', '\\?'],
   mend: ({node}) => rename(node, node.name[1]),
+};
+
+const BARE_SPACING = {
+  ',': /(?<=[^\s,] ), ?(?=(?:d|\\mathrm\{d\}) ?(?:[a-z]|\\theta)(?![a-z,]))/y,
+  ';': /;(?=(?:[=+<>-]|\\[a-zA-Z]+);)|(?<=;(?:[=+<>-]|\\[a-zA-Z]+));/y,
+  '!': /(?<=\\(?:(?:arc)?(?:sin|cos|tan)h?|ln|log|exp|det) ?)!/y,
+};
+
+/** Markdown takes the backslashes of `\int x \, dx`, `\;=\;` and `\sin\!`. */
+export const bareSpacing = {
+  code: 'repairs.lostBackslash',
+  on: Object.keys(BARE_SPACING),
+  mend: ({node: {name, start}}, source) =>
+    matchAt(BARE_SPACING[name], source, start) &&
+    (name !== ',' || /\\[io]*int/.test(source)) &&
+    insertAt(start, '\\'),
+};
+
+const SET_SIGNS = commandSet('cup cap setminus subset subseteq');
+const BEFORE_SET = new Set(['=', '\\in', '\\notin', ...SET_SIGNS]);
+// One comma between digits may be a decimal's, and a recogniser's groups start with a blank.
+const LIST =
+  /^(?! |\d{1,3}(?:,\d{3})+(?:\.|$))[^{}()[\]]+(?:,[^,{}]+,|, )[^{}]+$/;
+const SET_BUILDER =
+  /^[a-z](?: ?\\in [^|{}]+)? ?(?:\||\\mid\b)[^|]*(?:[=<>]|\\[gln]eq?\b)/;
+const LONGEST_SET = 200;
+
+/** And those of `A=\{1,2,3\}`, which people also type with no backslashes. */
+export const bareSetBraces = {
+  code: 'repairs.setBraces',
+  on: ['group'],
+  mend(site, source) {
+    const {node, row, index, parent} = site;
+    const startsFormula = index === 0 && parent.node.type === 'root';
+    if (row?.[index] !== node || node.end - node.start > LONGEST_SET)
+      return null;
+    if (!startsFormula && !BEFORE_SET.has(before(site)?.name)) return null;
+    const inner = source.slice(node.start + 1, node.end - 1);
+    const isBesideSign = [before(site), after(site)].some((other) =>
+      SET_SIGNS.has(other?.name),
+    );
+    const isSet =
+      !/\\(?:over|atop|choose|rm|[a-z]+style)/.test(inner) &&
+      ((LIST.test(inner) && !inner.includes('=')) ||
+        SET_BUILDER.test(inner) ||
+        (isBesideSign && /^\d+(?:,\d+)?$/.test(inner)));
+    return isSet && [insertAt(node.start, '\\'), insertAt(node.end - 1, '\\')];
+  },
+};
+
+const WORD_FORMS = [
+  [
+    /\(([^()¦]+)¦([^()¦]+)\)/g,
+    (all, above, below) => `\\binom{${above}}{${below}}`,
+  ],
+  [
+    /([■█])\(((?:[^()]|\([^()]*\))*[&@](?:[^()&@]|\([^()]*\))*)\)/g,
+    (all, mark, rows) => {
+      const name = mark === '■' ? 'matrix' : 'aligned';
+      return `\\begin{${name}}${rows.replaceAll('@', '\\\\ ')}\\end{${name}}`;
+    },
+  ],
+  [/[┬┴]/g, (mark) => (mark === '┬' ? '_' : '^')],
+];
+
+/** The signs that only Word's linear equations have. */
+export const wordSigns = {
+  on: ['root'],
+  mend(site, source) {
+    const [form, latexOf] =
+      WORD_FORMS.find(([pattern]) => source.search(pattern) >= 0) ?? [];
+    return (
+      form && replaceRange(0, source.length, source.replace(form, latexOf))
+    );
+  },
 };
 
 const followsNumber = (site) => isDigit(before(site)) || isSpace(before(site));

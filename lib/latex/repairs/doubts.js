@@ -61,6 +61,34 @@ const longExponent = {
   },
 };
 
+/** Text from a photo or a PDF has lost its scripts, as in `3x2+5x=0`. */
+const lostScript = {
+  code: 'repairs.lostScript',
+  on: ['root'],
+  check(site, source) {
+    const [written] = /[\^_{]/.test(source)
+      ? []
+      : (/(?<![a-zA-Z\\])(?!(?<=\d)[eE])[a-zA-Z]\d+/.exec(source) ?? []);
+    return written && {written};
+  },
+};
+
+const numberOrFactor = {
+  code: 'repairs.numberOrFactor',
+  on: ['root'],
+  check(site, source) {
+    const [, written] = /\d (\([1-9]\))$/.exec(source.slice(-5)) ?? [];
+    return written && source.includes('=') && {written};
+  },
+};
+
+/** Under a column sum, whose result would be subtracted. */
+const ruledLine = {
+  code: 'repairs.ruledLine',
+  on: ['root'],
+  check: (site, source) => /\d ?-{3,40} ?\d/.test(source) && {},
+};
+
 const hasTwoBars = (cell) =>
   cell.filter(({name}) => name === '\\over').length > 1;
 
@@ -75,6 +103,9 @@ export const DOUBTS = [
   unpairedBracket,
   unknownCommand,
   longExponent,
+  lostScript,
+  numberOrFactor,
+  ruledLine,
   doubleFraction,
   repeats,
 ];

@@ -1,2 +1,2 @@
 export {repairFormula} from './repair';
-export {isKnownCommand} from './vocabulary';
+export {charactersOf, isKnownCommand} from './vocabulary';

@@ -11,6 +11,7 @@ import * as settings from './settings';
 import * as tables from './tables';
 import * as text from './text';
 import * as tidy from './tidy';
+import * as typed from './typed';
 import * as words from './words';
 import * as wrappers from './wrappers';
 
@@ -37,6 +38,7 @@ export const RULES = [
   copying.strayPercent,
   copying.halvedRowBreak,
   copying.loneBackslash,
+  copying.wordSigns,
   repetition.runaway,
   commands.accentedOperator,
   standardSpelling,
@@ -64,6 +66,8 @@ export const RULES = [
   copying.escapedSign,
   copying.escapedSubscript,
   copying.asteriskSubscript,
+  copying.bareSpacing,
+  copying.bareSetBraces,
   copying.numberSign,
   scripts.answerBlank,
   commands.textLetter,
@@ -85,6 +89,7 @@ export const RULES = [
   tables.strayRule,
   tables.bracketAfterBreak,
   wrappers.writtenNumber,
+  wrappers.typedNumber,
   repetition.repeatedSpacing,
   scripts.raisedPrime,
   scripts.typedExponent,
@@ -94,10 +99,15 @@ export const RULES = [
   scripts.scatteredPrimes,
   words.operatorName,
   words.bareFunctionName,
-  words.letterAsTimes,
+  typed.largeOperator,
+  typed.logarithmBase,
+  typed.letterAsTimes,
+  typed.plusMinus,
+  typed.mixedNumber,
   words.typedRelation,
   scripts.limitsWithoutOperator,
   fences.midAsBar,
+  tidy.joinedDigits,
   tidy.spacedTokens,
   tidy.looseBlanks,
 ];

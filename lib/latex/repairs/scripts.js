@@ -69,6 +69,8 @@ function bracketedScript({node, row, index}) {
 // Nobody raises to 1 or 0, or writes a factor 0. In `2^32` the 2 may be a factor.
 const SURE_EXPONENT =
   /-\d+(?:\.\d+)?|(?:[01]\d+|\d0\d*|[01](?=\.\d))(?:\.\d+)?(?!\.?\d|[\^_])/y;
+const SURE_WITH_BASE =
+  /(?<=(?:^|[^a-zA-Z])e\^)-[\d.]*[a-z]{1,2}(?:\^\d)?(?![\w^/])|1\/[2-9](?![\w^.])/y;
 const POWER_OF_TEN = /(?<=(?:^|[^\d.])10\^)\d\d+(?![\d^_])/y;
 
 function numberExponent({node: {arg}, row, index}, source) {
@@ -78,6 +80,7 @@ function numberExponent({node: {arg}, row, index}, source) {
     return null;
   const {start} = arg;
   const match =
+    matchAt(SURE_WITH_BASE, source, start) ??
     matchAt(SURE_EXPONENT, source, start) ??
     matchAt(POWER_OF_TEN, source, start);
   return match && surround({start, end: start + match[0].length}, '{', '}');
@@ -133,7 +136,11 @@ export const typedRoot = {
 export const answerBlank = {
   on: ['_'],
   mend({node: {start}}, source) {
-    const match = matchAt(/(?<!_)(?:___+|__(?![\w{]))/y, source, start);
+    const match = matchAt(
+      /(?<!_)(?:___+|__(?![\w{]))|(?<=(?:^|[=+-]) ?)_(?= ?(?:[=+-]|$))/y,
+      source,
+      start,
+    );
     return match && replaceRange(start, start + match[0].length, ANSWER_BLANK);
   },
 };

@@ -59,11 +59,23 @@ export const spacedTokens = {
   },
 };
 
+// With no braces or commands, no recogniser need have put the blanks there: `2 . 3` may be a product.
+const PARTED_DIGITS = /\d \. \d|\d (?!\d{3}\b)\d/;
+
+export const joinedDigits = {
+  code: 'repairs.joinedDigits',
+  on: ['root'],
+  mend: (site, source) =>
+    !/[{\\]/.test(source) &&
+    PARTED_DIGITS.test(source) &&
+    spacedTokens.mend(site, source),
+};
+
 const onOneLine = (source) =>
   LOOSE_BLANKS.test(source) ? source.replace(/\s+/g, ' ').trim() : source;
 
-// Comments, halved row breaks and lost backslashes are found by the kind of blank.
-const TELLING_BLANKS = /%|\\\s|[^\S \n]/;
+// Comments, halved row breaks, lost backslashes and typed numbers are found by the kind of blank.
+const TELLING_BLANKS = /%|\\\s|[^\S \n]| {2}\(\w{1,3}\)$/;
 
 /** Most displays run over lines, and this spares them a pass of `looseBlanks`. */
 export const withoutIdleBlanks = (source) =>

@@ -5,9 +5,16 @@ import {commandSet} from '../syntax';
 
 const MAX_REMEMBERED = 5000;
 
+/** The table of names is large, and loads on first use. */
+export const decodeEntities = (text) =>
+  text.includes('&') ? require('./entities').decodeHTMLStrict(text) : text;
+
+const mathMlOf = (latex) =>
+  katex.renderToString(latex, {output: 'mathml', strict: false});
+
 function katexError(latex) {
   try {
-    katex.renderToString(latex, {output: 'mathml', strict: false});
+    mathMlOf(latex);
     return '';
   } catch (error) {
     return error.message;
@@ -25,6 +32,13 @@ export const isKnownCommand = remembered(
     COMMAND_ALIASES.has(name) ||
     !katexError(name).includes('Undefined control sequence'),
 );
+/** The characters that a command draws, its arguments aside: α for \alpha, none for \frac. */
+export const charactersOf = remembered((name) => {
+  const latex = `${name}{}{}`;
+  if (katexError(latex)) return '';
+  const drawn = mathMlOf(latex).replace(/<annotation[^]*|<[^>]*>/g, '');
+  return decodeEntities(drawn);
+});
 export const isDelimiter = remembered((name) => !katexError(`\\big${name}`));
 export const isSymbol = remembered((name) => !katexError(`x^${name}`));
 export const worksInText = remembered(

@@ -1,6 +1,6 @@
 // Plain characters that stand for a function or a sign.
 import {commandSet, replaceNode, replaceRange, wordsOf} from '../syntax';
-import {before, closingBracket, isInside, matchAt, textOf} from './sites';
+import {closingBracket, isInside, matchAt, textOf} from './sites';
 import {coreOf, isDigit, isLetter, isSign} from './vocabulary';
 
 const FUNCTIONS = wordsOf(`arcsin arccos arctan sinh cosh tanh coth sin cos tan
@@ -134,13 +134,4 @@ export const typedRelation = {
         )
     );
   },
-};
-
-export const letterAsTimes = {
-  code: 'repairs.letterAsTimes',
-  on: ['x', 'X'],
-  mend: (site, source) =>
-    isDigit(before(site)) &&
-    matchAt(/\s*1\s*0\s*\^/y, source, site.node.end) &&
-    replaceNode(site.node, '\\times'),
 };

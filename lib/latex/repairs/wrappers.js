@@ -126,3 +126,21 @@ export const writtenNumber = {
     return replaceRange(previous.end, end, '');
   },
 };
+
+// After a bracket, dots belong to a product: n(n-1)...(1).
+const TYPED_NUMBER =
+  /(?<=[\w}])(?:\s{2,40}|\t| ?(?:(?:\.{3,40}|-{2,40}|(?:\\ldots){1,20}|\\to) ?))\((?:\d{1,2}|i{1,3})\)$|(?<=\))\s{2,40}\(\d{1,2}\)$/;
+
+/** As typed or photographed: `x+y=3 ... (1)`. */
+export const typedNumber = {
+  code: 'repairs.typedNumber',
+  on: ['root'],
+  mend(site, source, found) {
+    const match =
+      source.endsWith(')') && source.includes('=') && TYPED_NUMBER.exec(source);
+    if (!match || /\\[a-z]+$/.test(source.slice(0, match.index).slice(-9)))
+      return null;
+    found.labels.unshift(source.slice(source.lastIndexOf('(')));
+    return replaceRange(match.index, source.length, '');
+  },
+};
