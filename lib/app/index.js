@@ -1,1 +1,2 @@
+export {preload} from './preload';
 export {Quadrille} from './Quadrille';

@@ -1,3 +1,5 @@
+export {preloadScreens} from './preload';
+
 // The navigator calls these, so that a screen’s code runs only once it is opened.
 export const getDocuments = () => require('./documents').Documents;
 export const getCanvas = () => require('./canvas').Canvas;

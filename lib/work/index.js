@@ -4,4 +4,4 @@ export {record, redo, startHistory, undo} from './history';
 export {createMemory} from './memory';
 export {Refusal, distinctMessages, message} from './message';
 export {observable} from './observable';
-export {finish, partOf, runInSlices, isCancelled} from './runner';
+export {finish, nextTurn, partOf, runInSlices, isCancelled} from './runner';

@@ -9,8 +9,8 @@ const CANCELLED = 'common.cancelled';
 // All work in one turn shares a slice, or a run of short jobs would never pause.
 let sliceEnd = null;
 
-// A timer, since a promise alone never lets a touch through.
-const nextTurn = () =>
+/** Waits on a timer, since a promise alone lets no touch or frame through. */
+export const nextTurn = () =>
   new Promise((resolve) => {
     setTimeout(() => {
       sliceEnd = null;

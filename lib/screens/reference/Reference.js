@@ -1,5 +1,11 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {
+  startTransition,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {SHEETS, createSearch} from '../../reference';
@@ -38,6 +44,10 @@ export function Reference() {
   const [topic, setTopic] = useState(SHEETS[0].topic);
   const [typed, setTyped] = useState('');
   const [inserted, setInserted] = useState(null);
+  const insert = useCallback(
+    (entry) => startTransition(() => setInserted(entry)),
+    [],
+  );
   const query = useDeferredValue(typed.trim());
   const search = useMemo(() => createSearch(t), [t]);
   const sheets = useMemo(
@@ -70,11 +80,7 @@ export function Reference() {
       </ScrollView>
       <View style={styles.results}>
         {sheets[0].entries.length > 0 ? (
-          <FormulaList
-            sheets={sheets}
-            isAtTop={isSplit}
-            onInsert={setInserted}
-          />
+          <FormulaList sheets={sheets} isAtTop={isSplit} onInsert={insert} />
         ) : (
           <EmptyState
             icon={SearchX}

@@ -1,10 +1,13 @@
 import {GLView} from 'expo-gl';
+import {nextTurn} from '../../../work';
 import {createStage} from './stage';
 
 /** three needs WebGL 2. A phone says if it has that; a browser's context shows it. */
 const isWebGl2 = (gl) => gl.supportsWebGL2 ?? 'texStorage2D' in gl;
 
 async function withContext(perform) {
+  // Starting GL can't be sliced, so what the tap changed is shown first.
+  await nextTurn();
   const gl = await GLView.createContextAsync().catch(() => null);
   if (!gl) return null;
   try {
