@@ -7,6 +7,8 @@ const notesOf = (source) => readSource(source).notes.map(({code}) => code);
 describe('a formula that a web page repeated', () => {
   test.each([
     ['y=3x−1y = 3x - 1y=3x−1', '⟦y = 3x - 1⟧'],
+    ['=5y+1= 5y + 1=5y+1', '⟦= 5y + 1⟧'],
+    [raw`u⃗=0⃗\vec{u} = \vec{0}u=0`, raw`⟦\vec{u} = \vec{0}⟧`],
     ['p2+q2=1p^2 + q^2 = 1', '⟦p^2 + q^2 = 1⟧'],
     [raw`t=a+14t = \frac{a+1}{4}t=4a+1`, raw`⟦t = \frac{a+1}{4}⟧`],
     [
@@ -27,6 +29,8 @@ describe('a formula that a web page repeated', () => {
     raw`3\sqrt{3}+12\frac{1}{2}`,
     '(x+2)(x+2)^2=0',
     'a+b=b+a',
+    '=a=a',
+    'x =2y=2y',
     'y=333+xxx',
   ])('%s only looks like one', (source) => {
     expect(outline(source)).toEqual([`⟦${source}⟧`]);

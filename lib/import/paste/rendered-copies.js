@@ -11,7 +11,7 @@ const DELIMITED =
   /\$(?:\$|\w\$|\S[^$\n]*[^\s$]\$)|(?:^|[^\\])\\[[(]|\{\\displaystyle |\\documentclass/;
 // A quick look that spares most pastes the search: a drawn sign, a flattened script, or a relation twice.
 const MAY_HOLD_COPIES =
-  /[\u0370-\u03ff\u2032-\u22ff±×÷]|(?:^|[^a-zA-Z\\])[a-zA-Z]{1,3}\d|\)\d|\d\\[dt]?frac|[\w)][=<>][^]*[=<>]/;
+  /[\u0370-\u03ff\u2032-\u22ff±×÷]|(?:^|[^a-zA-Z\\])[a-zA-Z]{1,3}\d|\)\d|\d\\[dt]?frac|(?:^|[\w)]|\s(?==\w))[=<>][^]*[=<>]/;
 // KaTeX draws ≠ as a stroke of its own and an equals sign.
 const TOKEN =
   /\\(?:begin|end)\{[a-zA-Z*]+\}(?:\{[clr|]+\})?|\\[a-zA-Z]+|\\[^]|\ue020=|\S/gu;
@@ -24,7 +24,7 @@ const BRACKETS = {p: '()', b: '[]', v: '||'};
 
 const TEX_MARK = /[\\^_]/;
 const WORD_CHARACTER = /[a-zA-ZÀ-ÖØ-öø-ɏ\d]/;
-const RELATION = /[\w)′∣][=<>≤≥≠⩽⩾][\w(−]/;
+const RELATION = /(?:^=|(?:[\w)′∣]|\u20d7)[=<>≤≥≠⩽⩾])[\w(−]/;
 const ONLY_PUNCTUATION = /^[\s!-/:-@[-`{-~]*$/;
 const STARTS_INSIDE = /^[\s}]*[\^_]/;
 
@@ -85,9 +85,9 @@ function texEnd(text, from, start) {
   return end;
 }
 
-function pastBraces(text, from) {
+function pastUncounted(text, from) {
   let end = from;
-  while (text[end] === '}') end++;
+  while (text[end] === '}' || text[end] === '\u20d7') end++;
   return end;
 }
 
@@ -101,13 +101,13 @@ function copiesAt(text, symbols, at, count) {
       .join('');
   const start =
     symbols[at].start - (text[symbols[at].start - 1] === '{' ? 1 : 0);
-  const texStart = pastBraces(text, symbols[at + count - 1].end);
+  const texStart = pastUncounted(text, symbols[at + count - 1].end);
   const latexEnd = texEnd(text, symbols[at + 2 * count - 1].end, texStart);
   const bare = text.slice(start, texStart);
   const latex = text.slice(texStart, latexEnd);
   const isThrice = sorted(2) === sorted(0) && !/[ \n]/.test(text[latexEnd]);
   const end = isThrice
-    ? pastBraces(text, symbols[at + 3 * count - 1].end)
+    ? pastUncounted(text, symbols[at + 3 * count - 1].end)
     : latexEnd;
   const isApart =
     sorted(1) !== sorted(0) ||
