@@ -1,5 +1,6 @@
 import {parseFormula, printExpression, sameExpression} from '../../lib/latex';
-import {runTask} from '../../lib/solver';
+import {calculate, runTask} from '../../lib/solver';
+import {finish} from '../../lib/work';
 import {answerOf, rows} from './answers';
 
 const valueOf = (latex, variables) => {
@@ -21,6 +22,23 @@ test.each(rows`
   (1,5)^{-2} → 0.4444
   A=1,5\cdot2=3 → 3
   1.10^2 → 1.21
+  \sqrt{3.10^2+4.25^2} → 5.2605
+  2.10_3 → unsupported
+  \frac129.8 → 4.9
+  10\quad/\quad2 → 5
+  2+3=5,4+5=9 → needs-statement
+  5e-3\,\mathrm{F} → 0.005 F
+  10e-3 → 0.01
+  0,5(4)(3) → 6
+  5e-12\cdot10^{12} → 5
+  2e+1 → 6.4366
+  e^2-2e-1 → 0.9525
+  \int_0^1(2e^x-3)\,dx=2e-5 → 0.4366
+  |\binom34| → 5
+  |\binom52-\binom53| → 0
+  \binom34 → 0
+  3\cdot(-1;5) → [-3, 15]
+  (2,1)\cdot(-1,5) → 3
   \vec c=\binom12+2\binom34 → [7; 10]
   \begin{pmatrix}1&2\\3&4\end{pmatrix}\binom12 → [5; 11]
   \binom52\begin{pmatrix}1\\2\end{pmatrix} → [10; 20]
@@ -45,6 +63,10 @@ test.each(rows`
   \sin2\pi\cdot50\cdot0.001
   \arcsin1/2
   3.10^8
+  0,1(6)\cdot6
+  \ln2\times10^3
+  \exists x:2x=4
+  \exists x\ x^2=4
   \sum_{k=1}^10k
   (f+g)(2)
   fg(2)
@@ -56,10 +78,25 @@ test.each(rows`
 });
 
 test.each(rows`
+  5e-3 → exponent → 5e-3
+  e^{-1/5e-3} → exponent → 5e-3
+  3\cdot(-1,5) → comma → (-1,5)
+  (-1,5)\cdot(-2,5) → comma → (-1,5)
+  \binom34+\binom21 → column → \binom34
+`)('%s is refused for its %s', (latex, cause, token) => {
+  expect(parseFormula(latex).error).toEqual({
+    code: `latex.unsupported_${cause}`,
+    values: {token},
+  });
+});
+
+test.each(rows`
   v(2) → 12
   \int_0^2v(t)\,dt → 8
   v(1+1) → 150
   B(2) → 120
+  u(3) → 36
+  2A+Aa → mixed-units
   z\bar z → 2
   180-a → 150°
   180^\circ-A-B → 80°
@@ -73,6 +110,7 @@ test.each(rows`
   const table = {
     v: '3t^2',
     t: '5',
+    u: 'B/t',
     z: '1+i',
     a: '30^\\circ',
     A: '40',
@@ -97,6 +135,12 @@ test.each(rows`
   derivative → \frac{d}{dt}(\pi r^2) → needs-function
   derivative → (uv)' → needs-function
   derivative → \frac{d}{dx}(2a) → \frac{d}{dx}(2a)=0
+  derivative → \frac{d}{dx}(2p) → \frac{d}{dx}(2p)=0
+  integral → \int u\,dv → needs-function
+  integral → \pi\int_0^2y^2\,dx → needs-function
+  integral → \int a\,dt → \inta\,dt=at+C
+  integral → \int_0^xx\,dy → \int_{0}^{x}x\,dy=x^2
+  integral → \int_0^{2\pi}i\,dt → \int_{0}^{2\pi}i\,dt=2\pii
   ode → y'=3y^{2/3},y(0)=0 → y=x^3,y=0
   ode → y'=y^2,y(0)=0 → y=0
 `)('%s of %s gives %s', (task, latex, answer) => {
@@ -124,6 +168,8 @@ test.each(rows`
   f\cdot g(x)
   (f+g)\cdot(-2)
   (2.10)^2
+  2\cdot e-3
+  10\cdot e+27
   \sin(2)\cdot x
   \log(2)\cdot10^3
   \prod_{k=1}^2(k\prod_{k=1}^3k)
@@ -132,4 +178,16 @@ test.each(rows`
   expect(sameExpression(parseFormula(printExpression(ast)).ast, ast)).toBe(
     true,
   );
+});
+
+test('the y of an integral is written out from the table', () => {
+  const {value} = runTask('integral', '\\int_0^3y\\,dx', {
+    variables: {y: 'x^2'},
+  });
+  expect(value).toEqual([9, 0]);
+});
+
+test('the e key of the calculator is Euler’s number', () => {
+  const {calculation} = finish(calculate('10e-3', {decimals: 2}));
+  expect(calculation.result).toBe('24.18');
 });

@@ -42,5 +42,11 @@ export {
   writeOutIndexed,
   symbolLatex,
 } from './expression';
-export {isAngle, isInDegrees, parseFormula, withDegreesMarked} from './meaning';
+export {
+  addsToArc,
+  isAngle,
+  isInDegrees,
+  parseFormula,
+  withDegreesMarked,
+} from './meaning';
 export {parseStandard, standardLatex} from './aliases';

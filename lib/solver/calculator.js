@@ -23,6 +23,10 @@ const NOT_CARRIED = new Set([
 // Round brackets could make a label, as in (2) 3, or a repeating decimal.
 const bracketed = (latex) => `\\left[${latex}\\right]`;
 
+// The key e is Euler's number, and a blank keeps 2e-1 from reading as a power of ten. 1.5e-3 still is one.
+const withEulerKept = (input) =>
+  input.replace(/(?<![1-9]\.\d*)e(?=[-+]\d)/g, 'e ');
+
 const fractionLatex = ({num, den}) =>
   `${num < 0 ? '-' : ''}\\frac{${Math.abs(num)}}{${den}}`;
 
@@ -61,7 +65,9 @@ function problemOf({status, message: reason}) {
 export function* calculate(input, {last, angleUnit, decimals}) {
   const answer = operandOf(last, angleUnit);
   const working =
-    input === ANSWER ? answer : input.split(ANSWER).join(bracketed(answer));
+    input === ANSWER
+      ? answer
+      : withEulerKept(input).split(ANSWER).join(bracketed(answer));
   const outcome = yield* taskWork('evaluate', working, {
     angle: angleUnit,
     decimals,

@@ -36,7 +36,7 @@ test.each([
   [raw`\cancel{6}^2`, raw`\cancel{6}^2`],
   ['2^32', '2^32'],
   [raw`\sqrt25`, raw`\sqrt25`],
-  [raw`\frac123`, raw`\frac123`],
+  [raw`\frac{1}23`, raw`\frac{1}23`],
   [raw`\log_10(100)`, raw`\log_10`],
   [raw`\langle u,v\rangle`, raw`\langle u,v\rangle`],
   [raw`0.99\ldots`, raw`\ldots`],

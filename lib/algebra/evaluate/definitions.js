@@ -1,4 +1,4 @@
-import {build, freeSymbols, parseFormula} from '../../latex';
+import {build, freeSymbols, isLetterless, parseFormula} from '../../latex';
 import {Refusal} from '../../work';
 
 // A definition is {expression, parameters}; a variable has no parameters.
@@ -50,7 +50,15 @@ export function readVariables(variables = {}) {
   function varies(name) {
     const ast =
       valueNames.includes(name) && parseFormula(String(variables[name])).ast;
-    return Boolean(ast && argumentOf(ast));
+    const argument = ast && argumentOf(ast);
+    if (!argument) return false;
+    // With a value for t, d/t is a measured quantity.
+    const isMeasured =
+      names.includes(argument) &&
+      ast.type === 'div' &&
+      !freeSymbols(ast.args[0]).includes(argument) &&
+      !isLetterless(ast.args[0]);
+    return !isMeasured;
   }
 
   const parse = (latex) => parseFormula(latex, {variables: valueNames, varies});

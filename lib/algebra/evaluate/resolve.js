@@ -1,5 +1,6 @@
 import {
   build,
+  addsToArc,
   findNode,
   freeSymbols,
   isAngle,
@@ -45,10 +46,12 @@ const namesIn = (node) => [
   ),
 ];
 
-const withAngles = (node, {marks}) =>
-  marks.size > 0 && findNode(node, isInDegrees)
-    ? withDegreesMarked(node)
-    : node;
+function withAngles(node, {marks}) {
+  if (marks.size === 0 || !findNode(node, isInDegrees)) return node;
+  const marked = withDegreesMarked(node);
+  if (findNode(marked, addsToArc)) throw new Refusal('maths.mixedUnits');
+  return marked;
+}
 
 function refuseCycle(name, path) {
   if (!path.includes(name)) return;

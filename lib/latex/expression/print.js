@@ -130,12 +130,18 @@ function printProduct({args, sign, isOfVectors}) {
 
 function printSum({args, mixed}) {
   if (mixed) return printEach(args).join('');
-  return args
-    .map((term, index) => {
-      const hasSign = term.type === 'neg' || term.type === 'plusMinus';
-      if (hasSign) return printExpression(term);
-      return (index > 0 ? '+' : '') + printAsTerm(term);
-    })
+  const terms = args.map((term, index) => {
+    const hasSign = term.type === 'neg' || term.type === 'plusMinus';
+    if (hasSign) return printExpression(term);
+    return (index > 0 ? '+' : '') + printAsTerm(term);
+  });
+  // 2e-5 could be a power of ten.
+  return terms
+    .map((term, index) =>
+      /^(-\d|\+([3-9]|\d\d))/.test(terms[index + 1]) && /[eE]/.test(term.at(-1))
+        ? term.replace(/(\d)([eE])$/, '$1\\cdot $2')
+        : term,
+    )
     .join('');
 }
 

@@ -56,7 +56,11 @@ function isSuspectBefore(before, number) {
       (runsOnFrom(sub?.[0], number) || runsOnFrom(sup?.[0], number))
     );
   }
-  if (before.kind === 'root' || before.kind === 'fraction')
+  // Editors write ½·9.8 as \frac129.8, but never brace just one argument.
+  const takesOneDigit =
+    before.kind === 'root' ||
+    (before.kind === 'fraction' && before.node.args[0].type !== 'char');
+  if (takesOneDigit)
     return !number.scripts && runsOnFrom(before.node.args.at(-1), number);
   if (before.kind !== 'letter')
     return (
@@ -199,7 +203,11 @@ export function readTerm(cursor) {
     const operator = pieces[cursor.at++];
     const before = run.last;
     // Set apart, /-1 is a note of what is done to both sides.
-    if (operator.text === '/' && operator.gap >= QUAD)
+    if (
+      operator.text === '/' &&
+      operator.gap >= QUAD &&
+      !(pieces[cursor.at]?.gap >= QUAD)
+    )
       throw forDisplay(operator);
     // a:b:c is a ratio of three parts, not two divisions.
     if (isRatio && operator.text === ':') throw forDisplay(operator);
@@ -292,6 +300,8 @@ export function readScript(nodes, context) {
     if (pieces.length === 0) throw forDisplay(nodes[0]);
     return readValue(pieces, context);
   } catch (error) {
-    throw error instanceof Trouble ? forDisplay(error.range) : error;
+    throw error instanceof Trouble
+      ? forDisplay(error.range, error.cause)
+      : error;
   }
 }

@@ -30,7 +30,7 @@ function marked(node) {
   if (isSigned || (node.type === 'add' && !node.mixed))
     return mapArgs(node, marked);
   return isPlain(node) || isPlainVariable(node)
-    ? place({type: 'degrees', args: [node]}, node)
+    ? place({type: 'degrees', isImplied: true, args: [node]}, node)
     : node;
 }
 
@@ -110,3 +110,19 @@ function withBareDegreesMarked(written) {
 
 export const withDegreesMarked = (node) =>
   withBareDegreesMarked(withTurnsMarked(node));
+
+/** With A = 30° in the table, the rA of 2r + rA may be an arc's length, and 2r then no angle. */
+export function addsToArc({type, args}) {
+  const mayBeArc = (term) => {
+    const {above, below} = factorsOf(term);
+    return (
+      isAngle(term) &&
+      above.some(({holdsAngle}) => holdsAngle) &&
+      (above.filter((factor) => !isPlain(factor)).length > 1 ||
+        below.some(({name}) => name === 'pi'))
+    );
+  };
+  const wasBare = (term) =>
+    factorsOf(term).above.some(({isImplied}) => isImplied);
+  return type === 'add' && args.some(mayBeArc) && args.some(wasBare);
+}

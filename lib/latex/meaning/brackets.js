@@ -1,4 +1,4 @@
-import {build, findNode, isLetterless} from '../expression';
+import {build, findNode, isLetterless, isMatrixNode} from '../expression';
 import {readValue} from './arithmetic';
 import {readEvaluated} from './evaluation-bars';
 import {leadingPoints} from './names';
@@ -58,9 +58,24 @@ function readTuple(bracket, context) {
 }
 
 function readGrouping(bracket, context) {
-  return holdsList(bracket, context)
-    ? readTuple(bracket, context)
-    : readValue(bracket.body, context);
+  if (!holdsList(bracket, context)) return readValue(bracket.body, context);
+  const {body, start} = bracket;
+  if (body.length === 4 && body[0].text === '-' && isCommaInDigits(body, 2))
+    context.negativePairs.push(start);
+  return readTuple(bracket, context);
+}
+
+/** A negative decimal needs the brackets of 3·(-1,5) too, so only another vector settles it. `pairs` says where each starts. */
+export function checkNegativePairs(ast, pairs) {
+  const isPair = ({type, start}) => type === 'tuple' && pairs.includes(start);
+  const product = findNode(
+    ast,
+    ({type, sign, args}) => type === 'mul' && sign && args.some(isPair),
+  );
+  const isVector = (node) =>
+    isMatrixNode(node) ? !isPair(node) : node.name?.startsWith('vec:');
+  if (product && !findNode(ast, isVector))
+    throw forDisplay(product.args.find(isPair), 'comma');
 }
 
 /** Braces group only around other brackets. Otherwise they make a set. */

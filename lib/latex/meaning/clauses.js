@@ -20,7 +20,7 @@ const isListMark = (link) => link === ',' || link === ';';
 
 const leftSideOf = (part) => part.slice(0, part.findIndex(isRelation));
 
-/** The 5·2=3 of A=1,5·2=3 is the rest of a working, and no statement. */
+/** The 5·2=3 of A=1,5·2=3 is the rest of a working, unless it follows other arithmetic. */
 function isArithmetic(part) {
   const left = leftSideOf(part);
   return (
@@ -54,7 +54,7 @@ function settleCommas(row, context) {
   const parts = splitAt(row, isSeparator).filter((part) => part.length > 0);
   const areStatements =
     parts.every((part) => part.some(isRelation)) &&
-    !parts.slice(1).some(isArithmetic);
+    (isArithmetic(parts[0]) || !parts.slice(1).some(isArithmetic));
   if (areStatements) return row;
   const isValueList =
     !row.some(isRelation) &&

@@ -139,7 +139,9 @@ function itemLabelLength(pieces) {
   const startsAfterGap = (piece) =>
     piece?.gap >= WORD_GAP &&
     (startsOperand(piece) || (piece.kind === 'sign' && piece.gap >= WIDE_GAP));
-  if (first?.kind === 'quantifier' && second) return 1;
+  // The x of ∃x x²=4 and of ∃x:2x=4 would join the statement.
+  if (first?.kind === 'quantifier' && second)
+    return startsOperand(third) || third?.text === ':' ? 0 : 1;
   if (
     isLabel(first) &&
     (startsAfterGap(second) ||

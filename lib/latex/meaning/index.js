@@ -1,3 +1,3 @@
-export {isAngle, withDegreesMarked} from './bare-degrees';
+export {addsToArc, isAngle, withDegreesMarked} from './bare-degrees';
 export {parseFormula} from './parse-formula';
 export {isInDegrees} from './turns';

@@ -2,6 +2,8 @@ import {build} from '../expression';
 import {contentOf} from '../syntax';
 import {placeFrom} from './arithmetic';
 import {readTypedCount} from './counting';
+import {readExponent} from './exponents';
+import {scriptText} from './names';
 import {exactDigits, flatten, isPlain, isRoundBracket, place} from './pieces';
 import {endsInDegrees, raise} from './powers';
 import {forDisplay} from './trouble';
@@ -120,33 +122,33 @@ function readMinutes(degrees, cursor) {
   return placeFrom({type: 'degrees', args}, degrees, cursor);
 }
 
-// Nobody writes 1e, 12.5e or e-06 with Euler's number in mind.
-const isSurelyExponent = (mantissa, power) =>
-  /^(1$|[1-9]\d*\.)/.test(mantissa.text) || /^0\d/.test(power.text);
+/** Where a point is also a times sign, 3.10^8 is 3×10⁸. A square beside π or another decimal is a length's. */
+const mayBePowerOfTen = (piece, {source}) =>
+  /^[2-9]\.10$/.test(piece.text) &&
+  !endsInDegrees(piece) &&
+  !(
+    piece.scripts.sup &&
+    scriptText(piece.scripts.sup) === '2' &&
+    /\\pi|\d\.(?!10)\d/.test(source)
+  );
 
-/** 6.02e23, 1e-6 and 1.5E-3. With another whole number and a sign, 2e-3 has Euler's e. */
-function readExponent(piece, cursor) {
-  const [letter, second, third] = cursor.pieces.slice(cursor.at, cursor.at + 3);
-  const isSigned = second?.text === '-' || second?.text === '+';
-  const power = isSigned ? third : second;
-  const isExponent =
-    isPlain(power, 'number') &&
-    /^\d{1,3}$/.test(power.text) &&
-    !letter.scripts &&
-    (!isSigned || (isSurelyExponent(piece, power) && !second.afterBlank));
-  if (!isExponent) return null;
-  cursor.at += isSigned ? 3 : 2;
-  const written = `${piece.text}e${isSigned ? second.text : ''}${power.text}`;
-  if (Number(power.text) > 300) throw forDisplay(power);
-  return placeFrom(build.number(Number(written)), piece, cursor);
+/** Where decimals take a comma, 0,1(6) is 0.1666… to some and 0.1·6 to others. */
+function checkBracketedPeriod(piece, {pieces, at}) {
+  const [bracket, next] = pieces.slice(at, at + 2);
+  const mayRepeat =
+    /^\d+,\d{1,2}$/.test(piece.written) &&
+    !bracket.scripts &&
+    bracket.body.length === 1 &&
+    isPlain(bracket.body[0], 'number') &&
+    /^\d+$/.test(bracket.body[0].text) &&
+    next?.kind !== 'bracket';
+  if (mayRepeat) throw forDisplay({start: piece.start, end: bracket.end});
 }
 
 export function readNumber(piece, cursor) {
   const number = numberAt(exactDigits(piece, cursor.context.source), piece);
   if (piece.scripts) {
-    // Where a point is also a times sign, 3.10^8 is 3×10⁸.
-    if (/^[2-9]\.10$/.test(piece.text) && !endsInDegrees(piece))
-      throw forDisplay(piece);
+    if (mayBePowerOfTen(piece, cursor.context)) throw forDisplay(piece);
     number.end = piece.scripts.start;
     const raised = raise(number, piece, cursor);
     return raised.type === 'degrees' ? readMinutes(raised, cursor) : raised;
@@ -169,6 +171,7 @@ export function readNumber(piece, cursor) {
   if (next.kind === 'accent' || next.kind === 'point') {
     return readRepeating(piece, cursor) ?? number;
   }
+  if (isRoundBracket(next)) checkBracketedPeriod(piece, cursor);
   if (next.text === 'C' || next.text === 'P') {
     return readTypedCount(number, cursor) ?? number;
   }

@@ -2,11 +2,18 @@ import {message} from '../../work';
 import {parseStandard} from '../aliases';
 import {freeSymbols} from '../expression';
 import {withDegreesMarked} from './bare-degrees';
+import {checkNegativePairs} from './brackets';
 import {withColumns} from './columns';
 import {readStatements, rowsOf} from './statements';
 import {Trouble, broken, forDisplay} from './trouble';
 
 const LONGEST_TOKEN = 24;
+
+const CAUSES = {
+  exponent: 'latex.unsupported_exponent',
+  comma: 'latex.unsupported_comma',
+  column: 'latex.unsupported_column',
+};
 
 const isBracket = (node) => /^[()[\]]$/.test((node.base ?? node).name);
 
@@ -35,6 +42,7 @@ function readFormula(source, options) {
     // An asin with no brackets, which may be the a·sin of a recogniser.
     gluedInverse: null,
     stacks: [],
+    negativePairs: [],
     isInEvaluation: false,
     isInAngle: false,
     hasDegrees: false,
@@ -53,6 +61,8 @@ function readFormula(source, options) {
   if (context.gluedInverse && freeSymbols(ast).includes('a')) {
     throw forDisplay(context.gluedInverse);
   }
+  if (context.negativePairs.length > 0)
+    checkNegativePairs(ast, context.negativePairs);
   const meant =
     ast && context.stacks.length > 0 ? withColumns(ast, context.stacks) : ast;
   return context.hasDegrees ? withDegreesMarked(meant) : meant;
@@ -80,8 +90,10 @@ export function parseFormula(latex, options = {}) {
     };
   } catch (trouble) {
     if (!(trouble instanceof Trouble)) throw trouble;
-    const {range, displayOnly} = trouble;
-    const error = message('latex.unsupported', {token: tokenAt(latex, range)});
+    const {range, displayOnly, cause} = trouble;
+    const error = message(CAUSES[cause] ?? 'latex.unsupported', {
+      token: tokenAt(latex, range),
+    });
     return {ast: null, error, displayOnly, range};
   }
 }

@@ -1,13 +1,13 @@
 import {Form, hasDecimals, simplifyForm} from '../../algebra';
-import {
-  build,
-  freeSymbols,
-  mapArgs,
-  printExpression,
-  substitute,
-} from '../../latex';
+import {build, mapArgs, printExpression, substitute} from '../../latex';
 import {Refusal} from '../../work';
 import {pickStatement} from '../statements';
+import {
+  asFunctions,
+  asLetters,
+  dependentsIn,
+  refuseUnknownFunctions,
+} from './dependents';
 import {holds, lettersOf, readSubject, variablesOf} from './subject';
 import {tidyDerivative} from './tidy-derivative';
 
@@ -29,55 +29,6 @@ function definedBody({name}, variable, definitionOf) {
   )
     throw new Refusal('maths.needsFunction', {name});
   return body;
-}
-
-// Under a written d/dx or d/dt, as opposed to ∂, these letters vary too.
-const DEPENDENT_LETTERS = {x: ['y'], t: ['x', 'y']};
-
-const dependentsIn = (body, variable) =>
-  lettersOf(body).filter((name) => DEPENDENT_LETTERS[variable]?.includes(name));
-
-const USUAL_CONSTANTS = /^[abcknCK](_|$)/;
-
-/** d/dt(mv) and (uv)' are not asked of constants, but don't say how their letters vary. */
-function refuseUnknownFunctions(body, {variable: written}, variable) {
-  const letters = lettersOf(body);
-  const [name, other] = letters.filter((one) => !USUAL_CONSTANTS.test(one));
-  const isUnclear = written
-    ? name &&
-      !freeSymbols(body).includes(written) &&
-      dependentsIn(body, written).length === 0
-    : other && !DEPENDENT_LETTERS[variable];
-  if (isUnclear)
-    throw new Refusal('maths.needsFunction', {name: other ?? name});
-}
-
-const asFunctions = (body, names, variable) =>
-  substitute(
-    body,
-    Object.fromEntries(
-      names.map((name) => [
-        name,
-        {type: 'apply', name, order: 0, args: [build.symbol(variable)]},
-      ]),
-    ),
-  );
-
-const derivativesLast = (a, b) =>
-  holds(a, 'derivative') - holds(b, 'derivative');
-
-/** y(x) as y again, and y'(x) as dy/dx. */
-function asLetters(node, names, variable) {
-  if (node.type !== 'apply' || !names.includes(node.name)) {
-    const inner = mapArgs(node, (arg) => asLetters(arg, names, variable));
-    return inner.type === 'mul' && inner !== node
-      ? build.mul(...[...inner.args].sort(derivativesLast))
-      : inner;
-  }
-  const letter = build.symbol(node.name);
-  return node.order
-    ? {type: 'derivative', variable, order: node.order, args: [letter]}
-    : letter;
 }
 
 /** An expression with each derivative in it worked out, from the inside. */

@@ -12,6 +12,7 @@ import {Refusal} from '../../work';
 import {evaluateTask} from '../evaluate';
 import {pickStatement} from '../statements';
 import {confirmedValue} from './definite';
+import {withIntegrandsDefined} from './dependents';
 import {holds, lettersOf, plainName, readSubject, variablesOf} from './subject';
 import {
   assumptionsOf,
@@ -128,7 +129,7 @@ export function* integralTask(ast, options) {
           }
         : node,
     );
-  const question = asked(expression);
+  const question = asked(withIntegrandsDefined(expression, definitionOf));
   const left = printExpression(name && !isPlain ? name : asked(name ?? body));
   const assumptions = [];
   const letters = lettersOf(question);

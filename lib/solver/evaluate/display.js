@@ -1,21 +1,7 @@
 import {isMatrix, plainValue} from '../../algebra';
-import {build, tokenize} from '../../latex';
+import {build} from '../../latex';
 import {Rational, writeValue} from '../../numbers';
-
-const UNIT_SIGNS = {
-  '\\circ': '°',
-  '\\Omega': 'Ω',
-  '\\mu': 'µ',
-  '\\cdot': '·',
-  '\\%': '%',
-  '^': '^',
-};
-
-const unitText = (unit) =>
-  tokenize(unit)
-    .map(({type, text}) => (type === 'text' ? text : (UNIT_SIGNS[text] ?? '')))
-    .join('')
-    .replace('^°', '°');
+import {unitText} from './unit-powers';
 
 function isRounded(value, roundedBy) {
   if (isMatrix(value))

@@ -2,6 +2,7 @@ import {evaluate, plainValue} from '../../algebra';
 import {build, printExpression, signChoices} from '../../latex';
 import {pickStatement} from '../statements';
 import {display, sideBySide} from './display';
+import {unitFromTable} from './table-units';
 import {isPlainNumber, lastWorking, unitOf} from './working';
 
 const inDegrees = (node) =>
@@ -29,7 +30,9 @@ export function* evaluateTask(ast, options) {
   const {value, angle, isAngle} = results[0];
   const style = {
     decimals: options.decimals,
-    unit: unitOf(working, statement, value[0]),
+    unit:
+      unitOf(working, statement, value[0]) ??
+      unitFromTable(working, definitionOf),
     isAngle,
   };
   const {latex, text, isRounded} = results
