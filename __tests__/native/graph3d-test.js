@@ -73,10 +73,12 @@ test('a photo reaches expo-gl as a file with its size', async () => {
     surfaces: [createSurface('parametric', {textureId: PHOTO, photo})],
     snapshotVariables: {a: '1'},
   });
-  const {items} = await updateScene(addAtEnd(document, item), {
+  const updating = updateScene(addAtEnd(document, item), {
     store,
     platform: phonePlatform,
   });
+  await jest.advanceTimersByTimeAsync(1000);
+  const {items} = await updating;
   expect(items[0].payload.snapshotUri).toMatch(/\.png$/);
   expect(
     contexts.at(-1).texSubImage2D.mock.calls.map((call) => call.at(-1)),
