@@ -13,6 +13,7 @@ test.each([
   ["f'(x)=2x", {}, "f''(x)=2"],
   ['y=x^5', {order: 4}, '\\frac{d^4y}{dx^4}=120x'],
   ['s=5t^2', {}, '\\frac{ds}{dt}=10t'],
+  ['x^2y', {variable: 'y'}, '\\frac{\\partial}{\\partial y}(x^2y)=x^2'],
   ['z=x^2y', {variable: 'y'}, '\\frac{\\partial z}{\\partial y}=x^2'],
   ['y=\\frac{\\sin x}{x}', {}, "y'=\\frac{x\\cos x-\\sin x}{x^2}"],
   ['y=\\frac{5x+8}{2x-3}', {}, "y'=-\\frac{31}{(2x-3)^2}"],

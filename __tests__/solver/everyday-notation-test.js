@@ -27,6 +27,7 @@ test.each(rows`
   \frac129.8 → 4.9
   10\quad/\quad2 → 5
   2+3=5,4+5=9 → needs-statement
+  a=1,2+3=5 → needs-statement
   5e-3\,\mathrm{F} → 0.005 F
   10e-3 → 0.01
   0,5(4)(3) → 6

@@ -20,7 +20,6 @@ const isListMark = (link) => link === ',' || link === ';';
 
 const leftSideOf = (part) => part.slice(0, part.findIndex(isRelation));
 
-/** The 5·2=3 of A=1,5·2=3 is the rest of a working, unless it follows other arithmetic. */
 function isArithmetic(part) {
   const left = leftSideOf(part);
   return (
@@ -29,6 +28,11 @@ function isArithmetic(part) {
     left.every(({kind}) => /number|times|divide|sign/.test(kind))
   );
 }
+
+/** The 5·2=3 of A=1,5·2=3 is the rest of a working. A mere sum can't make a decimal whole. */
+const continuesDecimal = (part) =>
+  isArithmetic(part) &&
+  leftSideOf(part).some(({kind}) => /times|divide/.test(kind));
 
 /** x+y=3,2x-y=1,5 may be two equations or a chain through 3.2x. */
 function checkJoinedEquations(row, parts) {
@@ -54,7 +58,7 @@ function settleCommas(row, context) {
   const parts = splitAt(row, isSeparator).filter((part) => part.length > 0);
   const areStatements =
     parts.every((part) => part.some(isRelation)) &&
-    (isArithmetic(parts[0]) || !parts.slice(1).some(isArithmetic));
+    (isArithmetic(parts[0]) || !parts.slice(1).some(continuesDecimal));
   if (areStatements) return row;
   const isValueList =
     !row.some(isRelation) &&

@@ -118,7 +118,9 @@ export function* derivativeTask(ast, options) {
           type: 'derivative',
           variable,
           order,
-          partial: dependentsIn(node, variable).length > 0,
+          partial:
+            dependentsIn(node, variable).length > 0 ||
+            (variable === 'y' && lettersOf(node).includes('x')),
           args: [node],
         }
       : node;
