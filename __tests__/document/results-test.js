@@ -101,3 +101,20 @@ test('an answer stands between its method and its notes', () => {
     ),
   ).toEqual(['separable:\n\n$$F=G$$', 'y=Cx', 'maybeMore.']);
 });
+
+test.each([
+  ['-17\\bmod5', '=-2', '=3'],
+  ['1+2', '=3', '=3'],
+])(
+  'a result of the first edition beside %s is worked out again',
+  (latex, stored, expected) => {
+    const fresh = evaluated(latex);
+    const {edition, ...result} = fresh.items[0].payload.lastResult;
+    const document = reviseItem(fresh, fresh.items[0].id, {
+      lastResult: {...result, latex: stored},
+    });
+    expect(hasStaleResults(document, SETTINGS)).toBe(true);
+    expect(shown(updated(document))).toBe(expected);
+    expect(hasStaleResults(updated(document), SETTINGS)).toBe(false);
+  },
+);

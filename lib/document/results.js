@@ -3,8 +3,11 @@ import {partOf} from '../work';
 import {reviseItem} from './placement';
 import {writeResult} from './result-latex';
 
-// A result is {latex, value, angleUnit, statement, decimals, inputs}. `inputs`
+// A result is {latex, value, angleUnit, statement, decimals, inputs, edition}. `inputs`
 // holds what the table said of each name that was read, which tells when it is stale.
+
+// Raise it when a release changes what a formula evaluates to, so that no old answer stays.
+const EDITION = 2;
 
 const VERDICTS = {
   undefined: 'maths.undefined',
@@ -58,6 +61,7 @@ export function* evaluateFormula(latex, options) {
     statement,
     decimals,
     inputs,
+    edition: EDITION,
   };
   return {answer, result, line: alone, isFinal};
 }
@@ -70,6 +74,7 @@ export const evaluationOptions = (result, {angleUnit, decimals}) => ({
 });
 
 const isStale = (result, variables, {decimals}) =>
+  (result.edition ?? 1) < EDITION ||
   result.decimals !== decimals ||
   Object.entries(result.inputs).some(
     ([name, latex]) => (variables[name] ?? null) !== latex,
