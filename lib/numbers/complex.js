@@ -80,8 +80,10 @@ export const cosh = ({re, im}) =>
 export const tanh = (z) =>
   Math.abs(z.re) > 700 ? of(Math.sign(z.re)) : div(sinh(z), cosh(z));
 
-export const sin = (z) => overI(sinh(timesI(z)));
-export const cos = (z) => cosh(timesI(z));
+export const sin = ({re, im}) =>
+  of(Math.sin(re) * Math.cosh(im), Math.cos(re) * Math.sinh(im));
+export const cos = ({re, im}) =>
+  of(Math.cos(re) * Math.cosh(im), -Math.sin(re) * Math.sinh(im));
 export const tan = (z) => overI(tanh(timesI(z)));
 
 // Kahan's forms, which lose no digits to cancellation.
