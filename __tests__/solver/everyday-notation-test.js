@@ -38,6 +38,7 @@ test.each(rows`
   |\binom34| → 5
   |\binom52-\binom53| → 0
   \binom34 → 0
+  1+\binom{0.5}{2} → 0.875
   3\cdot(-1;5) → [-3, 15]
   (2,1)\cdot(-1,5) → 3
   \vec c=\binom12+2\binom34 → [7; 10]

@@ -37,7 +37,7 @@ function withStacksRead(written, isStack) {
 
 /** Nobody works with the ways to choose 4, or -4, out of 3. */
 const countsNothing = ({args: [top, bottom]}) =>
-  bottom.value > top.value ||
+  (Number.isInteger(top.value) && bottom.value > top.value) ||
   (bottom.type === 'neg' && bottom.args[0].type === 'number');
 
 /** Beside a vector, after a matrix or in bars, \binom{3}{4} is a column. `stacks` says where each \binom starts. */
