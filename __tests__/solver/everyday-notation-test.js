@@ -182,6 +182,19 @@ test.each(rows`
   );
 });
 
+test.each(rows`
+  r\theta → 1.0472
+  \frac12r^2\theta → 1.0472
+  \frac{r^2\theta}{2} → 1.0472
+  2r+r\theta → 5.0472
+  2s → 2.0944
+  n\theta → 90°
+  \sin(r\theta) → 0.866
+`)('with a radius and an angle in degrees, %s is %s', (latex, value) => {
+  const variables = {r: '2', n: '3', s: 'r\\theta', theta: '30^\\circ'};
+  expect(valueOf(latex, variables)).toBe(value);
+});
+
 test('the y of an integral is written out from the table', () => {
   const {value} = runTask('integral', '\\int_0^3y\\,dx', {
     variables: {y: 'x^2'},

@@ -23,6 +23,24 @@ export function hasDegreeSign(node, scope) {
   return CARRIES_DEGREES[node.type]?.(node, scope) ?? false;
 }
 
+const isRadius = ({type, name, args}) =>
+  type === 'symbol'
+    ? /^[rR](_|$)/.test(name)
+    : ['pow', 'div', 'mul'].includes(type) &&
+      (type === 'mul' ? args : [args[0]]).some(isRadius);
+
+/** rθ is an arc's length and r²θ/2 a sector's area, which nobody gives in degrees. */
+export function measuresArc(node, scope) {
+  const {type, name, args} = node;
+  if (type === 'symbol') return scope.arcNames.has(name);
+  if (!['neg', 'add', 'mul', 'div'].includes(type)) return false;
+  const timesRadius =
+    type === 'mul' &&
+    hasDegreeSign(node, scope) &&
+    args.some((arg) => isRadius(arg) && !hasDegreeSign(arg, scope));
+  return timesRadius || args.some((arg) => measuresArc(arg, scope));
+}
+
 function isPerDegree({type, args}, scope) {
   return (
     type === 'div' &&

@@ -2,7 +2,7 @@ import {freeSymbols} from '../../latex';
 import {Complex} from '../../numbers';
 import {finish} from '../../work';
 import {createBudget, unlessRefused} from '../budget';
-import {hasDegreeSign} from './angles';
+import {hasDegreeSign, measuresArc} from './angles';
 import {evaluateNode, valueOfName} from './nodes';
 import {mapValue} from '../matrices/operations';
 import {resolveNames} from './resolve';
@@ -29,6 +29,7 @@ function* prepare(
   const scope = {
     values: new Map(),
     angleNames: new Set(),
+    arcNames: new Set(),
     angle,
     budget,
     used: {
@@ -47,6 +48,7 @@ function* prepare(
       throw blamedOnStep(error);
     }
     if (hasDegreeSign(definition, scope)) scope.angleNames.add(name);
+    if (measuresArc(definition, scope)) scope.arcNames.add(name);
   }
   return {expression, scope};
 }
@@ -61,7 +63,8 @@ export function* evaluate(node, options = {}) {
   return {
     value,
     angle: scope.used.angle,
-    isAngle: hasDegreeSign(expression, scope),
+    isAngle:
+      hasDegreeSign(expression, scope) && !measuresArc(expression, scope),
   };
 }
 
