@@ -12,7 +12,7 @@ export {Slider} from './controls/Slider';
 export {Stepper} from './controls/Stepper';
 export {Switch} from './controls/Switch';
 export {LatexField, TextField} from './controls/TextField';
-export {Toolbar} from './controls/Toolbar';
+export {TOOL_WIDTH, Toolbar} from './controls/Toolbar';
 export {Touchable} from './controls/Touchable';
 export {EmptyState} from './feedback/EmptyState';
 export {ErrorBoundary} from './feedback/ErrorBoundary';

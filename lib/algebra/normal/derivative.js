@@ -1,6 +1,7 @@
 import {
   build,
   freeSymbols,
+  isMatrixNode,
   mapArgs,
   parseFormula,
   printExpression,
@@ -187,8 +188,7 @@ const BY_TYPE = {
 };
 
 function derive(form, variable) {
-  const keepsShape =
-    form.node?.type === 'matrix' || form.node?.type === 'tuple';
+  const keepsShape = form.node && isMatrixNode(form.node);
   return keepsShape || dependsOn(form, variable)
     ? BY_TYPE[form.type](form, variable)
     : ZERO;

@@ -1,3 +1,4 @@
+import {isMatrixNode} from './kinds';
 import {symbolLatex} from './names';
 import {isNamedCall, printCall} from './print-call';
 import {bracket, environment, join, script} from './print-parts';
@@ -110,8 +111,8 @@ function needsSign(left, right, rightLatex) {
 
 function printProduct({args, sign, isOfVectors}) {
   // Between vectors the sign says which product it is.
-  const isVector = ({type, name}) =>
-    type === 'matrix' || type === 'tuple' || name?.startsWith('vec:');
+  const isVector = (node) =>
+    isMatrixNode(node) || node.name?.startsWith('vec:');
   const holdsVector = (arg) => findNode(arg, isVector) !== null;
   const mayBeOfVectors = () =>
     args.some(holdsVector) &&

@@ -4,11 +4,10 @@ import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Label, Toolbar, colors, radius, space} from '../../ui';
+import {Label, TOOL_WIDTH, Toolbar, colors, radius, space} from '../../ui';
 import {TOOLS} from './tools';
 import {ZoomReadout} from './ZoomReadout';
 
-const TOOL_WIDTH = 76;
 // The readout stands beside the toolbar when each side has this much room.
 const READOUT_ROOM = 88;
 

@@ -30,7 +30,7 @@ export const unknownsOf = (ast) =>
 
 /** The derivatives of functions that the variable table defines. */
 export const tableSlopesIn = (ast, definitionOf) =>
-  [...nodesIn(ast)].filter(
+  nodesIn(ast).filter(
     ({type, args}) =>
       type === 'derivative' &&
       args[0].type === 'symbol' &&

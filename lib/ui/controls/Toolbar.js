@@ -4,7 +4,7 @@ import {Icon} from './Icon';
 import {Label} from './Label';
 import {Touchable} from './Touchable';
 
-const TOOL_WIDTH = 76;
+export const TOOL_WIDTH = 76;
 
 const styles = StyleSheet.create({
   toolbar: {

@@ -6,15 +6,14 @@ import {
   useMemo,
   useState,
 } from 'react';
-import {Platform, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {useLayoutSize} from '../../layout/sizes';
+import {useIsRoomy, useLayoutSize} from '../../layout/sizes';
 import {space} from '../../theme';
 import {useDeferredMount} from '../../use-deferred-mount';
 import {KEY_GAP, Key} from './Key';
 import {createKeyTouches} from './key-touches';
 
-const SHORT_SCREEN = 700;
 const ROW_HEIGHTS = {short: 40, tall: 54};
 const UNMEASURED = {width: 320, height: 270};
 
@@ -39,8 +38,7 @@ function keyAt(rows, {width, height}, {x, y}) {
 
 /** Rows of keys, as keys.js describes them. `onPress` gets the key. */
 export function KeyGrid({rows, onPress, style}) {
-  const isShort = useWindowDimensions().height < SHORT_SCREEN;
-  const height = rows.length * ROW_HEIGHTS[isShort ? 'short' : 'tall'];
+  const height = rows.length * ROW_HEIGHTS[useIsRoomy() ? 'tall' : 'short'];
   const [measured, onLayout] = useLayoutSize();
   const size = measured ?? UNMEASURED;
   const drawnSize = useDeferredValue(size);
